@@ -1,0 +1,11 @@
+// Unit and API tests of the shared rules and the server.
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['packages/{shared,server}/test/**/*.test.js'],
+    setupFiles: ['packages/server/test/support/setup.js'],
+    testTimeout: 60_000,
+    hookTimeout: 180_000,
+  },
+});
