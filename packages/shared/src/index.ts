@@ -1,0 +1,15 @@
+// The data model and every rule that the phone and the server both apply.
+export * from './model/api';
+export * from './model/drive';
+export * from './model/personal';
+export * from './model/places';
+export * from './model/transit';
+export * from './geo';
+export * from './time/format';
+export * from './time/sydney';
+export * from './alerts';
+export * from './drive';
+export * from './journeys';
+export * from './live';
+export * from './saved';
+export * from './zones';

@@ -1,0 +1,2 @@
+// Fuel, car parks and rest areas.
+export {};
