@@ -1,0 +1,92 @@
+// `import` and `sync`, which fill the data folder.
+import { mkdir } from 'node:fs/promises';
+import { Presets, SingleBar } from 'cli-progress';
+import type { Command } from 'commander';
+import { importCarParks } from '../jobs/importCarParks';
+import { importCorrections } from '../jobs/importCorrections';
+import { importGtfs } from '../jobs/importGtfs';
+import { importPlaces } from '../jobs/importPlaces';
+import { importRestAreas } from '../jobs/importRestAreas';
+import { importZones } from '../jobs/importZones';
+import type { JobContext, Progress } from '../jobs/job';
+import { syncOnce } from '../jobs/sync';
+import { contextOf } from './context';
+
+const FILE_IMPORTS = [
+  ['zones', "loading zones: TfNSW's zip or Esri JSON, or GeoJSON", importZones],
+  [
+    'corrections',
+    'a CSV of changes to zones, on top of the bundled ones',
+    importCorrections,
+  ],
+  [
+    'places',
+    'G-NAF Core or a CSV of places, added to the gazetteer',
+    importPlaces,
+  ],
+  ['rest-areas', "TfNSW's rest areas CSV", importRestAreas],
+  ['car-parks', "TfNSW's off-street parking CSV", importCarParks],
+] as const;
+
+function startProgress(label: string): Progress {
+  const bar = new SingleBar(
+    {
+      format: '{bar} {percentage}% {label}',
+      clearOnComplete: true,
+      linewrap: true,
+      noTTYOutput: true,
+      notTTYSchedule: 10_000,
+    },
+    Presets.shades_classic
+  );
+  return {
+    update(done, total) {
+      if (!bar.isActive) bar.start(total, done, { label });
+      bar.setTotal(total);
+      bar.update(done);
+    },
+    finish: () => bar.stop(),
+  };
+}
+
+async function terminalJob(command: Command): Promise<JobContext> {
+  const { dataDir, clock } = contextOf(command);
+  await mkdir(dataDir, { recursive: true });
+  return { dataDir, clock, report: console.log, startProgress };
+}
+
+export function addDataCommands(program: Command): void {
+  const imports = program
+    .command('import')
+    .description('read a file into the data folder');
+  imports
+    .command('gtfs <file>')
+    .description('a GTFS timetable, as a zip or a folder')
+    .requiredOption(
+      '--network <name>',
+      "TfNSW's path for it (metro, sydneytrains, buses/GSBC001…), or any other word for one with no realtime"
+    )
+    .action(
+      async (
+        file: string,
+        { network }: { network: string },
+        command: Command
+      ) => {
+        await importGtfs(file, network, await terminalJob(command));
+      }
+    );
+  for (const [kind, description, run] of FILE_IMPORTS) {
+    imports
+      .command(`${kind} <file>`)
+      .description(description)
+      .action(async (file: string, _options: object, command: Command) => {
+        await run(file, await terminalJob(command));
+      });
+  }
+  program
+    .command('sync')
+    .description('download and import what the providers publish')
+    .action(async (_options: object, command: Command) => {
+      await syncOnce(contextOf(command), await terminalJob(command));
+    });
+}

@@ -1,0 +1,107 @@
+// `serve`, `stand-in`, and `start`, which chooses between them.
+import { InvalidArgumentError, type Command } from 'commander';
+import type { z } from 'zod';
+import { openBackend, type Backend } from '../backend';
+import type { ServerContext } from '../features/feature';
+import { hasTimetable } from '../features/timetable';
+import { integerParameter, timeParameter } from '../http/parameters';
+import { syncDaily } from '../jobs/sync';
+import { listen } from '../server';
+import { openProviders } from '../services/providers/providers';
+import { openStandIn } from '../standIn/standIn';
+import { contextOf } from './context';
+
+interface ServerOptions {
+  host: string;
+  port?: number;
+  sync?: boolean;
+}
+
+type Opener = (
+  context: ServerContext,
+  options: ServerOptions
+) => Promise<Backend>;
+
+function parsedBy<Value>(schema: z.ZodType<Value>): (text: string) => Value {
+  return text => {
+    const result = schema.safeParse(text);
+    if (result.success) return result.data;
+    throw new InvalidArgumentError(result.error.issues[0].message);
+  };
+}
+
+const openReal: Opener = async (context, { sync }) => {
+  const providers = await openProviders(context);
+  const backend = await openBackend(context, providers);
+  const stopSyncing = sync ? syncDaily(context, providers) : null;
+  return {
+    ...backend,
+    async close() {
+      await stopSyncing?.();
+      await backend.close();
+    },
+  };
+};
+
+const openSample: Opener = context => {
+  console.log(
+    'Stand-in: the loading zones are real, and all else is sample data.'
+  );
+  return openStandIn(context);
+};
+
+const openWhicheverFits: Opener = (context, options) => {
+  const { TFNSW_API_KEY, FUELCHECK_API_KEY } = context.settings;
+  const hasRealData =
+    TFNSW_API_KEY || FUELCHECK_API_KEY || hasTimetable(context.dataDir);
+  return (hasRealData ? openReal : openSample)(context, options);
+};
+
+function addServer(program: Command, name: string, open: Opener): Command {
+  return program
+    .command(name)
+    .option(
+      '--port <number>',
+      'the port (default: PORT, else 3000)',
+      parsedBy(integerParameter(0, 65535))
+    )
+    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .option(
+      '--now <time>',
+      'start the clock at this ISO time',
+      parsedBy(timeParameter)
+    )
+    .action(async (options: ServerOptions, command: Command) => {
+      const context = contextOf(command);
+      const backend = await open(context, options);
+      const server = await listen(
+        backend,
+        options.host,
+        options.port ?? context.settings.PORT
+      );
+      for (const signal of ['SIGINT', 'SIGTERM']) {
+        process.once(
+          signal,
+          () => void server.close().finally(() => process.exit())
+        );
+      }
+      for (const line of backend.missingSetup()) console.log(line);
+      console.log(`Open ${server.url}/app/`);
+    });
+}
+
+export function addServerCommands(program: Command): void {
+  const noSync = [
+    '--no-sync',
+    "don't download the providers' data daily",
+  ] as const;
+  addServer(program, 'serve', openReal)
+    .description('serve the API and the preview on real data')
+    .option(...noSync);
+  addServer(program, 'stand-in', openSample).description(
+    'serve the same API on sample data, with switches for faults'
+  );
+  addServer(program, 'start', openWhicheverFits)
+    .description('serve, or stand-in while there is no key and no timetable')
+    .option(...noSync);
+}

@@ -1,0 +1,26 @@
+// GET /health: how fresh each feed and timetable is.
+import { toIso } from '@sydney-transit/shared';
+import { z } from 'zod';
+import type { Clock } from '../config/clock';
+import type { Feature } from '../features/feature';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+
+export function healthEndpoint(features: Feature[], clock: Clock): Endpoint {
+  return defineEndpoint({
+    method: 'get',
+    path: '/health',
+    summary:
+      "Each feed's age, each timetable's last day and the day's quota use",
+    open: true,
+    data: z.record(z.string(), z.unknown()),
+    handle: () => ({
+      data: Object.fromEntries([
+        ['status', 'ok'],
+        ...features.flatMap(feature =>
+          Object.entries(feature.health?.() ?? {})
+        ),
+      ]),
+      meta: { updatedAt: toIso(clock.now()), source: 'live' },
+    }),
+  });
+}

@@ -1,0 +1,5 @@
+// Clears each test file's scratch folders once it has run.
+import { afterAll } from 'vitest';
+import { removeScratchDirs } from './scratch';
+
+afterAll(removeScratchDirs);
