@@ -1,0 +1,210 @@
+// The realtime layer over a timetable: one immutable snapshot for each feed,
+// in shared memory. A run is a trip on one service day. A snapshot holds
+// indexes, so it fits only the timetable that it was built on.
+import { randomUUID } from 'node:crypto';
+import type { RouteIndex, StopIndex, TripIndex } from './layout';
+import { NONE, sharedCopy } from './packed';
+
+/** A call's flag, beside CAN_BOARD and CAN_ALIGHT, which stay as planned. */
+export const SKIPPED = 4;
+
+/** In `LiveFeedData.calls`, an estimate that does not exist. */
+export const NO_ESTIMATE = -0x8000_0000;
+
+/** Times are seconds from the start of the run's service day. */
+export interface RunCall {
+  /** The platform really used. */
+  stop: StopIndex;
+  /** CAN_BOARD, CAN_ALIGHT and SKIPPED. */
+  flags: number;
+  /** A call that was never planned repeats its estimates here. */
+  plannedArrival: number;
+  plannedDeparture: number;
+  /** Null when there is no prediction. */
+  estimatedArrival: number | null;
+  estimatedDeparture: number | null;
+}
+
+/** A trip that only the realtime feed knows. */
+export interface AddedTrip {
+  gtfsId: string;
+  route: RouteIndex;
+  headsign: string;
+}
+
+export interface Run {
+  trip: TripIndex | AddedTrip;
+  day: number;
+  cancelled: boolean;
+  /** Its stops are not its pattern's: replaced, re-platformed or added. */
+  rerouted: boolean;
+  /** Every call from first to last, those already made and cancelled too. */
+  calls: RunCall[];
+}
+
+/** Offsets in a row of `LiveFeedData.runs`. */
+export const RUN = {
+  /** A TripIndex, or `-1 - i` for `added[i]`. */
+  trip: 0,
+  day: 1,
+  cancelled: 2,
+  rerouted: 3,
+  /** Its first row in `calls`. */
+  firstCall: 4,
+  callCount: 5,
+  size: 6,
+} as const;
+
+/** Offsets in a row of `LiveFeedData.calls`. */
+export const CALL = {
+  stop: 0,
+  flags: 1,
+  plannedArrival: 2,
+  plannedDeparture: 3,
+  estimatedArrival: 4,
+  estimatedDeparture: 5,
+  size: 6,
+} as const;
+
+export interface LiveFeedData {
+  /** Differs for every snapshot, so that readers can cache by it. */
+  id: string;
+  /** Ordered by trip, then day. */
+  runs: Int32Array;
+  calls: Int32Array;
+  added: AddedTrip[];
+}
+
+/** Packs runs one by one, so that a large feed never exists as objects. */
+export class LiveFeedBuilder {
+  private readonly runs = new Map<string, number[]>();
+  private readonly added: AddedTrip[] = [];
+  private calls = new Int32Array(1024 * CALL.size);
+  private callCount = 0;
+
+  /** A later run of the same timetabled trip and day replaces the earlier. */
+  add({ trip, day, cancelled, rerouted, calls }: Run): void {
+    const code = typeof trip === 'number' ? trip : -this.added.push(trip);
+    const row = [code, day, +cancelled, +rerouted, this.callCount];
+    this.runs.set(`${code} ${day}`, [...row, calls.length]);
+    for (const call of calls) this.addCall(call);
+  }
+
+  finish(): LiveFeedData {
+    const rows = [...this.runs.values()].sort(
+      (a, b) => a[RUN.trip] - b[RUN.trip] || a[RUN.day] - b[RUN.day]
+    );
+    const used = this.calls.subarray(0, this.callCount * CALL.size);
+    return {
+      id: randomUUID(),
+      runs: sharedCopy(Int32Array, rows.flat()),
+      calls: sharedCopy(Int32Array, used),
+      added: this.added,
+    };
+  }
+
+  private addCall(call: RunCall): void {
+    const at = this.callCount++ * CALL.size;
+    if (at === this.calls.length) {
+      const larger = new Int32Array(at * 2);
+      larger.set(this.calls);
+      this.calls = larger;
+    }
+    const { calls } = this;
+    calls[at + CALL.stop] = call.stop;
+    calls[at + CALL.flags] = call.flags;
+    calls[at + CALL.plannedArrival] = call.plannedArrival;
+    calls[at + CALL.plannedDeparture] = call.plannedDeparture;
+    calls[at + CALL.estimatedArrival] = call.estimatedArrival ?? NO_ESTIMATE;
+    calls[at + CALL.estimatedDeparture] =
+      call.estimatedDeparture ?? NO_ESTIMATE;
+  }
+}
+
+/** Where the run's row begins in `runs`, or NONE. */
+function findRow({ runs }: LiveFeedData, trip: number, day: number): number {
+  let low = 0;
+  let high = runs.length / RUN.size;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const row = middle * RUN.size;
+    const order = runs[row + RUN.trip] - trip || runs[row + RUN.day] - day;
+    if (order === 0) return row;
+    if (order < 0) low = middle + 1;
+    else high = middle;
+  }
+  return NONE;
+}
+
+function readCall({ calls }: LiveFeedData, call: number): RunCall {
+  const at = call * CALL.size;
+  const arrival = calls[at + CALL.estimatedArrival];
+  const departure = calls[at + CALL.estimatedDeparture];
+  return {
+    stop: calls[at + CALL.stop] as StopIndex,
+    flags: calls[at + CALL.flags],
+    plannedArrival: calls[at + CALL.plannedArrival],
+    plannedDeparture: calls[at + CALL.plannedDeparture],
+    estimatedArrival: arrival === NO_ESTIMATE ? null : arrival,
+    estimatedDeparture: departure === NO_ESTIMATE ? null : departure,
+  };
+}
+
+/** `row` is where the run begins in `feed.runs`. */
+export function readRun(feed: LiveFeedData, row: number): Run {
+  const { runs, added } = feed;
+  const code = runs[row + RUN.trip];
+  const calls: RunCall[] = [];
+  for (let i = 0; i < runs[row + RUN.callCount]; i++) {
+    calls.push(readCall(feed, runs[row + RUN.firstCall] + i));
+  }
+  return {
+    trip: code < 0 ? added[-1 - code] : (code as TripIndex),
+    day: runs[row + RUN.day],
+    cancelled: runs[row + RUN.cancelled] === 1,
+    rerouted: runs[row + RUN.rerouted] === 1,
+    calls,
+  };
+}
+
+/** The snapshots that one request reads. Post `feeds` to reach a worker. */
+export class LiveTimes {
+  constructor(readonly feeds: readonly LiveFeedData[] = []) {}
+
+  /** Undefined when no feed mentions the run. */
+  find(trip: TripIndex, day: number): Run | undefined {
+    for (const feed of this.feeds) {
+      const row = findRow(feed, trip, day);
+      if (row !== NONE) return readRun(feed, row);
+    }
+    return undefined;
+  }
+
+  findAdded(gtfsId: string, day: number): Run | undefined {
+    for (const feed of this.feeds) {
+      const i = feed.added.findIndex(added => added.gtfsId === gtfsId);
+      const row = i === NONE ? NONE : findRow(feed, -1 - i, day);
+      if (row !== NONE) return readRun(feed, row);
+    }
+    return undefined;
+  }
+
+  /** The rerouted runs that call at any of these stops. */
+  reroutedAt(stops: readonly StopIndex[]): Run[] {
+    const wanted = new Set<number>(stops);
+    const found: Run[] = [];
+    for (const feed of this.feeds) {
+      const { runs, calls } = feed;
+      for (let row = 0; row < runs.length; row += RUN.size) {
+        if (runs[row + RUN.rerouted] === 0) continue;
+        let call = runs[row + RUN.firstCall];
+        const end = call + runs[row + RUN.callCount];
+        while (call < end && !wanted.has(calls[call * CALL.size + CALL.stop])) {
+          call++;
+        }
+        if (call < end) found.push(readRun(feed, row));
+      }
+    }
+    return found;
+  }
+}

@@ -1,0 +1,122 @@
+// A trip on one service day as it stands now, and its id in the API.
+import { SECOND, type StopCall } from '@sydney-transit/shared';
+import type { Route, TripIndex } from './layout';
+import { SKIPPED, type LiveTimes, type Run, type RunCall } from './liveTimes';
+import type { Timetable } from './timetable';
+
+export function plannedRun(
+  timetable: Timetable,
+  trip: TripIndex,
+  day: number
+): Run {
+  const pattern = timetable.tripPattern(trip);
+  const calls: RunCall[] = [];
+  for (let position = 0; position < timetable.callCount(pattern); position++) {
+    calls.push({
+      stop: timetable.callStop(pattern, position),
+      flags: timetable.callFlags(pattern, position),
+      plannedArrival: timetable.arrival(trip, position),
+      plannedDeparture: timetable.departure(trip, position),
+      estimatedArrival: null,
+      estimatedDeparture: null,
+    });
+  }
+  return { trip, day, cancelled: false, rerouted: false, calls };
+}
+
+export function currentRun(
+  timetable: Timetable,
+  live: LiveTimes,
+  trip: TripIndex,
+  day: number
+): Run {
+  return live.find(trip, day) ?? plannedRun(timetable, trip, day);
+}
+
+type RunKey = Pick<Run, 'trip' | 'day'>;
+
+export function routeOfRun(timetable: Timetable, { trip }: RunKey): Route {
+  return typeof trip === 'number'
+    ? timetable.tripRoute(trip)
+    : timetable.routes[trip.route];
+}
+
+/** The instant from which the run's times are counted. */
+export function runDayStart(timetable: Timetable, run: RunKey): number {
+  const network = timetable.networks[routeOfRun(timetable, run).network];
+  return timetable.dayStart(network, run.day);
+}
+
+/** What the vehicle shows at one of `run.calls`. */
+export function headsignOfRun(
+  timetable: Timetable,
+  { trip, rerouted, calls }: Run,
+  position: number
+): string {
+  if (typeof trip !== 'number') return trip.headsign;
+  if (!rerouted) return timetable.headsign(trip, position);
+  const station = timetable.stationOf(calls[position].stop);
+  const planned = plannedRun(timetable, trip, 0).calls.findIndex(
+    call => timetable.stationOf(call.stop) === station
+  );
+  return timetable.headsign(trip, Math.max(planned, 0));
+}
+
+/** A call as the API gives it, timed by its arrival or its departure. */
+export function describeCall(
+  timetable: Timetable,
+  run: Run,
+  position: number,
+  event: 'Arrival' | 'Departure'
+): StopCall {
+  const call = run.calls[position];
+  const dayStart = runDayStart(timetable, run);
+  const toIso = (time: number): string =>
+    new Date(dayStart + time * SECOND).toISOString();
+  const cancelled = run.cancelled || (call.flags & SKIPPED) !== 0;
+  const estimate = cancelled ? null : call[`estimated${event}`];
+  return {
+    stopId: timetable.stopId(call.stop),
+    name: timetable.stopName(timetable.stationOf(call.stop)),
+    lat: timetable.data.stopLat[call.stop],
+    lon: timetable.data.stopLon[call.stop],
+    plannedTime: toIso(call[`planned${event}`]),
+    estimatedTime: estimate === null ? null : toIso(estimate),
+    platform: timetable.stopPlatform(call.stop),
+    cancelled,
+  };
+}
+
+/** Holds no index, so it still works after a new timetable is swapped in. */
+export function publicTripId(timetable: Timetable, run: RunKey): string {
+  const { trip, day } = run;
+  const { name } = timetable.networks[routeOfRun(timetable, run).network];
+  const isAdded = typeof trip !== 'number';
+  const gtfsId = isAdded ? trip.gtfsId : timetable.tripGtfsId(trip);
+  const repeat = isAdded ? 0 : timetable.findTrips(name, gtfsId).indexOf(trip);
+  const parts = [day, repeat, name, gtfsId];
+  return Buffer.from(parts.join('\n')).toString('base64url');
+}
+
+export interface TripReference {
+  network: string;
+  gtfsId: string;
+  day: number;
+  /** Undefined for an added trip, and for one that does not run that day. */
+  trip: TripIndex | undefined;
+}
+
+/** Undefined when the text is not one of our ids. */
+export function readPublicTripId(
+  timetable: Timetable,
+  id: string
+): TripReference | undefined {
+  const text = Buffer.from(id, 'base64url').toString();
+  const parts = /^(\d{1,6})\n(\d{1,6})\n([^\n]+)\n(.+)$/s.exec(text);
+  if (!parts) return undefined;
+  const [, dayText, repeat, network, gtfsId] = parts;
+  const day = Number(dayText);
+  const trip = timetable.findTrips(network, gtfsId).at(Number(repeat));
+  const runs = trip !== undefined && timetable.runsOn(trip, day);
+  return { network, gtfsId, day, trip: runs ? trip : undefined };
+}

@@ -1,0 +1,24 @@
+// When a GTFS service day begins: noon minus 12 hours in the agency's zone.
+import { DAY, HOUR } from '@sydney-transit/shared';
+
+const MAX_REMEMBERED = 4096;
+const starts = new Map<string, number>();
+
+/** How far ahead of UTC the zone's clocks are at an instant. */
+function offsetAt(timeZone: string, instant: number): number {
+  const wall = new Date(instant).toLocaleString('sv-SE', { timeZone });
+  return Date.parse(`${wall.replace(' ', 'T')}Z`) - instant;
+}
+
+export function serviceDayStart(timeZone: string, day: number): number {
+  const key = `${day} ${timeZone}`;
+  let start = starts.get(key);
+  if (start === undefined) {
+    const wallNoon = day * DAY + 12 * HOUR;
+    const nearNoon = wallNoon - offsetAt(timeZone, wallNoon);
+    start = wallNoon - offsetAt(timeZone, nearNoon) - 12 * HOUR;
+    if (starts.size >= MAX_REMEMBERED) starts.clear();
+    starts.set(key, start);
+  }
+  return start;
+}
