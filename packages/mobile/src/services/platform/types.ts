@@ -1,0 +1,45 @@
+// What each phone adapter and its browser twin both offer.
+import type { Alert, Point } from '@sydney-transit/shared';
+
+export type LocationAccess = 'granted' | 'denied';
+
+export type NotificationTarget =
+  { kind: 'stopTimer' } | { kind: 'alert'; alert: Alert };
+
+export interface AppNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  channel: 'stopTimer' | 'alerts';
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+export interface Notifications {
+  requestPermission(): Promise<boolean>;
+  isPermitted(): Promise<boolean>;
+  show(notification: AppNotification): Promise<void>;
+  /** `at` is on the device's clock. A time that has passed shows it at once. */
+  schedule(notification: AppNotification, at: number): Promise<void>;
+  /** False while Android withholds exact alarms, and so may deliver late. */
+  firesOnTime(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
+  /** Removes them whether they are waiting or on show. */
+  cancel(ids: string[]): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** Hears each tap once, and any tap made before there was a handler. */
+  onOpen(handler: (target: NotificationTarget) => void): () => void;
+}
+
+export type OpenDirections = (point: Point, label: string) => Promise<void>;
+
+export interface DateTimePickerProps {
+  mode: 'datetime' | 'time';
+  /** The control's name for screen readers. */
+  label: string;
+  /** An instant, shown and picked as Sydney's wall time. */
+  value: number;
+  onChange: (instant: number) => void;
+  minimum?: number;
+  maximum?: number;
+}
