@@ -1,0 +1,87 @@
+// Gives each test its own backend and an open preview.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+const PROGRAM = process.env.E2E_PROGRAM ?? 'dist/cli.js';
+
+/** Blank keys outrank those in .env, so no test calls a provider. */
+const SETTINGS = {
+  TFNSW_API_KEY: '',
+  FUELCHECK_API_KEY: '',
+  TLS_CERT_FILE: '',
+  TLS_KEY_FILE: '',
+  RATE_LIMIT_PER_MINUTE: '0',
+};
+
+async function startProgram(args, settings) {
+  const child = spawn(process.execPath, [PROGRAM, ...args, '--port', '0'], {
+    env: { ...process.env, ...SETTINGS, ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  for await (const line of createInterface(child.stdout)) {
+    const url = /^Open (.+)\/app\/$/.exec(line)?.[1];
+    if (url) return { url, child };
+  }
+  throw new Error('The backend did not start');
+}
+
+export const test = base.extend({
+  now: ['2027-01-13T09:00:00+11:00', { option: true }],
+  /** Replaced by `{ args: ['serve', …], settings }` to run on real data. */
+  program: [{ args: ['stand-in'] }, { option: true }],
+
+  backend: async ({ now, program, request }, use, testInfo) => {
+    const [command, ...rest] = program.args;
+    const { url, child } = await startProgram(
+      [command, '--now', now, '--data', testInfo.outputPath('data'), ...rest],
+      program.settings
+    );
+    const post = (path, data) =>
+      request.post(url + path, { data, failOnStatusCode: true });
+    await use({
+      url,
+      setSwitches: switches => post('/stand-in/switches', switches),
+      sendAlert: alert => post('/stand-in/alerts', alert),
+    });
+    child.kill();
+    await once(child, 'exit');
+  },
+
+  /** The page, open on Plan. Any uncaught error or outside request fails the test. */
+  app: async ({ page, backend }, use) => {
+    const faults = [];
+    page.on('pageerror', error => faults.push(error.stack));
+    page.on('request', request => {
+      const url = request.url();
+      if (url.startsWith('http') && !url.startsWith(backend.url))
+        faults.push(url);
+    });
+    await page.goto(backend.url);
+    await use(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Screens under the top one stay in the page, so text is looked for among what shows. */
+export const shown = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true });
+
+export const rows = (page, testId) =>
+  page.getByTestId(testId).filter({ visible: true });
+
+export const tap = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: typeof name === 'string' }).click();
+
+export const openTab = (page, name) => tap(page, name, 'tab');
+
+/** In the open place search, types `text` and takes the first place that has `name`. */
+export async function choosePlace(page, text, name = text) {
+  await page
+    .getByRole('textbox', { name: 'Address, place or stop' })
+    .fill(text);
+  await rows(page, 'place').filter({ hasText: name }).first().click();
+}

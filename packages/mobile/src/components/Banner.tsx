@@ -1,0 +1,72 @@
+// A strip that says what is the matter, with what can be done about it.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/palettes';
+import { radius, space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
+import type { IconName } from './iconPaths';
+import { Inline } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+  actions?: Action[];
+}
+
+export function Banner({
+  text,
+  tone = 'info',
+  icon = 'info',
+  actions = [],
+}: Props): ReactElement {
+  const colours = useTheme().tones[tone];
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colours.wash }]}
+    >
+      <Inline style={styles.message}>
+        <Icon name={icon} size={18} colour={colours.text} />
+        <Text variant="tag" tone={tone}>
+          {text}
+        </Text>
+      </Inline>
+      {actions.map(({ label, onPress }) => (
+        <Touchable key={label} onPress={onPress} style={styles.action}>
+          <Text variant="tag" tone={tone} style={styles.link} centred>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.base,
+    paddingHorizontal: space.snug,
+    borderRadius: radius.row,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    paddingVertical: space.tight,
+  },
+  action: { maxWidth: '100%' },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,42 @@
+// Draws an icon. It is decoration: the control around it carries the label.
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../theme/useTheme';
+import { ICON_PATHS, type IconName } from './iconPaths';
+
+interface Props {
+  name: IconName;
+  size?: number;
+  colour?: string;
+  filled?: boolean;
+  strokeWidth?: number;
+}
+
+export function Icon({
+  name,
+  size = 22,
+  colour,
+  filled,
+  strokeWidth = 2,
+}: Props): ReactElement {
+  const { colours } = useTheme();
+  const stroke = colour ?? colours.text;
+  return (
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={{ flexShrink: 0 }}
+    >
+      <Path
+        d={ICON_PATHS[name]}
+        fill={filled ? stroke : 'none'}
+        stroke={stroke}
+        strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,60 @@
+// A long list of rows that keeps the screen's margins and gaps.
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/tokens';
+import { Stack } from './Stack';
+
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'onRefresh' | 'refreshing' | 'renderScrollComponent' | 'getItemType'
+> {
+  items: readonly Item[] | null;
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  footer?: ReactElement;
+  placeholder?: ReactElement;
+}
+
+/** Rows are re-sorted in place, so the list must not follow the one that was first. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
+export function List<Item>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  placeholder,
+  ...rest
+}: ListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      {...rest}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
+      ListFooterComponent={
+        footer && <Stack style={styles.footer}>{footer}</Stack>
+      }
+      ListEmptyComponent={placeholder}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.base, paddingBottom: space.roomy },
+  header: { paddingBottom: space.tight },
+  footer: { paddingTop: space.snug },
+  gap: { height: space.tight },
+});

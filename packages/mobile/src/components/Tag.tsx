@@ -1,0 +1,73 @@
+// Small coloured labels: a word of status, or a line's name.
+import type { LegMode } from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/palettes';
+import { radius, space } from '../theme/tokens';
+import { lineColour, textColourOn } from '../theme/transitColours';
+import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
+import type { IconName } from './iconPaths';
+import { Text } from './Text';
+
+interface LabelProps {
+  label: string;
+  icon?: IconName;
+}
+
+function Label({
+  label,
+  icon,
+  ground,
+  ink,
+}: LabelProps & { ground: string; ink: string }): ReactElement {
+  return (
+    <View style={[styles.label, { backgroundColor: ground }]}>
+      {icon && <Icon name={icon} size={16} colour={ink} />}
+      {label !== '' && (
+        <Text variant="tag" colour={ink}>
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function Tag({
+  tone,
+  ...rest
+}: LabelProps & { tone: Tone }): ReactElement {
+  const { wash, text } = useTheme().tones[tone];
+  return <Label {...rest} ground={wash} ink={text} />;
+}
+
+interface LineTagProps {
+  mode: LegMode;
+  name: string;
+  colour?: string | null;
+}
+
+export function LineTag({ mode, name, colour }: LineTagProps): ReactElement {
+  const ground = lineColour(mode, colour);
+  return (
+    <Label
+      label={name}
+      icon={mode}
+      ground={ground}
+      ink={textColourOn(ground)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.hair,
+    maxWidth: '100%',
+    minHeight: 24,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.chip,
+  },
+});

@@ -1,0 +1,237 @@
+// The phone's map: Google's, through react-native-maps.
+import {
+  boundsCentre,
+  metresPerDegreeOfLongitude,
+  toPoint,
+  type Bounds,
+  type Point,
+} from '@sydney-transit/shared';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import GoogleMap, {
+  Marker,
+  PROVIDER_GOOGLE,
+  Polygon,
+  Polyline,
+  type LatLng,
+  type MapMarker as MarkerHandle,
+  type Region,
+} from 'react-native-maps';
+import { googleMapStyle } from '../../theme/googleMapStyle';
+import { useTheme } from '../../theme/useTheme';
+import {
+  FRAME_MARGIN,
+  GLIDE_MS,
+  LIMITED_MIN_ZOOM,
+  MAX_ZOOM,
+  type MapAreaProps,
+  type MapCanvasProps,
+  type MapLineProps,
+  type MapMarkerProps,
+} from './types';
+
+/** Long enough for a marker's text and icon to be drawn before it is frozen. */
+const MARKER_SETTLE_MS = 400;
+const CENTRED = { x: 0.5, y: 0.5 };
+const EDGE_PADDING = {
+  top: FRAME_MARGIN,
+  right: FRAME_MARGIN,
+  bottom: FRAME_MARGIN,
+  left: FRAME_MARGIN,
+};
+
+const toLatLng = ({ lat, lon }: Point): LatLng => ({
+  latitude: lat,
+  longitude: lon,
+});
+const fromLatLng = ({ latitude, longitude }: LatLng): Point => ({
+  lat: latitude,
+  lon: longitude,
+});
+
+function corners({
+  south,
+  west,
+  north,
+  east,
+}: Bounds): [northEast: LatLng, southWest: LatLng] {
+  return [
+    toLatLng({ lat: north, lon: east }),
+    toLatLng({ lat: south, lon: west }),
+  ];
+}
+
+function toRegion(bounds: Bounds): Region {
+  return {
+    ...toLatLng(boundsCentre(bounds)),
+    latitudeDelta: bounds.north - bounds.south,
+    longitudeDelta: bounds.east - bounds.west,
+  };
+}
+
+function toBounds({
+  latitude,
+  longitude,
+  latitudeDelta,
+  longitudeDelta,
+}: Region): Bounds {
+  return {
+    south: latitude - latitudeDelta / 2,
+    west: longitude - longitudeDelta / 2,
+    north: latitude + latitudeDelta / 2,
+    east: longitude + longitudeDelta / 2,
+  };
+}
+
+export function MapCanvas({
+  frame,
+  insets,
+  limits,
+  onPress,
+  onLongPress,
+  onViewChange,
+  children,
+}: MapCanvasProps): ReactElement {
+  const theme = useTheme();
+  const { width } = useWindowDimensions();
+  const map = useRef<GoogleMap>(null);
+  const [ready, setReady] = useState(false);
+  const style = useMemo(() => googleMapStyle(theme), [theme]);
+
+  useEffect(() => {
+    if (ready && limits) map.current?.setMapBoundaries(...corners(limits));
+  }, [ready, limits]);
+
+  useEffect(() => {
+    if (ready)
+      map.current?.fitToCoordinates(corners(frame), {
+        edgePadding: EDGE_PADDING,
+      });
+  }, [ready, frame]);
+
+  return (
+    <GoogleMap
+      ref={map}
+      testID="map"
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      customMapStyle={style}
+      initialRegion={toRegion(frame)}
+      // Android throws if the padding is set before the map exists.
+      mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
+      minZoomLevel={limits ? LIMITED_MIN_ZOOM : undefined}
+      maxZoomLevel={MAX_ZOOM}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsIndoors={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press')
+          onPress?.(fromLatLng(nativeEvent.coordinate));
+      }}
+      onPoiClick={({ nativeEvent }) =>
+        onPress?.(fromLatLng(nativeEvent.coordinate))
+      }
+      onLongPress={({ nativeEvent }) =>
+        onLongPress?.(fromLatLng(nativeEvent.coordinate))
+      }
+      onRegionChangeComplete={region =>
+        onViewChange?.({
+          bounds: toBounds(region),
+          metresPerPoint:
+            (region.longitudeDelta *
+              metresPerDegreeOfLongitude(region.latitude)) /
+            width,
+        })
+      }
+    >
+      {children}
+    </GoogleMap>
+  );
+}
+
+export const MapArea = memo(function MapArea({
+  outline,
+  colour,
+  strong,
+}: MapAreaProps) {
+  return (
+    <Polygon
+      coordinates={outline.map(toPoint).map(toLatLng)}
+      strokeColor={colour}
+      strokeWidth={strong ? 4 : 1.5}
+      fillColor={`${colour}66`}
+    />
+  );
+});
+
+export const MapLine = memo(function MapLine({
+  points,
+  colour,
+  dotted,
+}: MapLineProps) {
+  return (
+    <Polyline
+      coordinates={points.map(toPoint).map(toLatLng)}
+      strokeColor={colour}
+      strokeWidth={dotted ? 4 : 5}
+      lineDashPattern={dotted ? [4, 8] : undefined}
+    />
+  );
+});
+
+export function MapMarker({
+  point,
+  look,
+  label,
+  onPress,
+  glides,
+  layer,
+  testID,
+  children,
+}: MapMarkerProps): ReactElement {
+  const { dark } = useTheme();
+  const { lat, lon } = point;
+  const marker = useRef<MarkerHandle>(null);
+  const [start] = useState(point);
+
+  // Google copies a marker's view to a bitmap on every frame while it tracks it.
+  const wanted = `${look} ${dark}`;
+  const [drawn, setDrawn] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(wanted), MARKER_SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+
+  useEffect(() => {
+    if (glides)
+      marker.current?.animateMarkerToCoordinate(
+        toLatLng({ lat, lon }),
+        GLIDE_MS
+      );
+  }, [glides, lat, lon]);
+
+  return (
+    <Marker
+      ref={marker}
+      testID={testID}
+      coordinate={toLatLng(glides ? start : point)}
+      anchor={CENTRED}
+      zIndex={layer}
+      accessibilityLabel={label}
+      tracksViewChanges={drawn !== wanted}
+      onPress={onPress}
+    >
+      <View collapsable={false}>{children}</View>
+    </Marker>
+  );
+}

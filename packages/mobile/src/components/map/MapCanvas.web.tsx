@@ -1,0 +1,149 @@
+// The preview's map: MapLibre, drawing only what the backend gives it.
+import {
+  metresPerDegreeOfLongitude,
+  type Bounds,
+  type Point,
+} from '@sydney-transit/shared';
+import {
+  LngLat,
+  Map as LibreMap,
+  setWorkerUrl,
+  type MapOptions,
+} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { useTheme } from '../../theme/useTheme';
+import {
+  FRAME_MARGIN,
+  LIMITED_MIN_ZOOM,
+  MAX_ZOOM,
+  type MapCanvasProps,
+  type MapView,
+} from './types';
+import { loadBasemap } from './web/basemap';
+import { onLongPress as watchLongPress } from './web/longPress';
+import { MapContext, Shapes, type MapParts } from './web/shapes';
+import { mapStyle, paintMap, setSourceData } from './web/style';
+
+export { MapMarker } from './web/MapMarker';
+export { MapArea, MapLine } from './web/shapes';
+
+setWorkerUrl(workerUrl);
+
+/** MapLibre's world is twice as wide as Google's at the same zoom. */
+const ZOOM_SHIFT = 1;
+
+const clamp = (value: number, least: number, most: number): number =>
+  Math.min(most, Math.max(least, value));
+const toPoint = ({ lat, lng }: LngLat): Point => ({ lat, lon: lng });
+
+function heldTo({
+  south,
+  west,
+  north,
+  east,
+}: Bounds): MapOptions['transformConstrain'] {
+  return ({ lng, lat }, zoom) => ({
+    center: new LngLat(clamp(lng, west, east), clamp(lat, south, north)),
+    zoom: clamp(zoom, LIMITED_MIN_ZOOM - ZOOM_SHIFT, MAX_ZOOM - ZOOM_SHIFT),
+  });
+}
+
+function viewOf(map: LibreMap): MapView {
+  const { top = 0, bottom = 0 } = map.getPadding();
+  const { clientWidth, clientHeight } = map.getContainer();
+  const { lat: north, lng: west } = map.unproject([0, top]);
+  const { lat: south, lng: east } = map.unproject([
+    clientWidth,
+    clientHeight - bottom,
+  ]);
+  return {
+    bounds: { south, west, north, east },
+    metresPerPoint:
+      ((east - west) * metresPerDegreeOfLongitude(north)) / clientWidth,
+  };
+}
+
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const { frame, insets, limits, children } = props;
+  const theme = useTheme();
+  const container = useRef<HTMLDivElement>(null);
+  const hasFramed = useRef(false);
+  const [parts, setParts] = useState<MapParts | null>(null);
+  const latest = useEffectEvent(() => ({ ...props, theme }));
+
+  useLayoutEffect(() => {
+    if (!container.current) return;
+    const map = new LibreMap({
+      container: container.current,
+      style: mapStyle(latest().theme),
+      maxZoom: MAX_ZOOM - ZOOM_SHIFT,
+      transformConstrain: limits && heldTo(limits),
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      fadeDuration: 0,
+    });
+    map.touchZoomRotate.disableRotation();
+    const wasLongPress = watchLongPress(map, at =>
+      latest().onLongPress?.(toPoint(at))
+    );
+    map.on('click', ({ lngLat }) => {
+      if (!wasLongPress()) latest().onPress?.(toPoint(lngLat));
+    });
+    map.on('moveend', () => {
+      // A screen under another one has no size.
+      if (hasFramed.current && map.getContainer().clientWidth > 0)
+        latest().onViewChange?.(viewOf(map));
+    });
+    map.once('style.load', () => {
+      setParts({ map, shapes: new Shapes(map) });
+      void loadBasemap().then(basemap =>
+        setSourceData(map, 'basemap', basemap)
+      );
+    });
+    return () => map.remove();
+  }, [limits]);
+
+  useEffect(() => {
+    if (parts) paintMap(parts.map, theme);
+  }, [parts, theme]);
+
+  useEffect(() => {
+    parts?.map.setPadding({
+      top: insets.top,
+      bottom: insets.bottom,
+      left: 0,
+      right: 0,
+    });
+  }, [parts, insets.top, insets.bottom]);
+
+  useEffect(() => {
+    if (!parts) return;
+    const duration = hasFramed.current ? 350 : 0;
+    hasFramed.current = true;
+    parts.map.fitBounds([frame.west, frame.south, frame.east, frame.north], {
+      padding: FRAME_MARGIN,
+      linear: true,
+      duration,
+    });
+  }, [parts, frame]);
+
+  return (
+    <div
+      ref={container}
+      data-testid="map"
+      style={{ position: 'absolute', inset: 0, zIndex: 0 }}
+    >
+      {parts && <MapContext value={parts}>{children}</MapContext>}
+    </div>
+  );
+}

@@ -1,0 +1,179 @@
+// The layout of every map screen: the map, what floats on it, and a sheet over it.
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheetScrollableCreator,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  TOUCH_TARGET,
+  floatingShadow,
+  radius,
+  space,
+} from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { IconButton } from '../IconButton';
+import { List, type ListProps } from '../List';
+import { scrollContent } from '../Screen';
+import { MapCanvas } from './MapCanvas';
+import type { MapCanvasProps } from './types';
+
+interface Props extends Omit<MapCanvasProps, 'insets' | 'children'> {
+  onBack?: () => void;
+  /** Floats at the top, beside the back button. */
+  top?: ReactNode;
+  /** Round floating buttons, at the top right. */
+  buttons?: ReactNode;
+  /** Areas, lines and markers. */
+  overlays?: ReactNode;
+  /** The share of the screen that the sheet covers at rest. */
+  restingShare?: number;
+  /** The sheet returns to rest whenever this changes. */
+  subject?: unknown;
+  /** A `SheetScroll` or a `SheetList`. */
+  children: ReactNode;
+}
+
+const PEEK_HEIGHT = 88;
+const RESTING = 1;
+const RAISED = 2;
+const HANDLE_SLOP = { top: 10, bottom: 10 };
+
+export function MapSheet({
+  onBack,
+  top,
+  buttons,
+  overlays,
+  restingShare = 0.46,
+  subject,
+  children,
+  ...map
+}: Props): ReactElement {
+  const { colours, map: mapColours } = useTheme();
+  const safeTop = useSafeAreaInsets().top + space.tight;
+  const sheet = useRef<BottomSheet>(null);
+  const [height, setHeight] = useState(0);
+  const [isRaised, setIsRaised] = useState(false);
+
+  const resting = Math.max(PEEK_HEIGHT + 1, Math.round(height * restingShare));
+  const snapPoints = useMemo(
+    () => [PEEK_HEIGHT, resting, Math.max(resting + 1, height - safeTop)],
+    [resting, height, safeTop]
+  );
+
+  useEffect(() => sheet.current?.snapToIndex(RESTING), [subject]);
+
+  // A tap does what a drag does, for those who cannot drag.
+  const renderHandle = useCallback(
+    () => (
+      <Pressable
+        role="button"
+        aria-label={isRaised ? 'Show the map' : 'Expand the sheet'}
+        hitSlop={HANDLE_SLOP}
+        onPress={() => sheet.current?.snapToIndex(isRaised ? RESTING : RAISED)}
+        style={styles.handle}
+      >
+        <View style={[styles.grip, { backgroundColor: colours.border }]} />
+      </Pressable>
+    ),
+    [isRaised, colours.border]
+  );
+
+  return (
+    <View
+      style={[styles.screen, { backgroundColor: mapColours.land }]}
+      // A screen under another one measures nothing, and must keep its map.
+      onLayout={({ nativeEvent }) =>
+        setHeight(last => nativeEvent.layout.height || last)
+      }
+    >
+      {height > 0 && (
+        <>
+          <MapCanvas
+            {...map}
+            insets={{ top: safeTop + TOUCH_TARGET, bottom: resting }}
+          >
+            {overlays}
+          </MapCanvas>
+          <View style={[styles.floating, { top: safeTop }]}>
+            {onBack && (
+              <IconButton floating icon="back" label="Back" onPress={onBack} />
+            )}
+            <View style={[styles.column, styles.middle]}>{top}</View>
+            {buttons && <View style={styles.column}>{buttons}</View>}
+          </View>
+          <BottomSheet
+            ref={sheet}
+            index={RESTING}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            enableOverDrag={false}
+            animateOnMount={false}
+            // Left accessible, the sheet would hide its contents from VoiceOver.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            handleComponent={renderHandle}
+            backgroundComponent={null}
+            style={[styles.sheet, { backgroundColor: colours.ground }]}
+            onChange={index => setIsRaised(index === RAISED)}
+          >
+            {children}
+          </BottomSheet>
+        </>
+      )}
+    </View>
+  );
+}
+
+export function SheetScroll({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <BottomSheetScrollView contentContainerStyle={scrollContent} tabIndex={0}>
+      {children}
+    </BottomSheetScrollView>
+  );
+}
+
+export function SheetList<Item>(props: ListProps<Item>): ReactElement {
+  return (
+    <List
+      {...props}
+      renderScrollComponent={useBottomSheetScrollableCreator()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  floating: {
+    position: 'absolute',
+    left: space.snug,
+    right: space.snug,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.tight,
+    pointerEvents: 'box-none',
+  },
+  column: { gap: space.tight, pointerEvents: 'box-none' },
+  middle: { flex: 1 },
+  sheet: {
+    ...floatingShadow,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 72, height: 4, borderRadius: radius.round },
+});

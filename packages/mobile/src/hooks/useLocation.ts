@@ -1,0 +1,53 @@
+// The phone's position, and the area that nearby lists fall back on.
+import { distanceMetres, type Point } from '@sydney-transit/shared';
+import { useEffect, useState } from 'react';
+import {
+  holdLocation,
+  useLocationState,
+  type LocationState,
+} from '../stores/location';
+import { useStored } from '../stores/stored';
+import { useIsShowing } from './useIsShowing';
+
+export function useLocation(): LocationState {
+  const showing = useIsShowing();
+  useEffect(() => (showing ? holdLocation() : undefined), [showing]);
+  return useLocationState();
+}
+
+/** Follows `point` only once it has moved `metres`, so that lists don't reload at each step. */
+export function useSteadyPoint(
+  point: Point | null,
+  metres: number
+): Point | null {
+  const [steady, setSteady] = useState(point);
+  const hasMoved =
+    point && steady
+      ? distanceMetres(point, steady) >= metres
+      : point !== steady;
+  if (hasMoved) setSteady(point);
+  return hasMoved ? point : steady;
+}
+
+export interface Area {
+  /** Null while locating, and until the user picks an area. */
+  point: Point | null;
+  locating: boolean;
+  /** What stands in for the position; null when `point` is the position. */
+  fallbackName: string | null;
+}
+
+const AREA_STEP_METRES = 200;
+
+/** The position, else the area last picked or left on a map. */
+export function useArea(): Area {
+  const { status, point } = useLocation();
+  const centre = useStored('mapCentre');
+  const locating = status === 'locating';
+  const fallback = point || locating ? null : centre;
+  return {
+    point: useSteadyPoint(point ?? fallback, AREA_STEP_METRES),
+    locating,
+    fallbackName: fallback && (fallback.name ?? 'the last map centre'),
+  };
+}

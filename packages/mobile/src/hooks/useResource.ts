@@ -1,0 +1,132 @@
+// Loads a resource while its screen is showing, and falls back to its stored copy.
+import { SECOND, type Meta } from '@sydney-transit/shared';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { now } from '../services/clock';
+import { offlineFailure, type Failure } from '../services/failure';
+import type { Resource } from '../services/resource';
+import type { StoredReply } from '../services/storage/replySlots';
+import { useIsOffline } from '../stores/connection';
+import { getStored } from '../stores/stored';
+import { useIsShowing } from './useIsShowing';
+
+export interface ResourceStatus {
+  /** Null until there is a reply to show, like `receivedAt`. */
+  meta: Meta | null;
+  receivedAt: number | null;
+  /** Why the latest attempt failed; an earlier reply may still be showing. */
+  failure: Failure | null;
+  /** Waiting for a first answer, or for one that `refresh` asked for. */
+  loading: boolean;
+  /** Waiting for an answer that `refresh` asked for. */
+  refreshing: boolean;
+  /** The reply is from an earlier visit or attempt: show none of it as live. */
+  isOld: boolean;
+  refresh: () => void;
+}
+
+export interface ResourceState<Data> extends ResourceStatus {
+  data: Data | null;
+}
+
+interface Options<Data> {
+  refreshMs?: number;
+  /** Waits this long before loading a changed resource, as for typing. */
+  debounceMs?: number;
+  /** Shows the last resource's reply until the new one has answered. */
+  keepPrevious?: boolean;
+  /** Accepts the stored reply to a like request when this one has none. */
+  acceptsStored?: (reply: StoredReply<Data>) => boolean;
+}
+
+interface Outcome<Data> {
+  id: string;
+  attempt: number;
+  reply: StoredReply<Data> | null;
+  failure: Failure | null;
+}
+
+const RETRY_MS = 15 * SECOND;
+
+function storedReply<Data>(
+  { id, slot }: Resource<Data>,
+  accepts: Options<Data>['acceptsStored']
+): StoredReply<Data> | null {
+  const replies = (slot ? getStored(slot) : []) as StoredReply<Data>[];
+  return (
+    replies.find(reply => reply.id === id) ??
+    (accepts && replies.find(accepts)) ??
+    null
+  );
+}
+
+/** True on return to a screen whose polling had stopped for a while. */
+function isOverdue({ receivedAt }: StoredReply, refreshMs = Infinity): boolean {
+  return now() - receivedAt > 2 * refreshMs;
+}
+
+/** A null resource loads nothing. Each poll waits for the one before it. */
+export function useResource<Data>(
+  resource: Resource<Data> | null,
+  { refreshMs, debounceMs = 0, keepPrevious, acceptsStored }: Options<Data> = {}
+): ResourceState<Data> {
+  const offline = useIsOffline();
+  const active = useIsShowing() && !offline;
+  const [outcome, setOutcome] = useState<Outcome<Data> | null>(null);
+  const [attempt, setAttempt] = useState(0);
+  const id = resource?.id;
+  const load = useEffectEvent((signal: AbortSignal) => resource?.load(signal));
+
+  useEffect(() => {
+    if (id === undefined || !active) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const poll = async (): Promise<void> => {
+      const startedAt = Date.now();
+      let wait = refreshMs;
+      try {
+        const reply = (await load(signal)) ?? null;
+        if (!signal.aborted) setOutcome({ id, attempt, reply, failure: null });
+      } catch (error) {
+        if (signal.aborted) return;
+        const failure = error as Failure;
+        setOutcome(last => ({
+          id,
+          attempt,
+          failure,
+          reply: last?.id === id ? last.reply : null,
+        }));
+        if (failure.kind !== 'refused')
+          wait = Math.min(wait ?? RETRY_MS, RETRY_MS);
+      }
+      if (wait === undefined || signal.aborted) return;
+      timer = setTimeout(() => void poll(), startedAt + wait - Date.now());
+    };
+    let timer = setTimeout(() => void poll(), debounceMs);
+    return () => {
+      controller.abort();
+      clearTimeout(timer);
+    };
+  }, [id, active, attempt, refreshMs, debounceMs]);
+
+  const current = outcome?.id === id ? outcome : null;
+  const previous =
+    keepPrevious && resource && !current && !offline ? outcome : null;
+  const loaded = (current ?? previous)?.reply ?? null;
+  const reply = loaded ?? (resource && storedReply(resource, acceptsStored));
+  const failure =
+    offline && resource ? offlineFailure() : (current?.failure ?? null);
+  const refreshing =
+    !offline && current !== null && current.attempt !== attempt;
+  return {
+    data: reply?.data ?? null,
+    meta: reply?.meta ?? null,
+    receivedAt: reply?.receivedAt ?? null,
+    failure,
+    loading: refreshing || (resource !== null && !offline && !current),
+    refreshing,
+    isOld:
+      reply !== null &&
+      (reply !== loaded || failure !== null || isOverdue(reply, refreshMs)),
+    refresh: useCallback(() => setAttempt(count => count + 1), []),
+  };
+}

@@ -1,0 +1,102 @@
+// Five tabs, each with its own stack, under the place pickers.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { alertsScreens } from '../screens/alerts/routes';
+import { boardsScreens } from '../screens/boards/routes';
+import { driveScreens } from '../screens/drive/routes';
+import { placesScreens } from '../screens/places/routes';
+import { planScreens } from '../screens/plan/routes';
+import { zonesScreens } from '../screens/zones/routes';
+import { notifications } from '../services/platform/notifications';
+import { useTheme } from '../theme/useTheme';
+import { navigationRef, openInTab } from './openFromOutside';
+import { TABS } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+/** Screens draw their own headings. */
+const NO_HEADER = { headerShown: false };
+
+function screensOf(
+  components: Record<string, ComponentType<never>>
+): ReactElement[] {
+  return Object.entries(components).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component as ComponentType}
+    />
+  ));
+}
+
+const TAB_SCREENS = screensOf({
+  ...planScreens,
+  ...boardsScreens,
+  ...driveScreens,
+  ...zonesScreens,
+  ...alertsScreens,
+});
+
+function TabStacks(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={NO_HEADER}
+      tabBar={props => <TabBar {...props} />}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={`${name}Tab`}>
+          {() => (
+            <Stack.Navigator initialRouteName={name} screenOptions={NO_HEADER}>
+              {TAB_SCREENS}
+            </Stack.Navigator>
+          )}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function openTappedNotifications(): () => void {
+  return notifications.onOpen(target => {
+    if (target.kind === 'alert')
+      openInTab('Alerts', 'AlertDetail', { alert: target.alert });
+  });
+}
+
+export function Navigator(): ReactElement {
+  const { dark, colours } = useTheme();
+  const [ready, setReady] = useState(false);
+  useEffect(() => (ready ? openTappedNotifications() : undefined), [ready]);
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{
+        ...base,
+        colors: { ...base.colors, background: colours.ground },
+      }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={TabStacks} />
+        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          {screensOf(placesScreens)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

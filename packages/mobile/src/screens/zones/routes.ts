@@ -1,0 +1,7 @@
+// The loading zones' screens.
+
+import { NotBuilt } from '../NotBuilt';
+
+export type ZonesRoutes = { LoadingZones: undefined };
+
+export const zonesScreens = { LoadingZones: NotBuilt };

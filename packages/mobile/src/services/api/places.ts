@@ -1,0 +1,17 @@
+// The backend's gazetteer.
+import { formatPoint, type Place, type Point } from '@sydney-transit/shared';
+import { defineResource, type Resource } from '../resource';
+
+export function placeSearchResource(
+  text: string,
+  near: Point | null
+): Resource<Place[]> {
+  return defineResource('/places', {
+    q: text,
+    near: near ? formatPoint(near) : undefined,
+  });
+}
+
+export function placeAtResource(point: Point): Resource<Place[]> {
+  return defineResource('/places', { near: formatPoint(point) });
+}

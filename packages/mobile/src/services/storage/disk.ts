@@ -1,0 +1,31 @@
+// The phone's storage, with writes applied in the order that they were made.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+function inTurn(write: () => Promise<void>): Promise<void> {
+  const done = lastWrite.then(write);
+  lastWrite = done.catch(() => {});
+  return done;
+}
+
+/** Null when the key is absent or cannot be read. */
+export function readKey(key: string): Promise<string | null> {
+  return AsyncStorage.getItem(key).catch(() => null);
+}
+
+/** Null removes the key. */
+export function writeKey(key: string, text: string | null): Promise<void> {
+  return inTurn(() =>
+    text === null
+      ? AsyncStorage.removeItem(key)
+      : AsyncStorage.setItem(key, text)
+  );
+}
+
+export function removeKeysExcept(kept: string[]): Promise<void> {
+  return inTurn(async () => {
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.removeMany(keys.filter(key => !kept.includes(key)));
+  });
+}

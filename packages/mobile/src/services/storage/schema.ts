@@ -1,0 +1,113 @@
+// Everything that the app stores. Nothing else may write to the phone's storage.
+import {
+  DEFAULT_WALK_LIMIT,
+  SAVED_PLACE_KINDS,
+  TIME_MODES,
+  TRANSIT_MODES,
+  WALK_LIMITS,
+  type FavouriteBus,
+  type FavouriteStop,
+  type FollowedLine,
+  type Place,
+  type Point,
+  type Preferences,
+  type RecentTrip,
+  type SavedPlace,
+} from '@sydney-transit/shared';
+import {
+  isFlag,
+  isNumber,
+  isText,
+  isTime,
+  listOf,
+  oneOf,
+  optional,
+  shaped,
+} from './guards';
+import { PUSH_SLOTS } from './pushSlots';
+import { REPLY_SLOTS } from './replySlots';
+import { listSlot, valueSlot } from './slot';
+
+/** Part of every key. A change of shape takes a new number and a migration. */
+export const STORAGE_VERSION = 1;
+
+const point = { lat: isNumber, lon: isNumber };
+const isPlace = shaped({ name: isText, ...point });
+const isMode = oneOf(TRANSIT_MODES);
+const APART = { holdsSamples: true };
+
+export const SLOTS = {
+  installId: valueSlot('', value => /^[\da-f-]{36}$/.test(String(value))),
+  onStandIn: valueSlot(false, isFlag),
+  /** The server's clock less the phone's, in milliseconds. */
+  clockOffset: valueSlot(0, isNumber),
+  lastContactAt: valueSlot<number | null>(null, isNumber),
+  preferences: valueSlot<Preferences>(
+    {
+      defaultModes: [...TRANSIT_MODES],
+      maxWalk: DEFAULT_WALK_LIMIT,
+      notificationsOn: true,
+      quietStart: null,
+      quietEnd: null,
+    },
+    shaped({
+      defaultModes: listOf(isMode),
+      maxWalk: oneOf(WALK_LIMITS),
+      notificationsOn: isFlag,
+      quietStart: optional(isText),
+      quietEnd: optional(isText),
+    })
+  ),
+  /** Where a map was last left, or the area last picked; named if picked. */
+  mapCentre: valueSlot<(Point & { name?: string }) | null>(
+    null,
+    shaped({ ...point, name: optional(isText) })
+  ),
+  recentDestinations: listSlot<Place>(isPlace, APART),
+  savedPlaces: listSlot<SavedPlace>(
+    shaped({
+      id: isText,
+      kind: oneOf(SAVED_PLACE_KINDS),
+      label: isText,
+      address: isText,
+      ...point,
+    }),
+    APART
+  ),
+  recentTrips: listSlot<RecentTrip>(
+    shaped({
+      id: isText,
+      fromPlace: isPlace,
+      toPlace: isPlace,
+      timeMode: oneOf(TIME_MODES),
+      modes: listOf(isMode),
+      usedAt: isTime,
+    }),
+    APART
+  ),
+  favouriteStops: listSlot<FavouriteStop>(
+    shaped({ stopId: isText, name: isText, label: optional(isText) }),
+    APART
+  ),
+  favouriteBuses: listSlot<FavouriteBus>(
+    shaped({
+      id: isText,
+      stopId: isText,
+      stopName: isText,
+      routeName: isText,
+      headsign: isText,
+      mode: isMode,
+      label: optional(isText),
+    }),
+    APART
+  ),
+  followedLines: listSlot<FollowedLine>(
+    shaped({ lineId: isText, name: isText }),
+    APART
+  ),
+  ...PUSH_SLOTS,
+  ...REPLY_SLOTS,
+};
+
+export type SlotName = keyof typeof SLOTS;
+export type Stored = { [Name in SlotName]: (typeof SLOTS)[Name]['initial'] };

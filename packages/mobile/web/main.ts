@@ -1,0 +1,8 @@
+// The browser preview's entry point.
+import { AppRegistry } from 'react-native';
+import { App } from '../src/App';
+
+AppRegistry.registerComponent('Preview', () => App);
+AppRegistry.runApplication('Preview', {
+  rootTag: document.getElementById('root'),
+});
