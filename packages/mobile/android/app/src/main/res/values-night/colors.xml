@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#62B0FF</color>
+</resources>

@@ -1,0 +1,129 @@
+// What is asked of notifee, and how taps come back.
+const alert = { id: 'a1', title: 'T1 <closed>', lines: ['T1'] };
+const notice = {
+  id: 'alert-a1',
+  channel: 'alerts',
+  title: 'T1 <closed>',
+  body: 'Park & Ride\nis open',
+  target: { kind: 'alert', alert },
+};
+
+function loadOn(platform) {
+  jest.resetModules();
+  require('react-native').Platform.OS = platform;
+  const { default: notifee, ...constants } = require('@notifee/react-native');
+  notifee.getInitialNotification.mockResolvedValue(null);
+  return {
+    notifee,
+    ...constants,
+    ...require('../../src/services/platform/notifications'),
+  };
+}
+
+test.each([
+  ['android', 'T1 &lt;closed&gt;', 'Park &amp; Ride<br>is open'],
+  ['ios', notice.title, notice.body],
+])('text stays text on %s', async (platform, title, body) => {
+  const { notifee, notifications } = loadOn(platform);
+  await notifications.show(notice);
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    title,
+    body,
+  });
+});
+
+test.each([notice.body, ''])(
+  "notifee's own validation accepts a body of %j",
+  async body => {
+    const { notifee, notifications } = loadOn('android');
+    const validator = name =>
+      require(`@notifee/react-native/dist/validators/${name}`).default;
+    await notifications.show({ ...notice, body });
+    const channel = validator('validateAndroidChannel')(
+      notifee.createChannel.mock.lastCall[0]
+    );
+    const shown = validator('validateNotification')(
+      notifee.displayNotification.mock.lastCall[0]
+    );
+    expect(shown.android.channelId).toBe(channel.id);
+  }
+);
+
+test.each([
+  ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE', true],
+  ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE', false],
+])(
+  'with exact alarms %s, Android schedules by %s',
+  async (setting, type, onTime) => {
+    const { notifee, notifications, AlarmType, AndroidNotificationSetting } =
+      loadOn('android');
+    notifee.getNotificationSettings.mockResolvedValue({
+      android: { alarm: AndroidNotificationSetting[setting] },
+    });
+    const at = Date.now() + 3_600_000;
+    await notifications.schedule(notice, at);
+    expect(notifee.createTriggerNotification.mock.lastCall[1]).toMatchObject({
+      timestamp: at,
+      alarmManager: { type: AlarmType[type] },
+    });
+    expect(await notifications.firesOnTime()).toBe(onTime);
+  }
+);
+
+test('a time that has passed is shown at once', async () => {
+  const { notifee, notifications } = loadOn('ios');
+  await notifications.schedule(notice, Date.now() - 1);
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['NOT_DETERMINED', false],
+  ['DENIED', false],
+  ['AUTHORIZED', true],
+])('%s is permitted: %s', async (status, permitted) => {
+  const { notifee, notifications, AuthorizationStatus } = loadOn('ios');
+  notifee.requestPermission.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+  expect(await notifications.requestPermission()).toBe(permitted);
+});
+
+describe('taps', () => {
+  async function showOne() {
+    const loaded = loadOn('android');
+    const { notifee, EventType } = loaded;
+    loaded.listenForNotificationTaps();
+    await loaded.notifications.show(notice);
+    const [notification] = notifee.displayNotification.mock.lastCall;
+    const report = (listener, type) =>
+      notifee[listener].mock.lastCall[0]({
+        type: EventType[type],
+        detail: { notification },
+      });
+    return { ...loaded, notification, report, opened: jest.fn() };
+  }
+
+  test('a tap opens its target, and a dismissal does not', async () => {
+    const { notifications, report, opened } = await showOne();
+    notifications.onOpen(opened);
+    report('onForegroundEvent', 'DISMISSED');
+    expect(opened).not.toHaveBeenCalled();
+    report('onForegroundEvent', 'PRESS');
+    expect(opened.mock.calls).toEqual([[notice.target]]);
+  });
+
+  test.each([[['event']], [['launch']], [['event', 'launch']]])(
+    'a cold start reported by %j opens once',
+    async reports => {
+      const { notifee, notifications, notification, report, opened } =
+        await showOne();
+      if (reports.includes('event')) await report('onBackgroundEvent', 'PRESS');
+      if (reports.includes('launch'))
+        notifee.getInitialNotification.mockResolvedValue({ notification });
+      notifications.onOpen(opened);
+      await new Promise(setImmediate);
+      expect(opened.mock.calls).toEqual([[notice.target]]);
+    }
+  );
+});

@@ -1,0 +1,174 @@
+// Checks all of the phone build that needs neither Xcode nor the Android SDK.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const mobile = path.join(root, 'packages/mobile');
+const scratch = mkdtempSync(path.join(tmpdir(), 'phone-build-'));
+
+const PLATFORMS = ['android', 'ios'];
+const BYTECODE_LIMIT = 5_000_000;
+const BACKEND = 'https://backend.test';
+const SECRET = 'a-key-that-stays-out-of-bundles';
+const HERMES_FOLDER =
+  { darwin: 'osx-bin', win32: 'win64-bin' }[process.platform] ?? 'linux64-bin';
+
+const run = promisify(execFile);
+const read = (...parts) => readFileSync(path.join(...parts), 'utf8');
+
+function reactNative(args, settings = {}) {
+  const cli = path.join(root, 'node_modules/react-native/cli.js');
+  return run(process.execPath, [cli, ...args], {
+    cwd: mobile,
+    env: { ...process.env, ...settings },
+  });
+}
+
+/** Every path by which a native project reaches out of its own folder. */
+function checkPaths() {
+  const projects = [
+    ['android', 'settings.gradle'],
+    ['android/app', 'build.gradle'],
+    ['ios', 'SydneyTransit.xcodeproj/project.pbxproj'],
+    ['ios', 'Podfile'],
+  ];
+  for (const [folder, file] of projects) {
+    const paths = read(mobile, folder, file).match(/(?<=["'])\.\.\/[^"']+/g);
+    assert(paths, `${folder}/${file} names no path`);
+    for (const named of paths) {
+      const target = path.join(
+        mobile,
+        folder,
+        named.replace('%OS-BIN%', HERMES_FOLDER)
+      );
+      assert(existsSync(target), `${folder}/${file}: ${named} is missing`);
+    }
+  }
+}
+
+function checkFonts() {
+  const plist = read(mobile, 'ios/SydneyTransit/Info.plist');
+  const project = read(mobile, 'ios/SydneyTransit.xcodeproj/project.pbxproj');
+  const fonts = readdirSync(path.join(mobile, 'src/assets/fonts')).filter(
+    file => file.endsWith('.ttf')
+  );
+  for (const font of fonts) {
+    assert(plist.includes(font), `Info.plist lacks ${font}`);
+    assert(project.includes(`${font} in Resources`), `Xcode lacks ${font}`);
+  }
+}
+
+function hasPodspec(library) {
+  const folder = path.join(root, 'node_modules', library);
+  return (
+    existsSync(folder) &&
+    readdirSync(folder).some(file => file.endsWith('.podspec'))
+  );
+}
+
+async function checkAutolinking() {
+  const linked = JSON.parse(
+    (await reactNative(['config'])).stdout
+  ).dependencies;
+  const libraries = Object.keys(
+    JSON.parse(read(mobile, 'package.json')).dependencies
+  ).filter(hasPodspec);
+  assert(libraries.includes('react-native-maps'), 'No native libraries found');
+  for (const library of libraries) {
+    for (const platform of PLATFORMS) {
+      assert(
+        linked[library]?.platforms[platform],
+        `${library} is not linked on ${platform}`
+      );
+    }
+  }
+}
+
+async function checkCodegen(platform) {
+  const output = path.join(scratch, `codegen-${platform}`);
+  await reactNative([
+    'codegen',
+    '--platform',
+    platform,
+    '--outputPath',
+    output,
+  ]);
+  const files = readdirSync(output, { recursive: true });
+  assert(
+    files.some(file => file.includes('RNCGeolocation')),
+    `Codegen missed the libraries on ${platform}`
+  );
+}
+
+/** Bundles as Gradle and Xcode do for Hermes, which needs no minifying. */
+async function bundle(platform, backend) {
+  const output = path.join(scratch, `${platform}.js`);
+  const options = `--platform ${platform} --dev false --minify false --entry-file index.js`;
+  await reactNative(
+    ['bundle', ...options.split(' '), '--bundle-output', output],
+    {
+      API_BASE_URL: backend,
+      GOOGLE_MAPS_API_KEY: SECRET,
+      TFNSW_API_KEY: SECRET,
+    }
+  );
+  return output;
+}
+
+async function checkRelease(platform) {
+  const source = await bundle(platform, BACKEND);
+  const text = read(source);
+  assert(text.includes(BACKEND), `The ${platform} bundle lacks API_BASE_URL`);
+  assert(!text.includes(SECRET), `The ${platform} bundle holds a key`);
+  const hermesc = path.join(
+    root,
+    'node_modules/hermes-compiler/hermesc',
+    HERMES_FOLDER,
+    'hermesc'
+  );
+  const bytecode = `${source}.hbc`;
+  // With a source map, as in a real release, debug tables stay out of the bytecode.
+  await run(hermesc, [
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-emit-binary',
+    '-out',
+    bytecode,
+    source,
+  ]);
+  const { size } = statSync(bytecode);
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode`);
+  assert(size < BYTECODE_LIMIT, `The ${platform} bytecode is over 5 MB`);
+}
+
+function checkRefusal() {
+  return assert.rejects(
+    bundle('android', 'http://backend.test'),
+    ({ stdout, stderr }) =>
+      `${stdout}${stderr}`.includes('API_BASE_URL must be an https://')
+  );
+}
+
+try {
+  checkPaths();
+  checkFonts();
+  await Promise.all([checkAutolinking(), ...PLATFORMS.map(checkCodegen)]);
+  await Promise.all(PLATFORMS.map(checkRelease));
+  await checkRefusal();
+  console.log('Paths, fonts, autolinking, codegen and release bundles pass.');
+} finally {
+  rmSync(scratch, { recursive: true, force: true });
+}
