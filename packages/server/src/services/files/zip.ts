@@ -1,0 +1,86 @@
+// Opens a zip file and streams its entries without unpacking them to disk.
+import type { Readable } from 'node:stream';
+import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
+import { InputError, messageOf } from '../../errors';
+
+export interface ZipEntry {
+  /** With its folders, as in `feed/stops.txt`. */
+  name: string;
+  /** Unzipped. An entry that turns out larger fails as it is read. */
+  size: number;
+  /** Throws an InputError when the data is damaged. */
+  chunks(): AsyncGenerator<Buffer>;
+}
+
+export interface Zip {
+  /** Files only, without those that macOS adds. */
+  entries: ZipEntry[];
+  close(): void;
+}
+
+const MAX_ENTRIES = 10_000;
+const NOT_CONTENT = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+
+const open = promisify<string, yauzl.Options, ZipFile>(yauzl.open);
+
+async function* chunksOf(
+  file: string,
+  zip: ZipFile,
+  entry: Entry
+): AsyncGenerator<Buffer> {
+  try {
+    const stream = await promisify<Entry, Readable>(
+      zip.openReadStream.bind(zip)
+    )(entry);
+    let checksum = 0;
+    for await (const chunk of stream as AsyncIterable<Buffer>) {
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+    if (checksum !== entry.crc32) throw new Error('its checksum is wrong');
+  } catch (error) {
+    throw new InputError(
+      `${file}: ${entry.fileName} is damaged (${messageOf(error)})`
+    );
+  }
+}
+
+function listEntries(zip: ZipFile): Promise<Entry[]> {
+  return new Promise((resolve, reject) => {
+    if (zip.entryCount > MAX_ENTRIES)
+      throw new Error(`it holds more than ${MAX_ENTRIES} files`);
+    const entries: Entry[] = [];
+    zip.on('entry', (entry: Entry) => {
+      if (!NOT_CONTENT.test(entry.fileName)) entries.push(entry);
+      zip.readEntry();
+    });
+    zip.on('end', () => resolve(entries));
+    zip.on('error', reject);
+    zip.readEntry();
+  });
+}
+
+/** The caller closes it. Every fault in the file is an InputError. */
+export async function openZip(file: string): Promise<Zip> {
+  let opened: ZipFile | undefined;
+  try {
+    const zip = await open(file, { lazyEntries: true, autoClose: false });
+    opened = zip;
+    const entries = (await listEntries(zip)).map(entry => ({
+      name: entry.fileName,
+      size: entry.uncompressedSize,
+      chunks: () => chunksOf(file, zip, entry),
+    }));
+    return { entries, close: () => zip.close() };
+  } catch (error) {
+    opened?.close();
+    const isMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
+    throw new InputError(
+      isMissing
+        ? `${file}: no such file`
+        : `${file}: not a zip file, or cut short (${messageOf(error)})`
+    );
+  }
+}
