@@ -1,9 +1,53 @@
+// The outside sources that features read, each absent when it has no key.
+import { mkdir } from 'node:fs/promises';
 import type { Feature, ServerContext } from '../../features/feature';
+import { FeedSource } from './feedSource';
+import { openFuelCheck, type FuelCheck } from './fuelCheckClient';
+import { TfnswClient } from './tfnswClient';
+
+/** For `notConfigured` and `missingSetup`, wherever `tfnsw` is needed. */
+export const TFNSW_KEY_FIX =
+  'Set TFNSW_API_KEY for timetables, live transit, alerts and car park counts (free at opendata.transport.nsw.gov.au)';
+
 export interface Providers extends Feature {
+  tfnsw: FeedSource | null;
+  fuelCheck: FuelCheck | null;
+  /** Makes the next read of each feed wait for a fresh fetch. */
   expireCopies(): void;
 }
+
+export function providersOver(
+  tfnsw: FeedSource | null,
+  fuelCheck: FuelCheck | null,
+  client: TfnswClient | null = null
+): Providers {
+  return {
+    endpoints: [],
+    tfnsw,
+    fuelCheck,
+    expireCopies: () => tfnsw?.expireCopies(),
+    health: () => ({
+      feeds: tfnsw?.health() ?? {},
+      quota: client?.usage() ?? null,
+    }),
+    missingSetup: () => (tfnsw ? [] : [TFNSW_KEY_FIX]),
+    close() {
+      tfnsw?.close();
+      client?.close();
+    },
+  };
+}
+
 export async function openProviders(
-  _context: ServerContext
+  context: ServerContext
 ): Promise<Providers> {
-  return { endpoints: [], expireCopies() {} };
+  await mkdir(context.dataDir, { recursive: true });
+  const client = context.settings.TFNSW_API_KEY
+    ? new TfnswClient(context)
+    : null;
+  return providersOver(
+    client && new FeedSource(client, context),
+    openFuelCheck(context),
+    client
+  );
 }

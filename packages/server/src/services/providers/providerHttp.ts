@@ -1,0 +1,150 @@
+// One HTTP call to a provider, with limits on its time and size. Failures are
+// reworded, because the library's errors hold the request and so the key.
+import { Writable, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { HOUR, SECOND } from '@sydney-transit/shared';
+import axios, { type AxiosResponse } from 'axios';
+import { ProviderError, type FailureKind } from './providerError';
+
+export const MEGABYTE = 2 ** 20;
+const MAX_REDIRECTS = 3;
+const SILENCE_LIMIT_MS = 30 * SECOND;
+
+export interface ProviderCall {
+  baseUrl: string;
+  path: string;
+  method?: 'GET' | 'HEAD';
+  /** Sent to `baseUrl`'s origin alone, never on to another by a redirect. */
+  headers: Record<string, string>;
+  /** For the whole call, body included. */
+  timeoutMs: number;
+  maxBytes: number;
+  signal: AbortSignal;
+  /** `total` is 0 when the provider does not state a length. */
+  onProgress?(done: number, total: number): void;
+}
+
+export interface ProviderReply {
+  lastModified: string | null;
+}
+
+function failureKindOf({ status, headers }: AxiosResponse): FailureKind {
+  const detail = String(headers['x-error-detail']);
+  if (/over quota/i.test(detail)) return 'quotaSpent';
+  if (status === 429 || /over rate/i.test(detail)) return 'rateLimited';
+  return status === 401 || status === 403 ? 'refused' : 'failed';
+}
+
+const MEANINGS: Record<FailureKind, string> = {
+  quotaSpent: ' (the quota is spent)',
+  rateLimited: ' (over the rate limit)',
+  refused: ' (the key was refused)',
+  failed: '',
+};
+
+function refusalOf(response: AxiosResponse): ProviderError {
+  const kind = failureKindOf(response);
+  const asked = Number(response.headers['retry-after']) * SECOND || 0;
+  return new ProviderError(
+    kind,
+    `the provider answered ${response.status}${MEANINGS[kind]}`,
+    Math.min(asked, HOUR)
+  );
+}
+
+function send(
+  call: ProviderCall,
+  signal: AbortSignal
+): Promise<AxiosResponse<Readable>> {
+  const { origin } = new URL(call.baseUrl);
+  const ownHeaders = Object.keys(call.headers).map(name => name.toLowerCase());
+  return axios.request<Readable>({
+    baseURL: call.baseUrl,
+    url: call.path,
+    method: call.method,
+    headers: call.headers,
+    signal,
+    timeout: SILENCE_LIMIT_MS,
+    responseType: 'stream',
+    validateStatus: null,
+    maxRedirects: MAX_REDIRECTS,
+    beforeRedirect(options) {
+      const next = options as { href: string; headers: object };
+      if (new URL(next.href).origin === origin) return;
+      next.headers = Object.fromEntries(
+        Object.entries(next.headers).filter(
+          ([name]) => !ownHeaders.includes(name.toLowerCase())
+        )
+      );
+    },
+  });
+}
+
+async function* metered(
+  response: AxiosResponse<Readable>,
+  call: ProviderCall
+): AsyncGenerator<Buffer> {
+  const total = Number(response.headers['content-length']) || 0;
+  let done = 0;
+  for await (const chunk of response.data as AsyncIterable<Buffer>) {
+    done += chunk.length;
+    if (Math.max(done, total) > call.maxBytes) {
+      const limit = call.maxBytes / MEGABYTE;
+      throw new ProviderError('failed', `the answer is over ${limit} MB`);
+    }
+    call.onProgress?.(done, total);
+    yield chunk;
+  }
+}
+
+function reworded(error: unknown, timedOut: boolean): ProviderError {
+  if (error instanceof ProviderError) return error;
+  const { code = 'unknown' } = error as { code?: string };
+  return new ProviderError(
+    'failed',
+    timedOut ? 'the call timed out' : `the call failed (${code})`
+  );
+}
+
+/** Streams a successful answer's body into the sink that `openSink` gives. */
+export async function callProvider(
+  call: ProviderCall,
+  openSink: () => Writable
+): Promise<ProviderReply> {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, call.timeoutMs);
+  call.signal.addEventListener('abort', abort);
+  try {
+    call.signal.throwIfAborted();
+    const response = await send(call, controller.signal);
+    if (response.status !== 200) {
+      response.data.destroy();
+      throw refusalOf(response);
+    }
+    await pipeline(metered(response, call), openSink());
+    const lastModified = response.headers['last-modified'] as
+      string | undefined;
+    return { lastModified: lastModified ?? null };
+  } catch (error) {
+    throw reworded(error, controller.signal.aborted && !call.signal.aborted);
+  } finally {
+    clearTimeout(timer);
+    call.signal.removeEventListener('abort', abort);
+  }
+}
+
+export async function fetchFromProvider(
+  call: ProviderCall
+): Promise<ProviderReply & { body: Buffer }> {
+  const chunks: Buffer[] = [];
+  const gather = (): Writable =>
+    new Writable({
+      write(chunk: Buffer, _encoding, done) {
+        chunks.push(chunk);
+        done();
+      },
+    });
+  const reply = await callProvider(call, gather);
+  return { ...reply, body: Buffer.concat(chunks) };
+}
