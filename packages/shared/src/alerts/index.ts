@@ -1,1 +1,3 @@
-export {};
+export * from './following';
+export * from './listing';
+export * from './quietHours';

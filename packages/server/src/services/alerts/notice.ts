@@ -1,0 +1,62 @@
+// A provider's notice, with the periods and places that an `Alert` leaves out.
+import { toIso, type Alert } from '@sydney-transit/shared';
+
+/** Instants. `to` is Infinity until further notice. */
+export interface Period {
+  from: number;
+  to: number;
+}
+
+/** What a notice is about. A leg must match every field that is present. */
+export interface Subject {
+  lineId?: string;
+  /** A stop and, for a station, its platforms. */
+  stopIds?: string[];
+  gtfsTripId?: string;
+}
+
+/** One of the provider's repeats of a notice. */
+export interface Occurrence {
+  periods: Period[];
+  subjects: Subject[];
+}
+
+export interface Notice {
+  summary: Omit<Alert, 'activeFrom' | 'activeTo'>;
+  occurrences: Occurrence[];
+}
+
+export function alertDuring({ summary }: Notice, { from, to }: Period): Alert {
+  return {
+    ...summary,
+    activeFrom: toIso(from),
+    activeTo: to === Infinity ? null : toIso(to),
+  };
+}
+
+/** In order, with those that touch or overlap joined. */
+export function periodsOf({ occurrences }: Notice): Period[] {
+  const joined: Period[] = [];
+  const periods = occurrences.flatMap(occurrence => occurrence.periods);
+  for (const period of periods.sort((a, b) => a.from - b.from)) {
+    const last = joined.at(-1);
+    if (last && period.from <= last.to) last.to = Math.max(last.to, period.to);
+    else joined.push({ ...period });
+  }
+  return joined;
+}
+
+/** Over the period in force or else the next; undefined once all have ended. */
+export function alertAt(notice: Notice, now: number): Alert | undefined {
+  const period = periodsOf(notice).find(({ to }) => to > now);
+  return period && alertDuring(notice, period);
+}
+
+export function noticeOf({ activeFrom, activeTo, ...summary }: Alert): Notice {
+  const period = {
+    from: Date.parse(activeFrom),
+    to: activeTo === null ? Infinity : Date.parse(activeTo),
+  };
+  const subjects = summary.lines.map(lineId => ({ lineId }));
+  return { summary, occurrences: [{ periods: [period], subjects }] };
+}
