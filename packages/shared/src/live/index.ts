@@ -1,1 +1,4 @@
-export {};
+// The rules of live transit: delays, staleness, refreshing and favourites.
+export * from './delay';
+export * from './departures';
+export * from './freshness';

@@ -1,0 +1,56 @@
+// How late a service is, and the words for it.
+import type { IsoTime } from '../model/api';
+import { SECOND } from '../time/sydney';
+
+export interface Punctuality {
+  state: 'onTime' | 'late' | 'early' | 'scheduled' | 'cancelled';
+  /** Negative when early; null when cancelled or with no prediction. */
+  delayMinutes: number | null;
+  /** "on time", "+5 min", "2 min early", "scheduled" or "cancelled". */
+  label: string;
+}
+
+/** A board's row or a trip's call. */
+export interface TimedCall {
+  plannedTime: IsoTime;
+  estimatedTime: IsoTime | null;
+  cancelled: boolean;
+}
+
+/** Null when there is no prediction: an unknown delay is never zero. */
+export function delaySecondsOf(
+  planned: IsoTime,
+  estimated: IsoTime | null
+): number | null {
+  if (estimated === null) return null;
+  return (Date.parse(estimated) - Date.parse(planned)) / SECOND;
+}
+
+/** Only whole minutes count, so 59 s either way is on time. */
+export function punctualityOfDelay(delaySeconds: number | null): Punctuality {
+  if (delaySeconds === null) {
+    return { state: 'scheduled', delayMinutes: null, label: 'scheduled' };
+  }
+  const delayMinutes = Math.trunc(delaySeconds / 60);
+  if (delayMinutes > 0) {
+    return { state: 'late', delayMinutes, label: `+${delayMinutes} min` };
+  }
+  if (delayMinutes < 0) {
+    const label = `${-delayMinutes} min early`;
+    return { state: 'early', delayMinutes, label };
+  }
+  return { state: 'onTime', delayMinutes: 0, label: 'on time' };
+}
+
+export function punctualityOf(call: TimedCall): Punctuality {
+  return call.cancelled
+    ? { state: 'cancelled', delayMinutes: null, label: 'cancelled' }
+    : punctualityOfDelay(delaySecondsOf(call.plannedTime, call.estimatedTime));
+}
+
+/** The instant of the estimate, or of the plan where there is none. */
+export function expectedAt(
+  call: Pick<TimedCall, 'plannedTime' | 'estimatedTime'>
+): number {
+  return Date.parse(call.estimatedTime ?? call.plannedTime);
+}
