@@ -84,7 +84,7 @@ async function checkAutolinking() {
   ).dependencies;
   const libraries = Object.keys(
     JSON.parse(read(mobile, 'package.json')).dependencies
-  ).filter(hasPodspec);
+  ).filter(library => library !== 'react-native' && hasPodspec(library));
   assert(libraries.includes('react-native-maps'), 'No native libraries found');
   for (const library of libraries) {
     for (const platform of PLATFORMS) {
