@@ -1,3 +1,4 @@
 export * from './following';
 export * from './listing';
 export * from './quietHours';
+export * from './relay';

@@ -1,0 +1,33 @@
+// GET /lines: the lines that can be followed.
+import { toIso, type Line } from '@sydney-transit/shared';
+import { z } from 'zod';
+import type { Clock } from '../config/clock';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { searchParameter } from '../http/parameters';
+import { transitMode } from '../http/schemas';
+import type { Lines } from '../services/alerts/lines';
+
+const lineSchema = z.object({
+  lineId: z.string(),
+  name: z.string(),
+  mode: transitMode,
+  colour: z.string().nullable(),
+  description: z.string(),
+}) satisfies z.ZodType<Line>;
+
+export function linesEndpoint(lines: () => Lines, clock: Clock): Endpoint {
+  return defineEndpoint({
+    method: 'get',
+    path: '/lines',
+    summary:
+      'Lines by number, place, operator or mode; with no text, all but buses and coaches',
+    query: z.object({
+      q: z.preprocess(text => text || undefined, searchParameter.optional()),
+    }),
+    data: z.array(lineSchema),
+    handle: ({ query }) => ({
+      data: lines().search(query.q ?? ''),
+      meta: { updatedAt: toIso(clock.now()), source: 'scheduled' },
+    }),
+  });
+}

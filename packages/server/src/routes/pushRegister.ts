@@ -1,0 +1,42 @@
+// POST /push/register: sets the lines whose alerts an install is sent.
+import { MAX_FOLLOWED_LINES, toIso } from '@sydney-transit/shared';
+import { z } from 'zod';
+import type { Clock } from '../config/clock';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { idParameter } from '../http/parameters';
+import type { AlertBoard } from '../services/alerts/alertBoard';
+import type { Registrations } from '../services/push/registrations';
+
+export function pushRegisterEndpoint(
+  registrations: Registrations,
+  board: AlertBoard,
+  clock: Clock
+): Endpoint {
+  return defineEndpoint({
+    method: 'post',
+    path: '/push/register',
+    summary:
+      'Sets the followed lines. Needs the token, once that has been used',
+    bearer: true,
+    body: z.object({
+      lines: z
+        .array(idParameter)
+        .max(MAX_FOLLOWED_LINES, `at most ${MAX_FOLLOWED_LINES} lines`),
+    }),
+    data: z.object({ pushToken: z.string() }),
+    async handle({ installId, bearerToken: token, body, signal }) {
+      // What is already in the feed must be in the log first, as backlog.
+      await board.read();
+      // A caller that gave up may since have registered again, or deleted its data.
+      if (signal.aborted) return null;
+      const pushToken = registrations.register(
+        { installId, token },
+        body.lines
+      );
+      return {
+        data: { pushToken },
+        meta: { updatedAt: toIso(clock.now()), source: 'live' },
+      };
+    },
+  });
+}
