@@ -1,7 +1,14 @@
+// `import car-parks`: replaces the off-street garages with those in a file.
+import { formatCount } from '@sydney-transit/shared';
+import { StoredJson } from '../services/files/storedJson';
+import { GARAGES, readGarages } from '../services/parking/garages';
 import type { JobContext } from './job';
+
 export async function importCarParks(
-  _file: string,
-  _job: JobContext
+  file: string,
+  job: JobContext
 ): Promise<void> {
-  throw new Error('Not built yet');
+  const garages = await readGarages(file);
+  await new StoredJson(job.dataDir, GARAGES).write(garages);
+  job.report(`Imported ${formatCount(garages.length, 'car park')}.`);
 }

@@ -1,7 +1,16 @@
+// `import rest-areas`: replaces the rest areas with those in a file.
+import { formatCount, toIso } from '@sydney-transit/shared';
+import { StoredJson } from '../services/files/storedJson';
+import { readRestAreas } from '../services/restAreas/restAreaFile';
+import { REST_AREAS } from '../services/restAreas/restAreaStore';
 import type { JobContext } from './job';
+
 export async function importRestAreas(
-  _file: string,
-  _job: JobContext
+  file: string,
+  job: JobContext
 ): Promise<void> {
-  throw new Error('Not built yet');
+  const areas = await readRestAreas(file);
+  const importedAt = toIso(job.clock.now());
+  await new StoredJson(job.dataDir, REST_AREAS).write({ importedAt, areas });
+  job.report(`Imported ${formatCount(areas.length, 'rest area')}.`);
 }

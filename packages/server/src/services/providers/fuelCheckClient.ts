@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../features/feature';
 import { ProviderError } from './providerError';
 import { MEGABYTE, fetchFromProvider } from './providerHttp';
+import { parseJson } from './readJson';
 
 const TOKEN_PATH =
   '/oauth/client_credential/accesstoken?grant_type=client_credentials';
@@ -18,7 +19,9 @@ const tokenSchema = z.object({
 });
 
 export interface FuelCheck {
-  /** The body of the all-prices call. */
+  /** Gets a token, unless the one at hand is still good. */
+  signIn(signal: AbortSignal): Promise<void>;
+  /** The body of the all-prices call. Sign in first. */
   fetchPrices(signal: AbortSignal): Promise<Uint8Array>;
 }
 
@@ -32,7 +35,7 @@ function requestTimestamp(instant: number): string {
 
 function readToken(body: Buffer): z.infer<typeof tokenSchema> {
   try {
-    return tokenSchema.parse(JSON.parse(body.toString()));
+    return tokenSchema.parse(parseJson(body));
   } catch {
     throw new ProviderError('failed', 'the sign-in gave no token');
   }
@@ -49,7 +52,7 @@ export function openFuelCheck({
   const credentials = Buffer.from(`${key}:${secret}`).toString('base64');
   let token = { value: '', renewAt: -Infinity };
 
-  const signIn = async (signal: AbortSignal): Promise<void> => {
+  const renewToken = async (signal: AbortSignal): Promise<void> => {
     const headers = { Authorization: `Basic ${credentials}` };
     const reply = await fetchFromProvider({
       ...call,
@@ -77,20 +80,20 @@ export function openFuelCheck({
   };
 
   return {
+    async signIn(signal) {
+      if (clock.now() >= token.renewAt) await renewToken(signal);
+    },
     async fetchPrices(signal) {
-      if (clock.now() < token.renewAt) {
-        try {
-          return await askForPrices(signal);
-        } catch (error) {
-          // A token can be withdrawn before its time.
-          const refused =
-            error instanceof ProviderError && error.kind === 'refused';
-          if (!refused) throw error;
-          token.renewAt = -Infinity;
-        }
+      try {
+        return await askForPrices(signal);
+      } catch (error) {
+        // A token can be withdrawn before its time.
+        const refused =
+          error instanceof ProviderError && error.kind === 'refused';
+        if (!refused) throw error;
+        await renewToken(signal);
+        return askForPrices(signal);
       }
-      await signIn(signal);
-      return askForPrices(signal);
     },
   };
 }

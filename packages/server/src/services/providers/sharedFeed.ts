@@ -70,6 +70,11 @@ interface Held<Value> {
   producedAt: number;
 }
 
+/** Settles with the fetch, or once a request has waited long enough. */
+export function withinPatience(fetching: Promise<void>): Promise<unknown> {
+  return Promise.race([fetching, sleep(LONGEST_WAIT_MS, null, { ref: false })]);
+}
+
 export class SharedFeed<Value> implements Feed<Value> {
   private held: Held<Value> | null = null;
   private isExpired = false;
@@ -109,10 +114,9 @@ export class SharedFeed<Value> implements Feed<Value> {
     const now = this.context.clock.now();
     const dueAt = this.lastTriedAt + this.supply.intervalOf(this.spec);
     if (this.worthWaitingFor || now < dueAt || now < this.retryAt) return;
-    this.worthWaitingFor = Promise.race([
-      this.refresh().finally(() => (this.worthWaitingFor = null)),
-      sleep(LONGEST_WAIT_MS, null, { ref: false }),
-    ]);
+    this.worthWaitingFor = withinPatience(
+      this.refresh().finally(() => (this.worthWaitingFor = null))
+    );
   }
 
   expire(): void {

@@ -1,0 +1,63 @@
+// GET /fuel: the stations near a point that sell a fuel, cheapest first.
+import {
+  DEFAULT_FUEL_RADIUS_KM,
+  DEFAULT_FUEL_TYPE,
+  FUEL_RADII_KM,
+  FUEL_TYPES,
+  rankFuelOffers,
+  toIso,
+  type FuelStation,
+} from '@sydney-transit/shared';
+import { z } from 'zod';
+import type { Clock } from '../config/clock';
+import { liveDataUnavailable, notConfigured } from '../errors';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { numberParameter, pointParameter } from '../http/parameters';
+import type { FuelPrices } from '../services/fuel/fuelPrices';
+import { stationRecordSchema } from '../services/fuel/fuelStore';
+import { nearestFirst } from '../services/nearestFirst';
+
+export const FUEL_KEY_FIX =
+  'Set FUELCHECK_API_KEY and FUELCHECK_API_SECRET for fuel prices (free at api.nsw.gov.au)';
+
+const stationSchema = stationRecordSchema.extend({
+  distanceMetres: z.number(),
+}) satisfies z.ZodType<FuelStation>;
+
+export function fuelEndpoint(
+  prices: FuelPrices | null,
+  clock: Clock
+): Endpoint {
+  return defineEndpoint({
+    method: 'get',
+    path: '/fuel',
+    summary: 'Stations that sell a fuel, cheapest first and then nearest',
+    query: z.object({
+      near: pointParameter,
+      fuelType: z
+        .enum(FUEL_TYPES, `expected one of ${FUEL_TYPES.join(', ')}`)
+        .default(DEFAULT_FUEL_TYPE),
+      radiusKm: numberParameter(0.1, Math.max(...FUEL_RADII_KM)).default(
+        DEFAULT_FUEL_RADIUS_KM
+      ),
+    }),
+    data: z.array(stationSchema),
+    async handle({ query: { near, fuelType, radiusKm } }) {
+      if (!prices) throw notConfigured(FUEL_KEY_FIX);
+      const snapshot = await prices.read();
+      if (!snapshot) throw liveDataUnavailable();
+      const nearby = nearestFirst(snapshot.stations, near, {
+        withinMetres: radiusKm * 1000,
+      });
+      const offers = rankFuelOffers(nearby, fuelType, clock.now());
+      return {
+        data: offers.map(offer => offer.station),
+        meta: {
+          updatedAt: toIso(snapshot.seenAt),
+          source: 'live',
+          ...(!snapshot.isLive && { liveUnavailable: true }),
+        },
+      };
+    },
+  });
+}
