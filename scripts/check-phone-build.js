@@ -139,11 +139,12 @@ async function checkRelease(platform) {
     'hermesc'
   );
   const bytecode = `${source}.hbc`;
-  // With a source map, as in a real release, debug tables stay out of the bytecode.
+  // Gradle moves the debug tables out to a source map; Xcode leaves them in.
+  const flags = platform === 'android' ? ['-output-source-map'] : [];
   await run(hermesc, [
     '-O',
     '-w',
-    '-output-source-map',
+    ...flags,
     '-emit-binary',
     '-out',
     bytecode,
