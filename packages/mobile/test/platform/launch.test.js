@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 
 test('the entry point listens for taps and registers an app that draws', async () => {
   axios.defaults.adapter = () => Promise.reject(new Error('No network'));
+  jest.useFakeTimers();
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
   expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
