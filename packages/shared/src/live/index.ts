@@ -2,3 +2,4 @@
 export * from './delay';
 export * from './departures';
 export * from './freshness';
+export * from './vehicleMap';
