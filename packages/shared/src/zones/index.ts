@@ -1,1 +1,19 @@
-export {};
+// Loading zones: their model, their rules and what a driver reads.
+export * from './guard';
+export * from './holidays';
+export {
+  PANEL_KINDS,
+  READING_KINDS,
+  type LoadingZone,
+  type Reading,
+  type Sourced,
+} from './model';
+export * from './outline';
+export * from './search';
+export * from './sign/parseSign';
+export * from './sign/recordedHours';
+export * from './status';
+export * from './stopTimer';
+export * from './vehicles';
+export type { ZoneReason } from './verdict';
+export * from './wording';

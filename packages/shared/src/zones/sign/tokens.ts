@@ -1,0 +1,168 @@
+// Splits one panel's wording into known phrases. One unknown word fails it.
+import { MINUTES_PER_DAY } from '../../time/sydney';
+import { EVERY_DAY, HOLIDAYS, WEEKDAYS, WEEKEND, type Hours } from '../model';
+import { TIME_RANGE, readTimeRange } from './timeRange';
+
+export interface Heading {
+  type: 'heading';
+  kind: 'loading' | 'prohibition' | 'parking';
+  label: string;
+  /** The time that a parking heading allows. */
+  minutes?: number;
+}
+
+export type Token =
+  | Heading
+  | { type: 'hours'; hours: Hours }
+  | { type: 'days'; days: number }
+  | { type: 'limit'; minutes: number }
+  | { type: 'otherTimes' | 'notHolidays' | 'holidaysExcepted' }
+  /** Narrows who or how; harmless on any panel but a loading one. */
+  | { type: 'condition' }
+  | { type: 'joiner' | 'filler' };
+
+export const ALL_DAY: Hours = { from: 0, to: MINUTES_PER_DAY };
+
+const DAY_STEMS = ['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'];
+const DAY =
+  '(?:mon|tue|tues|wed|weds|wednes|thu|thur|thurs|fri|sat|satur|sun)(?:days?)?';
+const HOLIDAY = '(?:pub(?:lic)?\\.? ?hol(?:iday)?s?|ph)';
+const DURATION = '(\\d{1,3}) ?-?(min(?:ute)?|hour|hr)s?';
+/** An exemption must not swallow a day, another panel, or goods vehicles. */
+const EXEMPT_WORD = `(?!${DAY}\\b|week|school|holiday|load|zone|no |truck|goods|deliver|commercial|clearway|tow)[a-z&']+`;
+
+const PROHIBITIONS = [
+  ['no stopping|no standing', 'No Stopping'],
+  ['no parking', 'No Parking'],
+  ['clear ?way', 'Clearway'],
+  ['bus (?:zone|stop)', 'Bus Zone'],
+  ['bus(?:es)? (?:only )?lane', 'Bus Lane'],
+  ['taxi (?:zone|rank)', 'Taxi Zone'],
+  ['works? zone', 'Works Zone'],
+];
+
+function dayRange(first: string, last: string): number {
+  const end = DAY_STEMS.indexOf(last.slice(0, 2));
+  let day = DAY_STEMS.indexOf(first.slice(0, 2));
+  let days = 1 << day;
+  while (day !== end) days |= 1 << (day = (day + 1) % 7);
+  return days;
+}
+
+const minutesOf = (count: string, unit: string): number =>
+  Number(count) * (unit.startsWith('h') ? 60 : 1);
+
+function parking(label: string, minutes?: number): Heading {
+  return { type: 'heading', kind: 'parking', label, minutes };
+}
+
+type Phrase = [pattern: string, read: (...groups: string[]) => Token | null];
+
+/** Tried in order at each position. */
+const PHRASES: Phrase[] = [
+  [
+    'loading ?z ?o ?n ?e',
+    () => ({ type: 'heading', kind: 'loading', label: 'Loading Zone' }),
+  ],
+  ...PROHIBITIONS.map(([pattern, label]): Phrase => [
+    pattern,
+    () => ({ type: 'heading', kind: 'prohibition', label }),
+  ]),
+  [
+    '(?:at )?all times|all day|24 ?h(?:ou)?r?s?(?: a day)?|24/7',
+    () => ({ type: 'hours', hours: ALL_DAY }),
+  ],
+  [
+    TIME_RANGE,
+    (first, second) => {
+      const hours = readTimeRange(first, second);
+      return hours && { type: 'hours', hours };
+    },
+  ],
+  [
+    '(1/[24]|\\d{1,2}) ?p(?: parking)?',
+    hours =>
+      parking(
+        `${hours}P parking`,
+        hours.includes('/') ? 60 / Number(hours[2]) : Number(hours) * 60
+      ),
+  ],
+  [
+    `p ?${DURATION}`,
+    (count, unit) => parking('timed parking', minutesOf(count, unit)),
+  ],
+  [`${DURATION} parking`, () => parking('timed parking')],
+  ['\\d\\d ?(?:deg(?:ree)?s?|°) angle parking', () => parking('angle parking')],
+  [
+    `(?:max(?:imum)? (?:stay )?)?${DURATION}(?: limit| max(?:imum)?| only)?`,
+    (count, unit) => ({ type: 'limit', minutes: minutesOf(count, unit) }),
+  ],
+  ['(?:at )?(?:all )?other times', () => ({ type: 'otherTimes' })],
+  [
+    `(?:except|excluding|excl\\.?|not)(?: on)? ${HOLIDAY}`,
+    () => ({ type: 'notHolidays' }),
+  ],
+  [`${HOLIDAY} excepted(?! area)`, () => ({ type: 'holidaysExcepted' })],
+  [
+    `(?:(?:including|incl?\\.?) )?${HOLIDAY}`,
+    () => ({ type: 'days', days: HOLIDAYS }),
+  ],
+  [
+    `(${DAY})(?:\\.? ?(?:-|to|thru|through) ?(${DAY}))?`,
+    (first, last = first) => ({ type: 'days', days: dayRange(first, last) }),
+  ],
+  ['week ?days', () => ({ type: 'days', days: WEEKDAYS })],
+  ['weekends?', () => ({ type: 'days', days: WEEKEND })],
+  [
+    'every ?day|daily|all days|7 days(?: a week)?',
+    () => ({ type: 'days', days: EVERY_DAY }),
+  ],
+  ['ticket(?:less|ed)?|meter(?:ed)?', () => ({ type: 'filler' })],
+  ['and|[,&+;/]', () => ({ type: 'joiner' })],
+  [
+    `(?:${EXEMPT_WORD} ){0,8}?excepted(?: area [a-z\\d]{1,3})?`,
+    () => ({ type: 'condition' }),
+  ],
+  [
+    '(?:rear|front) to kerb|vehicles under \\d+ ?m(?:etres)? only|tow[ -]?away(?: area| zone)?',
+    () => ({ type: 'condition' }),
+  ],
+  // A dash left before a day is a broken range, as in "Mon-Wed-Fri".
+  [`-(?! ?${DAY}\\b)|[.:()·]`, () => ({ type: 'filler' })],
+];
+
+// A phrase that ends in a letter or digit must not stop inside a word or number.
+const MATCHERS = PHRASES.map(([pattern, read]) => ({
+  regex: new RegExp(`^(?:${pattern})(?:\\b|(?![a-z\\d]))`),
+  read,
+}));
+
+function normalise(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/¼/g, '1/4')
+    .replace(/½/g, '1/2')
+    .replace(/([ap])\.m\b\.?/g, '$1m')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function firstPhrase(text: string): [Token | null, length: number] {
+  for (const { regex, read } of MATCHERS) {
+    const match = regex.exec(text);
+    if (match) return [read(...match.slice(1)), match[0].length];
+  }
+  return [null, 0];
+}
+
+export function tokenise(wording: string): Token[] | null {
+  const tokens: Token[] = [];
+  for (let rest = normalise(wording); rest !== '';) {
+    const [token, length] = firstPhrase(rest);
+    if (!token) return null;
+    if (token.type !== 'filler') tokens.push(token);
+    rest = rest.slice(length).trimStart();
+  }
+  return tokens;
+}
