@@ -1,15 +1,20 @@
 // The Alerts tab's screens, and Settings.
 import type { Alert } from '@sydney-transit/shared';
-import { NotBuilt } from '../NotBuilt';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { AlertDetailScreen } from './AlertDetailScreen';
+import { AlertsScreen } from './AlertsScreen';
+import { FollowLinesScreen } from './FollowLinesScreen';
 
 export type AlertsRoutes = {
   Alerts: undefined;
   AlertDetail: { alert: Alert };
+  FollowLines: undefined;
   Settings: undefined;
 };
 
 export const alertsScreens = {
-  Alerts: NotBuilt,
-  AlertDetail: NotBuilt,
-  Settings: NotBuilt,
+  Alerts: AlertsScreen,
+  AlertDetail: AlertDetailScreen,
+  FollowLines: FollowLinesScreen,
+  Settings: SettingsScreen,
 };

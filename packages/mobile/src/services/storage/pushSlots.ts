@@ -1,14 +1,23 @@
 // What the phone remembers of its registration with the alert relay.
-import { isText, shaped } from './guards';
-import { listSlot } from './slot';
+import type { RelayIdentity } from '../api/push';
+import { isText, optional, shaped } from './guards';
+import { listSlot, valueSlot } from './slot';
 
-export interface PendingUnregistration {
-  installId: string;
-  pushToken: string;
+export interface PushRegistration {
+  /** Null until the relay's answer arrives; it may have registered regardless. */
+  pushToken: string | null;
+  cursor: string | null;
 }
 
 export const PUSH_SLOTS = {
-  pendingUnregistrations: listSlot<PendingUnregistration>(
-    shaped({ installId: isText, pushToken: isText })
+  pushRegistration: valueSlot<PushRegistration | null>(
+    null,
+    shaped({ pushToken: optional(isText), cursor: optional(isText) }),
+    { holdsSamples: true }
+  ),
+  /** Newest last. */
+  heardAlertIds: listSlot<string>(isText, { holdsSamples: true }),
+  pendingUnregistrations: listSlot<RelayIdentity>(
+    shaped({ installId: isText, pushToken: optional(isText) })
   ),
 };

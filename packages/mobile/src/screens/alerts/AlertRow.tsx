@@ -1,0 +1,30 @@
+// An alert in a list, or on a leg of a journey.
+import { formatAlertPeriod, type Alert } from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { AlertTags } from './AlertTags';
+
+interface Props {
+  alert: Alert;
+  onPress: () => void;
+}
+
+export function AlertRow({ alert, onPress }: Props): ReactElement {
+  const now = useNow();
+  return (
+    <Row testID="alert" onPress={onPress}>
+      <AlertTags alert={alert} mostLines={3} />
+      <Text variant="strong">{alert.title}</Text>
+      <Text variant="detail" tone="muted">
+        {formatAlertPeriod(alert, now)}
+      </Text>
+      {alert.body !== '' && (
+        <Text variant="detail" numberOfLines={2}>
+          {alert.body.replace(/\s+/g, ' ')}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,106 @@
+// The Alerts tab: current alerts on the followed lines, or all of them.
+import { alertsOnLines, currentAlerts } from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { DataBanners } from '../../components/DataBanners';
+import { List } from '../../components/List';
+import { Empty, Placeholder } from '../../components/Placeholder';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Stack } from '../../components/Stack';
+import { useAlerts } from '../../hooks/useAlerts';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStored } from '../../stores/stored';
+import { space } from '../../theme/tokens';
+import { AlertRow } from './AlertRow';
+import { PushBanner } from './PushBanner';
+
+const FILTERS = [
+  { value: 'followed', label: 'My lines' },
+  { value: 'all', label: 'All' },
+] as const;
+
+export function AlertsScreen({
+  navigation,
+}: ScreenProps<'Alerts'>): ReactElement {
+  const [filter, setFilter] = useState<'followed' | 'all'>('followed');
+  const followed = useStored('followedLines');
+  const alerts = useAlerts();
+  const all = currentAlerts(alerts.data ?? [], useNow());
+  const lineIds = followed.map(line => line.lineId);
+
+  const emptyOfFollowed =
+    followed.length === 0 ? (
+      <Empty
+        icon="bell"
+        title="No lines followed"
+        hint="Tap Follow lines and choose the ones you use. You will be told of their trackwork, delays and changes."
+      />
+    ) : (
+      <Placeholder
+        resource={alerts}
+        empty={{
+          icon: 'check',
+          title: 'No alerts on your lines',
+          hint: `You follow ${followed.map(line => line.name).join(', ')}.`,
+        }}
+      />
+    );
+  return (
+    <Screen
+      title="Alerts"
+      actions={
+        <Button
+          kind="plain"
+          label="Follow lines"
+          onPress={() => navigation.navigate('FollowLines')}
+        />
+      }
+    >
+      <Stack inset>
+        <Segments
+          label="Alerts shown"
+          options={FILTERS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </Stack>
+      <List
+        key={filter}
+        items={filter === 'all' ? all : alertsOnLines(all, lineIds)}
+        keyOf={alert => alert.id}
+        onRefresh={alerts.refresh}
+        refreshing={alerts.refreshing}
+        header={
+          <Stack style={{ paddingTop: space.tight }}>
+            <DataBanners resource={alerts} />
+            <PushBanner
+              onOpenSettings={() => navigation.navigate('Settings')}
+            />
+          </Stack>
+        }
+        renderRow={alert => (
+          <AlertRow
+            alert={alert}
+            onPress={() => navigation.navigate('AlertDetail', { alert })}
+          />
+        )}
+        placeholder={
+          filter === 'followed' ? (
+            emptyOfFollowed
+          ) : (
+            <Placeholder
+              resource={alerts}
+              empty={{
+                icon: 'check',
+                title: 'No current alerts',
+                hint: 'Pull down to check again.',
+              }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+// Settings: trip defaults, the vehicle, notifications, privacy and the credits.
+import { WALK_LIMITS } from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ChipChoice, ChipFilter } from '../../components/Chip';
+import { DataBanners } from '../../components/DataBanners';
+import { ConfirmDialog } from '../../components/Dialog';
+import { Titled } from '../../components/Row';
+import { Screen, Scroll } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { MODE_OPTIONS } from '../../helpers/modes';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteMyData } from '../../services/deleteMyData';
+import { useStored } from '../../stores/stored';
+import { changePreferences } from './changePreferences';
+import { CREDITS, PRIVACY_NOTE } from './notes';
+import { NotificationSettings } from './NotificationSettings';
+
+const WALK_OPTIONS = WALK_LIMITS.map(metres => ({
+  value: metres,
+  label: `${metres} m`,
+}));
+
+function TripSettings(): ReactElement {
+  const { defaultModes, maxWalk } = useStored('preferences');
+  return (
+    <>
+      <Section title="Default modes">
+        <ChipFilter
+          label="Default modes"
+          options={MODE_OPTIONS}
+          values={defaultModes}
+          onChange={modes => {
+            if (modes.length > 0) changePreferences({ defaultModes: modes });
+          }}
+        />
+        {defaultModes.length === 1 && (
+          <Text variant="detail" tone="muted">
+            At least one mode stays on.
+          </Text>
+        )}
+      </Section>
+      <Section title="Maximum walking distance">
+        <ChipChoice<number>
+          label="Maximum walking distance"
+          options={WALK_OPTIONS}
+          value={maxWalk}
+          onChange={metres => changePreferences({ maxWalk: metres })}
+        />
+      </Section>
+    </>
+  );
+}
+
+function Privacy(): ReactElement {
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <Section title="Privacy">
+      {PRIVACY_NOTE.map(paragraph => (
+        <Text key={paragraph} variant="detail">
+          {paragraph}
+        </Text>
+      ))}
+      <Button
+        kind="destructive"
+        icon="bin"
+        label="Delete my data"
+        onPress={() => setConfirming(true)}
+      />
+      {confirming && (
+        <ConfirmDialog
+          destructive
+          title="Delete all your data?"
+          message="This erases your places, trips, favourites, followed lines, settings and any running timer. The server's record of your lines is erased too, as soon as it can be reached. It cannot be undone."
+          confirmLabel="Delete everything"
+          onConfirm={() => void deleteMyData()}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  return (
+    <Screen title="Settings" onBack={() => navigation.goBack()}>
+      <Scroll>
+        <DataBanners />
+        <TripSettings />
+        <NotificationSettings />
+        <Privacy />
+        <Section title="Credits">
+          {CREDITS.map(credit => (
+            <Titled key={credit.title} {...credit} />
+          ))}
+        </Section>
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+// The privacy note and the credits. docs/privacy.md says the same in full.
+
+export const PRIVACY_NOTE = [
+  'There is no account, advertising or analytics. Your saved places, trips, favourites and settings are stored only on this phone.',
+  "To answer you, the app sends its server a random install id with what you search for, the stops you open and the points you ask about, including your location. These travel encrypted, and the server doesn't store or log them.",
+  'While you follow lines with notifications on, the server keeps those lines under a hash of the install id. They are erased when you stop or delete your data, or after 90 days unused.',
+  'Google draws the maps, so it learns the area shown and receives device data under its own privacy policy. Directions passes the destination to your navigation app.',
+];
+
+export const CREDITS = [
+  {
+    title: 'Transport for NSW',
+    detail:
+      'Timetables, live services, alerts, loading zones, car park counts and rest areas.',
+  },
+  { title: 'NSW FuelCheck', detail: 'Fuel prices.' },
+  {
+    title: 'City of Sydney',
+    detail:
+      'Off-street car parks, and the traffic committee decisions that update loading zones. Their matching to zones is model-labelled and has not been checked on the street.',
+  },
+  {
+    title: 'G-NAF',
+    detail:
+      'Incorporates or developed using G-NAF © Geoscape Australia licensed by the Commonwealth of Australia under the Open Geo-coded National Address File (G-NAF) End User Licence Agreement.',
+  },
+  { title: 'NSW Spatial Services', detail: 'Named places.' },
+  {
+    title: 'OpenStreetMap',
+    detail:
+      "© OpenStreetMap contributors, ODbL, where the server's base map or addresses come from it.",
+  },
+  {
+    title: 'Inter',
+    detail: 'Typeface © The Inter Project Authors, SIL Open Font License 1.1.',
+  },
+];

@@ -1,0 +1,64 @@
+// The backend's alert relay. A call names its install, which may be a deleted one.
+import {
+  INSTALL_ID_HEADER,
+  RELAY_HOLD_MS,
+  SECOND,
+  type AlertBatch,
+} from '@sydney-transit/shared';
+import { call } from '../http';
+
+const POLL_TIME_LIMIT = RELAY_HOLD_MS + 10 * SECOND;
+
+export interface RelayIdentity {
+  installId: string;
+  pushToken: string | null;
+}
+
+function headersOf({
+  installId,
+  pushToken,
+}: RelayIdentity): Record<string, string> {
+  return {
+    [INSTALL_ID_HEADER]: installId,
+    ...(pushToken ? { Authorization: `Bearer ${pushToken}` } : {}),
+  };
+}
+
+/** Returns the token to use from now on. */
+export async function putRegistration(
+  identity: RelayIdentity,
+  lines: readonly string[]
+): Promise<string> {
+  const { data } = await call<{ pushToken: string }>({
+    method: 'post',
+    url: '/push/register',
+    headers: headersOf(identity),
+    data: { lines },
+  });
+  return data.pushToken;
+}
+
+export async function awaitAlerts(
+  identity: RelayIdentity,
+  cursor: string | null,
+  signal: AbortSignal
+): Promise<AlertBatch> {
+  const { data } = await call<AlertBatch>({
+    url: `/push/${identity.installId}/alerts`,
+    params: { after: cursor },
+    headers: headersOf(identity),
+    timeout: POLL_TIME_LIMIT,
+    signal,
+  });
+  return data;
+}
+
+export async function deleteRegistration(
+  identity: RelayIdentity
+): Promise<void> {
+  await call({
+    method: 'delete',
+    url: `/push/${identity.installId}`,
+    headers: headersOf(identity),
+  });
+}
