@@ -3,8 +3,7 @@ import { MINUTE, type Alert, type Line } from '@sydney-transit/shared';
 import { useEffect } from 'react';
 import { alertsResource, linesResource } from '../services/api/alerts';
 import { relayChannel } from '../services/push/relayChannel';
-import { WHILE_TYPING } from './usePlaces';
-import { useResource, type ResourceState } from './useResource';
+import { WHILE_CHANGING, useResource, type ResourceState } from './useResource';
 
 export function useAlerts(): ResourceState<Alert[]> {
   const alerts = useResource(alertsResource(), { refreshMs: MINUTE });
@@ -14,5 +13,5 @@ export function useAlerts(): ResourceState<Alert[]> {
 }
 
 export function useLineSearch(text: string): ResourceState<Line[]> {
-  return useResource(linesResource(text.trim()), WHILE_TYPING);
+  return useResource(linesResource(text.trim()), WHILE_CHANGING);
 }

@@ -112,5 +112,5 @@ export function wipeStored(kept: SlotName[]): Promise<void> {
     unsavedKeys: [],
   });
   setStored('installId', newId());
-  return removed;
+  return removed.catch(() => noteSaved('wipe', false));
 }
