@@ -1,1 +1,4 @@
-export {};
+// The rules of trip planning: when a plan may be for, and how results rank.
+export * from './badge';
+export * from './ordering';
+export * from './window';
