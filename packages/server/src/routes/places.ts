@@ -1,0 +1,46 @@
+// GET /places: finds places by what someone types, or names a point.
+import { PLACE_KINDS, toIso, type Place } from '@sydney-transit/shared';
+import { z } from 'zod';
+import type { Clock } from '../config/clock';
+import { badParameter } from '../errors';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { pointParameter, searchParameter } from '../http/parameters';
+import { placeRefSchema } from '../http/schemas';
+import type { PlaceSearch } from '../services/places/placeSearch';
+
+const placeSchema = placeRefSchema.extend({
+  kind: z.enum(PLACE_KINDS),
+  detail: z.string().optional(),
+  approximate: z.boolean().optional(),
+  note: z.string().optional(),
+}) satisfies z.ZodType<Place>;
+
+const NO_ADDRESSES =
+  'This server has no address list, so it finds only CBD streets, corners and stops.';
+
+export function placesEndpoint(places: PlaceSearch, clock: Clock): Endpoint {
+  return defineEndpoint({
+    method: 'get',
+    path: '/places',
+    summary:
+      'Addresses, streets, corners, landmarks, suburbs and stops, best first; with only `near`, a name for that point',
+    query: z.object({
+      q: searchParameter.optional(),
+      near: pointParameter.optional(),
+    }),
+    data: z.array(placeSchema),
+    handle({ query: { q, near } }) {
+      const data = q ? places.search(q, near) : near && [places.name(near)];
+      if (!data) throw badParameter('q', 'give q, near or both');
+      const isUnexplained = data.length === 0 && !places.imported();
+      return {
+        data,
+        meta: {
+          updatedAt: toIso(clock.now()),
+          source: 'published',
+          ...(isUnexplained && { notices: [NO_ADDRESSES] }),
+        },
+      };
+    },
+  });
+}

@@ -1,0 +1,57 @@
+// Small sums on points and boxes.
+import {
+  boundsAround,
+  distanceMetres,
+  type Bounds,
+  type Point,
+} from '@sydney-transit/shared';
+
+/** Zero inside the box. */
+export function metresToBounds(point: Point, bounds: Bounds): number {
+  return distanceMetres(point, {
+    lat: Math.min(bounds.north, Math.max(bounds.south, point.lat)),
+    lon: Math.min(bounds.east, Math.max(bounds.west, point.lon)),
+  });
+}
+
+export function pointBounds({ lat, lon }: Point): Bounds {
+  return { south: lat, west: lon, north: lat, east: lon };
+}
+
+/** A share of 0 is at `from`, and 1 is at `to`. */
+export function pointBetween(from: Point, to: Point, share = 0.5): Point {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: from.lon + (to.lon - from.lon) * share,
+  };
+}
+
+export function grownBounds(bounds: Bounds, metres: number): Bounds {
+  const low = boundsAround({ lat: bounds.south, lon: bounds.west }, metres);
+  const high = boundsAround({ lat: bounds.north, lon: bounds.east }, metres);
+  return {
+    south: low.south,
+    west: low.west,
+    north: high.north,
+    east: high.east,
+  };
+}
+
+export function closestPair<A extends Point, B extends Point>(
+  first: readonly A[],
+  second: readonly B[]
+): { a: A; b: B; metres: number } | null {
+  let best: { a: A; b: B; metres: number } | null = null;
+  for (const a of first)
+    for (const b of second) {
+      const metres = distanceMetres(a, b);
+      if (!best || metres < best.metres) best = { a, b, metres };
+    }
+  return best;
+}
+
+export function meanOf(points: Point[]): Point {
+  return points.reduce((mean, point, index) =>
+    pointBetween(mean, point, 1 / (index + 1))
+  );
+}

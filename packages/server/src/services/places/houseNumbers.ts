@@ -1,0 +1,124 @@
+// Finds a house number on a street, or the best honest stand-in for it.
+import { distanceMetres, type Place } from '@sydney-transit/shared';
+import type { HouseNumber } from './address';
+import { addressPlace, type Entry } from './entry';
+import { grownBounds, pointBetween } from './geometry';
+import type { Address, Gazetteer } from './gazetteer';
+
+export interface NumberAnswer {
+  place: Place;
+  precision: 'exact' | 'estimated';
+}
+
+interface Located extends Address {
+  street: Entry;
+}
+
+/** Stretches of one name this close together are one road. */
+const SAME_ROAD_METRES = 400;
+/** Neighbours farther apart than this say too little of what lies between. */
+const WIDEST_GAP_METRES = 1500;
+/** How far past the last known number another is still placed beside it. */
+const NUMBERS_PAST_END = 10;
+
+const isSameSide = (a: HouseNumber, b: HouseNumber): boolean =>
+  a.first % 2 === b.first % 2;
+
+/** The number as typed, then with another letter or end, then within a range. */
+function holderOf(number: HouseNumber, known: Located[]): Located | undefined {
+  const overlapping = known
+    .filter(at => isSameSide(at, number))
+    .filter(at => at.first <= number.last && at.last >= number.first)
+    .sort((a, b) => a.last - a.first - (b.last - b.first));
+  return (
+    overlapping.find(at => at.label === number.label) ??
+    overlapping.find(at => at.first === number.first) ??
+    overlapping.at(0)
+  );
+}
+
+function neighboursOf(
+  number: HouseNumber,
+  known: Located[]
+): [Located, Located] | undefined {
+  const sorted = known.toSorted((a, b) => a.first - b.first);
+  for (const side of [sorted.filter(at => isSameSide(at, number)), sorted]) {
+    const below = side.findLast(at => at.first < number.first);
+    const above = side.find(at => at.first > number.first);
+    if (below && above && distanceMetres(below, above) <= WIDEST_GAP_METRES)
+      return [below, above];
+  }
+}
+
+function estimated(place: Place, note: string): NumberAnswer {
+  return {
+    place: { ...place, approximate: true, note },
+    precision: 'estimated',
+  };
+}
+
+function estimate(number: HouseNumber, known: Located[]): NumberAnswer | null {
+  const gapTo = (at: Located): number => Math.abs(at.first - number.first);
+  const neighbours = neighboursOf(number, known);
+  if (neighbours) {
+    const [below, above] = neighbours;
+    const share = gapTo(below) / (above.first - below.first);
+    const { street } = share < 0.5 ? below : above;
+    return estimated(
+      addressPlace(number.label, street, pointBetween(below, above, share)),
+      `Placed between ${below.label} and ${above.label}`
+    );
+  }
+  const nearest = known.toSorted((a, b) => gapTo(a) - gapTo(b)).at(0);
+  return nearest && gapTo(nearest) <= NUMBERS_PAST_END
+    ? estimated(
+        addressPlace(number.label, nearest.street, nearest),
+        `Placed at ${nearest.label}, the nearest known number`
+      )
+    : null;
+}
+
+function found(number: HouseNumber, holder: Located): NumberAnswer {
+  if (holder.label === number.label || holder.last > holder.first)
+    return {
+      place: addressPlace(holder.label, holder.street, holder),
+      precision: 'exact',
+    };
+  return estimated(
+    addressPlace(number.label, holder.street, holder),
+    `Placed at ${holder.label}, the nearest known number`
+  );
+}
+
+/** Numbers run on across suburb borders, so the stretches next door count too. */
+export function findHouseNumber(
+  number: HouseNumber,
+  street: Entry,
+  gazetteer: Gazetteer
+): NumberAnswer | null {
+  const on = (stretch: Entry): Located[] =>
+    gazetteer
+      .addressesAround(stretch, number.first)
+      .map(address => ({ ...address, street: stretch }));
+  const own = on(street);
+  const ownHolder = holderOf(number, own);
+  if (ownHolder?.label === number.label) return found(number, ownHolder);
+
+  const ownNeighbours = neighboursOf(number, own);
+  // Where numbering starts again in the next suburb, its houses are other houses.
+  const isConsistent = (at: Located): boolean =>
+    ownNeighbours === undefined ||
+    ownNeighbours.some(
+      neighbour =>
+        distanceMetres(at, neighbour) <=
+        distanceMetres(...ownNeighbours) + SAME_ROAD_METRES
+    );
+  const nextDoor = gazetteer
+    .streetsNamed(street.name, grownBounds(street, SAME_ROAD_METRES))
+    .filter(stretch => stretch.id !== street.id)
+    .flatMap(on)
+    .filter(isConsistent);
+  const known = [...own, ...nextDoor];
+  const holder = holderOf(number, known);
+  return holder ? found(number, holder) : estimate(number, known);
+}

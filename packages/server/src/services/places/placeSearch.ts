@@ -1,0 +1,79 @@
+// Place search over the imported gazetteer, the zones' streets and the stops.
+import {
+  boundsContain,
+  type Bounds,
+  type Place,
+  type Point,
+  type Stop,
+} from '@sydney-transit/shared';
+import type { Gazetteer } from './gazetteer';
+import { openGazetteer } from './gazetteerFile';
+import { namePoint } from './namePoint';
+import { readQuery } from './query';
+import { bestPlaces, Viewpoint } from './ranking';
+import { searchGazetteer } from './searchGazetteer';
+import { stopResults } from './stopResults';
+import type { Block } from './zoneCorners';
+import { zoneGazetteer } from './zoneGazetteer';
+
+export interface PlaceSources {
+  dataDir: string;
+  cbd: Bounds;
+  /** The same array until the zones change. */
+  zones(): Block[];
+  searchStops(text: string, near: Point): Stop[];
+}
+
+export class PlaceSearch {
+  private onDisk: Gazetteer | null;
+  private fromZones?: { zones: Block[]; gazetteer: Gazetteer };
+
+  constructor(private readonly sources: PlaceSources) {
+    this.onDisk = openGazetteer(sources.dataDir);
+  }
+
+  /** Null until `import places` has run. Later imports show through by themselves. */
+  imported(): Gazetteer | null {
+    return (this.onDisk ??= openGazetteer(this.sources.dataDir));
+  }
+
+  search(text: string, near?: Point): Place[] {
+    const query = readQuery(text);
+    if (query.terms.length === 0) return [];
+    const viewpoint = new Viewpoint(near, this.sources.cbd);
+    const stops = this.sources.searchStops(text, viewpoint.point);
+    return bestPlaces([
+      ...stopResults(stops, query.terms, viewpoint),
+      ...this.gazetteers().flatMap(gazetteer =>
+        searchGazetteer(query, { gazetteer, viewpoint })
+      ),
+    ]).map(place => this.withArea(place));
+  }
+
+  name(point: Point): Place {
+    return this.withArea(namePoint(point, this.gazetteers()));
+  }
+
+  close(): void {
+    this.onDisk?.close();
+    this.fromZones?.gazetteer.close();
+  }
+
+  /** The zones name no suburb, and nor do some address lists. */
+  private withArea(place: Place): Place {
+    return place.detail === undefined && boundsContain(this.sources.cbd, place)
+      ? { ...place, detail: 'Sydney CBD' }
+      : place;
+  }
+
+  private gazetteers(): Gazetteer[] {
+    const zones = this.sources.zones();
+    if (this.fromZones?.zones !== zones) {
+      const gazetteer = zoneGazetteer(zones);
+      this.fromZones?.gazetteer.close();
+      this.fromZones = { zones, gazetteer };
+    }
+    const imported = this.imported();
+    return [...(imported ? [imported] : []), this.fromZones.gazetteer];
+  }
+}

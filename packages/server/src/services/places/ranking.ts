@@ -1,0 +1,94 @@
+// Puts results from every source in one order, and drops repeats.
+import {
+  boundsContain,
+  distanceMetres,
+  SYDNEY_CENTRE,
+  type Bounds,
+  type Place,
+  type Point,
+} from '@sydney-transit/shared';
+import type { NewEntry } from './entry';
+import { metresToBounds, pointBounds } from './geometry';
+import { nameKey } from './words';
+
+export interface Result {
+  place: Place;
+  score: number;
+  /** The street that a house number was looked for in. */
+  street?: string;
+}
+
+const MOST_RESULTS = 10;
+/** A result this far behind the best is noise. */
+const SCORE_SPREAD = 50;
+const POINTS = { prominence: 30, perDoublingOfDistance: 5, inTheCbd: 16 };
+const SAME_SPOT_METRES = 300;
+const SAME_STREET_METRES = 2000;
+
+/** Where a search is made from. */
+export class Viewpoint {
+  readonly point: Point;
+  private readonly cbd: Bounds | null;
+
+  constructor(near: Point | undefined, cbd: Bounds) {
+    this.point = near ?? SYDNEY_CENTRE;
+    this.cbd = boundsContain(cbd, this.point) ? cbd : null;
+  }
+
+  /** Distance counts for less the better known a place is. */
+  pointsFor(entry: NewEntry & Partial<Bounds>): number {
+    const metres = metresToBounds(this.point, {
+      ...pointBounds(entry),
+      ...entry,
+    });
+    const remoteness =
+      (1 - 0.8 * entry.prominence) * Math.log2(1 + metres / 1000);
+    return (
+      POINTS.prominence * entry.prominence -
+      POINTS.perDoublingOfDistance * remoteness +
+      (this.cbd && boundsContain(this.cbd, entry) ? POINTS.inTheCbd : 0)
+    );
+  }
+}
+
+/** "Central Railway Station" is "Central Station", and a corner has no order. */
+function sameNameKey({ name }: Place): string {
+  return name
+    .split(' & ')
+    .map(part => nameKey(part).replace(' railway station', ' station'))
+    .sort()
+    .join();
+}
+
+function repeats(result: Result, kept: Result): boolean {
+  const [a, b] = [result.place, kept.place];
+  const metres = distanceMetres(a, b);
+  if (metres > SAME_STREET_METRES) return false;
+  if (a.stopId && b.stopId) return false;
+  if (a.kind === 'street' && result.street === kept.street && result.street)
+    return (
+      b.kind === 'address' || a.detail === b.detail || !a.detail || !b.detail
+    );
+  if (a.approximate && result.street && result.street === kept.street)
+    return metres <= SAME_SPOT_METRES;
+  if (sameNameKey(a) !== sameNameKey(b)) return false;
+  if (a.kind === 'street' && b.kind === 'street')
+    return a.detail === b.detail || !a.detail || !b.detail;
+  return metres <= SAME_SPOT_METRES;
+}
+
+export function bestPlaces(results: Result[]): Place[] {
+  const sorted = results.toSorted((a, b) => b.score - a.score);
+  const kept: Result[] = [];
+  for (const result of sorted) {
+    if (kept.length === MOST_RESULTS) break;
+    if (result.score < sorted[0].score - SCORE_SPREAD) break;
+    const twin = kept.find(other => repeats(result, other));
+    if (!twin) kept.push({ ...result });
+    // Of two records of a station, only the stop leads to its departures.
+    else if (result.place.stopId) twin.place = result.place;
+    else if (!twin.place.detail && twin.place.name === result.place.name)
+      twin.place = { ...twin.place, detail: result.place.detail };
+  }
+  return kept.map(result => result.place);
+}

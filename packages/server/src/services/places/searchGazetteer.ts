@@ -1,0 +1,84 @@
+// Answers a query from one gazetteer: as an address, as a corner and as a name.
+import { cornerOfStreets } from './addressCorners';
+import { findCandidates, type Scope } from './candidates';
+import { placeOf, type Entry } from './entry';
+import type { Gazetteer } from './gazetteer';
+import { findHouseNumber } from './houseNumbers';
+import type { Query, Term } from './query';
+import type { Result, Viewpoint } from './ranking';
+import { textScore } from './textMatch';
+
+const STREETS_TRIED = 16;
+const POINTS = { exact: 14, estimated: 8, streetOnly: -4, corner: 10 };
+
+interface Search {
+  gazetteer: Gazetteer;
+  viewpoint: Viewpoint;
+}
+
+/** Best first. */
+function scoredEntries(
+  terms: Term[],
+  { gazetteer, viewpoint }: Search,
+  scope: Omit<Scope, 'near'>
+): { entry: Entry; score: number }[] {
+  return findCandidates(terms, gazetteer, { ...scope, near: viewpoint.point })
+    .flatMap(entry => {
+      const score = textScore(terms, entry);
+      return score === null
+        ? []
+        : { entry, score: score + viewpoint.pointsFor(entry) };
+    })
+    .sort((a, b) => b.score - a.score);
+}
+
+function likelyStreets(
+  terms: Term[],
+  search: Search
+): ReturnType<typeof scoredEntries> {
+  return scoredEntries(terms, search, { kind: 'street' }).slice(
+    0,
+    STREETS_TRIED
+  );
+}
+
+function addressResults({ address }: Query, search: Search): Result[] {
+  if (!address) return [];
+  const { number, terms } = address;
+  return likelyStreets(terms, search).map(({ entry, score }) => {
+    const answer = findHouseNumber(number, entry, search.gazetteer);
+    return {
+      street: entry.name,
+      score: score + POINTS[answer?.precision ?? 'streetOnly'],
+      place: answer?.place ?? {
+        ...placeOf(entry),
+        approximate: true,
+        note: `Number ${number.label} not found; showing the street`,
+      },
+    };
+  });
+}
+
+function cornerResults({ corner }: Query, search: Search): Result[] {
+  if (!corner) return [];
+  const [firsts, seconds] = corner.map(terms => likelyStreets(terms, search));
+  return firsts.flatMap(a =>
+    seconds.flatMap(b => {
+      const entry = cornerOfStreets(a.entry, b.entry, search.gazetteer);
+      const score = (a.score + b.score) / 2 + POINTS.corner;
+      return entry ? { place: placeOf(entry), score } : [];
+    })
+  );
+}
+
+function nameResults({ terms, address }: Query, search: Search): Result[] {
+  return scoredEntries(terms, search, { needsEveryWord: address !== null }).map(
+    ({ entry, score }) => ({ place: placeOf(entry), score })
+  );
+}
+
+export function searchGazetteer(query: Query, search: Search): Result[] {
+  return [addressResults, cornerResults, nameResults].flatMap(results =>
+    results(query, search)
+  );
+}
