@@ -1,11 +1,78 @@
+// The merged timetable, kept in step with the data folder, and stop search.
+import {
+  DAY,
+  SECOND,
+  toIso,
+  type Point,
+  type Stop,
+} from '@sydney-transit/shared';
+import { notConfigured } from '../errors';
+import { stopsEndpoint } from '../routes/stops';
+import { listNetworkFiles } from '../services/timetable/networkFiles';
+import { TimetableStore, type Edition } from '../services/timetable/store';
+import type { Timetable } from '../services/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 
-export type TimetableFeature = Feature;
-export async function openTimetable(
-  _context: ServerContext
-): Promise<TimetableFeature> {
-  return { endpoints: [] };
+const CHECK_INTERVAL = SECOND;
+const FIX =
+  'No timetable is loaded. Set TFNSW_API_KEY and run `sync`, or run `import gtfs FILE --network NAME`.';
+
+export interface TimetableFeature extends Feature {
+  /** Hold the result for a whole request: indexes fit only their timetable. */
+  current(): Timetable | null;
+  /** Like `current`, but throws `not_configured`. */
+  required(): Timetable;
+  /** Called as each later timetable comes into use. */
+  onSwap(listener: (timetable: Timetable) => unknown): void;
+  /** Takes up an import now, rather than within the second. */
+  refresh(): Promise<void>;
+  /** Best first, and empty with no timetable. */
+  searchStops(query: string, near?: Point): Stop[];
+  /** Nearest first, and empty with no timetable. */
+  nearbyStops(point: Point, limit: number, maxMetres?: number): Stop[];
 }
-export function hasTimetable(_dataDir: string): boolean {
-  return false;
+
+const isoDate = (day: number): string => toIso(day * DAY).slice(0, 10);
+
+export function hasTimetable(dataDir: string): boolean {
+  return listNetworkFiles(dataDir).length > 0;
+}
+
+export async function openTimetable({
+  dataDir,
+  clock,
+  log,
+}: ServerContext): Promise<TimetableFeature> {
+  const store = new TimetableStore(dataDir, log);
+  await store.refresh();
+  const timer = setInterval(() => void store.refresh(), CHECK_INTERVAL).unref();
+  const missingSetup = (): string[] =>
+    store.edition || store.problems.length > 0 ? store.problems : [FIX];
+  const edition = (): Edition => {
+    if (!store.edition) throw notConfigured(missingSetup()[0]);
+    return store.edition;
+  };
+  return {
+    endpoints: [stopsEndpoint(() => edition().stops, clock)],
+    current: () => store.edition?.timetable ?? null,
+    required: () => edition().timetable,
+    onSwap: listener => store.onSwap(listener),
+    refresh: () => store.refresh(),
+    searchStops: (query, near) =>
+      store.edition?.stops.search(query, near) ?? [],
+    nearbyStops: (point, limit, maxMetres) =>
+      store.edition?.stops.nearby(point, limit, maxMetres) ?? [],
+    health: () => ({
+      timetables: (store.edition?.timetable.networks ?? []).map(network => ({
+        network: network.name,
+        firstDay: isoDate(network.firstDay),
+        lastDay: isoDate(network.lastDay),
+      })),
+    }),
+    missingSetup,
+    async close() {
+      clearInterval(timer);
+      await store.settled();
+    },
+  };
 }

@@ -1,0 +1,40 @@
+// What Transport for NSW's feeds hold that passengers must not be offered.
+import type { TransitMode } from '@sydney-transit/shared';
+
+const SCHOOL_BUS_TYPES = [712, 713];
+const NON_REVENUE_ROUTE = /^RTTA_(REV|DEF)$/;
+const OUT_OF_SERVICE_HEADSIGN = /^(empty train|charter)$/i;
+/** A Sydney Trains id: run, timetable, version, days, set, cars, instance. */
+const CHARTER_OR_PRIVATE_HIRE =
+  /^(8[89]\d[A-Z]|[HNWC]H\d\d)(\.\d+){3}\.[A-Z]\.\d+\.\d+$/;
+const DIESEL_RUN = /^(NP|NT|V|SN|SP|ST|WN|WP|WT|KN|CN)\d+(?=\.)/;
+
+export function isHiddenRoute(routeId: string, routeType: number): boolean {
+  return (
+    SCHOOL_BUS_TYPES.includes(routeType) || NON_REVENUE_ROUTE.test(routeId)
+  );
+}
+
+export function isHiddenTrip(tripId: string, headsign: string): boolean {
+  return (
+    OUT_OF_SERVICE_HEADSIGN.test(headsign) ||
+    CHARTER_OR_PRIVATE_HIRE.test(tripId)
+  );
+}
+
+/** Sydney Trains gives its regional trains the suburban route type. */
+export function correctedMode(routeId: string, mode: TransitMode): TransitMode {
+  return mode === 'train' && routeId.startsWith('CTY_')
+    ? 'regionalTrain'
+    : mode;
+}
+
+/** The complete bundle wraps each lone bus stop in a station of its own. */
+export function isWrapperStation(stationId: string, stopId: string): boolean {
+  return stationId === `G${stopId}`;
+}
+
+/** The run number of a train that both train feeds may list. */
+export function dieselRunOf(tripId: string): string | undefined {
+  return DIESEL_RUN.exec(tripId)?.[0];
+}

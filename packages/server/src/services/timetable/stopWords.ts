@@ -1,0 +1,139 @@
+// Matches typed words to the words of stop names, forgiving slips and spacing.
+
+/** How well a typed word fits a name's word; a perfect fit is 1. */
+export type WordFits = Map<number, number>;
+
+const MAX_TYPED_WORDS = 10;
+const MAX_WORD_LENGTH = 40;
+const PREFIX_FIT = 0.85;
+const FIT_LOST_PER_SLIP = 0.3;
+
+/** As stop names abbreviate them. */
+const SHORT_FORMS = new Map(
+  Object.entries({
+    avenue: 'av',
+    ave: 'av',
+    crescent: 'cres',
+    drive: 'dr',
+    highway: 'hwy',
+    jct: 'junction',
+    mount: 'mt',
+    mt: 'mount',
+    opposite: 'opp',
+    parade: 'pde',
+    pl: 'place',
+    place: 'pl',
+    road: 'rd',
+    saint: 'st',
+    st: 'street',
+    stn: 'station',
+    street: 'st',
+  })
+);
+
+export function wordsOf(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .replace(/[\p{M}'’]/gu, '')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
+}
+
+/** The position of the first word that does not sort before `text`. */
+function firstFrom(words: string[], text: string): number {
+  let [low, high] = [0, words.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (words[middle] < text) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const isWord = (words: string[], text: string): boolean =>
+  words[firstFrom(words, text)] === text;
+
+const startsAWord = (words: string[], text: string): boolean =>
+  words[firstFrom(words, text)]?.startsWith(text) ?? false;
+
+/** Whether so many slips explain the rest of `typed` as the start of `word`. */
+function isWithin(
+  typed: string,
+  word: string,
+  slips: number,
+  i = 0,
+  j = 0
+): boolean {
+  while (i < typed.length && typed[i] === word[j]) [i, j] = [i + 1, j + 1];
+  if (i === typed.length) return true;
+  if (slips === 0) return false;
+  const isSwap = typed[i] === word[j + 1] && typed[i + 1] === word[j];
+  return (
+    (isSwap && isWithin(typed, word, slips - 1, i + 2, j + 2)) ||
+    isWithin(typed, word, slips - 1, i + 1, j + 1) ||
+    isWithin(typed, word, slips - 1, i + 1, j) ||
+    isWithin(typed, word, slips - 1, i, j + 1)
+  );
+}
+
+/** With `forgiving`, a word of four letters may have a slip; of eight, two. */
+export function fitsOf(
+  words: string[],
+  typed: string,
+  forgiving: boolean
+): WordFits {
+  const fits: WordFits = new Map();
+  const allowed =
+    forgiving && !/\d/.test(typed) ? Math.min(2, typed.length >> 2) : 0;
+  for (let slips = allowed; slips > 0; slips--) {
+    words.forEach((word, i) => {
+      if (!isWithin(typed, word, slips)) return;
+      const isWhole = word.length <= typed.length + slips;
+      fits.set(i, (isWhole ? 1 : PREFIX_FIT) - slips * FIT_LOST_PER_SLIP);
+    });
+  }
+  for (let i = firstFrom(words, typed); words[i]?.startsWith(typed); i++) {
+    fits.set(i, words[i] === typed ? 1 : PREFIX_FIT);
+  }
+  const other = SHORT_FORMS.get(typed);
+  if (other && isWord(words, other)) fits.set(firstFrom(words, other), 1);
+  return fits;
+}
+
+/** Ways to read `text` as up to `parts` words, the last perhaps unfinished. */
+function splitsOf(words: string[], text: string, parts: number): string[][] {
+  const splits = startsAWord(words, text) ? [[text]] : [];
+  for (let cut = text.length - 1; parts > 1 && cut >= 2; cut--) {
+    const head = text.slice(0, cut);
+    if (!isWord(words, head)) continue;
+    for (const rest of splitsOf(words, text.slice(cut), parts - 1))
+      splits.push([head, ...rest]);
+  }
+  return splits;
+}
+
+/** The words as typed, then with a space missed out, then with one too many. */
+export function readingsOf(words: string[], query: string): string[][] {
+  const typed = wordsOf(query)
+    .slice(0, MAX_TYPED_WORDS)
+    .map(word => word.slice(0, MAX_WORD_LENGTH));
+  const readings = typed.length > 0 ? [typed] : [];
+  const replace = (at: number, count: number, parts: string[]): number =>
+    readings.push([
+      ...typed.slice(0, at),
+      ...parts,
+      ...typed.slice(at + count),
+    ]);
+  typed.forEach((word, i) => {
+    if (!isWord(words, word) && !/^\d+$/.test(word)) {
+      for (const parts of splitsOf(words, word, 3).slice(0, 4))
+        if (parts.length > 1) replace(i, 1, parts);
+    }
+    const joined = word + typed[i + 1];
+    if (i + 1 < typed.length && startsAWord(words, joined))
+      replace(i, 2, [joined]);
+  });
+  return readings;
+}
