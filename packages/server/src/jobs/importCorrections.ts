@@ -1,7 +1,45 @@
+// `import corrections`: adds an operator's corrections to those in force.
+import { isDeepStrictEqual } from 'node:util';
+import { toIso } from '@sydney-transit/shared';
+import { describeChanges } from '../services/zones/changes';
+import { readCorrectionsFile } from '../services/zones/correctionsFile';
+import type { Correction } from '../services/zones/formats';
+import { BUNDLED_CORRECTIONS, ZoneStore } from '../services/zones/zoneStore';
 import type { JobContext } from './job';
+
+const keyOf = ({ zoneId, effect, date, source, sign }: Correction): string =>
+  JSON.stringify([zoneId, effect, date, source, sign]);
+
+/** A repeated row counts once, at its latest place; a bundled one is in force. */
+function withoutRepeats(rows: Correction[]): Correction[] {
+  const unique = new Map<string, Correction>();
+  for (const row of rows) {
+    unique.delete(keyOf(row));
+    unique.set(keyOf(row), row);
+  }
+  for (const row of BUNDLED_CORRECTIONS) unique.delete(keyOf(row));
+  return [...unique.values()];
+}
+
 export async function importCorrections(
-  _file: string,
-  _job: JobContext
+  file: string,
+  job: JobContext
 ): Promise<void> {
-  throw new Error('Not built yet');
+  const store = new ZoneStore(job.dataDir);
+  const { edition, imported, zones } = store.read();
+  const ids = new Set(
+    [...edition.kerbs, ...edition.retired].map(({ id }) => id)
+  );
+  const earlier = imported?.corrections ?? [];
+  const corrections = withoutRepeats([
+    ...earlier,
+    ...(await readCorrectionsFile(file, ids, job.report)),
+  ]);
+  if (!isDeepStrictEqual(corrections, earlier))
+    await store.correctionsFile.write({
+      updatedAt: toIso(job.clock.now()),
+      corrections,
+    });
+  for (const line of describeChanges(zones, store.read().zones))
+    job.report(line);
 }

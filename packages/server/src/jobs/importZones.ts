@@ -1,7 +1,37 @@
+// `import zones`: replaces the zones with another edition, keeping each kerb's
+// id and corrections.
+import { isDeepStrictEqual } from 'node:util';
+import { toIso } from '@sydney-transit/shared';
+import { removedIds } from '../services/zones/applyCorrections';
+import { describeChanges } from '../services/zones/changes';
+import { matchKerbs } from '../services/zones/matchKerbs';
+import { BUNDLED_EDITION, ZoneStore } from '../services/zones/zoneStore';
+import { readZonesFile } from '../services/zones/zonesFile';
 import type { JobContext } from './job';
+
+/** The file's name does not matter, so it may be a download. */
 export async function importZones(
-  _file: string,
-  _job: JobContext
+  file: string,
+  job: JobContext
 ): Promise<void> {
-  throw new Error('Not built yet');
+  const incoming = await readZonesFile(file, job.report);
+  const store = new ZoneStore(job.dataDir);
+  const { edition, corrections, zones } = store.read();
+  const known = [...edition.kerbs, ...edition.retired];
+  const kerbs = matchKerbs(
+    incoming,
+    [...new Set([...BUNDLED_EDITION.kerbs, ...known])],
+    removedIds(corrections)
+  );
+  // Writing an unchanged edition would make every phone download it again.
+  if (!isDeepStrictEqual(kerbs, edition.kerbs)) {
+    const ids = new Set(kerbs.map(({ id }) => id));
+    await store.editionFile.write({
+      updatedAt: toIso(job.clock.now()),
+      kerbs,
+      retired: known.filter(({ id }) => !ids.has(id)),
+    });
+  }
+  for (const line of describeChanges(zones, store.read().zones))
+    job.report(line);
 }

@@ -1,0 +1,162 @@
+// GET /loading-zones: every zone, with its status if asked, or the nearest usable.
+import {
+  PANEL_KINDS,
+  READING_KINDS,
+  VEHICLES,
+  ZONE_STATES,
+  findZones,
+  toIso,
+  zoneStatus,
+  type IsoTime,
+  type LoadingZone,
+  type Meta,
+  type ZoneState,
+  type ZoneStatus,
+} from '@sydney-transit/shared';
+import { z } from 'zod';
+import type { Clock } from '../config/clock';
+import { badParameter } from '../errors';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import {
+  integerParameter,
+  pointParameter,
+  timeParameter,
+} from '../http/parameters';
+import { PreparedReply } from '../http/preparedReply';
+import { isoTime } from '../http/schemas';
+import { polygonSchema } from '../services/zones/formats';
+import type { ZoneData } from '../services/zones/zoneStore';
+
+const MAX_MINUTES = 1440;
+const MAX_LIMIT = 5000;
+
+interface StatusReply {
+  state: ZoneState;
+  leaveBy: IsoTime | null;
+  nextOpenAt: IsoTime | null;
+}
+
+interface ZoneReply extends LoadingZone {
+  status?: StatusReply;
+  distanceMetres?: number;
+}
+
+const sourcedFields = { source: z.string(), date: z.string().nullable() };
+
+const panelSchema = z.object({
+  kind: z.enum(PANEL_KINDS),
+  label: z.string().nullable(),
+  spans: z.array(
+    z.object({
+      days: z
+        .number()
+        .describe('bits: 1 Monday to 64 Sunday, 128 public holidays'),
+      from: z.number().describe('minutes since midnight in Sydney'),
+      to: z.number().describe('exclusive; overnight if before `from`'),
+    })
+  ),
+});
+
+const zoneSchema = z.object({
+  id: z.string(),
+  polygon: polygonSchema,
+  hours: z.string(),
+  maxStayMin: z.number(),
+  vehicleTypes: z.array(z.enum(VEHICLES)),
+  street: z.string(),
+  side: z.string(),
+  crossStreets: z.string(),
+  spaces: z.number().nullable(),
+  readings: z.array(
+    z.object({
+      kind: z.enum(READING_KINDS),
+      text: z.string(),
+      panels: z.array(panelSchema),
+      ...sourcedFields,
+    })
+  ),
+  notices: z.array(z.object(sourcedFields)),
+  dataDate: z.string().nullable(),
+  status: z
+    .object({
+      state: z.enum(ZONE_STATES),
+      leaveBy: isoTime.nullable(),
+      nextOpenAt: isoTime.nullable(),
+    })
+    .optional(),
+  distanceMetres: z.number().optional(),
+}) satisfies z.ZodType<ZoneReply>;
+
+const querySchema = z.object({
+  at: timeParameter.optional(),
+  vehicle: z
+    .enum(VEHICLES, `expected one of ${VEHICLES.join(', ')}`)
+    .optional(),
+  near: pointParameter.optional(),
+  minutes: integerParameter(0, MAX_MINUTES).optional(),
+  limit: integerParameter(1, MAX_LIMIT).optional(),
+});
+
+function statusReply({ state, leaveBy, nextOpenAt }: ZoneStatus): StatusReply {
+  return {
+    state,
+    leaveBy: leaveBy === null ? null : toIso(leaveBy),
+    nextOpenAt: nextOpenAt === null ? null : toIso(nextOpenAt),
+  };
+}
+
+export function loadingZonesEndpoint(
+  current: () => ZoneData,
+  clock: Clock
+): Endpoint {
+  let plainList: PreparedReply<ZoneReply[]> | undefined;
+  return defineEndpoint({
+    method: 'get',
+    path: '/loading-zones',
+    summary:
+      'The CBD loading zones; `at` or `vehicle` adds status, and `near` gives the usable ones, nearest first',
+    query: querySchema,
+    data: z.array(zoneSchema),
+    handle({ query }) {
+      const { zones, updatedAt } = current();
+      const meta: Meta = { updatedAt, source: 'published' };
+      const {
+        at = clock.now(),
+        vehicle = 'goodsVehicle',
+        near,
+        minutes = 0,
+        limit,
+      } = query;
+      if (near) {
+        const { outcome, message, usable } = findZones(zones, {
+          point: near,
+          vehicle,
+          at,
+          minutes,
+        });
+        if (outcome === 'outsideCbd') meta.outsideCbd = true;
+        if (message) meta.notices = [message];
+        const data = usable
+          .slice(0, limit)
+          .map(({ zone, status, distanceMetres }) => ({
+            ...zone,
+            status: statusReply(status),
+            distanceMetres: Math.round(distanceMetres * 10) / 10,
+          }));
+        return { data, meta };
+      }
+      for (const name of ['minutes', 'limit'] as const)
+        if (query[name] !== undefined) throw badParameter(name, 'needs near');
+      if (query.at !== undefined || query.vehicle) {
+        const data = zones.map(zone => ({
+          ...zone,
+          status: statusReply(zoneStatus(zone, vehicle, at)),
+        }));
+        return { data, meta };
+      }
+      if (plainList?.envelope.data !== zones)
+        plainList = new PreparedReply({ data: zones, meta });
+      return plainList;
+    },
+  });
+}

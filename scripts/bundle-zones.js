@@ -1,0 +1,60 @@
+// Remakes the bundled zones with the importers' readers, one record to a line.
+// Usage: npx tsx scripts/bundle-zones.js ZONES.geojson CORRECTIONS.csv
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { readCorrectionsFile } from '../packages/server/src/services/zones/correctionsFile';
+import {
+  CORRECTIONS_FORMAT,
+  EDITION_FORMAT,
+} from '../packages/server/src/services/zones/formats';
+import { readZonesFile } from '../packages/server/src/services/zones/zonesFile';
+
+const ASSETS = path.resolve(import.meta.dirname, '../packages/server/assets');
+
+function writeAsset({ fileName, version, schema }, credit, content) {
+  const fields = Object.entries(schema.parse(content)).map(([name, value]) =>
+    Array.isArray(value) && value.length > 0
+      ? `"${name}": [\n${value.map(record => JSON.stringify(record)).join(',\n')}\n]`
+      : `"${name}": ${JSON.stringify(value)}`
+  );
+  writeFileSync(
+    path.join(ASSETS, fileName),
+    `{\n"version": ${version},\n"credit": ${JSON.stringify(credit)},\n"content": {\n${fields.join(',\n')}\n}}\n`
+  );
+}
+
+/** The latest date among the records, so that the same files give the same bytes. */
+function latestDate(records) {
+  const dates = records.flatMap(({ date }) => date ?? []).sort();
+  return new Date(dates.at(-1)).toISOString();
+}
+
+const [zonesFile, correctionsFile] = process.argv.slice(2);
+if (!correctionsFile)
+  throw new Error('Name a zones GeoJSON file and a corrections CSV');
+
+const kerbs = await readZonesFile(zonesFile, console.log);
+const ids = new Set(kerbs.map(({ id }) => id));
+if (ids.size < kerbs.length || kerbs.some(({ id, date }) => !id || !date))
+  throw new Error(
+    'Each feature needs its own id, and the attribution "dated YYYY-MM-DD"'
+  );
+const corrections = await readCorrectionsFile(
+  correctionsFile,
+  ids,
+  console.log
+);
+
+writeAsset(
+  EDITION_FORMAT,
+  `Transport for NSW, Loading Zones Kerbside (CC BY), dated ${kerbs[0].date}. Hours reworded and outlines rounded.`,
+  { updatedAt: latestDate(kerbs), kerbs, retired: [] }
+);
+writeAsset(
+  CORRECTIONS_FORMAT,
+  'Facts from City of Sydney traffic committee items. Their matching to zones is model-labelled and unchecked on the street.',
+  { updatedAt: latestDate(corrections), corrections }
+);
+console.log(
+  `Bundled ${kerbs.length} zones and ${corrections.length} corrections.`
+);
