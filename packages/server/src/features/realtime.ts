@@ -1,32 +1,43 @@
-// Wires live times, boards and vehicles to their endpoints.
+// Live times for the planner, and the endpoints of boards, maps and tracking.
+import { departuresEndpoint } from '../routes/departures';
+import { tripProgressEndpoint } from '../routes/tripProgress';
+import { vehiclesEndpoint } from '../routes/vehicles';
+import type { Providers } from '../services/providers/providers';
+import { LiveFeeds, type LiveReading } from '../services/realtime/liveFeeds';
+import { LiveTransit } from '../services/realtime/liveTransit';
+import type { LiveTimes } from '../services/timetable/liveTimes';
+import type { Timetable } from '../services/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 import type { TimetableFeature } from './timetable';
-import type { Providers } from '../services/providers/providers';
-import { LiveTimes } from '../services/timetable/liveTimes';
-import type { Timetable } from '../services/timetable/timetable';
 
-export interface LiveReading {
-  live: LiveTimes;
-  liveUnavailable: boolean;
-}
-
+/** Live times fit only the timetable that they were asked for with. */
 export interface RealtimeFeature extends Feature {
-  /** `live` fits `timetable`, and `networks` are names of its networks. */
+  /** Fetches the feeds of the networks named, and keeps them warm. */
   liveTimesFor(
     timetable: Timetable,
     networks: Iterable<string>
   ): Promise<LiveReading>;
+  /** Whatever is live already. Fetches nothing. */
+  liveTimesAtHand(timetable: Timetable): LiveTimes;
 }
 
-export async function openRealtime(
-  _context: ServerContext,
-  _uses: { providers: Providers; timetable: TimetableFeature }
+export function openRealtime(
+  { clock }: ServerContext,
+  uses: { providers: Providers; timetable: TimetableFeature }
 ): Promise<RealtimeFeature> {
-  return {
-    endpoints: [],
-    liveTimesFor: async () => ({
-      live: new LiveTimes(),
-      liveUnavailable: false,
-    }),
-  };
+  const { tfnsw } = uses.providers;
+  const currentTimetable = (): Timetable => uses.timetable.required();
+  const feeds = new LiveFeeds(tfnsw, currentTimetable, clock);
+  const transit = new LiveTransit(feeds, currentTimetable, clock);
+  uses.timetable.onSwap(() => feeds.releaseTimetable());
+  return Promise.resolve({
+    endpoints: [
+      departuresEndpoint(transit),
+      vehiclesEndpoint(transit, tfnsw !== null),
+      tripProgressEndpoint(transit),
+    ],
+    liveTimesFor: (timetable, networks) => feeds.liveTimes(timetable, networks),
+    liveTimesAtHand: timetable => feeds.liveTimesAtHand(timetable),
+    close: () => feeds.releaseTimetable(),
+  });
 }

@@ -1,0 +1,38 @@
+// GET /departures: the board of a station or platform.
+import { BOARD_ROWS, type Departure } from '@sydney-transit/shared';
+import { z } from 'zod';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { idParameter } from '../http/parameters';
+import { isoTime, lineLabelFields, transitMode } from '../http/schemas';
+import type { LiveTransit } from '../services/realtime/liveTransit';
+
+const departureSchema = z.object({
+  stopId: z.string(),
+  tripId: z.string(),
+  ...lineLabelFields,
+  headsign: z.string(),
+  mode: transitMode,
+  plannedTime: isoTime,
+  estimatedTime: isoTime.nullable(),
+  platform: z.string().nullable(),
+  cancelled: z.boolean(),
+  realtime: z.boolean(),
+}) satisfies z.ZodType<Departure>;
+
+/** A service with no headsign is starred with an empty one. */
+const signParameter = z.union([z.literal(''), idParameter]).optional();
+
+export function departuresEndpoint(transit: LiveTransit): Endpoint {
+  return defineEndpoint({
+    method: 'get',
+    path: '/departures',
+    summary: `The next ${BOARD_ROWS} departures, of one route and headsign if given`,
+    query: z.object({
+      stopId: idParameter,
+      routeName: signParameter,
+      headsign: signParameter,
+    }),
+    data: z.array(departureSchema),
+    handle: ({ query: { stopId, ...route } }) => transit.board(stopId, route),
+  });
+}

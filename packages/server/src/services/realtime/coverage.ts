@@ -1,0 +1,45 @@
+// Which networks run in a box, so that a map fetches only the feeds it shows.
+import { boundsOf, type Bounds } from '@sydney-transit/shared';
+import type { PatternIndex } from '../timetable/layout';
+import type { Timetable } from '../timetable/timetable';
+
+/** About 2 km: a vehicle strays that far from the box around its stops. */
+const MARGIN_DEGREES = 0.02;
+
+const routeBounds = new WeakMap<Timetable, Bounds[]>();
+
+function measureRoutes(timetable: Timetable): Bounds[] {
+  const { stopLat, stopLon } = timetable.data;
+  const all = timetable.routes.map(() => boundsOf([]));
+  for (let i = 0; i < timetable.patternCount; i++) {
+    const pattern = i as PatternIndex;
+    const bounds = all[timetable.patternRoute(pattern)];
+    for (let at = 0; at < timetable.callCount(pattern); at++) {
+      const stop = timetable.callStop(pattern, at);
+      bounds.south = Math.min(bounds.south, stopLat[stop]);
+      bounds.north = Math.max(bounds.north, stopLat[stop]);
+      bounds.west = Math.min(bounds.west, stopLon[stop]);
+      bounds.east = Math.max(bounds.east, stopLon[stop]);
+    }
+  }
+  return all;
+}
+
+function areNear(a: Bounds, b: Bounds): boolean {
+  return (
+    a.south - MARGIN_DEGREES <= b.north &&
+    b.south - MARGIN_DEGREES <= a.north &&
+    a.west - MARGIN_DEGREES <= b.east &&
+    b.west - MARGIN_DEGREES <= a.east
+  );
+}
+
+export function networksIn(timetable: Timetable, box: Bounds): Set<string> {
+  const all = routeBounds.get(timetable) ?? measureRoutes(timetable);
+  routeBounds.set(timetable, all);
+  const names = new Set<string>();
+  timetable.routes.forEach(({ network }, route) => {
+    if (areNear(all[route], box)) names.add(timetable.networks[network].name);
+  });
+  return names;
+}

@@ -1,0 +1,78 @@
+// Turns what a feed says of some calls into estimates for all that it covers.
+import { SKIPPED, type RunCall } from '../timetable/liveTimes';
+import { STOP_RELATIONSHIP, type StopEvent } from './decodeTripUpdates';
+import type { MatchedCalls, Matching } from './matchCalls';
+
+/** A larger gap is a wrong clock or the wrong day, not a delay. */
+export const LONGEST_DELAY_SECONDS = 9 * 3600;
+
+function believable(delay: number | null): number | null {
+  return delay !== null && Math.abs(delay) <= LONGEST_DELAY_SECONDS
+    ? delay
+    : null;
+}
+
+/** A time outranks a delay, which may be against another timetable than ours. */
+function delayOf(
+  event: StopEvent | null | undefined,
+  plannedEpochSeconds: number
+): number | null {
+  if (!event) return null;
+  const byTime = event.time === null ? null : event.time - plannedEpochSeconds;
+  return believable(byTime) ?? believable(event.delay);
+}
+
+/**
+ * Feeds drop the stops that a vehicle has passed. When it is early, their
+ * planned times may still be ahead, and would offer a service that has gone.
+ */
+function carryEarlinessBack(calls: RunCall[], now: number): void {
+  const first = calls.findIndex(call => call.estimatedArrival !== null);
+  if (first <= 0) return;
+  const delay =
+    (calls[first].estimatedArrival ?? 0) - calls[first].plannedArrival;
+  if (delay >= 0) return;
+  for (const call of calls.slice(0, first)) {
+    if (call.plannedDeparture < now) continue;
+    call.estimatedArrival = call.plannedArrival + delay;
+    call.estimatedDeparture = call.plannedDeparture + delay;
+  }
+}
+
+/** A delay carries on down the line until the next prediction or NO_DATA. */
+export function estimateCalls(
+  { calls, updates }: MatchedCalls,
+  { dayStart, now }: Matching,
+  tripDelay: number | null
+): void {
+  let delay = believable(tripDelay);
+  let reached = -Infinity;
+  for (let position = 0; position < calls.length; position++) {
+    const call = calls[position];
+    const update = updates[position];
+    if (update?.relationship === STOP_RELATIONSHIP.skipped) {
+      call.flags |= SKIPPED;
+    }
+    if (call.flags & SKIPPED) continue;
+    // NO_DATA comes with a delay of zero and a time, neither of them real.
+    if (update?.relationship === STOP_RELATIONSHIP.noData) {
+      delay = null;
+      continue;
+    }
+    const arriving = delayOf(update?.arrival, dayStart + call.plannedArrival);
+    const leaving = delayOf(
+      update?.departure,
+      dayStart + call.plannedDeparture
+    );
+    delay = leaving ?? arriving ?? delay;
+    if (delay === null) continue;
+    const arrival = Math.max(
+      reached,
+      call.plannedArrival + (arriving ?? delay)
+    );
+    reached = Math.max(arrival, call.plannedDeparture + delay);
+    call.estimatedArrival = arrival;
+    call.estimatedDeparture = reached;
+  }
+  carryEarlinessBack(calls, now);
+}

@@ -1,0 +1,143 @@
+// Lays a feed of trip updates over the timetable, as one snapshot of runs.
+import { SECOND, toWallTime } from '@sydney-transit/shared';
+import type { RouteIndex, StopIndex } from '../timetable/layout';
+import {
+  LiveFeedBuilder,
+  SKIPPED,
+  type LiveFeedData,
+  type Run,
+} from '../timetable/liveTimes';
+import { plannedRun, runDayStart } from '../timetable/runs';
+import type { Timetable } from '../timetable/timetable';
+import { forEachTripUpdate, type TripUpdate } from './decodeTripUpdates';
+import { estimateCalls } from './estimateCalls';
+import type { DatedTrip, FeedIndex } from './feedIndex';
+import { TRIP_RELATIONSHIP } from './feedMessage';
+import {
+  matchListedCalls,
+  matchPlannedCalls,
+  type Matching,
+} from './matchCalls';
+import { carriesPassengers } from './passengerTrains';
+
+const { added, cancelled, deleted, replacement } = TRIP_RELATIONSHIP;
+
+function firstTimeOf({ stops }: TripUpdate): number | null {
+  for (const { arrival, departure } of stops) {
+    const time = departure?.time ?? arrival?.time;
+    if (time) return time * SECOND;
+  }
+  return null;
+}
+
+function matchingFor(index: FeedIndex, run: Run, now: number): Matching {
+  const dayStart = runDayStart(index.timetable, run) / SECOND;
+  return { index, planned: run.calls, dayStart, now: now / SECOND - dayStart };
+}
+
+function timetabledRun(
+  index: FeedIndex,
+  update: TripUpdate,
+  { trip, day }: DatedTrip,
+  now: number
+): Run {
+  const { timetable } = index;
+  const { relationship } = update.trip;
+  const run = plannedRun(timetable, trip, day);
+  if (relationship === cancelled || relationship === deleted) {
+    return { ...run, cancelled: true };
+  }
+  const pattern = timetable.tripPattern(trip);
+  const matching = matchingFor(index, run, now);
+  const matched =
+    relationship === replacement && update.stops.length > 0
+      ? matchListedCalls(matching, update.stops)
+      : matchPlannedCalls(matching, update.stops, position =>
+          timetable.callSequence(pattern, position)
+        );
+  estimateCalls(matched, matching, update.delay);
+  const { calls } = matched;
+  const rerouted =
+    calls.length !== timetable.callCount(pattern) ||
+    calls.some(
+      ({ stop, flags }, position) =>
+        stop !== timetable.callStop(pattern, position) ||
+        (flags & ~SKIPPED) !== timetable.callFlags(pattern, position)
+    );
+  return { ...run, rerouted, calls };
+}
+
+/** What the route's other trips to that stop show, or else the stop's name. */
+function headsignTo(
+  timetable: Timetable,
+  route: RouteIndex,
+  terminus: StopIndex
+): string {
+  const alike = timetable
+    .patternsAt(terminus)
+    .find(
+      ({ pattern, position }) =>
+        timetable.patternRoute(pattern) === route &&
+        position === timetable.callCount(pattern) - 1
+    );
+  return alike
+    ? timetable.headsign(timetable.patternTrips(alike.pattern).first, 0)
+    : timetable.stopName(timetable.stationOf(terminus));
+}
+
+function addedRun(
+  index: FeedIndex,
+  update: TripUpdate,
+  now: number
+): Run | null {
+  const { tripId, routeId } = update.trip;
+  const route = index.route(routeId);
+  const start = firstTimeOf(update);
+  if (route === undefined || start === null || !tripId) return null;
+  if (!carriesPassengers(index.feedName, tripId)) return null;
+
+  const trip = { gtfsId: tripId, route, headsign: '' };
+  const day = update.trip.startDay ?? toWallTime(start).day;
+  const run = { trip, day, cancelled: false, rerouted: true, calls: [] };
+  const matching = matchingFor(index, run, now);
+  const matched = matchListedCalls(matching, update.stops);
+  const terminus = matched.calls.at(-1);
+  if (!terminus) return null;
+  estimateCalls(matched, matching, update.delay);
+  trip.headsign = headsignTo(index.timetable, route, terminus.stop);
+  return { ...run, calls: matched.calls };
+}
+
+function hasNews({ cancelled, rerouted, calls }: Run): boolean {
+  return (
+    cancelled ||
+    rerouted ||
+    calls.some(call => call.estimatedArrival !== null || call.flags & SKIPPED)
+  );
+}
+
+/** `now` is when the feed was made. Trips that cannot be placed are left out. */
+export function layTripUpdates(
+  index: FeedIndex,
+  bytes: Uint8Array,
+  now: number
+): LiveFeedData {
+  const builder = new LiveFeedBuilder();
+  const laid = new Set<string>();
+  forEachTripUpdate(bytes, update => {
+    const { relationship, tripId } = update.trip;
+    const isExtra =
+      relationship === added || relationship === TRIP_RELATIONSHIP.new;
+    const dated = index.run(update.trip, firstTimeOf(update) ?? now);
+    const key = dated ? `${dated.trip} ${dated.day}` : `added ${tripId}`;
+    // A second bus on a trip is listed as added, under the first one's id.
+    if (isExtra && laid.has(key)) return;
+    const run = dated
+      ? timetabledRun(index, update, dated, now)
+      : isExtra && addedRun(index, update, now);
+    if (!run || !hasNews(run)) return;
+    builder.add(run);
+    laid.add(key);
+  });
+  return builder.finish();
+}

@@ -1,0 +1,128 @@
+// Answers for boards, maps and tracking, each saying how live it really is.
+import {
+  MAX_MAP_VEHICLES,
+  toIso,
+  type Bounds,
+  type Departure,
+  type Envelope,
+  type Meta,
+  type SignedRoute,
+  type TripProgress,
+  type VehiclePosition,
+} from '@sydney-transit/shared';
+import type { Clock } from '../../config/clock';
+import { notFound } from '../../errors';
+import { departureBoard } from '../boards/board';
+import { networksAt } from '../boards/plannedDepartures';
+import {
+  currentRun,
+  headsignOfRun,
+  publicTripId,
+  readPublicTripId,
+} from '../timetable/runs';
+import { shapeBetween } from '../timetable/shapes';
+import type { Timetable } from '../timetable/timetable';
+import { networksIn } from './coverage';
+import type { Freshness, LiveFeeds } from './liveFeeds';
+import { nextPosition, remainingStops, signOfRun } from './progress';
+import { vehicleOn, vehiclesIn, type Scene } from './vehicles';
+
+const THINNED_NOTICE = `Showing ${MAX_MAP_VEHICLES} vehicles. Zoom in to see them all.`;
+
+const unknownTrip = (): Error => notFound('That trip is not in the timetable');
+
+/** `usesLive` says whether anything in the reply came from the feeds. */
+function metaOf(readings: Freshness[], usesLive: boolean, now: number): Meta {
+  const times = readings.map(({ producedAt }) => producedAt ?? now);
+  return {
+    updatedAt: toIso(usesLive ? Math.min(...times) : now),
+    source: usesLive ? 'live' : 'scheduled',
+    liveUnavailable: readings.some(reading => reading.liveUnavailable),
+  };
+}
+
+export class LiveTransit {
+  constructor(
+    private readonly feeds: LiveFeeds,
+    private readonly currentTimetable: () => Timetable,
+    private readonly clock: Clock
+  ) {}
+
+  async board(
+    stopId: string,
+    route: Partial<SignedRoute>
+  ): Promise<Envelope<Departure[]>> {
+    const timetable = this.currentTimetable();
+    const stop = timetable.findStop(stopId);
+    if (stop === undefined) throw notFound('That stop is not in the timetable');
+    const times = await this.feeds.liveTimes(
+      timetable,
+      networksAt(timetable, stop)
+    );
+    const now = this.clock.now();
+    const data = departureBoard(timetable, times.live, { ...route, stop, now });
+    const usesLive = data.some(row => row.realtime);
+    return { data, meta: metaOf([times], usesLive, now) };
+  }
+
+  async vehiclesIn(box: Bounds): Promise<Envelope<VehiclePosition[]>> {
+    const timetable = this.currentTimetable();
+    const { scene, readings } = await this.read(
+      timetable,
+      networksIn(timetable, box)
+    );
+    const { vehicles, isThinned } = vehiclesIn(scene, box);
+    const meta = metaOf(readings, scene.vehicles.length > 0, scene.now);
+    return {
+      data: vehicles,
+      meta: isThinned ? { ...meta, notices: [THINNED_NOTICE] } : meta,
+    };
+  }
+
+  async progress(tripId: string): Promise<Envelope<TripProgress>> {
+    const timetable = this.currentTimetable();
+    const reference = readPublicTripId(timetable, tripId);
+    const network = timetable.networks.find(
+      ({ name }) => name === reference?.network
+    );
+    if (!reference || !network) throw unknownTrip();
+    const { scene, readings } = await this.read(timetable, [network.name]);
+    const { live, now } = scene;
+    const { trip, gtfsId, day } = reference;
+    const run =
+      trip === undefined
+        ? live.findAdded(gtfsId, day)
+        : currentRun(timetable, live, trip, day);
+    if (!run) throw unknownTrip();
+
+    const last = run.calls.length - 1;
+    const next = Math.min(nextPosition(timetable, run, now), last);
+    const data: TripProgress = {
+      tripId: publicTripId(timetable, run),
+      ...signOfRun(timetable, run),
+      headsign: headsignOfRun(timetable, run, next),
+      cancelled: run.cancelled,
+      remainingStops: remainingStops(timetable, run, now),
+      encodedShape: shapeBetween(timetable, run, 0, last),
+      vehicle: vehicleOn(scene, run),
+    };
+    const usesLive =
+      data.vehicle !== null ||
+      data.cancelled ||
+      data.remainingStops.some(stop => stop.cancelled || stop.estimatedTime);
+    return { data, meta: metaOf(readings, usesLive, now) };
+  }
+
+  private async read(
+    timetable: Timetable,
+    networks: Set<string> | string[]
+  ): Promise<{ scene: Scene; readings: Freshness[] }> {
+    const readings = await Promise.all([
+      this.feeds.vehicles(timetable, networks),
+      this.feeds.liveTimes(timetable, networks),
+    ]);
+    const [{ vehicles }, { live }] = readings;
+    const scene = { timetable, live, vehicles, now: this.clock.now() };
+    return { scene, readings };
+  }
+}

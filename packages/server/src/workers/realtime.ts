@@ -1,0 +1,15 @@
+// The thread that lays large realtime feeds over one timetable, in turn.
+import { parentPort, workerData } from 'node:worker_threads';
+import { layFeed, type RawFeed } from '../services/realtime/layFeed';
+import type { TimetableData } from '../services/timetable/layout';
+import { Timetable } from '../services/timetable/timetable';
+
+const timetable = new Timetable(workerData as TimetableData);
+
+parentPort?.on('message', (feed: RawFeed) => {
+  try {
+    parentPort?.postMessage(layFeed(timetable, feed));
+  } catch {
+    parentPort?.postMessage(null);
+  }
+});
