@@ -54,3 +54,7 @@ export function expectedAt(
 ): number {
   return Date.parse(call.estimatedTime ?? call.plannedTime);
 }
+
+export function withoutEstimate<Call extends TimedCall>(call: Call): Call {
+  return { ...call, estimatedTime: null };
+}
