@@ -69,6 +69,15 @@ export default defineConfig(
     },
   },
   {
+    files: [`${mobile}/**/*.web.*`, `${mobile}/**/web/*`],
+    languageOptions: {
+      parserOptions: {
+        projectService: false,
+        project: 'packages/mobile/web/tsconfig.json',
+      },
+    },
+  },
+  {
     files: [`${mobile}/**`],
     plugins: { 'react-hooks': reactHooks },
     rules: {

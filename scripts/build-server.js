@@ -22,9 +22,10 @@ await build({
   target: 'node20',
   format: 'esm',
   external: ['better-sqlite3'],
-  // The CommonJS libraries in the bundle still call require for Node's own.
+  // The CommonJS libraries in the bundle expect require and __filename.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },
+  define: { __filename: 'import.meta.filename' },
   logLevel: 'warning',
 });

@@ -35,6 +35,13 @@ export function boundsContain(bounds: Bounds, { lat, lon }: Point): boolean {
   );
 }
 
+export function nearestWithin(bounds: Bounds, { lat, lon }: Point): Point {
+  return {
+    lat: Math.min(bounds.north, Math.max(bounds.south, lat)),
+    lon: Math.min(bounds.east, Math.max(bounds.west, lon)),
+  };
+}
+
 export function boundsOf(points: readonly Point[]): Bounds {
   const bounds = { south: 90, west: 180, north: -90, east: -180 };
   for (const { lat, lon } of points) {

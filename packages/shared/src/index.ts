@@ -5,6 +5,7 @@ export * from './model/personal';
 export * from './model/places';
 export * from './model/transit';
 export * from './geo';
+export * from './guards';
 export * from './time/format';
 export * from './time/sydney';
 export * from './alerts';

@@ -2,3 +2,4 @@
 export * from './badge';
 export * from './ordering';
 export * from './window';
+export * from './scheduled';

@@ -81,3 +81,11 @@ export function formatAge(instant: number, now: number): string {
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** "4:05", "29:59", "1:04:05". */
+export function formatCountdown(milliseconds: number): string {
+  const seconds = twoDigits(Math.floor(milliseconds / SECOND) % 60);
+  const minutes = Math.floor(milliseconds / MINUTE);
+  if (minutes < 60) return `${minutes}:${seconds}`;
+  return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}:${seconds}`;
+}

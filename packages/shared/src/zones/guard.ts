@@ -1,4 +1,5 @@
 // Checks a zone read back from storage, so a damaged one is never shown open.
+import { isNumber, isText, listOf, oneOf, orNull, shaped } from '../guards';
 import {
   PANEL_KINDS,
   READING_KINDS,
@@ -9,33 +10,6 @@ import {
   type Span,
 } from './model';
 import { VEHICLES } from './vehicles';
-
-type Check = (value: unknown) => boolean;
-
-const isText: Check = value => typeof value === 'string';
-const isNumber: Check = Number.isFinite;
-const orNull =
-  (check: Check): Check =>
-  value =>
-    value === null || check(value);
-const oneOf =
-  (values: readonly unknown[]): Check =>
-  value =>
-    values.includes(value);
-const listOf =
-  (check: Check, fewest = 0): Check =>
-  value =>
-    Array.isArray(value) && value.length >= fewest && value.every(check);
-
-function shaped<Shape>(
-  fields: Record<keyof Shape, Check>
-): (value: unknown) => value is Shape {
-  const checks = Object.entries<Check>(fields);
-  return (value): value is Shape =>
-    typeof value === 'object' &&
-    value !== null &&
-    checks.every(([name, check]) => check(Reflect.get(value, name)));
-}
 
 const sourced = { source: isText, date: orNull(isText) };
 

@@ -1,6 +1,6 @@
 // What the phone remembers of its registration with the alert relay.
 import type { RelayIdentity } from '../api/push';
-import { isText, optional, shaped } from './guards';
+import { isText, optional, shaped } from '@sydney-transit/shared';
 import { listSlot, valueSlot } from './slot';
 
 export interface PushRegistration {

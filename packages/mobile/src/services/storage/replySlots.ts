@@ -2,9 +2,7 @@
 import {
   DATA_SOURCES,
   TRANSIT_MODES,
-  type Envelope,
-} from '@sydney-transit/shared';
-import {
+  isLoadingZone,
   isNumber,
   isText,
   isTime,
@@ -12,8 +10,9 @@ import {
   oneOf,
   optional,
   shaped,
+  type Envelope,
   type Guard,
-} from './guards';
+} from '@sydney-transit/shared';
 import { listSlot, type Slot } from './slot';
 
 export interface StoredReply<Data = unknown> extends Envelope<Data> {
@@ -44,7 +43,7 @@ function replySlot(
 const located = { name: isText, lat: isNumber, lon: isNumber };
 
 export const REPLY_SLOTS = {
-  zoneReplies: replySlot(1, shaped({ id: isText }), false),
+  zoneReplies: replySlot(1, isLoadingZone, false),
   boardReplies: replySlot(
     40,
     shaped({

@@ -1,6 +1,6 @@
 // How a stored value is written as text: one JSON record a line, so that
 // damage to one record leaves the others readable.
-import type { Guard } from './guards';
+import type { Guard } from '@sydney-transit/shared';
 
 export interface Slot<Value> {
   /** The value on a fresh install. */

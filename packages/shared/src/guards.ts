@@ -16,16 +16,21 @@ export function optional(guard: Guard): Guard {
   return value => value === undefined || value === null || guard(value);
 }
 
-export function listOf(guard: Guard): Guard {
-  return value => Array.isArray(value) && value.every(guard);
+export function orNull(guard: Guard): Guard {
+  return value => value === null || guard(value);
 }
 
-export function shaped(fields: Record<string, Guard>): Guard {
-  const checks = Object.entries(fields);
+export function listOf(guard: Guard, fewest = 0): Guard {
   return value =>
+    Array.isArray(value) && value.length >= fewest && value.every(guard);
+}
+
+export function shaped<Shape>(
+  fields: Record<keyof Shape, Guard>
+): (value: unknown) => value is Shape {
+  const checks = Object.entries<Guard>(fields);
+  return (value): value is Shape =>
     typeof value === 'object' &&
     value !== null &&
-    checks.every(([name, guard]) =>
-      guard((value as Record<string, unknown>)[name])
-    );
+    checks.every(([name, guard]) => guard(Reflect.get(value, name)));
 }
