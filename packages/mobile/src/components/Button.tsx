@@ -8,7 +8,7 @@ import type { IconName } from './iconPaths';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   kind?: 'primary' | 'secondary' | 'plain' | 'destructive';
@@ -25,7 +25,7 @@ export function Button({
   icon,
   disabled,
   grow,
-}: Props): ReactElement {
+}: ButtonProps): ReactElement {
   const { colours, tones } = useTheme();
   const [backgroundColor, ink] = {
     primary: [colours.button, colours.onButton],

@@ -14,6 +14,7 @@ interface ChipProps {
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
+  disabled?: boolean;
   icon?: IconName;
   /** Read out in place of `label`, where that alone is unclear. */
   spokenLabel?: string;
@@ -24,6 +25,7 @@ export function Chip({
   onPress,
   role = 'button',
   selected = false,
+  disabled,
   icon,
   spokenLabel,
 }: ChipProps): ReactElement {
@@ -35,6 +37,7 @@ export function Chip({
       aria-label={spokenLabel}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
+      disabled={disabled}
       style={[
         styles.chip,
         selected

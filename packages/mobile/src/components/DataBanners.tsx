@@ -1,7 +1,7 @@
 // Says when what is on screen is offline, not live, or a sample.
 import { formatClockFrom } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import type { ResourceStatus } from '../hooks/useResource';
+import type { ResourceState, ResourceStatus } from '../hooks/useResource';
 import { now } from '../services/clock';
 import { LIVE_UNAVAILABLE } from '../services/failure';
 import { recheckConnection, useIsOffline } from '../stores/connection';
@@ -60,6 +60,22 @@ export function DataBanners({
         />
       )}
       {isSample && <Banner text="Sample data" />}
+    </>
+  );
+}
+
+/** What the backend says a list leaves out. An empty list's placeholder says it instead. */
+export function Notices({
+  resource: { data, meta },
+}: {
+  resource: ResourceState<unknown[]>;
+}): ReactElement {
+  const notices = data?.length ? meta?.notices : undefined;
+  return (
+    <>
+      {notices?.map(text => (
+        <Banner key={text} tone="caution" text={text} />
+      ))}
     </>
   );
 }

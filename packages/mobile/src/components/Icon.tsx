@@ -8,7 +8,7 @@ interface Props {
   name: IconName;
   size?: number;
   colour?: string;
-  filled?: boolean;
+  fill?: string;
   strokeWidth?: number;
 }
 
@@ -16,11 +16,10 @@ export function Icon({
   name,
   size = 22,
   colour,
-  filled,
+  fill = 'none',
   strokeWidth = 2,
 }: Props): ReactElement {
   const { colours } = useTheme();
-  const stroke = colour ?? colours.text;
   return (
     <Svg
       aria-hidden
@@ -31,8 +30,8 @@ export function Icon({
     >
       <Path
         d={ICON_PATHS[name]}
-        fill={filled ? stroke : 'none'}
-        stroke={stroke}
+        fill={fill}
+        stroke={colour ?? colours.text}
         strokeWidth={strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -34,7 +34,7 @@ export function IconButton({
     >
       <Icon
         name={icon}
-        filled={active}
+        fill={active ? colours.accent : undefined}
         colour={active ? colours.accent : colours.text}
       />
     </Touchable>

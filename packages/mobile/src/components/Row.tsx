@@ -74,6 +74,9 @@ interface TitledProps {
   title: string;
   detail?: string | null;
   icon?: IconName;
+  /** Cuts a long detail short instead of wrapping it. */
+  oneLine?: boolean;
+  muted?: boolean;
   /** Shown at the end of the line. */
   children?: ReactNode;
 }
@@ -82,6 +85,8 @@ export function Titled({
   title,
   detail,
   icon,
+  oneLine,
+  muted,
   children,
 }: TitledProps): ReactElement {
   const { colours } = useTheme();
@@ -89,9 +94,15 @@ export function Titled({
     <Inline gap="snug">
       {icon && <Icon name={icon} colour={colours.muted} />}
       <Stack grow gap="none">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" tone={muted ? 'muted' : undefined}>
+          {title}
+        </Text>
         {detail ? (
-          <Text variant="detail" tone="muted">
+          <Text
+            variant="detail"
+            tone="muted"
+            numberOfLines={oneLine ? 1 : undefined}
+          >
             {detail}
           </Text>
         ) : null}

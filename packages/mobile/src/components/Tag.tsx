@@ -13,11 +13,13 @@ import { Text } from './Text';
 interface LabelProps {
   label: string;
   icon?: IconName;
+  struck?: boolean;
 }
 
 function Label({
   label,
   icon,
+  struck,
   ground,
   ink,
 }: LabelProps & { ground: string; ink: string }): ReactElement {
@@ -25,7 +27,7 @@ function Label({
     <View style={[styles.label, { backgroundColor: ground }]}>
       {icon && <Icon name={icon} size={16} colour={ink} />}
       {label !== '' && (
-        <Text variant="tag" colour={ink}>
+        <Text variant="tag" colour={ink} struck={struck}>
           {label}
         </Text>
       )}
@@ -45,14 +47,21 @@ interface LineTagProps {
   mode: LegMode;
   name: string;
   colour?: string | null;
+  struck?: boolean;
 }
 
-export function LineTag({ mode, name, colour }: LineTagProps): ReactElement {
+export function LineTag({
+  mode,
+  name,
+  colour,
+  struck,
+}: LineTagProps): ReactElement {
   const ground = lineColour(mode, colour);
   return (
     <Label
       label={name}
       icon={mode}
+      struck={struck}
       ground={ground}
       ink={textColourOn(ground)}
     />

@@ -17,3 +17,16 @@ export const MODE_OPTIONS = TRANSIT_MODES.map(mode => ({
   label: MODE_NAMES[mode],
   icon: mode,
 }));
+
+const BOARDING_PLACES: Partial<Record<LegMode, string>> = {
+  bus: 'Stand',
+  coach: 'Bay',
+  ferry: 'Wharf',
+};
+
+/** "Platform 16", "Stand A", "Wharf 3"; a code that is already worded stays. */
+export function formatPlatform(mode: LegMode, platform: string): string {
+  return /^[a-z]{3}/i.test(platform)
+    ? platform
+    : `${BOARDING_PLACES[mode] ?? 'Platform'} ${platform}`;
+}

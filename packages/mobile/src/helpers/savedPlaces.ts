@@ -1,5 +1,8 @@
-// How a saved place is shown and used.
+// How saved places and favourites are shown and used.
 import type { Place, SavedPlace, SavedPlaceKind } from '@sydney-transit/shared';
+
+export const KIND_NAMES = { home: 'Home', work: 'Work' } as const;
+export const HOME_AND_WORK = ['home', 'work'] as const;
 
 export const SAVED_PLACE_ICONS = {
   home: 'home',

@@ -2,10 +2,7 @@
 import type { Place, Point } from '@sydney-transit/shared';
 import { useMemo } from 'react';
 import { placeAtResource, placeSearchResource } from '../services/api/places';
-import { useResource, type ResourceState } from './useResource';
-
-/** How `useResource` follows a search field. */
-export const WHILE_TYPING = { debounceMs: 150, keepPrevious: true };
+import { WHILE_CHANGING, useResource, type ResourceState } from './useResource';
 
 export function usePlaceSearch(
   text: string,
@@ -14,7 +11,7 @@ export function usePlaceSearch(
   const query = text.trim();
   return useResource(
     query ? placeSearchResource(query, near) : null,
-    WHILE_TYPING
+    WHILE_CHANGING
   );
 }
 

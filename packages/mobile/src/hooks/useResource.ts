@@ -45,6 +45,9 @@ interface Outcome<Data> {
   failure: Failure | null;
 }
 
+/** For a resource that follows a search field or a moving map. */
+export const WHILE_CHANGING = { debounceMs: 120, keepPrevious: true };
+
 const RETRY_MS = 15 * SECOND;
 
 function storedReply<Data>(
@@ -129,4 +132,11 @@ export function useResource<Data>(
       (reply !== loaded || failure !== null || isOverdue(reply, refreshMs)),
     refresh: useCallback(() => setAttempt(count => count + 1), []),
   };
+}
+
+/** For a screen that is switched off, not just out of date, while offline. */
+export function withoutReply<Data>(
+  state: ResourceState<Data>
+): ResourceState<Data> {
+  return { ...state, data: null, meta: null };
 }

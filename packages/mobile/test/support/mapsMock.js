@@ -6,7 +6,7 @@ import { View } from 'react-native';
 export const mapCommands = {
   animateMarkerToCoordinate: jest.fn(),
   fitToCoordinates: jest.fn(),
-  setMapBoundaries: jest.fn(),
+  animateCamera: jest.fn(),
 };
 
 function viewNamed(name) {

@@ -2,6 +2,8 @@
 import {
   boundsCentre,
   metresPerDegreeOfLongitude,
+  distanceMetres,
+  nearestWithin,
   toPoint,
   type Bounds,
   type Point,
@@ -14,7 +16,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import GoogleMap, {
   Marker,
   PROVIDER_GOOGLE,
@@ -39,6 +41,10 @@ import {
 
 /** Long enough for a marker's text and icon to be drawn before it is frozen. */
 const MARKER_SETTLE_MS = 400;
+/** The reported centre and the camera's differ slightly, which must not start a loop. */
+const SLACK_METRES = 50;
+/** Google measures dashes in metres on iOS and in pixels on Android. */
+const DASHES = Platform.select({ ios: [15, 15], default: [4, 20] });
 const CENTRED = { x: 0.5, y: 0.5 };
 const EDGE_PADDING = {
   top: FRAME_MARGIN,
@@ -105,9 +111,21 @@ export function MapCanvas({
   const [ready, setReady] = useState(false);
   const style = useMemo(() => googleMapStyle(theme), [theme]);
 
-  useEffect(() => {
-    if (ready && limits) map.current?.setMapBoundaries(...corners(limits));
-  }, [ready, limits]);
+  const settle = (region: Region): void => {
+    const centre = fromLatLng(region);
+    // The library's setMapBoundaries does nothing on the new architecture.
+    if (limits) {
+      const held = nearestWithin(limits, centre);
+      if (distanceMetres(centre, held) > SLACK_METRES)
+        map.current?.animateCamera({ center: toLatLng(held) });
+    }
+    onViewChange?.({
+      bounds: toBounds(region),
+      metresPerPoint:
+        (region.longitudeDelta * metresPerDegreeOfLongitude(centre.lat)) /
+        width,
+    });
+  };
 
   useEffect(() => {
     if (ready)
@@ -124,8 +142,7 @@ export function MapCanvas({
       style={StyleSheet.absoluteFill}
       customMapStyle={style}
       initialRegion={toRegion(frame)}
-      // Android throws if the padding is set before the map exists.
-      mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={{ ...insets, left: 0, right: 0 }}
       minZoomLevel={limits ? LIMITED_MIN_ZOOM : undefined}
       maxZoomLevel={MAX_ZOOM}
       rotateEnabled={false}
@@ -144,15 +161,7 @@ export function MapCanvas({
       onLongPress={({ nativeEvent }) =>
         onLongPress?.(fromLatLng(nativeEvent.coordinate))
       }
-      onRegionChangeComplete={region =>
-        onViewChange?.({
-          bounds: toBounds(region),
-          metresPerPoint:
-            (region.longitudeDelta *
-              metresPerDegreeOfLongitude(region.latitude)) /
-            width,
-        })
-      }
+      onRegionChangeComplete={settle}
     >
       {children}
     </GoogleMap>
@@ -184,7 +193,7 @@ export const MapLine = memo(function MapLine({
       coordinates={points.map(toPoint).map(toLatLng)}
       strokeColor={colour}
       strokeWidth={dotted ? 4 : 5}
-      lineDashPattern={dotted ? [4, 8] : undefined}
+      lineDashPattern={dotted ? DASHES : undefined}
     />
   );
 });

@@ -1,6 +1,7 @@
 // The preview's map: MapLibre, drawing only what the backend gives it.
 import {
   metresPerDegreeOfLongitude,
+  nearestWithin,
   type Bounds,
   type Point,
 } from '@sydney-transit/shared';
@@ -41,20 +42,19 @@ setWorkerUrl(workerUrl);
 /** MapLibre's world is twice as wide as Google's at the same zoom. */
 const ZOOM_SHIFT = 1;
 
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
 const toPoint = ({ lat, lng }: LngLat): Point => ({ lat, lon: lng });
 
-function heldTo({
-  south,
-  west,
-  north,
-  east,
-}: Bounds): MapOptions['transformConstrain'] {
-  return ({ lng, lat }, zoom) => ({
-    center: new LngLat(clamp(lng, west, east), clamp(lat, south, north)),
-    zoom: clamp(zoom, LIMITED_MIN_ZOOM - ZOOM_SHIFT, MAX_ZOOM - ZOOM_SHIFT),
-  });
+function heldTo(limits: Bounds): MapOptions['transformConstrain'] {
+  return (centre, zoom) => {
+    const { lat, lon } = nearestWithin(limits, toPoint(centre));
+    return {
+      center: new LngLat(lon, lat),
+      zoom: Math.min(
+        MAX_ZOOM - ZOOM_SHIFT,
+        Math.max(LIMITED_MIN_ZOOM - ZOOM_SHIFT, zoom)
+      ),
+    };
+  };
 }
 
 function viewOf(map: LibreMap): MapView {

@@ -1,8 +1,9 @@
 // The markers that maps share: a pill carrying a figure, a pin, and me.
-import type { Point } from '@sydney-transit/shared';
+import type { LegMode, Point } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
+import { lineColour, textColourOn } from '../../theme/transitColours';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import type { IconName } from '../iconPaths';
@@ -12,6 +13,7 @@ import { MapMarker } from './MapCanvas';
 interface PillProps {
   ground: string;
   ink: string;
+  edge?: string;
   icon?: IconName;
   text?: string;
   selected?: boolean;
@@ -20,6 +22,7 @@ interface PillProps {
 export function Pill({
   ground,
   ink,
+  edge,
   icon,
   text,
   selected,
@@ -31,7 +34,7 @@ export function Pill({
         styles.pill,
         {
           backgroundColor: ground,
-          borderColor: selected ? colours.text : colours.markerEdge,
+          borderColor: selected ? colours.text : (edge ?? colours.markerEdge),
         },
         selected && styles.selected,
       ]}
@@ -48,6 +51,31 @@ export function Pill({
         </Text>
       ) : null}
     </View>
+  );
+}
+
+interface LinePillProps {
+  mode: LegMode;
+  name: string;
+  colour?: string | null;
+  selected?: boolean;
+}
+
+export function LinePill({
+  mode,
+  name,
+  colour,
+  selected,
+}: LinePillProps): ReactElement {
+  const ground = lineColour(mode, colour);
+  return (
+    <Pill
+      ground={ground}
+      ink={textColourOn(ground)}
+      icon={mode}
+      text={name}
+      selected={selected}
+    />
   );
 }
 

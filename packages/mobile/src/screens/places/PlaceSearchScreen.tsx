@@ -1,7 +1,7 @@
 // Place search: the user's own places first, then the gazetteer's and the stops.
 import {
   MAX_SEARCH_LENGTH,
-  formatPoint,
+  placeKey,
   type Place,
   type PlaceKind,
 } from '@sydney-transit/shared';
@@ -38,8 +38,7 @@ const KIND_ICONS: Record<PlaceKind, IconName> = {
   stop: 'board',
 };
 
-const keyOf = ({ place }: Suggestion): string =>
-  `${place.name} ${formatPoint(place)}`;
+const keyOf = ({ place }: Suggestion): string => placeKey(place);
 
 /** Each typed word must begin a word of the place, so "200 george st" finds "200 George Street". */
 function matches({ name, detail = '' }: Place, text: string): boolean {

@@ -1,0 +1,43 @@
+// A time as it is now expected, with the timetable's struck out when it differs.
+import { formatClock, type IsoTime } from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { Text } from './Text';
+
+interface Props {
+  planned: IsoTime;
+  estimated: IsoTime | null;
+  cancelled?: boolean;
+  minor?: boolean;
+}
+
+export function PlannedTime({
+  planned,
+  estimated,
+  cancelled,
+  minor,
+}: Props): ReactElement {
+  const plannedClock = formatClock(Date.parse(planned));
+  const clock =
+    estimated && !cancelled ? formatClock(Date.parse(estimated)) : plannedClock;
+  return (
+    <>
+      <Text
+        variant={minor ? 'detail' : 'strong'}
+        tone={minor || cancelled ? 'muted' : undefined}
+        struck={cancelled}
+      >
+        {clock}
+      </Text>
+      {clock !== plannedClock && (
+        <Text
+          variant="detail"
+          tone="muted"
+          struck
+          aria-label={`scheduled ${plannedClock}`}
+        >
+          {plannedClock}
+        </Text>
+      )}
+    </>
+  );
+}
