@@ -20,8 +20,9 @@ import { planScreens } from '../screens/plan/routes';
 import { zonesScreens } from '../screens/zones/routes';
 import { notifications } from '../services/platform/notifications';
 import { useTheme } from '../theme/useTheme';
-import { navigationRef, openInTab } from './openFromOutside';
+import { navigationRef, openInTab, openStopTimer } from './openFromOutside';
 import { TABS } from './routes';
+import { StopTimerBar } from './StopTimerBar';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -29,6 +30,9 @@ const Tabs = createBottomTabNavigator();
 
 /** Screens draw their own headings. */
 const NO_HEADER = { headerShown: false };
+
+/** Not a system modal: iOS cannot present a dialog while one is closing. */
+const RISES = { animation: 'slide_from_bottom' } as const;
 
 function screensOf(
   components: Record<string, ComponentType<never>>
@@ -54,7 +58,12 @@ function TabStacks(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={NO_HEADER}
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => (
+        <>
+          <StopTimerBar />
+          <TabBar {...props} />
+        </>
+      )}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={`${name}Tab`}>
@@ -73,6 +82,7 @@ function openTappedNotifications(): () => void {
   return notifications.onOpen(target => {
     if (target.kind === 'alert')
       openInTab('Alerts', 'AlertDetail', { alert: target.alert });
+    else openStopTimer();
   });
 }
 
@@ -93,7 +103,7 @@ export function Navigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Tabs" component={TabStacks} />
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        <Stack.Group screenOptions={RISES}>
           {screensOf(placesScreens)}
         </Stack.Group>
       </Stack.Navigator>

@@ -22,3 +22,7 @@ export function openInTab<Name extends keyof Routes>(
     { pop: true }
   );
 }
+
+export function openStopTimer(): void {
+  openInTab('Drive', 'StopTimer', undefined);
+}

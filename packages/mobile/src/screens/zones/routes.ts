@@ -1,7 +1,10 @@
 // The loading zones' screens.
+import { LoadingZonesScreen } from './LoadingZonesScreen';
+import { StopTimerScreen } from './StopTimerScreen';
 
-import { NotBuilt } from '../NotBuilt';
+export type ZonesRoutes = { LoadingZones: undefined; StopTimer: undefined };
 
-export type ZonesRoutes = { LoadingZones: undefined };
-
-export const zonesScreens = { LoadingZones: NotBuilt };
+export const zonesScreens = {
+  LoadingZones: LoadingZonesScreen,
+  StopTimer: StopTimerScreen,
+};

@@ -1,0 +1,234 @@
+// Loading zones: the CBD's zones on a map, over a sheet that lists or explains them.
+import {
+  CBD_BOUNDS,
+  ZONE_WORDING,
+  boundsCentre,
+  holidayBanner,
+  isInCbd,
+  nearestZone,
+  toWallTime,
+  withRecentDestination,
+  type Bounds,
+  type LoadingZone,
+  type Point,
+} from '@sydney-transit/shared';
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { DataBanners } from '../../components/DataBanners';
+import { IconButton } from '../../components/IconButton';
+import { LocationBanner } from '../../components/LocationBanner';
+import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
+import { MyPositionMarker, PinMarker } from '../../components/map/markers';
+import type { MapView } from '../../components/map/types';
+import { Text } from '../../components/Text';
+import { formatPickedTime } from '../../helpers/pickedTime';
+import { useLocation } from '../../hooks/useLocation';
+import { useNow } from '../../hooks/useNow';
+import { useDestinationPlace, useZones } from '../../hooks/useZones';
+import type { ScreenProps } from '../../navigation/routes';
+import { setStored, updateStored, useStored } from '../../stores/stored';
+import { useZoneSearchForm, type Destination } from '../../stores/zoneSearch';
+import { TOUCH_TARGET } from '../../theme/tokens';
+import { pickPlace } from '../places/pickPlace';
+import { useZoneCamera } from './useZoneCamera';
+import { VehicleChoice } from './VehicleChoice';
+import { ZoneDetail } from './ZoneDetail';
+import { listAllZones, listZonesFor } from './zoneList';
+import { ZoneOverlays } from './ZoneOverlays';
+import { ZoneSheet } from './ZoneSheet';
+
+const NO_ZONES: LoadingZone[] = [];
+const CBD_CENTRE = boundsCentre(CBD_BOUNDS);
+/** The map may stray this far (about 300 m), so that it can say why it stops. */
+const STRAY_DEGREES = 0.003;
+const LIMITS: Bounds = {
+  south: CBD_BOUNDS.south - STRAY_DEGREES,
+  west: CBD_BOUNDS.west - STRAY_DEGREES,
+  north: CBD_BOUNDS.north + STRAY_DEGREES,
+  east: CBD_BOUNDS.east + STRAY_DEGREES,
+};
+const THUMB_REACH = TOUCH_TARGET * 0.7;
+
+export function LoadingZonesScreen({
+  navigation,
+}: ScreenProps<'LoadingZones'>): ReactElement {
+  const now = useNow();
+  const resource = useZones();
+  const vehicle = useStored('vehicle');
+  const { point: position } = useLocation();
+  const form = useZoneSearchForm();
+  const place = useDestinationPlace(form.destination, position);
+  const [view, setView] = useState<MapView | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const zones = resource.data ?? NO_ZONES;
+  const at = form.time ?? now;
+  const selected = zones.find(({ id }) => id === selectedId) ?? null;
+  const mapCentre = view ? boundsCentre(view.bounds) : CBD_CENTRE;
+  const me = position && isInCbd(position) ? position : null;
+  const query = vehicle && {
+    point: place ?? me ?? mapCentre,
+    vehicle,
+    at,
+    minutes: form.minutes,
+  };
+  const list =
+    query &&
+    (place
+      ? listZonesFor(zones, query)
+      : listAllZones(zones, query, me ? 'you' : "the map's centre"));
+  const best = list?.best ?? NO_ZONES;
+  const frame = useZoneCamera({
+    selected,
+    destination: place,
+    best,
+    question: place && form,
+  });
+
+  const select = useCallback(
+    (zone: LoadingZone | null) => setSelectedId(zone?.id ?? null),
+    []
+  );
+  usePreventRemove(selected !== null, () => select(null));
+
+  const head = (destination: Destination | null): void => {
+    useZoneSearchForm.setState({ destination });
+    select(null);
+  };
+  const search = (): void =>
+    pickPlace(navigation, {
+      title: 'Delivery address',
+      near: CBD_CENTRE,
+      offersDestinations: true,
+      onCurrentLocation: position ? () => head('here') : undefined,
+      onPlace: found => {
+        updateStored('recentDestinations', places =>
+          withRecentDestination(places, found)
+        );
+        head({ place: found });
+      },
+    });
+  const tap = (point: Point): void =>
+    select(
+      view && nearestZone(zones, point, THUMB_REACH * view.metresPerPoint)
+    );
+
+  const isOutside = [mapCentre, place ?? position].some(
+    point => point && !isInCbd(point)
+  );
+  const holiday = holidayBanner(toWallTime(at).day);
+  const banners = (
+    <>
+      {holiday ? (
+        <Banner tone="caution" icon="calendar" text={holiday} />
+      ) : null}
+      {/* Zones are published, not live, so a failing backend takes nothing from a stored copy. */}
+      <DataBanners resource={{ ...resource, failure: null }} />
+    </>
+  );
+
+  return (
+    <MapSheet
+      frame={frame}
+      limits={LIMITS}
+      subject={selectedId ?? form.destination}
+      onBack={() => navigation.goBack()}
+      onPress={vehicle ? tap : undefined}
+      onLongPress={point => head({ pressed: point })}
+      onViewChange={next => {
+        setView(next);
+        setStored('mapCentre', boundsCentre(next.bounds));
+      }}
+      top={
+        <>
+          {form.time !== null && (
+            <Banner
+              icon="clock"
+              text={`Showing ${formatPickedTime(form.time, now)}`}
+              actions={[
+                {
+                  label: 'Now',
+                  onPress: () => useZoneSearchForm.setState({ time: null }),
+                },
+              ]}
+            />
+          )}
+          {isOutside && (
+            <Banner tone="neutral" icon="map" text={ZONE_WORDING.outsideCbd} />
+          )}
+        </>
+      }
+      buttons={
+        position && (
+          <IconButton
+            floating
+            icon="locate"
+            label="Zones near me"
+            onPress={() => head('here')}
+          />
+        )
+      }
+      overlays={
+        <>
+          {vehicle && (
+            <ZoneOverlays
+              zones={zones}
+              vehicle={vehicle}
+              at={at}
+              view={view}
+              selectedId={selectedId}
+              featuredIds={best.map(({ id }) => id)}
+              onSelect={select}
+            />
+          )}
+          {position && <MyPositionMarker point={position} />}
+          {place && form.destination !== 'here' && (
+            <PinMarker point={place} label={place.name} />
+          )}
+        </>
+      }
+    >
+      {!vehicle || !list ? (
+        <SheetScroll>
+          <Text variant="title" role="heading">
+            What are you driving?
+          </Text>
+          <VehicleChoice />
+          <Text variant="detail" tone="muted">
+            It decides how long you may load. You can change it at any time.
+          </Text>
+        </SheetScroll>
+      ) : selected ? (
+        <ZoneDetail
+          key={selected.id}
+          zone={selected}
+          vehicle={vehicle}
+          at={at}
+          now={now}
+          banners={banners}
+          onOpenTimer={() => navigation.navigate('StopTimer')}
+          onClose={() => select(null)}
+        />
+      ) : (
+        <ZoneSheet
+          list={list}
+          resource={resource}
+          place={place}
+          vehicle={vehicle}
+          at={at}
+          now={now}
+          banners={
+            <>
+              {banners}
+              {!place && <LocationBanner />}
+            </>
+          }
+          onSearch={search}
+          onClear={() => head(null)}
+          onSelect={select}
+        />
+      )}
+    </MapSheet>
+  );
+}

@@ -1,0 +1,119 @@
+// The zones on the map: each outline, with a marker that can be seen from any height.
+import {
+  boundsContain,
+  formatDuration,
+  hasNotice,
+  minutesAllowed,
+  zoneCentre,
+  zoneStatus,
+  type LoadingZone,
+  type Vehicle,
+} from '@sydney-transit/shared';
+import { memo, type ReactElement } from 'react';
+import { MapArea, MapMarker } from '../../components/map/MapCanvas';
+import { Pill } from '../../components/map/markers';
+import type { MapView } from '../../components/map/types';
+import { useTheme } from '../../theme/useTheme';
+import { ZONE_LOOKS, lookOf, type ZoneLook } from './zoneLook';
+import { Flagged, ZoneSymbol } from './ZoneSymbol';
+
+/** Closer than this many metres to a point, neighbouring pills have room. */
+const PILL_SCALE = 1.1;
+const LARGE_SYMBOL_SCALE = 3.5;
+const SELECTED_LAYER = 850;
+
+interface OverlayProps {
+  zone: LoadingZone;
+  look: ZoneLook;
+  size: 'small' | 'large' | 'pill' | 'selected';
+  /** The stay allowed, on a pill. Unlike leave-by, it seldom changes. */
+  figure: string;
+  onSelect: (zone: LoadingZone) => void;
+}
+
+/** Takes only plain values, so that a minute's tick redraws just the zones that changed. */
+const ZoneOverlay = memo(function ZoneOverlay({
+  zone,
+  look,
+  size,
+  figure,
+  onSelect,
+}: OverlayProps) {
+  const { tone, icon, layer } = ZONE_LOOKS[look];
+  const { solid, onSolid } = useTheme().tones[tone];
+  const selected = size === 'selected';
+  const flagged = hasNotice(zone);
+  return (
+    <>
+      <MapArea outline={zone.polygon} colour={solid} strong={selected} />
+      <MapMarker
+        testID={`marker-${zone.id}`}
+        point={zoneCentre(zone)}
+        look={`${look} ${size} ${figure} ${flagged}`}
+        layer={selected ? SELECTED_LAYER : layer}
+        onPress={() => onSelect(zone)}
+      >
+        <Flagged flagged={flagged} flagSize={size === 'small' ? 9 : 14}>
+          {size === 'small' || size === 'large' ? (
+            <ZoneSymbol look={look} size={size === 'small' ? 13 : 21} />
+          ) : (
+            <Pill
+              ground={solid}
+              ink={onSolid}
+              icon={icon}
+              text={figure}
+              selected={selected}
+            />
+          )}
+        </Flagged>
+      </MapMarker>
+    </>
+  );
+});
+
+interface Props {
+  zones: readonly LoadingZone[];
+  vehicle: Vehicle;
+  at: number;
+  view: MapView | null;
+  selectedId: string | null;
+  /** Zones that get a pill at any height: the best answers to a search. */
+  featuredIds: readonly string[];
+  onSelect: (zone: LoadingZone) => void;
+}
+
+export function ZoneOverlays({
+  zones,
+  vehicle,
+  at,
+  view,
+  selectedId,
+  featuredIds,
+  onSelect,
+}: Props): ReactElement[] {
+  const sizeOf = (zone: LoadingZone): OverlayProps['size'] => {
+    if (zone.id === selectedId) return 'selected';
+    if (!view || view.metresPerPoint > LARGE_SYMBOL_SCALE) return 'small';
+    const hasRoom =
+      view.metresPerPoint < PILL_SCALE &&
+      boundsContain(view.bounds, zoneCentre(zone));
+    return hasRoom || featuredIds.includes(zone.id) ? 'pill' : 'large';
+  };
+  return zones.map(zone => {
+    const status = zoneStatus(zone, vehicle, at);
+    const size = sizeOf(zone);
+    const hasFigure =
+      status.state === 'open' && (size === 'pill' || size === 'selected');
+    const figure = hasFigure ? formatDuration(minutesAllowed(status, at)) : '';
+    return (
+      <ZoneOverlay
+        key={zone.id}
+        zone={zone}
+        look={lookOf(status)}
+        size={size}
+        figure={figure}
+        onSelect={onSelect}
+      />
+    );
+  });
+}

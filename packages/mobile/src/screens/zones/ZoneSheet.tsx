@@ -1,0 +1,87 @@
+// The sheet's list: the search, its options, and the zones nearest first.
+import type { LoadingZone, Place, Vehicle } from '@sydney-transit/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { FieldButton } from '../../components/Field';
+import { SheetList } from '../../components/map/MapSheet';
+import { Placeholder } from '../../components/Placeholder';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import type { ResourceStatus } from '../../hooks/useResource';
+import type { ZoneList } from './zoneList';
+import { ZoneOptions } from './ZoneOptions';
+import { ZoneRow } from './ZoneRow';
+import { ZoneLegend } from './ZoneSymbol';
+
+interface Props {
+  list: ZoneList;
+  resource: ResourceStatus;
+  place: Place | null;
+  vehicle: Vehicle;
+  at: number;
+  now: number;
+  banners: ReactNode;
+  onSearch: () => void;
+  onClear: () => void;
+  onSelect: (zone: LoadingZone) => void;
+}
+
+export function ZoneSheet({
+  list,
+  resource,
+  place,
+  vehicle,
+  at,
+  now,
+  banners,
+  onSearch,
+  onClear,
+  onSelect,
+}: Props): ReactElement {
+  const hasZones = resource.meta !== null;
+  const legend = <ZoneLegend mayLoad={vehicle !== 'passengerVehicle'} />;
+  return (
+    <SheetList
+      items={list.zones}
+      keyOf={({ zone }) => zone.id}
+      header={
+        <>
+          <FieldButton
+            label="Delivery address"
+            value={place?.name}
+            onPress={onSearch}
+            onClear={onClear}
+          />
+          <ZoneOptions vehicle={vehicle} now={now} />
+          {banners}
+          {place?.note ? <Banner icon="pin" text={place.note} /> : null}
+          {hasZones && list.message ? (
+            <Banner tone="warning" icon="warning" text={list.message} />
+          ) : null}
+          {!place && legend}
+        </>
+      }
+      renderRow={match => (
+        <Stack>
+          {match.heading ? <Section title={match.heading} /> : null}
+          <ZoneRow
+            match={match}
+            at={at}
+            now={now}
+            onPress={() => onSelect(match.zone)}
+          />
+        </Stack>
+      )}
+      placeholder={
+        hasZones ? (
+          legend
+        ) : (
+          <Placeholder
+            resource={resource}
+            empty={{ icon: 'truck', title: 'No zones' }}
+          />
+        )
+      }
+    />
+  );
+}

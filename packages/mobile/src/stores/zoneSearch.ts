@@ -1,0 +1,23 @@
+// What the driver is asking of the zones map.
+import {
+  DEFAULT_STOP_MIN,
+  type Place,
+  type Point,
+} from '@sydney-transit/shared';
+import { createInstallStore } from './perInstall';
+
+/** A searched place, a long-pressed point, or wherever the driver is. */
+export type Destination = { place: Place } | { pressed: Point } | 'here';
+
+interface ZoneSearchForm {
+  destination: Destination | null;
+  /** Null is now. */
+  time: number | null;
+  minutes: number;
+}
+
+export const useZoneSearchForm = createInstallStore<ZoneSearchForm>({
+  destination: null,
+  time: null,
+  minutes: DEFAULT_STOP_MIN,
+});
