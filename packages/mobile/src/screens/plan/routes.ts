@@ -1,7 +1,26 @@
 // The Plan tab's screens.
+import type { Journey, PlaceRef } from '@sydney-transit/shared';
+import type { TripQuery } from '../../services/api/trips';
+import { JourneyDetailScreen } from './JourneyDetailScreen';
+import { PlanScreen } from './PlanScreen';
+import { SavedScreen } from './SavedScreen';
+import { TripResultsScreen } from './TripResultsScreen';
 
-import { NotBuilt } from '../NotBuilt';
+export type PlanRoutes = {
+  Plan: undefined;
+  /** A null `from` is the current location. */
+  TripResults: Omit<TripQuery, 'from'> & { from: PlaceRef | null };
+  JourneyDetail: {
+    journey: Journey;
+    query: TripQuery;
+    fromCurrentLocation: boolean;
+  };
+  Saved: undefined;
+};
 
-export type PlanRoutes = { Plan: undefined; Saved: undefined };
-
-export const planScreens = { Plan: NotBuilt, Saved: NotBuilt };
+export const planScreens = {
+  Plan: PlanScreen,
+  TripResults: TripResultsScreen,
+  JourneyDetail: JourneyDetailScreen,
+  Saved: SavedScreen,
+};

@@ -1,0 +1,69 @@
+// Journeys for a query, and one journey kept up to date.
+import {
+  BOARD_REFRESH_MS,
+  MINUTE,
+  floorToMinute,
+  journeyAsScheduled,
+  planTimeProblem,
+  type Journey,
+} from '@sydney-transit/shared';
+import { useState } from 'react';
+import { tripsResource, type TripQuery } from '../services/api/trips';
+import { useStored } from '../stores/stored';
+import { useNow } from './useNow';
+import {
+  useResource,
+  type ResourceState,
+  type ResourceStatus,
+} from './useResource';
+
+export function useJourneys(query: TripQuery | null): ResourceState<Journey[]> {
+  const { maxWalk } = useStored('preferences');
+  const journeys = useResource(query && tripsResource(query, maxWalk), {
+    refreshMs: BOARD_REFRESH_MS,
+  });
+  return journeys.isOld && journeys.data
+    ? { ...journeys, data: journeys.data.map(journeyAsScheduled) }
+    : journeys;
+}
+
+interface FollowedJourney {
+  journey: Journey;
+  /** The planner has stopped offering it, as when a connection will be missed. */
+  isWithdrawn: boolean;
+  resource: ResourceStatus;
+}
+
+/** The same for a journey whose times or platforms have changed; empty for a walk. */
+const ridesOf = ({ legs }: Journey): string =>
+  legs.flatMap(leg => leg.tripId ?? []).join(' ');
+
+/** Plans again from just before the journey leaves, and finds it among the answers. */
+export function useJourney(opened: Journey, query: TripQuery): FollowedJourney {
+  const now = useNow();
+  const rides = ridesOf(opened);
+  const time =
+    floorToMinute(
+      Math.min(
+        Date.parse(opened.departAt),
+        Date.parse(opened.legs[0].plannedDep)
+      )
+    ) - MINUTE;
+  const canFollow = rides !== '' && planTimeProblem(time, now) === null;
+  const resource = useJourneys(
+    canFollow ? { ...query, timeMode: 'depart', time } : null
+  );
+  const current = resource.data?.find(journey => ridesOf(journey) === rides);
+  const [wasOffered, setWasOffered] = useState(false);
+  if (current && !wasOffered) setWasOffered(true);
+  return {
+    journey:
+      current ?? (resource.loading ? opened : journeyAsScheduled(opened)),
+    isWithdrawn:
+      wasOffered &&
+      !current &&
+      resource.data !== null &&
+      Date.parse(opened.departAt) > now,
+    resource,
+  };
+}

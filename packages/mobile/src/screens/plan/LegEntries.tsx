@@ -1,0 +1,205 @@
+// One leg of a journey, as entries of the timeline.
+import {
+  MINUTE,
+  legBadge,
+  formatCount,
+  formatDistance,
+  formatDuration,
+  type Alert,
+  type Leg,
+} from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { CallEntry } from '../../components/CallEntry';
+import { Chip } from '../../components/Chip';
+import { DelayStatus } from '../../components/DelayStatus';
+import { PlannedTime } from '../../components/PlannedTime';
+import { Inline } from '../../components/Stack';
+import { LineTag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { TimelineEntry } from '../../components/Timeline';
+import { formatPlatform } from '../../helpers/modes';
+import { lineColour } from '../../theme/transitColours';
+
+function durationOf({
+  plannedDep,
+  estimatedDep,
+  plannedArr,
+  estimatedArr,
+}: Leg): string {
+  const elapsed =
+    Date.parse(estimatedArr ?? plannedArr) -
+    Date.parse(estimatedDep ?? plannedDep);
+  return formatDuration(Math.max(1, Math.round(elapsed / MINUTE)));
+}
+
+interface WalkProps {
+  leg: Leg;
+  /** The journey's own ends, which no ride's entry names. */
+  startName?: string;
+  endName?: string;
+}
+
+export function WalkEntries({
+  leg,
+  startName,
+  endName,
+}: WalkProps): ReactElement {
+  const colour = lineColour('walk');
+  return (
+    <>
+      {startName !== undefined && (
+        <TimelineEntry
+          colour={colour}
+          onward="dotted"
+          time={
+            <PlannedTime
+              planned={leg.estimatedDep ?? leg.plannedDep}
+              estimated={null}
+            />
+          }
+        >
+          <Text variant="strong">{startName}</Text>
+        </TimelineEntry>
+      )}
+      <TimelineEntry colour={colour} dot="none" onward="dotted">
+        <Text variant="detail" tone="muted">
+          Walk about {formatDistance(leg.walkMetres)} · {durationOf(leg)}
+        </Text>
+      </TimelineEntry>
+      {endName !== undefined && (
+        <TimelineEntry
+          colour={colour}
+          onward="none"
+          time={
+            <PlannedTime
+              planned={leg.estimatedArr ?? leg.plannedArr}
+              estimated={null}
+            />
+          }
+        >
+          <Text variant="strong">{endName}</Text>
+        </TimelineEntry>
+      )}
+    </>
+  );
+}
+
+interface RideProps {
+  leg: Leg;
+  isLast: boolean;
+  /** Absent while tracking is not possible. */
+  onTrack?: () => void;
+  onOpenAlert: (alert: Alert) => void;
+}
+
+export function RideEntries({
+  leg,
+  isLast,
+  onTrack,
+  onOpenAlert,
+}: RideProps): ReactElement {
+  const [showsStops, setShowsStops] = useState(false);
+  const { mode, routeName, cancelled, stops, platform, arrivalPlatform } = leg;
+  const colour = lineColour(mode, leg.colour);
+  const length = `${formatCount(stops.length + 1, 'stop')} · ${durationOf(leg)}`;
+  return (
+    <>
+      <TimelineEntry
+        colour={colour}
+        time={
+          <PlannedTime
+            planned={leg.plannedDep}
+            estimated={leg.estimatedDep}
+            cancelled={cancelled}
+          />
+        }
+      >
+        <Text variant="strong" struck={cancelled}>
+          {leg.fromStop.name}
+        </Text>
+        {leg.staysAboard && (
+          <Text variant="tag" tone="info">
+            Stay aboard: the service continues as this one
+          </Text>
+        )}
+        {platform && !leg.staysAboard ? (
+          <Text variant="tag">{formatPlatform(mode, platform)}</Text>
+        ) : null}
+        <Inline wrap>
+          <LineTag
+            mode={mode}
+            name={routeName}
+            colour={leg.colour}
+            struck={cancelled}
+          />
+          <Text variant="detail" struck={cancelled}>
+            to {leg.headsign}
+          </Text>
+        </Inline>
+        <DelayStatus punctuality={legBadge(leg)} />
+        {leg.alerts.map(alert => (
+          <Banner
+            key={alert.id}
+            tone="caution"
+            icon="warning"
+            text={alert.title}
+            actions={[{ label: 'Details', onPress: () => onOpenAlert(alert) }]}
+          />
+        ))}
+        <Inline wrap>
+          {stops.length > 0 ? (
+            <Chip
+              icon={showsStops ? 'minus' : 'plus'}
+              label={length}
+              onPress={() => setShowsStops(!showsStops)}
+            />
+          ) : (
+            <Text variant="detail" tone="muted">
+              {length}
+            </Text>
+          )}
+          {!cancelled && (
+            <Chip
+              icon="locate"
+              label="Track"
+              spokenLabel={`Track ${routeName}`}
+              disabled={!onTrack}
+              onPress={() => onTrack?.()}
+            />
+          )}
+        </Inline>
+      </TimelineEntry>
+      {showsStops &&
+        stops.map((call, index) => (
+          <CallEntry
+            key={index}
+            minor
+            call={call}
+            mode={mode}
+            colour={colour}
+          />
+        ))}
+      <TimelineEntry
+        colour={colour}
+        onward={isLast ? 'none' : 'dotted'}
+        time={
+          <PlannedTime
+            planned={leg.plannedArr}
+            estimated={leg.estimatedArr}
+            cancelled={cancelled}
+          />
+        }
+      >
+        <Text variant="strong" struck={cancelled}>
+          {leg.toStop.name}
+        </Text>
+        {arrivalPlatform ? (
+          <Text variant="detail" tone="muted">
+            {formatPlatform(mode, arrivalPlatform)}
+          </Text>
+        ) : null}
+      </TimelineEntry>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+// When to travel, and by which modes.
+import {
+  HOUR,
+  MINUTE,
+  planTimeProblem,
+  type TimeMode,
+  type TransitMode,
+} from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { Chip, ChipFilter } from '../../components/Chip';
+import { Segments } from '../../components/Segments';
+import { Inline } from '../../components/Stack';
+import { TimeDialog } from '../../components/TimeDialog';
+import { MODE_OPTIONS } from '../../helpers/modes';
+import { TIME_MODE_NAMES, formatPickedTime } from '../../helpers/pickedTime';
+import { useTripForm } from '../../stores/tripForm';
+
+const TIME_MODE_OPTIONS = (['depart', 'arrive'] as const).map(value => ({
+  value,
+  label: TIME_MODE_NAMES[value],
+}));
+const QUARTER_HOUR = 15 * MINUTE;
+
+export function TripOptions({
+  now,
+  modes,
+}: {
+  now: number;
+  modes: TransitMode[];
+}): ReactElement {
+  const { timeMode, time } = useTripForm();
+  const [isPicking, setIsPicking] = useState(false);
+  const [suggested, setSuggested] = useState<number | null>(null);
+
+  // Nobody can arrive by now, so Arrive By starts an hour ahead.
+  const changeMode = (mode: TimeMode): void => {
+    if (time !== null && time !== suggested)
+      return useTripForm.setState({ timeMode: mode });
+    const start =
+      mode === 'arrive'
+        ? Math.ceil((now + HOUR) / QUARTER_HOUR) * QUARTER_HOUR
+        : null;
+    setSuggested(start);
+    useTripForm.setState({ timeMode: mode, time: start });
+  };
+  const when = formatPickedTime(time, now);
+  return (
+    <>
+      <Segments
+        label="Depart at or arrive by"
+        options={TIME_MODE_OPTIONS}
+        value={timeMode}
+        onChange={changeMode}
+      />
+      <Inline>
+        <Chip
+          icon="clock"
+          label={when}
+          spokenLabel={`Time: ${when}`}
+          selected={time !== null}
+          onPress={() => setIsPicking(true)}
+        />
+      </Inline>
+      <ChipFilter
+        label="Modes"
+        options={MODE_OPTIONS}
+        values={modes}
+        onChange={chosen => useTripForm.setState({ modes: chosen })}
+      />
+      {isPicking && (
+        <TimeDialog
+          title={TIME_MODE_NAMES[timeMode]}
+          value={time}
+          problemWith={planTimeProblem}
+          onChange={picked =>
+            useTripForm.setState(
+              picked === null
+                ? { time: null, timeMode: 'depart' }
+                : { time: picked }
+            )
+          }
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
