@@ -1,17 +1,21 @@
 // The screens of live transit.
 import type { FavouriteBus } from '@sydney-transit/shared';
-import { NotBuilt } from '../NotBuilt';
+import { BoardScreen } from './BoardScreen';
+import { BoardsScreen } from './BoardsScreen';
+import { MapScreen } from './MapScreen';
+import { TrackingScreen } from './TrackingScreen';
 
 export type BoardsRoutes = {
   Map: undefined;
   Boards: undefined;
   Board: { stopId: string; name: string };
+  /** A favourite is followed on whichever of its trips is next. */
   Tracking: { tripId: string } | { favourite: FavouriteBus };
 };
 
 export const boardsScreens = {
-  Map: NotBuilt,
-  Boards: NotBuilt,
-  Board: NotBuilt,
-  Tracking: NotBuilt,
+  Map: MapScreen,
+  Boards: BoardsScreen,
+  Board: BoardScreen,
+  Tracking: TrackingScreen,
 };

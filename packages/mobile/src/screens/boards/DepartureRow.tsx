@@ -1,0 +1,106 @@
+// One departure on a board.
+import {
+  MINUTE,
+  expectedAt,
+  punctualityOf,
+  formatDuration,
+  formatRelativeDay,
+  toWallTime,
+  type Departure,
+} from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { DelayStatus } from '../../components/DelayStatus';
+import { IconButton } from '../../components/IconButton';
+import { PlannedTime } from '../../components/PlannedTime';
+import { Row } from '../../components/Row';
+import { Inline, Stack } from '../../components/Stack';
+import { LineTag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { formatPlatform } from '../../helpers/modes';
+
+interface Props {
+  departure: Departure;
+  now: number;
+  starred: boolean;
+  onStar: () => void;
+  onPress?: () => void;
+}
+
+const COUNTDOWN_MINUTES = 90;
+
+/** "now", "12 min", or the day when it is far off. */
+function formatWait(leavesAt: number, now: number): string {
+  const minutes = Math.floor(leavesAt / MINUTE) - now / MINUTE;
+  if (minutes < 0) return 'gone';
+  if (minutes === 0) return 'now';
+  if (minutes <= COUNTDOWN_MINUTES) return formatDuration(minutes);
+  return formatRelativeDay(toWallTime(leavesAt).day, now);
+}
+
+export function DepartureRow({
+  departure,
+  now,
+  starred,
+  onStar,
+  onPress,
+}: Props): ReactElement {
+  const {
+    mode,
+    routeName,
+    headsign,
+    plannedTime,
+    estimatedTime,
+    platform,
+    cancelled,
+  } = departure;
+  return (
+    <Row
+      testID="departure"
+      onPress={onPress}
+      actions={
+        <IconButton
+          icon="star"
+          active={starred}
+          label={`${starred ? 'Unstar' : 'Star'} ${routeName} to ${headsign}`}
+          onPress={onStar}
+        />
+      }
+    >
+      <Inline>
+        <Stack grow gap="hair">
+          <Inline wrap gap="hair">
+            <LineTag
+              mode={mode}
+              name={routeName}
+              colour={departure.colour}
+              struck={cancelled}
+            />
+            <Text variant="strong" struck={cancelled}>
+              {headsign}
+            </Text>
+          </Inline>
+          <Inline wrap style={{ rowGap: 0 }}>
+            <DelayStatus punctuality={punctualityOf(departure)} />
+            {platform ? (
+              <Text variant="detail" tone="muted">
+                {formatPlatform(mode, platform)}
+              </Text>
+            ) : null}
+          </Inline>
+        </Stack>
+        <Stack gap="none" style={{ alignItems: 'flex-end' }}>
+          <PlannedTime
+            planned={plannedTime}
+            estimated={estimatedTime}
+            cancelled={cancelled}
+          />
+          {!cancelled && (
+            <Text variant="tag" tone="info">
+              {formatWait(expectedAt(departure), now)}
+            </Text>
+          )}
+        </Stack>
+      </Inline>
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+// The vehicle that was tapped on the map.
+import {
+  punctualityOfDelay,
+  type VehiclePosition,
+} from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { DelayStatus } from '../../components/DelayStatus';
+import { IconButton } from '../../components/IconButton';
+import { Inline } from '../../components/Stack';
+import { LineTag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+
+interface Props {
+  vehicle: VehiclePosition;
+  onTrack: () => void;
+  onClose: () => void;
+}
+
+export function SelectedVehicle({
+  vehicle,
+  onTrack,
+  onClose,
+}: Props): ReactElement {
+  return (
+    <>
+      <Inline>
+        <Inline wrap grow>
+          <LineTag
+            mode={vehicle.mode}
+            name={vehicle.routeName}
+            colour={vehicle.colour}
+          />
+          <Text variant="title" role="heading">
+            {vehicle.headsign}
+          </Text>
+        </Inline>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </Inline>
+      <DelayStatus punctuality={punctualityOfDelay(vehicle.delaySeconds)} />
+      <Button label="Track" onPress={onTrack} />
+    </>
+  );
+}
