@@ -1,7 +1,17 @@
 // The Drive tab's screens, apart from loading zones.
+import type { FuelStation } from '@sydney-transit/shared';
+import { DriveScreen } from './DriveScreen';
+import { FuelMapScreen } from './FuelMapScreen';
+import { FuelStationScreen } from './FuelStationScreen';
 
-import { NotBuilt } from '../NotBuilt';
+export type DriveRoutes = {
+  Drive: undefined;
+  FuelMap: undefined;
+  FuelStation: { station: FuelStation };
+};
 
-export type DriveRoutes = { Drive: undefined };
-
-export const driveScreens = { Drive: NotBuilt };
+export const driveScreens = {
+  Drive: DriveScreen,
+  FuelMap: FuelMapScreen,
+  FuelStation: FuelStationScreen,
+};

@@ -1,0 +1,73 @@
+// A list of things near the user, which asks for an area when there is no position.
+import type { ReactElement, ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { DataBanners, Notices } from '../../components/DataBanners';
+import { List, type ListProps } from '../../components/List';
+import { LocationBanner } from '../../components/LocationBanner';
+import {
+  Empty,
+  Loading,
+  Placeholder,
+  type EmptyProps,
+} from '../../components/Placeholder';
+import type { Area } from '../../hooks/useLocation';
+import type { ResourceState } from '../../hooks/useResource';
+
+export interface NearbyProps {
+  area: Area;
+  onPickArea: () => void;
+}
+
+interface Props<Item>
+  extends NearbyProps, Pick<ListProps<Item>, 'keyOf' | 'renderRow'> {
+  resource: ResourceState<Item[]>;
+  controls?: ReactNode;
+  empty: EmptyProps;
+}
+
+export function NearbyList<Item>({
+  area,
+  onPickArea,
+  resource,
+  controls,
+  empty,
+  ...rows
+}: Props<Item>): ReactElement {
+  const pick = { label: 'Pick an area', onPress: onPickArea };
+  const needsArea = !area.point && !area.locating;
+  let placeholder = <Placeholder resource={resource} empty={empty} />;
+  if (area.locating) placeholder = <Loading />;
+  if (needsArea)
+    placeholder = (
+      <Empty
+        icon="map"
+        title="Where should we look?"
+        hint="Pick a suburb or an address to see what is near it."
+        action={pick}
+      />
+    );
+  return (
+    <List
+      {...rows}
+      items={area.point && resource.data}
+      refreshing={resource.refreshing}
+      onRefresh={resource.refresh}
+      placeholder={placeholder}
+      header={
+        <>
+          {controls}
+          <DataBanners resource={resource} />
+          <LocationBanner />
+          {area.fallbackName ? (
+            <Banner
+              icon="pin"
+              text={`Near ${area.fallbackName}`}
+              actions={[pick]}
+            />
+          ) : null}
+          <Notices resource={resource} />
+        </>
+      }
+    />
+  );
+}

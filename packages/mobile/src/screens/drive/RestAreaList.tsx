@@ -1,0 +1,85 @@
+// Rest areas, nearest first, with their facilities.
+import {
+  FACILITIES,
+  FACILITY_LABELS,
+  formatDistance,
+  restAreaWarnings,
+  type Facility,
+  type RestArea,
+} from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { ChipFilter } from '../../components/Chip';
+import type { IconName } from '../../components/iconPaths';
+import { Row, Titled } from '../../components/Row';
+import { Inline } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useRestAreas } from '../../hooks/useDrive';
+import { NearbyList, type NearbyProps } from './NearbyList';
+
+const ICONS: Record<Facility, IconName> = {
+  toilets: 'toilets',
+  water: 'water',
+  bbq: 'bbq',
+  shelter: 'shelter',
+  truckParking: 'truck',
+  overnight: 'moon',
+};
+
+const OPTIONS = FACILITIES.map(value => ({
+  value,
+  label: FACILITY_LABELS[value],
+  icon: ICONS[value],
+}));
+
+function RestAreaRow({ area }: { area: RestArea }): ReactElement {
+  return (
+    <Row testID="rest-area" greyed={area.closed}>
+      <Titled
+        title={area.name}
+        muted={area.closed}
+        detail={[area.roadName, area.direction].filter(Boolean).join(' · ')}
+      >
+        <Text variant="strong">{formatDistance(area.distanceMetres)}</Text>
+      </Titled>
+      <Inline wrap gap="hair">
+        {restAreaWarnings(area).map(warning => (
+          <Tag key={warning} tone="bad" icon="warning" label={warning} />
+        ))}
+        {area.facilities.map(facility => (
+          <Tag
+            key={facility}
+            tone="neutral"
+            icon={ICONS[facility]}
+            label={FACILITY_LABELS[facility]}
+          />
+        ))}
+      </Inline>
+    </Row>
+  );
+}
+
+export function RestAreaList(nearby: NearbyProps): ReactElement {
+  const [facilities, setFacilities] = useState<Facility[]>([]);
+  return (
+    <NearbyList
+      {...nearby}
+      resource={useRestAreas(nearby.area.point, facilities)}
+      empty={{
+        icon: 'restArea',
+        title: 'No rest areas match',
+        hint: 'Ask for fewer facilities.',
+      }}
+      keyOf={area => area.id}
+      renderRow={area => <RestAreaRow area={area} />}
+      controls={
+        <ChipFilter
+          label="Facilities"
+          options={OPTIONS}
+          values={facilities}
+          onChange={setFacilities}
+        />
+      }
+    />
+  );
+}
