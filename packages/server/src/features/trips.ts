@@ -1,15 +1,42 @@
-import type { Feature, ServerContext } from './feature';
-import type { TimetableFeature } from './timetable';
-import type { RealtimeFeature } from './realtime';
+// Wires the trip planner to the timetable in use, live times and alerts.
+import { tripsEndpoint } from '../routes/trips';
+import type { LiveSources } from '../services/planner/liveTrips';
+import { PlannerPool } from '../services/planner/pool';
+import type { Timetable } from '../services/timetable/timetable';
 import type { AlertsFeature } from './alerts';
-export type TripsFeature = Feature;
-export async function openTrips(
-  _context: ServerContext,
-  _uses: {
-    timetable: TimetableFeature;
-    realtime: RealtimeFeature;
-    alerts: AlertsFeature;
+import type { Feature, ServerContext } from './feature';
+import type { RealtimeFeature } from './realtime';
+import type { TimetableFeature } from './timetable';
+
+interface Uses {
+  timetable: TimetableFeature;
+  realtime: RealtimeFeature;
+  alerts: AlertsFeature;
+}
+
+export function openTrips(
+  { clock }: ServerContext,
+  { timetable, realtime, alerts }: Uses
+): Promise<Feature> {
+  let pool: PlannerPool | undefined;
+  function poolFor(current: Timetable): PlannerPool {
+    if (pool?.timetable === current) return pool;
+    pool?.retire();
+    return (pool = new PlannerPool(current));
   }
-): Promise<TripsFeature> {
-  return { endpoints: [] };
+  const loaded = timetable.current();
+  if (loaded) poolFor(loaded);
+  timetable.onSwap(poolFor);
+
+  const sources: LiveSources = {
+    liveTimesAtHand: current => realtime.liveTimesAtHand(current),
+    liveTimesFor: (current, names) => realtime.liveTimesFor(current, names),
+    activeAlerts: () => alerts.activeAlerts(),
+  };
+  return Promise.resolve({
+    endpoints: [
+      tripsEndpoint(() => poolFor(timetable.required()), sources, clock),
+    ],
+    close: () => pool?.retire(),
+  });
 }

@@ -1,0 +1,56 @@
+// Picks, from the journeys that the search finds, those worth offering.
+import { MAX_JOURNEYS } from '@sydney-transit/shared';
+import type { Itinerary } from './tidy';
+
+/** A change is as unwelcome as this many more seconds of travel. */
+const CHANGE_COST = 8 * 60;
+/** With no extra change, a journey must be this much longer to be pointless. */
+const LONG_WAY_ROUND = 60 * 60;
+/** The search stops here even if too few journeys were worth offering. */
+const MAX_CONSIDERED = 4 * MAX_JOURNEYS;
+
+const durationOf = ({ departure, arrival }: Itinerary): number =>
+  arrival - departure;
+
+function beats(a: Itinerary, b: Itinerary): boolean {
+  return (
+    a.departure >= b.departure &&
+    a.arrival <= b.arrival &&
+    a.rides.length <= b.rides.length
+  );
+}
+
+/** `b` suits a timetable a little better, at over twice that cost in bother. */
+function outclasses(a: Itinerary, b: Itinerary): boolean {
+  const extraChanges = b.rides.length - a.rides.length;
+  const gain =
+    Math.max(0, b.departure - a.departure) + Math.max(0, a.arrival - b.arrival);
+  const bother = durationOf(b) - durationOf(a) + extraChanges * CHANGE_COST;
+  return bother > 2 * gain + (extraChanges > 0 ? 0 : LONG_WAY_ROUND);
+}
+
+/**
+ * `candidates` come best first, and the first is kept unless it is beaten
+ * outright. A ride that is no quicker than walking the whole way is left out.
+ */
+export function chooseItineraries(
+  candidates: Iterable<Itinerary>,
+  walkSeconds: number | undefined
+): Itinerary[] {
+  const wanted = MAX_JOURNEYS - (walkSeconds === undefined ? 0 : 1);
+  let chosen: Itinerary[] = [];
+  let considered = 0;
+  for (const next of candidates) {
+    const isWorthwhile =
+      durationOf(next) < (walkSeconds ?? Infinity) &&
+      !chosen.some(kept => beats(kept, next) || outclasses(kept, next));
+    if (isWorthwhile) {
+      chosen = chosen.filter(
+        (kept, i) => !beats(next, kept) && (i === 0 || !outclasses(next, kept))
+      );
+      chosen.push(next);
+    }
+    if (chosen.length === wanted || ++considered === MAX_CONSIDERED) break;
+  }
+  return chosen;
+}

@@ -1,0 +1,181 @@
+// Turns an itinerary into the journey that the API gives.
+import { createHash } from 'node:crypto';
+import polyline from '@mapbox/polyline';
+import {
+  MINUTE,
+  SECOND,
+  floorToMinute,
+  toIso,
+  type IsoTime,
+  type Journey,
+  type Leg,
+  type PlaceRef,
+} from '@sydney-transit/shared';
+import { CAN_ALIGHT, CAN_BOARD, type StopIndex } from '../timetable/layout';
+import {
+  describeCall,
+  headsignOfRun,
+  publicTripId,
+  routeOfRun,
+} from '../timetable/runs';
+import { shapeBetween } from '../timetable/shapes';
+import type { Timetable } from '../timetable/timetable';
+import { placeOfStop } from './ends';
+import { runOf, type Ride, type Sheet } from './sheet';
+import type { Itinerary } from './tidy';
+import { endWalkSeconds, walkMetres, walkSeconds } from './walking';
+
+/** A moment that a walk starts or ends at. */
+interface Moment {
+  planned: IsoTime;
+  estimated: IsoTime | null;
+}
+
+function shifted({ planned, estimated }: Moment, seconds: number): Moment {
+  const shift = (time: IsoTime): IsoTime =>
+    toIso(Date.parse(time) + seconds * SECOND);
+  return { planned: shift(planned), estimated: estimated && shift(estimated) };
+}
+
+function walkLeg(
+  fromStop: PlaceRef,
+  toStop: PlaceRef,
+  metres: number,
+  start: Moment,
+  seconds: number
+): Leg {
+  const end = shifted(start, seconds);
+  return {
+    mode: 'walk',
+    routeName: '',
+    headsign: '',
+    lineId: null,
+    colour: null,
+    tripId: null,
+    fromStop,
+    toStop,
+    plannedDep: start.planned,
+    estimatedDep: start.estimated,
+    plannedArr: end.planned,
+    estimatedArr: end.estimated,
+    platform: null,
+    arrivalPlatform: null,
+    cancelled: false,
+    staysAboard: false,
+    walkMetres: metres,
+    stops: [],
+    encodedShape: polyline.encode(
+      [fromStop, toStop].map(({ lat, lon }) => [lat, lon])
+    ),
+    alerts: [],
+  };
+}
+
+function rideLegs(timetable: Timetable, sheet: Sheet, ride: Ride): Leg[] {
+  return ride.map(({ from, to, ...stretch }, i) => {
+    const run = runOf(timetable, sheet, stretch.run);
+    const route = routeOfRun(timetable, run);
+    const boarding = describeCall(timetable, run, from, 'Departure');
+    const alighting = describeCall(timetable, run, to, 'Arrival');
+    const stops = run.calls.flatMap(({ flags }, position) =>
+      position > from && position < to && flags & (CAN_BOARD | CAN_ALIGHT)
+        ? describeCall(timetable, run, position, 'Departure')
+        : []
+    );
+    return {
+      mode: route.mode,
+      routeName: route.name,
+      headsign: headsignOfRun(timetable, run, from),
+      lineId: route.lineId,
+      colour: route.colour,
+      tripId: publicTripId(timetable, run),
+      fromStop: placeOfStop(timetable, run.calls[from].stop),
+      toStop: placeOfStop(timetable, run.calls[to].stop),
+      plannedDep: boarding.plannedTime,
+      estimatedDep: boarding.estimatedTime,
+      plannedArr: alighting.plannedTime,
+      estimatedArr: alighting.estimatedTime,
+      platform: boarding.platform,
+      arrivalPlatform: alighting.platform,
+      cancelled:
+        (i === 0 && boarding.cancelled) ||
+        (i === ride.length - 1 && alighting.cancelled),
+      staysAboard: i > 0,
+      walkMetres: 0,
+      stops,
+      encodedShape: shapeBetween(timetable, run, from, to),
+      alerts: [],
+    };
+  });
+}
+
+const arrivalOf = (leg: Leg): Moment => ({
+  planned: leg.plannedArr,
+  estimated: leg.estimatedArr,
+});
+
+/** None within a station, where the two platforms say all that is needed. */
+function changeLegs(timetable: Timetable, left: Leg, joined: Leg): Leg[] {
+  const stationOf = ({ stopId = '' }: PlaceRef): StopIndex =>
+    timetable.stationOf(timetable.findStop(stopId) as StopIndex);
+  const [from, to] = [left.toStop, joined.fromStop];
+  if (joined.staysAboard || stationOf(from) === stationOf(to)) return [];
+  const metres = walkMetres(from, to);
+  // transfers.txt may allow less time than our estimate of the walk.
+  const gap =
+    Date.parse(joined.estimatedDep ?? joined.plannedDep) -
+    Date.parse(left.estimatedArr ?? left.plannedArr);
+  const seconds = Math.min(walkSeconds(metres), Math.max(0, gap / SECOND));
+  return [walkLeg(from, to, metres, arrivalOf(left), seconds)];
+}
+
+function journeyOf(legs: Leg[], departure: number, arrival: number): Journey {
+  const boardings = legs.filter(leg => leg.mode !== 'walk' && !leg.staysAboard);
+  // Planned facts only, so that the id survives a refresh of live times.
+  const identity = legs.map(leg => `${leg.tripId} ${leg.plannedDep}`).join();
+  return {
+    id: createHash('sha256').update(identity).digest('base64url').slice(0, 16),
+    departAt: toIso(departure),
+    arriveAt: toIso(arrival),
+    durationMin: (floorToMinute(arrival) - floorToMinute(departure)) / MINUTE,
+    changes: Math.max(0, boardings.length - 1),
+    walkMetres: legs.reduce((sum, leg) => sum + leg.walkMetres, 0),
+    legs,
+  };
+}
+
+export function describeWalk(
+  [from, to]: PlaceRef[],
+  metres: number,
+  departure: number
+): Journey {
+  const seconds = endWalkSeconds(metres);
+  const start = { planned: toIso(departure), estimated: null };
+  const leg = walkLeg(from, to, metres, start, seconds);
+  return journeyOf([leg], departure, departure + seconds * SECOND);
+}
+
+export function describeItinerary(
+  timetable: Timetable,
+  sheet: Sheet,
+  [from, to]: PlaceRef[],
+  { departure, arrival, firstWalk, rides, lastWalk }: Itinerary
+): Journey {
+  const ridden = rides.flatMap(ride => rideLegs(timetable, sheet, ride));
+  const legs = ridden.flatMap((leg, i) =>
+    i === 0 ? leg : [...changeLegs(timetable, ridden[i - 1], leg), leg]
+  );
+  const [first, last] = [ridden[0], ridden[ridden.length - 1]];
+  if (firstWalk.metres > 0) {
+    const { metres, seconds } = firstWalk;
+    const boards = { planned: first.plannedDep, estimated: first.estimatedDep };
+    const start = shifted(boards, -seconds);
+    legs.unshift(walkLeg(from, first.fromStop, metres, start, seconds));
+  }
+  if (lastWalk.metres > 0) {
+    const { metres, seconds } = lastWalk;
+    legs.push(walkLeg(last.toStop, to, metres, arrivalOf(last), seconds));
+  }
+  const instant = (time: number): number => sheet.origin + time * SECOND;
+  return journeyOf(legs, instant(departure), instant(arrival));
+}

@@ -1,0 +1,168 @@
+// Plans journeys on one timetable. It knows nothing of HTTP, files or threads.
+import {
+  MAX_JOURNEYS,
+  SECOND,
+  fromWallTime,
+  isJourneyCancelled,
+  orderJourneys,
+  toWallTime,
+  type Journey,
+} from '@sydney-transit/shared';
+import type { LiveFeedData } from '../timetable/liveTimes';
+import type { Timetable } from '../timetable/timetable';
+import { buildSheet } from './buildSheet';
+import { findChanges, type Changes } from './changes';
+import { chooseItineraries } from './choose';
+import { describeItinerary, describeWalk } from './describe';
+import { endWalksOf, findEnd, type End } from './ends';
+import { Nodes } from './nodes';
+import { coverageNotices, emptyNotices, networksTouched } from './notices';
+import { RangeSearch } from './range';
+import type { Plan, PlanRequest } from './request';
+import { DISRUPTED, type Sheet } from './sheet';
+import { tidy, type Itinerary, type Setting } from './tidy';
+import { View, type Direction } from './view';
+import { Walking, endWalkSeconds, modeBits, walkMetres } from './walking';
+
+const SHEETS_KEPT = 3;
+/** Cancelled journeys take the places of at most this many usable ones. */
+const MAX_CANCELLED = 2;
+
+export class Planner {
+  private readonly walking: Walking;
+  private readonly nodes: Nodes;
+  private readonly changes: Changes;
+  private readonly search: RangeSearch;
+  /** The one used last comes first. */
+  private sheets: { key: string; feeds: string; sheet: Sheet }[] = [];
+
+  constructor(private readonly timetable: Timetable) {
+    this.walking = new Walking(timetable);
+    this.nodes = new Nodes(timetable);
+    this.changes = findChanges(timetable, this.walking, this.nodes);
+    this.search = new RangeSearch(this.nodes.count);
+  }
+
+  plan(request: PlanRequest, feeds: readonly LiveFeedData[] = []): Plan {
+    const { timetable, walking } = this;
+    const { from, to, maxWalk } = request;
+    const ends = [
+      findEnd(timetable, walking, from, { name: 'Start', maxWalk }),
+      findEnd(timetable, walking, to, { name: 'Destination', maxWalk }),
+    ];
+    const metres = this.plainWalkMetres(ends, maxWalk);
+    if (metres === 0) {
+      const notices = ['The start and the destination are the same place.'];
+      return { journeys: [], notices, networks: [] };
+    }
+    const sheet = this.sheetFor(toWallTime(request.time).day, feeds);
+    const journeys = this.findJourneys(request, sheet, ends, metres);
+    return {
+      journeys: orderJourneys(journeys, request.timeMode),
+      notices: [
+        ...coverageNotices(timetable, request),
+        ...(journeys.length === 0
+          ? emptyNotices(timetable, walking, request, ends)
+          : []),
+      ],
+      networks: networksTouched(timetable, request, ends, journeys),
+    };
+  }
+
+  private plainWalkMetres(
+    [{ spot: from }, { spot: to }]: End[],
+    maxWalk: number
+  ): number | undefined {
+    const { timetable } = this;
+    if (from.stop !== undefined && to.stop !== undefined) {
+      const [a, b] = [from.stop, to.stop];
+      if (timetable.stationOf(a) === b || timetable.stationOf(b) === a)
+        return 0;
+    }
+    const metres = walkMetres(from, to);
+    const isWalkable =
+      metres <= maxWalk && this.walking.isPossible(from, to, metres);
+    return isWalkable ? metres : undefined;
+  }
+
+  private sheetFor(day: number, live: readonly LiveFeedData[]): Sheet {
+    const key = `${day} ${live.length > 0}`;
+    const feeds = live.map(feed => feed.id).join();
+    const kept = this.sheets.find(entry => entry.key === key);
+    const sheet =
+      kept?.feeds === feeds
+        ? kept.sheet
+        : buildSheet(this.timetable, this.nodes, day, live);
+    const others = this.sheets.filter(entry => entry !== kept);
+    this.sheets = [{ key, feeds, sheet }, ...others].slice(0, SHEETS_KEPT);
+    return sheet;
+  }
+
+  /**
+   * Searches first as if nothing were cancelled. Usually that touches no
+   * cancellation and is the answer; otherwise it shows what has been lost.
+   */
+  private findJourneys(
+    request: PlanRequest,
+    sheet: Sheet,
+    ends: End[],
+    plainWalk: number | undefined
+  ): Journey[] {
+    const places = ends.map(end => end.place);
+    const seconds = plainWalk && endWalkSeconds(plainWalk);
+    const find = (kinds: number): Journey[] =>
+      chooseItineraries(
+        this.itineraries(request, sheet, ends, kinds),
+        seconds
+      ).map(found => describeItinerary(this.timetable, sheet, places, found));
+
+    const modes = modeBits(request.modes);
+    const hoped = find(modes | DISRUPTED);
+    const lost = hoped.filter(isJourneyCancelled).slice(0, MAX_CANCELLED);
+    const usable = lost.length > 0 ? find(modes) : hoped;
+    if (plainWalk && seconds) {
+      const early = request.timeMode === 'arrive' ? seconds * SECOND : 0;
+      usable.unshift(describeWalk(places, plainWalk, request.time - early));
+    }
+    return [...usable.slice(0, MAX_JOURNEYS - lost.length), ...lost];
+  }
+
+  /** Best first: by earliest arrival, or for Arrive By, latest departure. */
+  private *itineraries(
+    { time, timeMode, maxWalk }: PlanRequest,
+    sheet: Sheet,
+    ends: End[],
+    kinds: number
+  ): Generator<Itinerary> {
+    const { changes } = this;
+    const sign: Direction = timeMode === 'depart' ? 1 : -1;
+    const [firstWalks, lastWalks] = ends.map(e => endWalksOf(this.nodes, e));
+    const setting: Setting = { sheet, changes, maxWalk, firstWalks, lastWalks };
+    const outwardTime = (instant: number): number =>
+      Math.ceil((sign * (instant - sheet.origin)) / SECOND) | 0;
+    // To the end of the next day, or back to the start of the day before.
+    const day = toWallTime(time).day + (sign === 1 ? 2 : -1);
+    const earliest = outwardTime(time);
+    const found = this.search.journeys({
+      outward: new View(sheet, changes, sign, kinds, maxWalk),
+      homeward: new View(sheet, changes, -sign as Direction, kinds, maxWalk),
+      origin: [...(sign === 1 ? firstWalks : lastWalks).values()],
+      target: [...(sign === 1 ? lastWalks : firstWalks).values()],
+      earliest,
+      latest: outwardTime(fromWallTime({ day, minute: 0 })),
+    });
+    let best: number | undefined;
+    for (const { arrival, rides } of found) {
+      best ??= arrival;
+      // The best time of all is never traded for a shorter walk.
+      const latest = arrival === best ? best : Infinity;
+      yield tidy(
+        setting,
+        rides,
+        sign === 1
+          ? { earliest, latest }
+          : { earliest: -latest, latest: -earliest }
+      );
+    }
+  }
+}

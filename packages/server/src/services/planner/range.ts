@@ -1,0 +1,123 @@
+// Finds the journeys that nothing beats on departure, arrival and changes, in
+// order of arrival. A scouting search from the origin gives the first arrival
+// and shows what is within reach. Range RAPTOR then works back from each later
+// arrival in turn, keeping its labels, for as long as more journeys are wanted.
+// For Arrive By all of this is mirrored: see view.ts.
+import { NONE } from '../timetable/packed';
+import { MAX_RIDES, NEVER, improve, labelAt } from './labels';
+import { PATIENCE, Raptor, type EndWalk } from './raptor';
+import type { Ride } from './sheet';
+import type { View } from './view';
+
+/** How many seconds of arrivals are listed at once. */
+const BATCH = 15 * 60;
+
+export interface RangeQuery {
+  /** In the query's direction, and against it. */
+  outward: View;
+  homeward: View;
+  origin: EndWalk[];
+  target: EndWalk[];
+  /** The first and last departures wanted, on the outward clock. */
+  earliest: number;
+  latest: number;
+}
+
+/** Times are on the outward clock. */
+export interface Found {
+  departure: number;
+  arrival: number;
+  rides: Ride[];
+}
+
+export class RangeSearch {
+  private readonly scout: Raptor;
+  private readonly tracer: Raptor;
+
+  constructor(nodeCount: number) {
+    this.scout = new Raptor(nodeCount);
+    this.tracer = new Raptor(nodeCount);
+  }
+
+  /** Only the generator made last may be used. */
+  *journeys(query: RangeQuery): Generator<Found> {
+    const { scout, tracer } = this;
+    tracer.reset(query.homeward, query.origin, scout.labels);
+    const found: Found[] = [];
+    let scoutedFrom = query.earliest;
+    let from = this.scoutFrom(query, scoutedFrom);
+    let floor = query.earliest;
+    while (from < NEVER && floor <= query.latest) {
+      for (const [arrival, walks] of this.arrivalsFrom(query, from)) {
+        floor = floorAt(found, arrival, floor);
+        improve(tracer.toBeat, 0, 0, 1 - floor);
+        for (const { time, rides } of tracer.run(0 - arrival, walks)) {
+          const journey = { departure: 0 - time, arrival, rides };
+          found.push(journey);
+          if (journey.departure <= query.latest) yield journey;
+        }
+      }
+      from += BATCH;
+      floor = floorAt(found, from, floor);
+      const isIdle = found.every(({ departure }) => departure < floor);
+      if (isIdle || tracer.effort > scout.effort) {
+        if (floor > scoutedFrom) {
+          from = Math.max(from, this.scoutFrom(query, (scoutedFrom = floor)));
+          tracer.effort = 0;
+        } else if (isIdle && from > query.latest + 86_400) return;
+      }
+    }
+  }
+
+  /** Returns the first arrival at the target, or NEVER. */
+  private scoutFrom(query: RangeQuery, time: number): number {
+    this.scout.reset(query.outward, query.target, null);
+    this.scout.run(time, query.origin);
+    return this.scout.toBeat[MAX_RIDES - 1];
+  }
+
+  /** One batch of the times at which a service and a walk reach the target. */
+  private arrivalsFrom(
+    { homeward, target }: RangeQuery,
+    from: number
+  ): [number, EndWalk[]][] {
+    const { nodeCalls, callLane, laneCalls, laneRuns } = homeward.sheet;
+    const arrivals = new Map<number, EndWalk[]>();
+    for (const walk of target) {
+      const { node, seconds } = walk;
+      const reached = this.scout.labels.alighted[labelAt(node, MAX_RIDES - 1)];
+      const first = Math.max(from - seconds, reached);
+      const last = from + BATCH - 1 - seconds;
+      if (first > last) continue;
+      for (let i = nodeCalls.start[node]; i < nodeCalls.start[node + 1]; i++) {
+        const lane = callLane[nodeCalls.items[i]];
+        const position = nodeCalls.items[i] - laneCalls[lane];
+        if (!homeward.allows(lane)) continue;
+        const end = homeward.endOf(laneRuns, lane);
+        let run = homeward.firstRunFrom(lane, position, 0 - last);
+        for (; run !== NONE && run !== end; run += homeward.sign) {
+          const time = 0 - homeward.departure(run, position);
+          if (time < first) break;
+          const walks = arrivals.get(time + seconds);
+          if (walks) walks.push(walk);
+          else arrivals.set(time + seconds, [walk]);
+        }
+      }
+    }
+    return [...arrivals].sort(([a], [b]) => a - b);
+  }
+}
+
+/**
+ * The earliest departure worth offering for an arrival: after that of every
+ * journey which gets there more than PATIENCE sooner.
+ */
+function floorAt(found: Found[], arrival: number, known: number): number {
+  return found.reduce(
+    (floor, journey) =>
+      journey.arrival + PATIENCE < arrival
+        ? Math.max(floor, journey.departure + 1)
+        : floor,
+    known
+  );
+}

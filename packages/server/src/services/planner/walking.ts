@@ -1,0 +1,120 @@
+// Walks, estimated from straight lines, and the stops within one.
+import {
+  TRANSIT_MODES,
+  boundsAround,
+  distanceMetres,
+  type Point,
+  type TransitMode,
+} from '@sydney-transit/shared';
+import KDBush from 'kdbush';
+import type { StopIndex } from '../timetable/layout';
+import type { Timetable } from '../timetable/timetable';
+import { crossesWater } from './water';
+
+/** Streets make a walk this much longer than the straight line. */
+const DETOUR = 1.25;
+const METRES_PER_MINUTE = 80;
+/** Wharves further apart than this are taken to have water between them. */
+const WHARF_SPACING_METRES = 350;
+
+export function walkMetres(from: Point, to: Point): number {
+  return Math.round(distanceMetres(from, to) * DETOUR);
+}
+
+export function walkSeconds(metres: number): number {
+  return Math.ceil((metres * 60) / METRES_PER_MINUTE);
+}
+
+/** A walk at either end of a journey takes whole minutes. */
+export function endWalkSeconds(metres: number): number {
+  return Math.ceil(walkSeconds(metres) / 60) * 60;
+}
+
+/** A set of modes, one bit each. */
+export function modeBits(modes: readonly TransitMode[]): number {
+  return modes.reduce(
+    (bits, mode) => bits | (1 << TRANSIT_MODES.indexOf(mode)),
+    0
+  );
+}
+
+/** Where a walk starts or ends. */
+export interface Spot extends Point {
+  stop?: StopIndex;
+}
+
+export interface Walk {
+  stop: StopIndex;
+  metres: number;
+}
+
+export class Walking {
+  /** For each stop, the `modeBits` of the services there or at its platforms. */
+  readonly stopModes: Uint8Array;
+  private readonly index: KDBush;
+  private readonly ferry = modeBits(['ferry']);
+
+  constructor(private readonly timetable: Timetable) {
+    const { stopLat, stopLon, callStop, callPattern, patternRoute } =
+      timetable.data;
+    const routeModes = timetable.routes.map(route => modeBits([route.mode]));
+    this.stopModes = new Uint8Array(timetable.stopCount);
+    callStop.forEach((stop, call) => {
+      const modes = routeModes[patternRoute[callPattern[call]]];
+      this.stopModes[stop] |= modes;
+      this.stopModes[timetable.stationOf(stop as StopIndex)] |= modes;
+    });
+    this.index = new KDBush(timetable.stopCount, 16);
+    stopLat.forEach((lat, stop) => this.index.add(stopLon[stop], lat));
+    this.index.finish();
+  }
+
+  spotOf(stop: StopIndex): Spot {
+    const { stopLat, stopLon } = this.timetable.data;
+    return { lat: stopLat[stop], lon: stopLon[stop], stop };
+  }
+
+  /** Whether a walk of that length between them stays on land. */
+  isPossible(from: Spot, to: Spot, metres: number): boolean {
+    const areWharves = this.isWharf(from) && this.isWharf(to);
+    if (areWharves && metres > WHARF_SPACING_METRES) return false;
+    return !crossesWater(from, to);
+  }
+
+  /** Nearest first, with no regard for water. */
+  stopsAround(from: Point, maxMetres: number): Walk[] {
+    const box = boundsAround(from, (maxMetres + 1) / DETOUR);
+    const stops = this.index.range(box.west, box.south, box.east, box.north);
+    const walks: Walk[] = [];
+    for (const stop of stops as StopIndex[]) {
+      const metres = walkMetres(from, this.timetable.stopPoint(stop));
+      if (metres <= maxMetres) walks.push({ stop, metres });
+    }
+    return walks.sort((a, b) => a.metres - b.metres || a.stop - b.stop);
+  }
+
+  walksFrom(from: Spot, maxMetres: number): Walk[] {
+    return this.stopsAround(from, maxMetres).filter(({ stop, metres }) =>
+      this.isPossible(from, this.spotOf(stop), metres)
+    );
+  }
+
+  /** The shortest walk, however long, to a stop with one of these modes. */
+  nearest(from: Spot, modes: number): Walk | undefined {
+    let best: Walk | undefined;
+    this.stopModes.forEach((served, stop) => {
+      if ((served & modes) === 0) return;
+      const to = this.spotOf(stop as StopIndex);
+      const metres = walkMetres(from, to);
+      if (best && best.metres <= metres) return;
+      if (this.isPossible(from, to, metres)) {
+        best = { stop: stop as StopIndex, metres };
+      }
+    });
+    return best;
+  }
+
+  private isWharf({ stop }: Spot): boolean {
+    return stop !== undefined && this.stopModes[stop] === this.ferry;
+  }
+}
