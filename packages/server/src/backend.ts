@@ -31,7 +31,7 @@ export async function openBackend(
   const zones = await openZones({ ...context, dataDir: zonesDir });
   const timetable = await openTimetable(context);
   const places = await openPlaces(context, { zones, timetable });
-  const alerts = await openAlerts(context, { providers, timetable });
+  const alerts = openAlerts(context, { providers, timetable });
   const realtime = await openRealtime(context, { providers, timetable });
   const trips = await openTrips(context, { timetable, realtime, alerts });
   const drive = await openDrive(context, { providers });

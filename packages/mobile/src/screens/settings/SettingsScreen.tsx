@@ -13,6 +13,7 @@ import { MODE_OPTIONS } from '../../helpers/modes';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteMyData } from '../../services/deleteMyData';
 import { useStored } from '../../stores/stored';
+import { VehicleChoice } from '../zones/VehicleChoice';
 import { changePreferences } from './changePreferences';
 import { CREDITS, PRIVACY_NOTE } from './notes';
 import { NotificationSettings } from './NotificationSettings';
@@ -90,6 +91,9 @@ export function SettingsScreen({
       <Scroll>
         <DataBanners />
         <TripSettings />
+        <Section title="My vehicle">
+          <VehicleChoice />
+        </Section>
         <NotificationSettings />
         <Privacy />
         <Section title="Credits">

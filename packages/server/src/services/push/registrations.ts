@@ -5,6 +5,7 @@ import type { Database } from 'better-sqlite3';
 import type { Clock } from '../../config/clock';
 import { ApiError } from '../../errors';
 import type { AlertLog } from './alertLog';
+import { Scrubber } from './scrubber';
 
 const KEPT_UNUSED_FOR_DAYS = 90;
 
@@ -20,7 +21,8 @@ export interface Registrations {
   authorise(caller: Caller): number;
   /** The number of the registration removed, if there was one. */
   remove(caller: Caller): number | undefined;
-  dropUnused(): void;
+  /** Drops those long unused, and clears traces of the deleted. */
+  tidy(): void;
   isEmpty(): boolean;
   followersOf(lineIds: string[]): number[];
   /** The standing alerts that first concerned it after that entry of the log. */
@@ -54,6 +56,7 @@ export function openRegistrations(
   log: AlertLog,
   clock: Clock
 ): Registrations {
+  const scrubber = new Scrubber(db, clock);
   const today = (): number => Math.floor(clock.now() / DAY);
   const oldestKeptDay = (): number => today() - KEPT_UNUSED_FOR_DAYS;
   const select = db.prepare<[Buffer, number], Row>(`
@@ -99,11 +102,8 @@ export function openRegistrations(
     return row.id;
   }
 
-  /** Deleted rows are zeroed in the file, but their old pages lie in its journal. */
-  const emptyJournal = (): unknown => db.pragma('wal_checkpoint(TRUNCATE)');
-
   function dropUnused(): void {
-    if (deleteOld.run(oldestKeptDay()).changes > 0) emptyJournal();
+    if (deleteOld.run(oldestKeptDay()).changes > 0) scrubber.afterDeleting();
   }
 
   function admit(caller: Caller): { id: number; token: string } {
@@ -140,10 +140,13 @@ export function openRegistrations(
       if (!row) return undefined;
       if (!holdsToken(caller, row)) throw unauthorised();
       deleteOne.run(row.id);
-      emptyJournal();
+      scrubber.afterDeleting();
       return row.id;
     },
-    dropUnused,
+    tidy() {
+      dropUnused();
+      scrubber.rewriteIfDue();
+    },
     isEmpty: () => anyone.get() === undefined,
     followersOf: lineIds =>
       followers.all(JSON.stringify(lineIds)).map(({ id }) => id),

@@ -52,5 +52,6 @@ export function openRelayDatabase(dataDir: string): Database {
   return openDatabase(file, FORMAT_VERSION, SCHEMA).exec(`
     PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
+    PRAGMA temp_store = MEMORY;
   `);
 }
