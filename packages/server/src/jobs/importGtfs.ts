@@ -1,5 +1,4 @@
 // `import gtfs`: compiles a feed and stores it as one network's timetable.
-import { existsSync } from 'node:fs';
 import { formatCount, formatDate, toWallTime } from '@sydney-transit/shared';
 import { runsOn } from '../services/gtfs/calendar';
 import { compileFeed, type CompiledNetwork } from '../services/gtfs/compile';
@@ -59,7 +58,8 @@ async function coversToday(
 ): Promise<boolean> {
   const today = toWallTime(clock.now()).day;
   if (network.lastDay < today) return false;
-  if (network.firstDay < today || !existsSync(target)) return true;
+  // Its first day may be yesterday, for the sake of trips after midnight.
+  if (network.firstDay < today - 1) return true;
   const previous = await storedNetworks(dataDir, file => file === target);
   return previous.every(
     old => tripsOn(network, today) >= tripsOn(old, today) * MIN_SHARE_OF_TODAY

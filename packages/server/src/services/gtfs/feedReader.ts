@@ -126,6 +126,8 @@ export class FeedReader {
     const parser = new Papa.Parser({
       delimiter: header.delimiter,
       newline: '\n',
+      // Despite its name, that mode takes twice as long.
+      fastMode: false,
     });
     let rowNumber = 0;
     return (text, moreFollows) => {
@@ -168,6 +170,6 @@ export class FeedReader {
     if (cells.slice(headings.length).some(isFilled)) throw row.error(cause);
     if (required.some(column => (positions[column] ?? 0) >= cells.length))
       throw row.error(`${cause}; is the file cut short?`);
-    this.warn(row.error(cause), 'read as blank');
+    this.warn(row.error(cause), 'row kept');
   }
 }

@@ -4,8 +4,8 @@ import { runningDays, runsOn, type Service } from '../gtfs/calendar';
 import type { CompiledNetwork } from '../gtfs/compile';
 import { dieselRunOf } from '../gtfs/tfnsw';
 
-/** TfNSW publishes about 100 days ahead. */
-const MAX_DAYS_COMPARED = 1000;
+/** Bounds the work for a calendar with no real end. */
+const MAX_DAYS_COMPARED = 20 * 365;
 
 function servicesByRun(network: CompiledNetwork): Map<string, Set<Service>> {
   const byRun = new Map<string, Set<Service>>();

@@ -9,10 +9,11 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import type { StopIndex } from './layout';
 import type { StopIndexData } from './stopIndex';
-import { fitsOf, readingsOf, type WordFits } from './stopWords';
+import { fitsOf, respacingsOf, typedWords, type WordFits } from './stopWords';
 import type { Timetable } from './timetable';
 
 const MAX_MATCHES = 20;
+const NAME_LIKE = /\p{L}{4}/u;
 const ROAD_MODES =
   (1 << TRANSIT_MODES.indexOf('bus')) | (1 << TRANSIT_MODES.indexOf('coach'));
 
@@ -48,13 +49,14 @@ export class StopFinder {
 
   /** Best first. */
   search(query: string, near?: Point): Stop[] {
-    const scores = new Map<number, number>();
-    const readings = readingsOf(this.index.words, query);
-    readings.forEach((reading, i) =>
-      this.score(reading, false, i === 0 ? 0 : WEIGHT.respaced, scores)
-    );
-    if (readings.length > 0 && scores.size < MAX_MATCHES)
-      this.score(readings[0], true, 0, scores);
+    let typed = typedWords(query);
+    let scores = this.matchesOf(typed);
+    // People add words that no name has: "Newtown train station".
+    while (
+      scores.size === 0 &&
+      NAME_LIKE.test((typed = typed.slice(0, -1)).join(''))
+    )
+      scores = this.matchesOf(typed);
     const numbered = this.entryWithId(query.trim());
     if (numbered >= 0) scores.set(numbered, WEIGHT.stopNumber);
 
@@ -66,6 +68,16 @@ export class StopFinder {
       best.sort((a, b) => b.score - a.score);
     }
     return best.map(({ entry }) => this.describe(entry, near));
+  }
+
+  private matchesOf(typed: string[]): Map<number, number> {
+    const scores = new Map<number, number>();
+    if (typed.length === 0) return scores;
+    this.score(typed, false, 0, scores);
+    for (const reading of respacingsOf(this.index.words, typed))
+      this.score(reading, false, WEIGHT.respaced, scores);
+    if (scores.size < MAX_MATCHES) this.score(typed, true, 0, scores);
+    return scores;
   }
 
   /** Scores every name that has all the words, keeping each one's best. */

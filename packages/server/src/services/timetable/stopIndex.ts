@@ -1,9 +1,9 @@
 // Indexes the stops that people look for: each served station or lone stop.
 import { TRANSIT_MODES } from '@sydney-transit/shared';
 import KDBush from 'kdbush';
+import { wordsOf } from '../places/words';
 import type { PatternIndex, StopIndex } from './layout';
 import { packLists, sharedCopy, type PackedLists } from './packed';
-import { wordsOf } from './stopWords';
 import type { Timetable } from './timetable';
 
 /** An entry is a position in `stops`. */

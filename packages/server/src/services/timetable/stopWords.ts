@@ -1,4 +1,5 @@
 // Matches typed words to the words of stop names, forgiving slips and spacing.
+import { synonymsOf, wordsOf } from '../places/words';
 
 /** How well a typed word fits a name's word; a perfect fit is 1. */
 export type WordFits = Map<number, number>;
@@ -7,39 +8,6 @@ const MAX_TYPED_WORDS = 10;
 const MAX_WORD_LENGTH = 40;
 const PREFIX_FIT = 0.85;
 const FIT_LOST_PER_SLIP = 0.3;
-
-/** As stop names abbreviate them. */
-const SHORT_FORMS = new Map(
-  Object.entries({
-    avenue: 'av',
-    ave: 'av',
-    crescent: 'cres',
-    drive: 'dr',
-    highway: 'hwy',
-    jct: 'junction',
-    mount: 'mt',
-    mt: 'mount',
-    opposite: 'opp',
-    parade: 'pde',
-    pl: 'place',
-    place: 'pl',
-    road: 'rd',
-    saint: 'st',
-    st: 'street',
-    stn: 'station',
-    street: 'st',
-  })
-);
-
-export function wordsOf(text: string): string[] {
-  return (
-    text
-      .normalize('NFKD')
-      .replace(/[\p{M}'’]/gu, '')
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
-}
 
 /** The position of the first word that does not sort before `text`. */
 function firstFrom(words: string[], text: string): number {
@@ -97,8 +65,9 @@ export function fitsOf(
   for (let i = firstFrom(words, typed); words[i]?.startsWith(typed); i++) {
     fits.set(i, words[i] === typed ? 1 : PREFIX_FIT);
   }
-  const other = SHORT_FORMS.get(typed);
-  if (other && isWord(words, other)) fits.set(firstFrom(words, other), 1);
+  for (const form of synonymsOf(typed)) {
+    if (isWord(words, form)) fits.set(firstFrom(words, form), 1);
+  }
   return fits;
 }
 
@@ -114,12 +83,15 @@ function splitsOf(words: string[], text: string, parts: number): string[][] {
   return splits;
 }
 
-/** The words as typed, then with a space missed out, then with one too many. */
-export function readingsOf(words: string[], query: string): string[][] {
-  const typed = wordsOf(query)
+export function typedWords(query: string): string[] {
+  return wordsOf(query)
     .slice(0, MAX_TYPED_WORDS)
     .map(word => word.slice(0, MAX_WORD_LENGTH));
-  const readings = typed.length > 0 ? [typed] : [];
+}
+
+/** Other ways to read the words, had a space been missed out or added. */
+export function respacingsOf(words: string[], typed: string[]): string[][] {
+  const readings: string[][] = [];
   const replace = (at: number, count: number, parts: string[]): number =>
     readings.push([
       ...typed.slice(0, at),
