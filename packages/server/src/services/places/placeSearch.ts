@@ -1,7 +1,7 @@
 // Place search over the imported gazetteer, the zones' streets and the stops.
 import {
-  boundsContain,
-  type Bounds,
+  isInCbd,
+  type LoadingZone,
   type Place,
   type Point,
   type Stop,
@@ -13,20 +13,25 @@ import { readQuery } from './query';
 import { bestPlaces, Viewpoint } from './ranking';
 import { searchGazetteer } from './searchGazetteer';
 import { stopResults } from './stopResults';
-import type { Block } from './zoneCorners';
 import { zoneGazetteer } from './zoneGazetteer';
 
 export interface PlaceSources {
   dataDir: string;
-  cbd: Bounds;
   /** The same array until the zones change. */
-  zones(): Block[];
+  zones(): LoadingZone[];
   searchStops(text: string, near: Point): Stop[];
+}
+
+/** The zones name no suburb, and nor do some address lists. */
+function withArea(place: Place): Place {
+  return place.detail === undefined && isInCbd(place)
+    ? { ...place, detail: 'Sydney CBD' }
+    : place;
 }
 
 export class PlaceSearch {
   private onDisk: Gazetteer | null;
-  private fromZones?: { zones: Block[]; gazetteer: Gazetteer };
+  private fromZones?: { zones: LoadingZone[]; gazetteer: Gazetteer };
 
   constructor(private readonly sources: PlaceSources) {
     this.onDisk = openGazetteer(sources.dataDir);
@@ -40,30 +45,23 @@ export class PlaceSearch {
   search(text: string, near?: Point): Place[] {
     const query = readQuery(text);
     if (query.terms.length === 0) return [];
-    const viewpoint = new Viewpoint(near, this.sources.cbd);
+    const viewpoint = new Viewpoint(near);
     const stops = this.sources.searchStops(text, viewpoint.point);
     return bestPlaces([
       ...stopResults(stops, query.terms, viewpoint),
       ...this.gazetteers().flatMap(gazetteer =>
         searchGazetteer(query, { gazetteer, viewpoint })
       ),
-    ]).map(place => this.withArea(place));
+    ]).map(withArea);
   }
 
   name(point: Point): Place {
-    return this.withArea(namePoint(point, this.gazetteers()));
+    return withArea(namePoint(point, this.gazetteers()));
   }
 
   close(): void {
     this.onDisk?.close();
     this.fromZones?.gazetteer.close();
-  }
-
-  /** The zones name no suburb, and nor do some address lists. */
-  private withArea(place: Place): Place {
-    return place.detail === undefined && boundsContain(this.sources.cbd, place)
-      ? { ...place, detail: 'Sydney CBD' }
-      : place;
   }
 
   private gazetteers(): Gazetteer[] {

@@ -1,7 +1,7 @@
 // Puts results from every source in one order, and drops repeats.
 import {
-  boundsContain,
   distanceMetres,
+  isInCbd,
   SYDNEY_CENTRE,
   type Bounds,
   type Place,
@@ -28,11 +28,9 @@ const SAME_STREET_METRES = 2000;
 /** Where a search is made from. */
 export class Viewpoint {
   readonly point: Point;
-  private readonly cbd: Bounds | null;
 
-  constructor(near: Point | undefined, cbd: Bounds) {
+  constructor(near: Point | undefined) {
     this.point = near ?? SYDNEY_CENTRE;
-    this.cbd = boundsContain(cbd, this.point) ? cbd : null;
   }
 
   /** Distance counts for less the better known a place is. */
@@ -46,7 +44,7 @@ export class Viewpoint {
     return (
       POINTS.prominence * entry.prominence -
       POINTS.perDoublingOfDistance * remoteness +
-      (this.cbd && boundsContain(this.cbd, entry) ? POINTS.inTheCbd : 0)
+      (isInCbd(this.point) && isInCbd(entry) ? POINTS.inTheCbd : 0)
     );
   }
 }

@@ -1,5 +1,10 @@
 // A small gazetteer in memory, of the loading zones' streets and corners.
-import { boundsOf, type Point } from '@sydney-transit/shared';
+import {
+  boundsOf,
+  toPoint,
+  type LoadingZone,
+  type Point,
+} from '@sydney-transit/shared';
 import Database from 'better-sqlite3';
 import { cornerEntry } from './addressCorners';
 import { PROMINENCE } from './entry';
@@ -11,7 +16,7 @@ import { cornersOf, type Block } from './zoneCorners';
 
 const AREA = { suburb: '', postcode: '' };
 
-/** Signs sometimes say "Pitt" for Pitt Street. */
+/** The data sometimes says "Pitt" for Pitt Street. */
 function fullName(text: string): string {
   const name = streetName(text);
   const words = wordsOf(name);
@@ -20,23 +25,28 @@ function fullName(text: string): string {
     : name;
 }
 
-function blocksOf(kerbs: Block[]): Block[] {
+function blocksOf(zones: LoadingZone[]): Block[] {
   const blocks = new Map<string, Block>();
-  for (const kerb of kerbs) {
-    const street = fullName(kerb.street);
-    const crossStreets = kerb.crossStreets
+  for (const zone of zones) {
+    const street = fullName(zone.street);
+    if (street === '') continue;
+    const crossStreets = zone.crossStreets
+      .replace(/^(north|south|east|west) of |^between /i, '')
+      .split(/ and |[&,/]/i)
       .map(fullName)
-      .filter(cross => cross !== street);
+      .filter(
+        cross => cross !== street && isStreetType(wordsOf(cross).at(-1) ?? '')
+      );
     const key = [street, ...crossStreets.toSorted()].join('|');
     const block = blocks.get(key) ?? { street, crossStreets, outline: [] };
-    block.outline.push(...kerb.outline);
+    block.outline.push(...zone.polygon.map(toPoint));
     blocks.set(key, block);
   }
   return [...blocks.values()];
 }
 
-export function zoneGazetteer(kerbs: Block[]): Gazetteer {
-  const blocks = blocksOf(kerbs);
+export function zoneGazetteer(zones: LoadingZone[]): Gazetteer {
+  const blocks = blocksOf(zones);
   const db = new Database(':memory:');
   const streets = new Map<string, Point[]>();
   const extend = (street: string, point: Point): void =>
