@@ -39,6 +39,20 @@ function carryEarlinessBack(calls: RunCall[], now: number): void {
   }
 }
 
+/** A delay that was only carried on gives way to the next real prediction. */
+function keepInOrder(calls: RunCall[]): void {
+  let latest = Infinity;
+  for (let position = calls.length - 1; position >= 0; position--) {
+    const call = calls[position];
+    if (call.estimatedArrival === null) continue;
+    call.estimatedDeparture = Math.min(
+      call.estimatedDeparture ?? latest,
+      latest
+    );
+    latest = call.estimatedArrival = Math.min(call.estimatedArrival, latest);
+  }
+}
+
 /** A delay carries on down the line until the next prediction or NO_DATA. */
 export function estimateCalls(
   { calls, updates }: MatchedCalls,
@@ -70,9 +84,10 @@ export function estimateCalls(
       reached,
       call.plannedArrival + (arriving ?? delay)
     );
-    reached = Math.max(arrival, call.plannedDeparture + delay);
     call.estimatedArrival = arrival;
-    call.estimatedDeparture = reached;
+    call.estimatedDeparture = Math.max(arrival, call.plannedDeparture + delay);
+    if ((leaving ?? arriving) !== null) reached = call.estimatedDeparture;
   }
+  keepInOrder(calls);
   carryEarlinessBack(calls, now);
 }

@@ -6,6 +6,8 @@ import type { StopEvent, StopUpdate } from './decodeTripUpdates';
 import { leastBy, type FeedIndex } from './feedIndex';
 
 const PUBLIC_CALL = CAN_BOARD | CAN_ALIGHT;
+/** Feeds list the stops to come, so a visit already made is less likely. */
+const PASSED_VISIT_DOUBT = 4;
 
 /** A run's calls in order, each with what the feed says of it, if anything. */
 export interface MatchedCalls {
@@ -49,8 +51,10 @@ function positionOfStop(
   const atStop = atStation.filter(position => planned[position].stop === stop);
   const choices = plan === null && atStop.length > 0 ? atStop : atStation;
   const near = plan ?? now - (event?.delay ?? 0);
-  const distance = (position: number): number =>
-    Math.abs(planned[position].plannedDeparture - near);
+  const distance = (position: number): number => {
+    const ahead = planned[position].plannedDeparture - near;
+    return Math.max(ahead, -ahead * (plan === null ? PASSED_VISIT_DOUBT : 1));
+  };
   return leastBy(choices, distance) ?? NONE;
 }
 

@@ -1,0 +1,105 @@
+// The whole backend on the buses of 1 September 2020, replayed over loopback.
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { delaySecondsOf, distanceMetres } from '@sydney-transit/shared';
+import { forEachTripUpdate } from '../../src/services/realtime/decodeTripUpdates';
+import { openFakeProvider } from '../support/fakeProvider';
+import { importFeeds } from '../support/gtfs';
+import {
+  hasReferenceData,
+  openApi,
+  referenceFile,
+  testClock,
+} from '../support/testApi';
+
+const PATIENCE = { timeout: 30_000 };
+
+const capture = (kind, minute) =>
+  gunzipSync(
+    readFileSync(
+      referenceFile(
+        `transit/realtime/2020-09-01-buses/GTFS_${kind}2020-09-01_08_0${minute}.pb.gz`
+      )
+    )
+  );
+
+describe.skipIf(!hasReferenceData)('the replay', () => {
+  let api, provider;
+  const get = async (url, query) =>
+    (await api.get(url, query).expect(200)).body;
+
+  /** Tiles of about 5 km over Sydney, each small enough to hold all its buses. */
+  async function allBuses() {
+    const buses = new Map();
+    for (let south = -34.1; south < -33.65; south += 0.05) {
+      for (let west = 150.7; west < 151.3; west += 0.05) {
+        const bbox = [south, west, south + 0.05, west + 0.05].join();
+        const { data } = await get('/vehicles', { bbox });
+        for (const bus of data) buses.set(bus.vehicleId, bus);
+      }
+    }
+    return buses;
+  }
+
+  async function play(minute, madeAt) {
+    provider.answer('/v1/gtfs/realtime/buses', capture('TU', minute));
+    provider.answer('/v1/gtfs/vehiclepos/buses', capture('VP', minute));
+    api.clock.set(`2020-09-01T08:0${minute}:30+10:00`);
+    await expect
+      .poll(() => get('/vehicles', { bbox: '-34,151,-33.9,151.1' }), PATIENCE)
+      .toMatchObject({ meta: { updatedAt: madeAt, liveUnavailable: false } });
+  }
+
+  beforeAll(async () => {
+    provider = await openFakeProvider();
+    const buses = referenceFile('transit/gtfs-derived/buses-2020-09-01-am.zip');
+    api = await openApi({
+      dataDir: await importFeeds({ buses }),
+      clock: testClock('2020-09-01T08:00:30+10:00'),
+      env: provider.env,
+    });
+  });
+
+  afterAll(async () => {
+    await api.close();
+    provider.close();
+  });
+
+  test('thousands of buses move between two captures', async () => {
+    await play(0, '2020-08-31T21:59:51.000Z');
+    const before = await allBuses();
+    await play(3, '2020-08-31T22:02:51.000Z');
+    const moved = [...(await allBuses()).values()].filter(
+      bus => distanceMetres(bus, before.get(bus.vehicleId) ?? bus) > 50
+    );
+    expect(before.size).toBeGreaterThan(2500);
+    expect(moved.length).toBeGreaterThan(2000);
+  });
+
+  test("boards and journeys carry the feed's own times", async () => {
+    await play(3, '2020-08-31T22:02:51.000Z');
+    const stopId = '200721';
+    const predicted = new Set();
+    forEachTripUpdate(capture('TU', 3), ({ stops }) => {
+      for (const stop of stops) {
+        if (stop.stopId === stopId && stop.relationship === 0) {
+          predicted.add(stop.departure.time * 1000);
+        }
+      }
+    });
+    const rows = (await get('/departures', { stopId })).data;
+    const live = rows.filter(row => row.estimatedTime);
+    expect(live.length).toBeGreaterThan(10);
+    for (const row of live) {
+      expect(predicted).toContain(Date.parse(row.estimatedTime));
+    }
+
+    const trips = await get('/trips', { fromStop: stopId, toStop: '2000421' });
+    const delays = trips.data
+      .flatMap(journey => journey.legs)
+      .map(leg => delaySecondsOf(leg.plannedDep, leg.estimatedDep));
+    expect(trips.meta.source).toBe('live');
+    expect(delays.some(delay => Math.abs(delay) >= 60)).toBe(true);
+  });
+});

@@ -1,0 +1,62 @@
+// GET /vehicles, by box and by trip.
+import { expect, test } from 'vitest';
+import { MINUTE, toIso } from '@sydney-transit/shared';
+import { at, openLiveApi, reading } from '../support/liveNetwork';
+
+const NOW = at('09:05');
+const CITY = { bbox: '-34.2,150.6,-33.5,151.4' };
+const networks = {
+  buses: {
+    stops: { A: [-33.9, 151.2], B: [-33.85, 151.2], C: [-33.8, 151.2] },
+    trips: { t: 'A 09:00, B 09:10, C 09:20' },
+  },
+  'regionbuses/farwest': {
+    stops: { Y: [-31.95, 141.45], Z: [-31.96, 141.46] },
+    trips: { t: 'Y 09:00, Z 09:20' },
+  },
+};
+const position = { vehicleId: 'MO1', lat: -33.87654, lon: 151.2, bearing: 10 };
+const feeds = {
+  vehicles: [{ tripId: 't', ...position, timestamp: NOW - 7000 }],
+  updates: [{ tripId: 't', delay: 120 }],
+};
+
+test('a box calls only on the feeds within it, and its vehicles can be tracked', async () => {
+  const { api, provider } = await openLiveApi(networks, NOW, feeds);
+  const { body } = await api.get('/vehicles', CITY).expect(200);
+  expect(body).toMatchObject({
+    data: [{ ...position, timestamp: toIso(NOW - 7000), delaySeconds: 120 }],
+    meta: { source: 'live', liveUnavailable: false },
+  });
+  expect(provider.calls.map(call => call.path).sort()).toEqual([
+    '/v1/gtfs/realtime/buses',
+    '/v1/gtfs/vehiclepos/buses',
+  ]);
+
+  const tracked = await api.get('/vehicles', { tripId: body.data[0].tripId });
+  const [{ remainingStops, ...vehicle }] = tracked.body.data;
+  expect(vehicle).toEqual(body.data[0]);
+  expect(remainingStops.map(reading)).toEqual(['09:10 +2 min', '09:20 +2 min']);
+});
+
+test('when the feed fails, the last positions stay with their true age', async () => {
+  const { api, provider } = await openLiveApi(networks, NOW, feeds);
+  await api.get('/vehicles', CITY);
+  provider.answer('/v1/gtfs/vehiclepos/buses', { status: 500 });
+  api.clock.advance(3 * MINUTE);
+  expect((await api.get('/vehicles', CITY)).body).toMatchObject({
+    data: [{ timestamp: toIso(NOW - 7000) }],
+    meta: { updatedAt: toIso(NOW), liveUnavailable: true },
+  });
+});
+
+test('a bad request is refused before any feed is fetched', async () => {
+  const { api, provider } = await openLiveApi(networks, NOW, feeds);
+  const state = await api.get('/vehicles', { bbox: '-37,141,-28,154' });
+  expect(state.body.error.message).toBe('bbox: at most 3 degrees each way');
+  await api.get('/vehicles').expect(400);
+  await api.get('/vehicles', { ...CITY, tripId: 'x' }).expect(400);
+  await api.get('/vehicles', { bbox: '1,2,3' }).expect(400);
+  await api.get('/vehicles', { tripId: 'x' }).expect(404);
+  expect(provider.calls).toEqual([]);
+});
