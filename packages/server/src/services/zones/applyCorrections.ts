@@ -43,35 +43,55 @@ function correctionsOf(
   });
 }
 
+/** Compared only as exactly as both are dated. */
+function isLater({ date }: Sourced, than: Sourced): boolean {
+  return (
+    date !== null &&
+    than.date !== null &&
+    date.slice(0, than.date.length) > than.date
+  );
+}
+
+function withCorrection(
+  readings: Reading[],
+  correction: Correction
+): Reading[] {
+  const { effect: kind, sign: text, source, date } = correction;
+  if (kind === 'notice' || kind === 'removed') return readings;
+  if (kind === 'maybe-removed')
+    return [...readings, { kind, text: '', panels: [], source, date }];
+  const reading = { kind, text, panels: parseSign(text).panels, source, date };
+  return kind === 'replaced'
+    ? [reading, ...readings.slice(1).filter(other => isLater(other, reading))]
+    : [...readings, reading];
+}
+
+/** The shortest that any reading allows. */
+function maxStayOf(readings: Reading[]): number {
+  const limits = readings.flatMap(({ kind, text }) =>
+    kind === 'recorded' ? USUAL_STAY_MIN : (parseSign(text).maxStayMin ?? [])
+  );
+  return limits.length > 0 ? Math.min(...limits) : USUAL_STAY_MIN;
+}
+
 function correctedZone(kerb: Kerb, corrections: Correction[]): LoadingZone {
-  let readings: Reading[] = [
+  const readings = corrections.reduce(withCorrection, [
     {
       kind: 'recorded',
       ...parseRecordedHours(kerb),
       source: PUBLISHER,
       date: kerb.date,
     },
-  ];
-  let limits: (number | null)[] = [USUAL_STAY_MIN];
-  const notices: Sourced[] = [];
-  for (const { effect, sign, source, date } of corrections) {
-    if (effect === 'notice') notices.push({ source, date });
-    else if (effect === 'maybe-removed')
-      readings.push({ kind: effect, text: '', panels: [], source, date });
-    else if (effect !== 'removed') {
-      if (effect === 'replaced') [readings, limits] = [[], []];
-      const { panels, maxStayMin } = parseSign(sign);
-      readings.push({ kind: effect, text: sign, panels, source, date });
-      limits.push(maxStayMin);
-    }
-  }
-  const stated = limits.filter(limit => limit !== null);
+  ]);
+  const notices = corrections
+    .filter(({ effect }) => effect === 'notice')
+    .map(({ source, date }) => ({ source, date }));
   const { id, polygon, street, side, crossStreets, spaces } = kerb;
   return {
     id,
     polygon,
     hours: readings[0].text,
-    maxStayMin: stated.length > 0 ? Math.min(...stated) : USUAL_STAY_MIN,
+    maxStayMin: maxStayOf(readings),
     vehicleTypes: LOADING_VEHICLES,
     street,
     side,

@@ -69,14 +69,15 @@ function loadingLimit(tokens: Token[]): number | null {
     token.type === 'limit' ? [token.minutes] : []
   );
   if (limits.length === 0) return USUAL_STAY_MIN;
-  const position = tokens.findIndex(({ type }) => type === 'limit');
-  const coversAllHours =
-    !tokens.slice(0, position).some(isSchedule) ||
-    !tokens.slice(position).some(isSchedule);
-  const minutes = Math.min(
-    ...limits,
-    coversAllHours ? Infinity : USUAL_STAY_MIN
+  // Between two sets of hours, a limit may start a parking panel.
+  const isBetweenHours = tokens.some(
+    ({ type }, index) =>
+      type === 'limit' &&
+      tokens.slice(0, index).some(isSchedule) &&
+      tokens.slice(index).some(isSchedule)
   );
+  if (isBetweenHours) return null;
+  const minutes = Math.min(...limits);
   return minutes >= 1 && minutes <= LONGEST_LIMIT_MIN ? minutes : null;
 }
 

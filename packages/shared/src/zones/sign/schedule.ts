@@ -17,6 +17,7 @@ function runsOf(tokens: Token[]): Run[] {
       runs.push({ type: token.type, hours: [], days: 0 });
     const run = runs[runs.length - 1];
     if (token.type === 'hours') run.hours.push(token.hours);
+    else if (token.isAddition && run.days === 0) run.days = EVERY_DAY;
     else run.days |= token.days;
   }
   return runs;

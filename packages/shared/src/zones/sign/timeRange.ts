@@ -53,6 +53,8 @@ export function readTimeRange(first: string, second: string): Hours | null {
   const start = readTime(first);
   const end = readTime(second);
   if (!start || !end) return null;
+  // "0000-0000" may stand for no hours at all.
+  if (end.form === 'padded' && start.minute + end.minute === 0) return null;
   const to = end.minute || MINUTES_PER_DAY;
   const from = start.form === 'bare' ? bareStart(start, end, to) : start.minute;
   if (from === null || from === MINUTES_PER_DAY) return null;

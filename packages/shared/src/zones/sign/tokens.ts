@@ -14,7 +14,8 @@ export interface Heading {
 export type Token =
   | Heading
   | { type: 'hours'; hours: Hours }
-  | { type: 'days'; days: number }
+  /** `isAddition`: "including public holidays". */
+  | { type: 'days'; days: number; isAddition?: boolean }
   | { type: 'limit'; minutes: number }
   | { type: 'otherTimes' | 'notHolidays' | 'holidaysExcepted' }
   /** Narrows who or how; harmless on any panel but a loading one. */
@@ -104,11 +105,11 @@ const PHRASES: Phrase[] = [
   ],
   [`${HOLIDAY} excepted(?! area)`, () => ({ type: 'holidaysExcepted' })],
   [
-    `(?:(?:including|incl?\\.?) )?${HOLIDAY}`,
-    () => ({ type: 'days', days: HOLIDAYS }),
+    `(including |incl?\\.? )?${HOLIDAY}`,
+    word => ({ type: 'days', days: HOLIDAYS, isAddition: Boolean(word) }),
   ],
   [
-    `(${DAY})(?:\\.? ?(?:-|to|thru|through) ?(${DAY}))?`,
+    `(${DAY})(?:\\.? ?(?:-|to|thru|through) ?(${DAY}))?(?! ?- ?${DAY})`,
     (first, last = first) => ({ type: 'days', days: dayRange(first, last) }),
   ],
   ['week ?days', () => ({ type: 'days', days: WEEKDAYS })],
@@ -127,8 +128,7 @@ const PHRASES: Phrase[] = [
     '(?:rear|front) to kerb|vehicles under \\d+ ?m(?:etres)? only|tow[ -]?away(?: area| zone)?',
     () => ({ type: 'condition' }),
   ],
-  // A dash left before a day is a broken range, as in "Mon-Wed-Fri".
-  [`-(?! ?${DAY}\\b)|[.:()·]`, () => ({ type: 'filler' })],
+  ['[-.:()·]', () => ({ type: 'filler' })],
 ];
 
 // A phrase that ends in a letter or digit must not stop inside a word or number.

@@ -1,0 +1,107 @@
+// `import corrections`, and a running server that picks them up.
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { importCorrections } from '../../src/jobs/importCorrections';
+import { openApi, testJob } from '../support/testApi';
+import { correct, fileOf, readingKinds, served, servedZone } from './zoneFiles';
+
+const SIGN = 'Loading Zone 15 mins 7am-7pm Mon-Fri';
+
+test('a sign seen on the street replaces every earlier reading', async () => {
+  const job = testJob();
+  await correct(job, `loading-22,replaced,${SIGN},2027-01-05,Site visit`);
+  expect(servedZone(job, 22)).toMatchObject({
+    hours: SIGN,
+    maxStayMin: 15,
+    readings: [{ kind: 'replaced', source: 'Site visit', date: '2027-01-05' }],
+  });
+  expect(job.lines[0]).toContain('Changed loading-22');
+  expect(job.lines[1]).toBe(
+    '261 loading zones: 0 added, 1 changed, 0 removed.'
+  );
+});
+
+test('an old sighting does not outrank a later decision', async () => {
+  const job = testJob();
+  await correct(job, `loading-32,replaced,${SIGN},2024-06-01`);
+  expect(readingKinds(servedZone(job, 32))).toEqual([
+    'replaced',
+    'maybe-removed',
+  ]);
+});
+
+test('a further reading cannot lengthen the stay', async () => {
+  const job = testJob();
+  await correct(job, 'loading-1,maybe-replaced,Loading Zone 1 hour');
+  expect(servedZone(job, 1).maxStayMin).toBe(30);
+});
+
+test('files add up, and a repeated row counts once', async () => {
+  const job = testJob();
+  await correct(job, 'loading-1,maybe-removed');
+  await correct(job, 'loading-3,removed', `loading-35,replaced,${SIGN}`);
+  await correct(job, 'loading-1,maybe-removed');
+  expect(readingKinds(servedZone(job, 1))).toEqual([
+    'recorded',
+    'maybe-removed',
+  ]);
+  expect(servedZone(job, 3)).toBeUndefined();
+  expect(servedZone(job, 35).hours).toBe(SIGN);
+});
+
+test('a sign that is not understood is kept, with a warning', async () => {
+  const job = testJob();
+  await correct(job, 'loading-1,replaced,Loading Zone school days');
+  expect(job.lines[0]).toContain('Row 2: the sign is not fully understood');
+  expect(servedZone(job, 1).readings[0].panels).toMatchObject([
+    { kind: 'unreadable' },
+  ]);
+});
+
+test("a spreadsheet's file gives the same zones as a clean one", async () => {
+  const [clean, saved] = [testJob(), testJob()];
+  await correct(clean, `loading-1,maybe-replaced,${SIGN},2027-01-05,Visit`);
+  const rows = [
+    '\ufeffMy corrections;;;;',
+    'Zone ID;EFFECT;Sign;Date;Source',
+    ';;;;',
+    `LOADING-1;Maybe Replaced; ${SIGN} ;5/01/2027;Visit`,
+  ];
+  await importCorrections(fileOf(rows.join('\r\n')), saved);
+  expect(served(saved)).toEqual(served(clean));
+});
+
+test.each([
+  ['loading-999,removed', 'there is no zone "loading-999"'],
+  ['loading-1,gone', 'the effect "gone" is not one of'],
+  ['loading-1,replaced', '"replaced" needs the sign'],
+  ['loading-1,notice,,2027-02-30', 'the date "2027-02-30"'],
+  ['loading-1,notice,,1/13/2027', 'the date "1/13/2027"'],
+  [`loading-1,replaced,${'x'.repeat(1001)}`, 'sign is over the limit'],
+])('a bad row is refused and changes nothing (%#)', async (row, cause) => {
+  const job = testJob();
+  await expect(correct(job, 'loading-2,removed', row)).rejects.toThrow(
+    `row 3: ${cause}`
+  );
+  expect(readdirSync(job.dataDir)).toEqual([]);
+});
+
+test('a running server picks up an import, and outlives a damaged file', async () => {
+  const api = await openApi();
+  onTestFinished(() => api.close());
+  const before = await api.get('/loading-zones');
+  await correct(testJob(api), 'loading-1,removed');
+  const after = await api
+    .get('/loading-zones')
+    .set('If-None-Match', before.headers.etag)
+    .expect(200);
+  expect(after.body.data).toHaveLength(260);
+
+  writeFileSync(
+    path.join(api.dataDir, 'zonesCorrections.json'),
+    '{"version":2,"content":{}}'
+  );
+  expect((await api.get('/loading-zones')).body).toEqual(after.body);
+  expect(api.logged.join()).toContain('has format 2');
+});

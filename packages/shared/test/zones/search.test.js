@@ -1,0 +1,148 @@
+// Finding a zone near a door, and timing the stop.
+import { describe, expect, test } from 'vitest';
+import {
+  defaultStopEnd,
+  distanceToZone,
+  findZones,
+  nearestZone,
+  stopEndAtClock,
+  stopEndProblem,
+  stopWarningAt,
+  zoneCentre,
+} from '../../src';
+import {
+  ORIGIN,
+  at,
+  maybeRemoved,
+  signedZone,
+  usualHours,
+  wednesday,
+  zoneOf,
+} from './zoneFixtures';
+
+const open = metresNorth => zoneOf([usualHours()], { metresNorth });
+const doubtful = metresNorth =>
+  zoneOf([usualHours(), maybeRemoved()], { metresNorth });
+const signed = (hours, metresNorth) =>
+  signedZone(`Loading Zone ${hours}`, { metresNorth });
+const search = (zones, query) =>
+  findZones(zones, {
+    point: ORIGIN,
+    vehicle: 'goodsVehicle',
+    at: wednesday('09:00'),
+    minutes: 15,
+    ...query,
+  });
+const distances = matches =>
+  matches.map(({ distanceMetres }) => Math.round(distanceMetres));
+
+describe('distance', () => {
+  test('is to the outline, and nothing from inside', () => {
+    expect(distanceToZone(open(40), ORIGIN)).toBeCloseTo(40, 1);
+    expect(distanceToZone(open(40), zoneCentre(open(40)))).toBe(0);
+  });
+
+  test('a tap picks the nearest zone within reach', () => {
+    const zones = [open(30), open(12), open(-40)];
+    expect(nearestZone(zones, ORIGIN, 35)).toBe(zones[1]);
+    expect(nearestZone(zones, ORIGIN, 10)).toBeNull();
+  });
+});
+
+describe('search', () => {
+  test('lists the zones that allow the stop, nearest first', () => {
+    const found = search([
+      open(300),
+      doubtful(5),
+      signed('6-9.10am', 20),
+      signed('6-9.15am', 90),
+      open(50),
+    ]);
+    expect(found).toMatchObject({
+      outcome: 'found',
+      message: null,
+      fallbacks: [],
+    });
+    expect(distances(found.usable)).toEqual([50, 90, 300]);
+  });
+
+  test('a whole stay can be asked for in the middle of a minute', () => {
+    expect(
+      search([open(50)], { minutes: 30, at: wednesday('09:00:40') }).outcome
+    ).toBe('found');
+  });
+
+  test('with none close, offers those that open soonest or need reading', () => {
+    const found = search([
+      open(400),
+      signed('3-6pm', 10),
+      doubtful(60),
+      signed('9.20am-6pm', 200),
+      doubtful(260),
+    ]);
+    expect(found.outcome).toBe('noneClose');
+    expect(distances(found.fallbacks)).toEqual([200, 60, 10]);
+    expect(distances(found.usable)).toEqual([400]);
+  });
+
+  test.each([
+    [[open(400)], {}, 'There is no loading zone within 250 m.'],
+    [
+      [open(9)],
+      { vehicle: 'stationWagon', minutes: 20 },
+      'allow your vehicle 15 min at most',
+    ],
+    [[open(9)], { at: wednesday('17:50') }, 'allows the 15 min that you need'],
+    [[open(9)], { at: wednesday('19:00') }, 'outside its loading hours'],
+    [[open(9)], { at: at('2027-01-26T09:00') }, 'Australia Day'],
+    [[doubtful(9)], {}, 'need their sign read'],
+    [[open(9)], { vehicle: 'passengerVehicle' }, 'may not load'],
+    [
+      [open(9)],
+      { point: { lat: -33.8, lon: 151 } },
+      'Only CBD zones available',
+    ],
+  ])('says why none is usable (%#)', (zones, query, why) => {
+    expect(search(zones, query).message).toContain(why);
+  });
+});
+
+describe('the stop timer', () => {
+  test.each([
+    [open(0), 'goodsVehicle', '17:50', '18:00', true],
+    [open(0), 'stationWagon', '19:00', '19:15', false],
+    [doubtful(0), 'goodsVehicle', '09:00', '09:30', false],
+    [doubtful(0), 'goodsVehicle', '17:50', '18:00', false],
+    [open(0), 'passengerVehicle', '09:00', '09:02', false],
+  ])('has a default end (%#)', (zone, vehicle, start, end, isLeaveBy) => {
+    expect(defaultStopEnd(zone, vehicle, wednesday(start))).toEqual({
+      endsAt: wednesday(end),
+      isLeaveBy,
+    });
+  });
+
+  test('warns five minutes before, or at once', () => {
+    expect(stopWarningAt(wednesday('09:30'), wednesday('09:00'))).toBe(
+      wednesday('09:25')
+    );
+    expect(stopWarningAt(wednesday('09:03'), wednesday('09:00'))).toBe(
+      wednesday('09:00')
+    );
+  });
+
+  test('an edited end is the next time that the clock reads so', () => {
+    expect(stopEndAtClock(20, wednesday('23:50'))).toBe(at('2027-01-14T00:20'));
+    expect(stopEndAtClock(140, at('2027-04-04T02:50'))).toBe(
+      at('2027-04-04T02:20+10:00')
+    );
+  });
+
+  test('an end that has passed or is far off is refused', () => {
+    const now = wednesday('09:00');
+    expect(stopEndProblem(wednesday('09:01'), now)).toBeNull();
+    for (const end of [now, stopEndAtClock(535, now), NaN])
+      expect(stopEndProblem(end, now)).toBe(
+        'Choose a time in the next 12 hours'
+      );
+  });
+});
