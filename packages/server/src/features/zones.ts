@@ -10,7 +10,7 @@ export interface ZonesFeature extends Feature {
   zones(): LoadingZone[];
 }
 
-export async function openZones({
+export function openZones({
   dataDir,
   clock,
   log,
@@ -31,8 +31,8 @@ export async function openZones({
     return data;
   }
 
-  return {
+  return Promise.resolve({
     endpoints: [loadingZonesEndpoint(current, clock)],
     zones: () => current().zones,
-  };
+  });
 }

@@ -33,7 +33,7 @@ export async function importCorrections(
   const earlier = imported?.corrections ?? [];
   const corrections = withoutRepeats([
     ...earlier,
-    ...(await readCorrectionsFile(file, ids, job.report)),
+    ...(await readCorrectionsFile(file, ids, line => job.report(line))),
   ]);
   if (!isDeepStrictEqual(corrections, earlier))
     await store.correctionsFile.write({

@@ -14,7 +14,7 @@ export async function importZones(
   file: string,
   job: JobContext
 ): Promise<void> {
-  const incoming = await readZonesFile(file, job.report);
+  const incoming = await readZonesFile(file, line => job.report(line));
   const store = new ZoneStore(job.dataDir);
   const { edition, corrections, zones } = store.read();
   const known = [...edition.kerbs, ...edition.retired];

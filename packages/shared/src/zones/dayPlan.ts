@@ -60,13 +60,30 @@ function periodsOf(readings: Reading[], kind: DayKind): Period[] {
   });
 }
 
-const plans = new WeakMap<Reading[], Map<string, Period[]>>();
+/** The periods of a kind of day: in order, and covering all of it. */
+type DayPlans = (kind: DayKind) => Period[];
 
-/** In order, and covering the whole day. */
-export function dayPlan(readings: Reading[], kind: DayKind): Period[] {
-  let byKind = plans.get(readings);
-  if (!byKind) plans.set(readings, (byKind = new Map<string, Period[]>()));
-  let periods = byKind.get(kind.key);
-  if (!periods) byKind.set(kind.key, (periods = periodsOf(readings, kind)));
-  return periods;
+function plansFrom(readings: Reading[]): DayPlans {
+  const byKind = new Map<string, Period[]>();
+  return kind => {
+    let periods = byKind.get(kind.key);
+    if (!periods) byKind.set(kind.key, (periods = periodsOf(readings, kind)));
+    return periods;
+  };
+}
+
+// Most zones have the same hours as many others, and share their plans.
+const plansByHours = new Map<string, DayPlans>();
+const plansByReadings = new WeakMap<Reading[], DayPlans>();
+
+export function dayPlans(readings: Reading[]): DayPlans {
+  const known = plansByReadings.get(readings);
+  if (known) return known;
+  const hours = JSON.stringify(
+    readings.map(({ kind, panels }) => [kind, panels])
+  );
+  const plans = plansByHours.get(hours) ?? plansFrom(readings);
+  plansByHours.set(hours, plans);
+  plansByReadings.set(readings, plans);
+  return plans;
 }

@@ -1,6 +1,6 @@
 // Whether a vehicle may load in a zone at an instant, and until when.
 import { MINUTE, floorToMinute } from '../time/sydney';
-import { dayPlan, kindOfDay } from './dayPlan';
+import { dayPlans, kindOfDay } from './dayPlan';
 import { holidayOn, type Holiday } from './holidays';
 import type { Hours, LoadingZone } from './model';
 import { firstMoment, verdictNow } from './timeline';
@@ -101,10 +101,11 @@ export function zoneWeek(
   vehicle: Vehicle,
   firstDay: number
 ): ZoneDay[] {
+  const planOf = dayPlans(zone.readings);
   return Array.from({ length: 7 }, (_, offset) => {
     const day = firstDay + offset;
     const spans: ZoneDay['spans'] = [];
-    for (const period of dayPlan(zone.readings, kindOfDay(day))) {
+    for (const period of planOf(kindOfDay(day))) {
       const state = stateFor(vehicle, period);
       const last = spans[spans.length - 1];
       if (last?.state === state) last.to = period.to;

@@ -7,7 +7,7 @@ import {
   nextClockChange,
   toWallTime,
 } from '../time/sydney';
-import { dayPlan, kindOfDay, type DayKind } from './dayPlan';
+import { dayPlans, kindOfDay, type DayKind } from './dayPlan';
 import type { Hours, LoadingZone } from './model';
 import type { Verdict } from './verdict';
 
@@ -56,8 +56,9 @@ export function firstMoment(
   const start = floorToMinute(instant);
   if (latest.start !== start)
     latest = { start, stretches: stretchesFrom(start) };
+  const planOf = dayPlans(readings);
   for (const { startsAt, from, to, kind } of latest.stretches) {
-    for (const period of dayPlan(readings, kind)) {
+    for (const period of planOf(kind)) {
       if (period.to <= from || period.from >= to || !matches(period)) continue;
       const wait = Math.max(0, period.from - from) * MINUTE;
       return { at: startsAt + wait, verdict: period };

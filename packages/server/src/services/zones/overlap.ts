@@ -53,7 +53,8 @@ export function overlapOf(a: Footprint, b: Footprint): Overlap | null {
   const lonStep =
     (Math.min(a.bounds.east, b.bounds.east) - west) / SAMPLES_ACROSS;
   if (latStep <= 0 || lonStep <= 0) return null;
-  if (`${a.polygon}` === `${b.polygon}`) return { ofSmaller: 1, ofLarger: 1 };
+  if (a.polygon.join() === b.polygon.join())
+    return { ofSmaller: 1, ofLarger: 1 };
   let inBoth = 0;
   for (let row = 0.5; row < SAMPLES_ACROSS; row++) {
     for (let column = 0.5; column < SAMPLES_ACROSS; column++) {

@@ -104,7 +104,7 @@ function outlineOf(allRings: number[][][]): LatLon[] {
         .map(([lon, lat]): LatLon => [rounded(lat), rounded(lon)])
         .filter(
           (corner, index, all) =>
-            `${corner}` !== `${all[(index + 1) % all.length]}`
+            corner.join() !== all[(index + 1) % all.length].join()
         )
     )
     .filter(ring => ring.length >= 3)
