@@ -42,6 +42,6 @@ export async function importPlaces(
   job.report(`Rows read: ${figure(counts.get('added') ?? 0)}.`);
   skipped().forEach(line => job.report(line));
   job.report(
-    `The gazetteer now has ${figure(totals.addresses)} addresses and ${figure(totals.entries)} streets, suburbs and landmarks.`
+    `Now in the gazetteer: addresses ${figure(totals.addresses)}; streets, suburbs and landmarks ${figure(totals.entries)}.`
   );
 }

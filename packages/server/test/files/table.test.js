@@ -109,3 +109,16 @@ test('a missing file and a folder are named as such', async () => {
   );
   await expect(attempt(dir)).rejects.toThrow('a folder, not a file');
 });
+
+test('a file with random damage is read or refused, and never crashes', async () => {
+  const damage = ['"', ',', ';', '\r', '\n', '\0', '-', '9e999', '\ufeff', ''];
+  let seed = 11;
+  const next = limit => (seed = (seed * 48271) % 0x7fffffff) % limit;
+  for (let run = 0; run < 300; run++) {
+    const characters = [...CLEAN];
+    for (let hit = next(4); hit >= 0; hit--)
+      characters[next(characters.length)] = damage[next(damage.length)];
+    const outcome = await read(characters.join('')).catch(error => error);
+    expect(Array.isArray(outcome) || outcome instanceof InputError).toBe(true);
+  }
+});

@@ -1,12 +1,25 @@
 // Finds where two streets meet anywhere in the state, from their addresses.
-import type { Point } from '@sydney-transit/shared';
+import {
+  boundsAround,
+  distanceMetres,
+  type Bounds,
+  type Point,
+} from '@sydney-transit/shared';
 import { PROMINENCE, type Entry, type NewEntry } from './entry';
-import { closestPair, grownBounds, pointBetween } from './geometry';
+import {
+  boundsOverlap,
+  closestPair,
+  grownBounds,
+  pointBetween,
+} from './geometry';
+import { crossing, lineThrough } from './streetLines';
 import type { Gazetteer } from './gazetteer';
 
-/** Two streets with doors this close together are taken to meet. */
+/** Two streets may meet if they have doors this close together. */
 const FARTHEST_DOORS_METRES = 90;
 const MOST_DOORS = 400;
+/** Doors within this of a corner show which way their street runs. */
+const RUN_METRES = 250;
 
 export function cornerEntry(
   streets: string[],
@@ -25,23 +38,38 @@ export function cornerEntry(
   };
 }
 
+function closestDoors(
+  a: Entry,
+  b: Entry,
+  gazetteer: Gazetteer
+): ReturnType<typeof closestPair> {
+  const reachOf = (street: Entry): Bounds =>
+    grownBounds(street, FARTHEST_DOORS_METRES);
+  if (!boundsOverlap(reachOf(a), b)) return null;
+  return closestPair(
+    gazetteer.addressesWithin(a, reachOf(b)).slice(0, MOST_DOORS),
+    gazetteer.addressesWithin(b, reachOf(a)).slice(0, MOST_DOORS)
+  );
+}
+
+/** Null for streets that are far apart, or that run side by side. */
 export function cornerOfStreets(
   a: Entry,
   b: Entry,
   gazetteer: Gazetteer
 ): NewEntry | null {
-  if (a.name === b.name) return null;
-  const doorsOf = (street: Entry, other: Entry): Point[] =>
-    gazetteer
-      .addressesWithin(street, grownBounds(other, FARTHEST_DOORS_METRES))
-      .slice(0, MOST_DOORS);
-  const doors = doorsOf(a, b);
-  const pair = doors.length > 0 && closestPair(doors, doorsOf(b, a));
-  return pair && pair.metres <= FARTHEST_DOORS_METRES
-    ? cornerEntry(
-        [a.name, b.name],
-        pointBetween(pair.a, pair.b),
-        a.suburb ? a : b
-      )
+  const doors = a.name !== b.name && closestDoors(a, b, gazetteer);
+  if (!doors || doors.metres > FARTHEST_DOORS_METRES) return null;
+  const between = pointBetween(doors.a, doors.b);
+  const [first, second] = [a, b].map(street =>
+    lineThrough(
+      gazetteer.addressesWithin(street, boundsAround(between, RUN_METRES))
+    )
+  );
+  const areAdjoining = doors.metres <= FARTHEST_DOORS_METRES / 2;
+  const point =
+    first && second ? crossing(first, second) : areAdjoining && between;
+  return point && distanceMetres(point, between) <= FARTHEST_DOORS_METRES
+    ? cornerEntry([a.name, b.name], point, a.suburb ? a : b)
     : null;
 }

@@ -43,79 +43,94 @@ function splitsOf({ text }: Term, gazetteer: Gazetteer): string[] {
   });
 }
 
-function spellingsOf(
+function correctionsOf(
   term: Term,
-  [before, after]: (Term | undefined)[],
+  isUnfinished: boolean,
   gazetteer: Gazetteer
-): Spellings {
-  const { text, synonyms, slips, isLast } = term;
-  const completions = beginningWith(text, gazetteer);
-  const asTyped = [...synonyms.map(quoted), ...(isLast ? completions : [])];
-  const isUnfinishedTypo =
-    isLast &&
-    completions.length === 0 &&
-    text.length >= SHORTEST_CORRECTED_START;
-  const joined = [
-    `${before?.text ?? ''}${text}`,
-    `${text}${after?.text ?? ''}`,
-  ];
-  const corrected = [
-    ...asTyped,
-    ...joined.map(quoted),
-    ...(synonyms.length > 1 ? [] : completions),
-    ...(slips.size > 0
-      ? [
-          ...gazetteer.wordsShaped(slips, false).map(quoted),
-          ...(isUnfinishedTypo ? gazetteer.wordsShaped(slips, true) : []).map(
-            quoted
-          ),
-          ...splitsOf(term, gazetteer),
-        ]
-      : []),
-  ];
-  return { term, asTyped: anyOf(asTyped), corrected: anyOf(corrected) };
+): string[] {
+  if (term.slips.size === 0) return [];
+  const words = gazetteer.wordsShaped(term.slips, false);
+  if (isUnfinished && term.text.length >= SHORTEST_CORRECTED_START)
+    words.push(...gazetteer.wordsShaped(term.slips, true));
+  return [...words.map(quoted), ...splitsOf(term, gazetteer)];
 }
 
-/** The best known hits anywhere and, if there are more, those close by. */
-function lookUp(parts: string[], gazetteer: Gazetteer, scope: Scope): Entry[] {
-  const required = scope.kind ? [...parts, quoted(kindTag(scope.kind))] : parts;
-  const find = (...more: string[]): Entry[] =>
-    gazetteer.matching([...required, ...more].join(' AND '), HITS_PER_LOOKUP);
-  const [local, regional] = squaresAround(scope.near).map(tags =>
-    anyOf(tags.map(quoted))
-  );
+function spellingsOf(
+  terms: Term[],
+  index: number,
+  gazetteer: Gazetteer
+): Spellings {
+  const term = terms[index];
+  const { text, synonyms, isLast } = term;
+  const completions =
+    isLast || synonyms.length === 1 ? beginningWith(text, gazetteer) : [];
+  const asTyped = [...synonyms.map(quoted), ...(isLast ? completions : [])];
+  const joined = gazetteer.knownAmong([
+    ...(index > 0 ? [terms[index - 1].text + text] : []),
+    ...(isLast ? [] : [text + terms[index + 1].text]),
+  ]);
+  // A typo in a later word that makes a real word is caught by dropping it.
+  const isTrusted = index > 0 && completions.includes(quoted(text));
+  const corrections = isTrusted
+    ? []
+    : correctionsOf(term, isLast && completions.length === 0, gazetteer);
+  return {
+    term,
+    asTyped: anyOf(asTyped),
+    corrected: anyOf([
+      ...asTyped,
+      ...completions,
+      ...joined.map(quoted),
+      ...corrections,
+    ]),
+  };
+}
+
+/** The best known hits in each area in turn, until one gives all that it has. */
+function lookUp(
+  parts: string[],
+  areas: string[][],
+  gazetteer: Gazetteer
+): Entry[] {
   const hits: Entry[] = [];
-  for (const squares of [[], [regional], [local]]) {
-    const found = find(...squares);
+  for (const area of areas) {
+    const expression = [...parts, ...area].join(' AND ');
+    const found = gazetteer.matching(expression, HITS_PER_LOOKUP);
     hits.push(...found);
     if (found.length < HITS_PER_LOOKUP) break;
   }
   return hits;
 }
 
+/** Conditions for everywhere, for the region and for the neighbourhood. */
+function areasOf({ near, kind }: Scope): string[][] {
+  const ofKind = kind ? [quoted(kindTag(kind))] : [];
+  const squares = squaresAround(near).map(tags => anyOf(tags.map(quoted)));
+  return [ofKind, ...squares.reverse().map(tags => [...ofKind, tags])];
+}
+
 function lookUpSpellings(
   spellings: Spellings[],
-  gazetteer: Gazetteer,
-  scope: Scope
+  areas: string[][],
+  gazetteer: Gazetteer
 ): Entry[] {
-  const [first, ...others] = spellings.map(({ asTyped }) => asTyped);
+  const firstInName = ([first, ...others]: string[]): string[] => [
+    `name:${first}`,
+    ...others,
+  ];
+  const asTyped = spellings.map(spelling => spelling.asTyped);
   const corrected = spellings.map(spelling => spelling.corrected);
-  const [firstCorrected, ...othersCorrected] = corrected;
-  const hits = lookUp([`name:${first}`, ...others], gazetteer, scope);
-  if (hits.length < HITS_PER_LOOKUP || spellings[0].term.text.length > 3)
-    hits.push(
-      ...lookUp(
-        [`name:${firstCorrected}`, ...othersCorrected],
-        gazetteer,
-        scope
-      )
-    );
-  if (hits.length > 0 || others.length === 0) return hits;
+  const hits = lookUp(firstInName(asTyped), areas, gazetteer);
+  // Among many exact hits, only a typo for something close by could rank.
+  const typoAreas = hits.length < HITS_PER_LOOKUP ? areas : areas.slice(-1);
+  if (corrected.join() !== asTyped.join())
+    hits.push(...lookUp(firstInName(corrected), typoAreas, gazetteer));
+  if (hits.length > 0 || spellings.length === 1) return hits;
   // The suburb may have come first: "parramatta westfield".
   return lookUp(
-    [...corrected, `name:${anyOf(othersCorrected)}`],
-    gazetteer,
-    scope
+    [...corrected, `name:${anyOf(corrected.slice(1))}`],
+    areas,
+    gazetteer
   );
 }
 
@@ -125,12 +140,10 @@ export function findCandidates(
   scope: Scope
 ): Entry[] {
   if (terms.length === 0) return [];
-  const all = terms.map((term, index) =>
-    spellingsOf(term, [terms[index - 1], terms[index + 1]], gazetteer)
-  );
+  const all = terms.map((_, index) => spellingsOf(terms, index, gazetteer));
   const needed = all.filter(({ term }) => !term.isOptional);
   const find = (spellings: Spellings[]): Entry[] =>
-    lookUpSpellings(spellings, gazetteer, scope);
+    lookUpSpellings(spellings, areasOf(scope), gazetteer);
   const hits = find(needed);
   if (hits.length >= HITS_PER_LOOKUP && needed.length < all.length)
     hits.push(...find(all));

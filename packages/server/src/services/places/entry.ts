@@ -51,7 +51,9 @@ export function streetProminence(addressCount: number): number {
 export function aliasOf({ kind, name, postcode }: NewEntry): string {
   if (kind === 'suburb') return postcode;
   if (kind !== 'landmark') return '';
-  const words = wordsOf(name).filter(word => !JOINING_WORDS.has(word));
+  const words = wordsOf(name.replace(/ \S+ campus$/i, '')).filter(
+    word => !JOINING_WORDS.has(word)
+  );
   return words.length < 3 ? '' : words.map(word => word[0]).join('');
 }
 

@@ -55,3 +55,12 @@ export function meanOf(points: Point[]): Point {
     pointBetween(mean, point, 1 / (index + 1))
   );
 }
+
+export function boundsOverlap(a: Bounds, b: Bounds): boolean {
+  return (
+    a.south <= b.north &&
+    a.north >= b.south &&
+    a.west <= b.east &&
+    a.east >= b.west
+  );
+}

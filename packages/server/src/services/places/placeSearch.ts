@@ -15,6 +15,9 @@ import { searchGazetteer } from './searchGazetteer';
 import { stopResults } from './stopResults';
 import { zoneGazetteer } from './zoneGazetteer';
 
+/** As map apps copy them, within the state's range. */
+const COORDINATES = /^\(?(-[23]\d\.\d+)[ ,]+(1[45]\d\.\d+)\)?$/;
+
 export interface PlaceSources {
   dataDir: string;
   /** The same array until the zones change. */
@@ -30,11 +33,12 @@ function withArea(place: Place): Place {
 }
 
 export class PlaceSearch {
-  private onDisk: Gazetteer | null;
+  private onDisk: Gazetteer | null = null;
   private fromZones?: { zones: LoadingZone[]; gazetteer: Gazetteer };
 
   constructor(private readonly sources: PlaceSources) {
-    this.onDisk = openGazetteer(sources.dataDir);
+    // Now, so that no search waits for them and a bad file stops the start.
+    this.gazetteers();
   }
 
   /** Null until `import places` has run. Later imports show through by themselves. */
@@ -43,6 +47,8 @@ export class PlaceSearch {
   }
 
   search(text: string, near?: Point): Place[] {
+    const [, lat, lon] = COORDINATES.exec(text) ?? [];
+    if (lat) return [this.name({ lat: Number(lat), lon: Number(lon) })];
     const query = readQuery(text);
     if (query.terms.length === 0) return [];
     const viewpoint = new Viewpoint(near);

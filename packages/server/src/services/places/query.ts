@@ -25,7 +25,10 @@ export interface Query {
 const MOST_TERMS = 10;
 const STATE_AND_COUNTRY =
   /(?<=[\p{L}\d][ ,]{1,3})(?<!\bof )(nsw|new south wales|act|australia)\b(?=[ ,.]*($|\d|austr))/giu;
-const CORNER_OPENING = /^(the )?(cnr|crn|corner|intersection)\b\.?( of\b)?/i;
+const CORNER_OPENING =
+  /^(the )?((cnr|crn|intersection)\b\.?( of\b)?|corner( of\b|(?= .*(&| and ))))/i;
+/** "Sydney N" is on its way to "Sydney NSW". */
+const UNFINISHED_STATE = /(?<=\S sydney)[ ,]+ns?$/i;
 const CORNER_JOIN = /[&@+/]| and | at | x | cnr | corner /i;
 const OPTIONAL = /^(sydney|cbd|\d{4})$/;
 
@@ -51,9 +54,8 @@ export function readQuery(typed: string): Query {
   const text = typed
     .replace(/\s+/g, ' ')
     .replace(STATE_AND_COUNTRY, '')
-    .replace(CORNER_OPENING, (opening, ...rest) =>
-      CORNER_JOIN.test(rest.at(-1) as string) ? '' : opening
-    );
+    .replace(UNFINISHED_STATE, '')
+    .replace(CORNER_OPENING, '');
   const { number, rest } = readAddressLine(text);
   if (number)
     return {

@@ -71,14 +71,20 @@ function cornerResults({ corner }: Query, search: Search): Result[] {
   );
 }
 
-function nameResults({ terms, address }: Query, search: Search): Result[] {
-  return scoredEntries(terms, search, { needsEveryWord: address !== null }).map(
+function nameResults(query: Query, search: Search): Result[] {
+  const needsEveryWord = query.address !== null || query.corner !== null;
+  return scoredEntries(query.terms, search, { needsEveryWord }).map(
     ({ entry, score }) => ({ place: placeOf(entry), score })
   );
 }
 
+/** "7 Eleven" and "Oak & Vine" are names only if no such address or corner exists. */
 export function searchGazetteer(query: Query, search: Search): Result[] {
-  return [addressResults, cornerResults, nameResults].flatMap(results =>
-    results(query, search)
-  );
+  const results = [
+    ...addressResults(query, search),
+    ...cornerResults(query, search),
+  ];
+  return results.some(({ place }) => place.kind !== 'street')
+    ? results
+    : [...results, ...nameResults(query, search)];
 }

@@ -12,6 +12,7 @@ const POINTS = {
   firstWord: 6,
   optionalWord: 6,
   streetAndSuburb: 40,
+  streetTypeUnsaid: -8,
 };
 
 /** People leave these out: "Central" for "Central Railway Station". */
@@ -90,6 +91,7 @@ export function textScore(
     POINTS.wholeName * wholeness +
     POINTS.optionalWord * fits.optional +
     (shares[0] > 0 || entry.kind === 'corner' ? POINTS.firstWord : 0) +
-    (isWholeStreet ? POINTS.streetAndSuburb * fits.context : 0)
+    (isWholeStreet ? POINTS.streetAndSuburb * fits.context : 0) +
+    (entry.kind === 'street' && !isWholeStreet ? POINTS.streetTypeUnsaid : 0)
   );
 }

@@ -1,11 +1,7 @@
 // Works out where streets cross, from the kerbs that name their cross streets.
-import {
-  distanceMetres,
-  METRES_PER_DEGREE,
-  metresPerDegreeOfLongitude,
-  type Point,
-} from '@sydney-transit/shared';
+import { distanceMetres, type Point } from '@sydney-transit/shared';
 import { closestPair, meanOf, pointBetween } from './geometry';
+import { crossing, lineThrough, metresAlong } from './streetLines';
 
 /** The zones of one street between the same cross streets. */
 export interface Block {
@@ -18,71 +14,39 @@ export interface Corner extends Point {
   streets: [string, string];
 }
 
-interface Line {
-  through: Point;
-  /** In radians from east. */
-  angle: number;
+interface Meeting {
+  streets: [string, string];
+  adjoining: Block[];
 }
 
 /** About a long city block: kerbs this close show a street's run at a corner. */
 const REACH_METRES = 260;
-/** Streets that meet at under 25° give no trustworthy crossing. */
-const LEAST_SINE = 0.42;
 const CLEAR_OF_END_METRES = 25;
 
-function offsetMetres(
-  point: Point,
-  from: Point
-): [east: number, north: number] {
-  return [
-    (point.lon - from.lon) * metresPerDegreeOfLongitude(from.lat),
-    (point.lat - from.lat) * METRES_PER_DEGREE,
-  ];
-}
-
-/** The line of best fit, unless the points are too bunched to show one. */
-function lineThrough(points: Point[]): Line | null {
-  if (points.length === 0) return null;
-  const through = meanOf(points);
-  let [difference, product, spread] = [0, 0, 0];
-  for (const point of points) {
-    const [east, north] = offsetMetres(point, through);
-    difference += east ** 2 - north ** 2;
-    product += 2 * east * north;
-    spread += east ** 2 + north ** 2;
-  }
-  return Math.hypot(difference, product) < 0.7 * spread
-    ? null
-    : { through, angle: Math.atan2(product, difference) / 2 };
-}
-
-function crossing(a: Line, b: Line): Point | null {
-  const sine = Math.sin(b.angle - a.angle);
-  if (Math.abs(sine) < LEAST_SINE) return null;
-  const [east, north] = offsetMetres(b.through, a.through);
-  const along = (east * Math.sin(b.angle) - north * Math.cos(b.angle)) / sine;
-  const { lat, lon } = a.through;
-  return {
-    lat: lat + (along * Math.sin(a.angle)) / METRES_PER_DEGREE,
-    lon: lon + (along * Math.cos(a.angle)) / metresPerDegreeOfLongitude(lat),
-  };
-}
-
+/** `known` corners show the run of a cross street that has no zones nearby. */
 function whereLinesCross(
-  streets: string[],
-  adjoining: Block[],
-  blocks: Block[]
+  { streets, adjoining }: Meeting,
+  blocks: Block[],
+  known: Corner[] = []
 ): Point | null {
   const anchor = meanOf(adjoining.flatMap(block => block.outline));
   const isClose = (point: Point): boolean =>
     distanceMetres(point, anchor) <= REACH_METRES;
-  const [a, b] = streets.map(street =>
-    lineThrough(
-      blocks
-        .filter(block => block.street === street)
-        .flatMap(block => block.outline)
-        .filter(isClose)
-    )
+  const [a, b] = streets.map(
+    street =>
+      lineThrough(
+        blocks
+          .filter(block => block.street === street)
+          .flatMap(block => block.outline)
+          .filter(isClose)
+      ) ??
+      lineThrough(
+        known.filter(
+          corner =>
+            corner.streets.includes(street) &&
+            distanceMetres(corner, anchor) <= 2 * REACH_METRES
+        )
+      )
   );
   const point = a && b && crossing(a, b);
   return point && isClose(point) ? point : null;
@@ -94,14 +58,14 @@ function betweenBlocks(adjoining: Block[]): Point | null {
   return gap && gap.metres <= REACH_METRES ? pointBetween(gap.a, gap.b) : null;
 }
 
-/** The end of a block that points away from its other corner, or else its middle. */
-function endOfBlock(block: Block, known: Corner[]): Point {
+/** The end of a block that points away from its other corner, if that is known. */
+function endOfBlock(block: Block, known: Corner[]): Point | null {
   const otherEnd = known.find(
     ({ streets }) =>
       streets.includes(block.street) &&
       streets.some(street => block.crossStreets.includes(street))
   );
-  if (!otherEnd) return meanOf(block.outline);
+  if (!otherEnd) return null;
   return block.outline.reduce((farthest, point) =>
     distanceMetres(point, otherEnd) > distanceMetres(farthest, otherEnd)
       ? point
@@ -109,11 +73,8 @@ function endOfBlock(block: Block, known: Corner[]): Point {
   );
 }
 
-function namedCorners(blocks: Block[]): Corner[] {
-  const meetings = new Map<
-    string,
-    { streets: [string, string]; adjoining: Block[] }
-  >();
+function meetingsOf(blocks: Block[]): Meeting[] {
+  const meetings = new Map<string, Meeting>();
   for (const block of blocks)
     for (const cross of block.crossStreets) {
       const streets: [string, string] = [block.street, cross];
@@ -122,19 +83,29 @@ function namedCorners(blocks: Block[]): Corner[] {
       meeting.adjoining.push(block);
       meetings.set(key, meeting);
     }
-  const located = [...meetings.values()].map(({ streets, adjoining }) => ({
-    streets,
-    block: adjoining[0],
-    point:
-      whereLinesCross(streets, adjoining, blocks) ?? betweenBlocks(adjoining),
-  }));
-  const known = located.flatMap(({ streets, point }) =>
-    point ? [{ streets, ...point }] : []
-  );
-  return located.map(({ streets, block, point }) => ({
-    streets,
-    ...(point ?? endOfBlock(block, known)),
-  }));
+  return [...meetings.values()];
+}
+
+/** Tries the surest evidence first. A corner with none is left out. */
+function namedCorners(blocks: Block[]): Corner[] {
+  const corners: Corner[] = [];
+  const methods: ((meeting: Meeting, known: Corner[]) => Point | null)[] = [
+    meeting => whereLinesCross(meeting, blocks),
+    ({ adjoining }) => betweenBlocks(adjoining),
+    (meeting, known) => whereLinesCross(meeting, blocks, known),
+    ({ adjoining }, known) => endOfBlock(adjoining[0], known),
+  ];
+  const waiting = new Set(meetingsOf(blocks));
+  for (const locate of methods) {
+    const known = [...corners];
+    for (const meeting of waiting) {
+      const point = locate(meeting, known);
+      if (!point) continue;
+      corners.push({ streets: meeting.streets, ...point });
+      waiting.delete(meeting);
+    }
+  }
+  return corners;
 }
 
 /** The stretches between a street's corners, in order along it. */
@@ -142,11 +113,7 @@ function stretchesOf(street: string, corners: Corner[]): [Corner, Corner][] {
   const own = corners.filter(({ streets }) => streets.includes(street));
   const line = lineThrough(own);
   if (!line) return [];
-  const along = (corner: Corner): number => {
-    const [east, north] = offsetMetres(corner, line.through);
-    return east * Math.cos(line.angle) + north * Math.sin(line.angle);
-  };
-  own.sort((a, b) => along(a) - along(b));
+  own.sort((a, b) => metresAlong(line, a) - metresAlong(line, b));
   return own
     .slice(1)
     .map((to, index): [Corner, Corner] => [own[index], to])

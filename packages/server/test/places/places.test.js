@@ -1,0 +1,236 @@
+// GET /places, on the stand-in's samples, with nothing imported, and on real data.
+import { distanceMetres } from '@sydney-transit/shared';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { importPlaces } from '../../src/jobs/importPlaces';
+import {
+  hasReferenceData,
+  openApi,
+  referenceFile,
+  testJob,
+} from '../support/testApi';
+
+const CBD = '-33.8688,151.2073';
+
+/** Opens an API for the enclosing suite, and returns how to search it. */
+function searching(open) {
+  const suite = {
+    async search(q, near) {
+      const reply = await suite.api.get('/places', { q, near }).expect(200);
+      return reply.body.data;
+    },
+    best: async (q, near = CBD) => (await suite.search(q, near))[0],
+  };
+  beforeAll(async () => void (suite.api = await open()), 60_000);
+  afterAll(() => suite.api.close());
+  return suite;
+}
+
+describe('on the stand-in', () => {
+  const suite = searching(() => openApi({ standIn: true }));
+  const { search, best } = suite;
+
+  test.each([
+    '200 George St',
+    '200 GEORGE STREET',
+    '200 g',
+    '200 geor',
+    '200 george stre',
+    '200 George Street Sydney N',
+    '200george',
+    '200 georgest',
+    '200 goerge st',
+    '5/200 George St',
+    'G01/200 George St',
+    'L5 200 George',
+    'Level 5, 200 George Street Sydney NSW 2000',
+    '7 Eleven, Suite 3.01, 200 George St., Sydney, New South Wales, Australia',
+  ])('"%s" finds 200 George Street', async q => {
+    expect(await best(q)).toEqual({
+      kind: 'address',
+      name: '200 George Street',
+      detail: 'Sydney 2000',
+      lat: -33.8626,
+      lon: 151.2079,
+    });
+  });
+
+  test.each([
+    ['central', 'stop', 'Central Station'],
+    ['cen', 'stop', 'Central Station'],
+    ['cebtral', 'stop', 'Central Station'],
+    ['central train station', 'stop', 'Central Station'],
+    ['townhall', 'stop', 'Town Hall Station'],
+    ['paramatta', 'stop', 'Parramatta Station'],
+    ['opera house', 'landmark', 'Sydney Opera House'],
+    ['opera', 'landmark', 'Sydney Opera House'],
+    ['qvb', 'landmark', 'Queen Victoria Building'],
+    ['unsw', 'landmark', 'University of New South Wales'],
+    ['art gallery of nsw', 'landmark', 'Art Gallery of NSW'],
+    ['paddys', 'landmark', "Paddy's Markets"],
+    ['parramatta westfield', 'landmark', 'Westfield Parramatta'],
+    ['bondi', 'suburb', 'Bondi'],
+    ['2042', 'suburb', 'Newtown'],
+    ['george st', 'street', 'George Street'],
+    ['270 george st', 'address', '264-278 George Street'],
+    ['264–278 george st', 'address', '264-278 George Street'],
+    ['60 australia st newtown', 'address', '60 Australia Street'],
+  ])('"%s" puts the %s %s first', async (q, kind, name) => {
+    expect(await best(q)).toMatchObject({ kind, name });
+    expect((await search(q))[0]).toMatchObject({ kind, name });
+  });
+
+  test("a stop's id leads to its departures", async () => {
+    const { stopId } = await best('central');
+    await suite.api.get('/departures', { stopId }).expect(200);
+  });
+
+  test('an unknown number is placed between its neighbours on that side', async () => {
+    const place = await best('450 george st');
+    expect(place).toMatchObject({
+      name: '450 George Street',
+      approximate: true,
+      note: 'Placed between 412 and 500',
+    });
+    expect(place.lat).toBeCloseTo(-33.8694 - (0.0032 * 38) / 88, 6);
+  });
+
+  test('from the CBD its George Street wins, even where another has the number', async () => {
+    expect(await best('45 george st')).toMatchObject({
+      kind: 'street',
+      approximate: true,
+    });
+    expect((await best('45 george st redfern')).detail).toBe('Redfern 2016');
+    expect((await best('200 george st liverpool')).detail).toBe(
+      'Liverpool 2170'
+    );
+  });
+
+  test('from elsewhere, the street nearby wins', async () => {
+    const place = await best('100 george st', '-33.8172,151.005');
+    expect(place.detail).toBe('Parramatta 2150');
+  });
+
+  test('a number just over the suburb border is found', async () => {
+    expect(await best('730 george st sydney')).toMatchObject({
+      detail: 'Haymarket 2000',
+      lat: -33.8794,
+    });
+  });
+
+  test.each([
+    [-33.86262, 151.20795, '200 George Street'],
+    [-33.8185, 151.0085, 'Near 10 Hassall Street'],
+    [-33.9, 151.17, 'Near Newtown'],
+    [-30, 145, 'Dropped pin'],
+  ])('%s,%s is named "%s" and stays put', async (lat, lon, name) => {
+    expect(await search(undefined, `${lat},${lon}`)).toMatchObject([
+      { name, lat, lon },
+    ]);
+  });
+
+  test('pasted coordinates are a place', async () => {
+    expect(await best('-33.86262, 151.20795')).toMatchObject({
+      name: '200 George Street',
+      lat: -33.86262,
+    });
+  });
+
+  test.each(['zzzz', '"', '*', '§', "'; DROP TABLE entries; --", '悉尼'])(
+    '%s is only text',
+    async q => {
+      expect(await search(q)).toEqual([]);
+    }
+  );
+
+  test('no jumble of address parts fails', async () => {
+    const parts =
+      `200 5/ 12a - , & " * ( ^ : NEAR OR NOT and the cnr level st george pitt nsw 2000 é ß ½ 悉 \u0000 99999999`.split(
+        ' '
+      );
+    let seed = 7;
+    const next = limit => (seed = (seed * 48271) % 0x7fffffff) % limit;
+    for (let run = 0; run < 150; run++) {
+      const words = Array.from(
+        { length: 1 + next(14) },
+        () => parts[next(parts.length)]
+      );
+      const places = await search(words.join(next(3) ? ' ' : ''), '-90,180');
+      expect(places.length).toBeLessThanOrEqual(10);
+    }
+  });
+
+  test.each([{}, { q: ' ' }, { q: 'x'.repeat(201) }, { near: '151.2,-33.8' }])(
+    '%j is refused',
+    query => suite.api.get('/places', query).expect(400)
+  );
+});
+
+describe('with nothing imported', () => {
+  const suite = searching(() => openApi());
+
+  test('a house number is answered with its street, saying so', async () => {
+    expect(await suite.search('200 George St', CBD)).toMatchObject([
+      {
+        kind: 'street',
+        name: 'George Street',
+        detail: 'Sydney CBD',
+        approximate: true,
+        note: 'Number 200 not found; showing the street',
+      },
+    ]);
+  });
+
+  const PITT_AND_KING = { lat: -33.8689, lon: 151.2083 };
+  test.each([
+    ['Pitt & King', PITT_AND_KING],
+    ['king st/pitt st', PITT_AND_KING],
+    ['cnr Pitt and King St', PITT_AND_KING],
+    ['cnr pitt king', PITT_AND_KING],
+    ['corner of George and Market Streets', { lat: -33.8709, lon: 151.207 }],
+  ])('"%s" is a corner', async (q, expected) => {
+    const place = await suite.best(q);
+    expect(place.kind).toBe('corner');
+    expect(distanceMetres(place, expected)).toBeLessThan(40);
+  });
+
+  test('finding nothing says why', async () => {
+    const { body } = await suite.api.get('/places', { q: 'opera house' });
+    expect(body.data).toEqual([]);
+    expect(body.meta.notices[0]).toContain('no address list');
+    expect(suite.api.backend.missingSetup().join()).toContain('import places');
+  });
+});
+
+describe.skipIf(!hasReferenceData)('on real data', () => {
+  const { best, search } = searching(async () => {
+    const job = testJob();
+    for (const name of [
+      'cbd-addresses.csv',
+      'gnaf-2023-02-nine-nsw-suburbs.csv.gz',
+      'localities-nsw-act.csv',
+      'nsw-poi-blacktown-2025.csv',
+      'nsw-poi-inner-sydney-2026.csv',
+    ])
+      await importPlaces(referenceFile(`places/${name}`), job);
+    return openApi({ dataDir: job.dataDir });
+  });
+
+  test.each([
+    ['200 george st', '200 George Street', 'Sydney CBD'],
+    ['107 george st sydney', '107 George Street', 'The Rocks 2000'],
+    ['george st liverpool', 'George Street', 'Liverpool 2170'],
+    ['unit 4 98 bardia pde', '98 Bardia Parade', 'Holsworthy 2173'],
+    ['moore & bigge', 'Moore Street & Bigge Street', 'Liverpool 2170'],
+    ['wooloomoloo', 'Woolloomooloo', 'Suburb 2011'],
+    ['darling hurst', 'Darlinghurst', 'Suburb 2010'],
+    ['newcastle', 'Newcastle', 'Suburb 2300'],
+    ['opera house', 'Sydney Opera House', 'Community Facility, Sydney'],
+  ])('"%s" finds %s', async (q, name, detail) => {
+    expect(await best(q)).toMatchObject({ name, detail });
+  });
+
+  test('streets that run side by side have no corner', async () => {
+    const places = await search('york & clarence', CBD);
+    expect(places.map(place => place.kind)).not.toContain('corner');
+  });
+});
