@@ -1,7 +1,6 @@
 // Reads TfNSW's Car Park API: live counts for the Park&Ride car parks.
 import {
   MINUTE,
-  SECOND,
   DAY,
   fromWallTime,
   toIso,
@@ -15,7 +14,8 @@ import type { FeedSpec } from '../providers/sharedFeed';
 export const CAR_PARKS_PATH = '/v1/carpark/full-list';
 
 /** The provider's clock may run a little ahead of ours. */
-const CLOCK_SKEW_MS = MINUTE;
+const CLOCK_SKEW_MS = 5 * MINUTE;
+const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
 const numeric = z
   .union([z.number(), z.string().trim().min(1).transform(Number)])
@@ -29,7 +29,10 @@ const facilitySchema = z.object({
   facility_name: z.string().trim(),
   spots: count,
   occupancy: z.object({ total: count }).catch({ total: null }),
-  MessageDate: z.iso.datetime({ local: true }).nullable().catch(null),
+  MessageDate: z.iso
+    .datetime({ local: true, offset: true })
+    .nullable()
+    .catch(null),
   location: z.object({
     latitude: numeric.pipe(z.number().min(-90).max(90)),
     longitude: numeric.pipe(z.number().min(-180).max(180)),
@@ -38,22 +41,26 @@ const facilitySchema = z.object({
   }),
 });
 
-/** In the hour that repeats in April, the later reading that is not in the future. */
-function countedAt(sydneyStamp: string, now: number): number {
-  const wall = Date.parse(`${sydneyStamp.slice(0, 16)}Z`);
+/** The instants that a stamp can mean, latest first: two in April's repeated hour. */
+function readingsOf(stamp: string): number[] {
+  if (HAS_OFFSET.test(stamp)) return [Date.parse(stamp)];
+  const wall = Date.parse(`${stamp}Z`);
   const time = { day: Math.floor(wall / DAY), minute: (wall % DAY) / MINUTE };
-  const seconds = Number(sydneyStamp.slice(17, 19)) * SECOND;
-  const later = fromWallTime(time, 'later') + seconds;
-  const instant =
-    later <= now + CLOCK_SKEW_MS ? later : fromWallTime(time) + seconds;
-  return Math.min(instant, now);
+  return [fromWallTime(time, 'later'), fromWallTime(time)].map(Math.round);
+}
+
+/** Undefined when the stamp is missing or in the future. */
+function countedAt(stamp: string | null, now: number): number | undefined {
+  if (stamp === null) return undefined;
+  return readingsOf(stamp).find(instant => instant <= now + CLOCK_SKEW_MS);
 }
 
 function carParkOf(
   facility: z.infer<typeof facilitySchema>,
   now: number
 ): CarPark {
-  const { spots, MessageDate: stamp, location } = facility;
+  const { spots, location } = facility;
+  const at = countedAt(facility.MessageDate, now);
   const vehicles = facility.occupancy.total;
   return {
     id: facility.facility_id,
@@ -65,10 +72,8 @@ function carParkOf(
     totalSpots: spots || null,
     // Sensors drift, and can count more vehicles than there are spaces.
     freeSpots:
-      spots && stamp && vehicles !== null
-        ? Math.max(0, spots - vehicles)
-        : null,
-    updatedAt: toIso(stamp ? countedAt(stamp, now) : now),
+      spots && at && vehicles !== null ? Math.max(0, spots - vehicles) : null,
+    updatedAt: toIso(Math.min(at ?? now, now)),
   };
 }
 

@@ -10,6 +10,8 @@ import {
   type FeedSupply,
 } from './sharedFeed';
 
+const REPACE_EVERY_MS = 15 * SECOND;
+
 export interface FeedTransport extends Pick<FeedSupply, 'fetch'> {
   /** The rate that would spend the rest of the quota by the day's end. */
   affordableCallsPerMs(): number;
@@ -17,7 +19,10 @@ export interface FeedTransport extends Pick<FeedSupply, 'fetch'> {
 
 export class FeedSource {
   private readonly feeds = new Map<string, SharedFeed<unknown>>();
-  private readonly timer = setInterval(() => this.keepWarm(), SECOND).unref();
+  private readonly timers = [
+    setInterval(() => this.keepWarm(), SECOND).unref(),
+    setInterval(() => this.repace(), REPACE_EVERY_MS).unref(),
+  ];
   private pace = FULL_PACE;
 
   constructor(
@@ -50,15 +55,21 @@ export class FeedSource {
   }
 
   close(): void {
-    clearInterval(this.timer);
+    this.timers.forEach(clearInterval);
+  }
+
+  private inUse(): SharedFeed<unknown>[] {
+    return [...this.feeds.values()].filter(feed => feed.isInUse);
   }
 
   private keepWarm(): void {
-    const inUse = [...this.feeds.values()].filter(feed => feed.isInUse);
+    for (const feed of this.inUse()) feed.refreshIfDue();
+  }
+
+  private repace(): void {
     this.pace = paceFor(
-      inUse.map(feed => feed.spec),
+      this.inUse().map(feed => feed.spec),
       this.transport.affordableCallsPerMs()
     );
-    for (const feed of inUse) feed.refreshIfDue();
   }
 }

@@ -1,8 +1,16 @@
 // A failed call to a provider. It never carries the request, which holds a key.
 
+/**
+ * `refused`: the key is wrong, or lacks that API. `unreachable`: no answer came
+ * at all. `failed`: anything else, which may well pass.
+ */
 export type FailureKind =
-  /** The key is wrong, or lacks that API. */
-  'refused' | 'rateLimited' | 'quotaSpent' | 'failed';
+  | 'refused'
+  | 'rateLimited'
+  | 'quotaSpent'
+  | 'missing'
+  | 'unreachable'
+  | 'failed';
 
 export class ProviderError extends Error {
   constructor(

@@ -9,6 +9,8 @@ import { ProviderError, type FailureKind } from './providerError';
 export const MEGABYTE = 2 ** 20;
 const MAX_REDIRECTS = 3;
 const SILENCE_LIMIT_MS = 30 * SECOND;
+const UNREACHABLE =
+  /^E(NOTFOUND|AI_AGAIN|CONNREFUSED|NETUNREACH|TIMEDOUT|CONNABORTED)$/;
 
 export interface ProviderCall {
   baseUrl: string;
@@ -32,14 +34,14 @@ function failureKindOf({ status, headers }: AxiosResponse): FailureKind {
   const detail = String(headers['x-error-detail']);
   if (/over quota/i.test(detail)) return 'quotaSpent';
   if (status === 429 || /over rate/i.test(detail)) return 'rateLimited';
+  if (status === 404) return 'missing';
   return status === 401 || status === 403 ? 'refused' : 'failed';
 }
 
-const MEANINGS: Record<FailureKind, string> = {
+const MEANINGS: Partial<Record<FailureKind, string>> = {
   quotaSpent: ' (the quota is spent)',
   rateLimited: ' (over the rate limit)',
   refused: ' (the key was refused)',
-  failed: '',
 };
 
 function refusalOf(response: AxiosResponse): ProviderError {
@@ -47,7 +49,7 @@ function refusalOf(response: AxiosResponse): ProviderError {
   const asked = Number(response.headers['retry-after']) * SECOND || 0;
   return new ProviderError(
     kind,
-    `the provider answered ${response.status}${MEANINGS[kind]}`,
+    `the provider answered ${response.status}${MEANINGS[kind] ?? ''}`,
     Math.min(asked, HOUR)
   );
 }
@@ -101,7 +103,7 @@ function reworded(error: unknown, timedOut: boolean): ProviderError {
   if (error instanceof ProviderError) return error;
   const { code = 'unknown' } = error as { code?: string };
   return new ProviderError(
-    'failed',
+    UNREACHABLE.test(code) ? 'unreachable' : 'failed',
     timedOut ? 'the call timed out' : `the call failed (${code})`
   );
 }

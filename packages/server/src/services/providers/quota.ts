@@ -2,12 +2,15 @@
 // data folder shares.
 import path from 'node:path';
 import { DAY, HOUR, fromWallTime, toWallTime } from '@sydney-transit/shared';
-import Database from 'better-sqlite3';
 import { systemClock, type Clock } from '../../config/clock';
-import { InputError } from '../../errors';
+import { openDatabase } from '../files/database';
 
 const FILE_NAME = 'tfnsw-quota.sqlite';
 const FORMAT_VERSION = 1;
+const SCHEMA = `
+  CREATE TABLE hours (start INTEGER PRIMARY KEY, calls INTEGER NOT NULL);
+  CREATE TABLE burst (sent_at INTEGER NOT NULL);
+`;
 
 export const DAILY_LIMIT = 60_000;
 const CALLS_PER_BURST = 5;
@@ -45,26 +48,12 @@ export interface Quota {
   close(): void;
 }
 
-function openLedger(file: string): Database.Database {
-  const db = new Database(file);
-  const version = db.pragma('user_version', { simple: true });
-  if (version !== 0 && version !== FORMAT_VERSION) {
-    db.close();
-    throw new InputError(
-      `${file} has format ${String(version)}, and this program reads ${FORMAT_VERSION}`
-    );
-  }
-  return db.exec(`
-    PRAGMA journal_mode = WAL;
-    PRAGMA synchronous = NORMAL;
-    CREATE TABLE IF NOT EXISTS hours (start INTEGER PRIMARY KEY, calls INTEGER NOT NULL);
-    CREATE TABLE IF NOT EXISTS burst (sent_at INTEGER NOT NULL);
-    PRAGMA user_version = ${FORMAT_VERSION};
-  `);
-}
-
 export function openQuota(dataDir: string, clock: Clock): Quota {
-  const db = openLedger(path.join(dataDir, FILE_NAME));
+  const db = openDatabase(
+    path.join(dataDir, FILE_NAME),
+    FORMAT_VERSION,
+    SCHEMA
+  );
   const usedIn = db
     .prepare<Period, number>(
       'SELECT total(calls) FROM hours WHERE start >= @start AND start < @end'

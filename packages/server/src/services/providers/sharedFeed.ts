@@ -42,8 +42,8 @@ export interface FeedCopy<Value> {
 
 export interface Feed<Value> {
   /**
-   * Never rejects, and waits (under 2 s) only when there is no live copy.
-   * Null means that no fetch has succeeded yet.
+   * Never rejects, and waits (under 2 s) only when the copy is not live or
+   * has lain unused. Null means that no fetch has succeeded yet.
    */
   read(): Promise<FeedCopy<Value> | null>;
   /** The copy at hand. It starts no fetch and does not count as use. */
@@ -100,7 +100,7 @@ export class SharedFeed<Value> implements Feed<Value> {
   async read(): Promise<FeedCopy<Value> | null> {
     this.lastReadAt = this.context.clock.now();
     this.refreshIfDue();
-    if (!this.isLive()) await this.worthWaitingFor;
+    if (!this.isLive() || this.hasGoneCold()) await this.worthWaitingFor;
     return this.peek();
   }
 
@@ -138,6 +138,13 @@ export class SharedFeed<Value> implements Feed<Value> {
     if (!this.held || this.isExpired) return false;
     const age = this.context.clock.now() - this.held.producedAt;
     return age <= this.spec.maxAgeMs;
+  }
+
+  /** Nobody was reading, so the copy missed a refresh through no fault. */
+  private hasGoneCold(): boolean {
+    if (!this.held || this.failures > 0) return false;
+    const idle = this.context.clock.now() - this.held.fetchedAt;
+    return idle > 2 * this.supply.intervalOf(this.spec);
   }
 
   private async refresh(): Promise<void> {

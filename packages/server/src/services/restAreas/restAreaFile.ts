@@ -2,6 +2,7 @@
 import { FACILITIES, type Facility } from '@sydney-transit/shared';
 import { readList } from '../files/importedList';
 import type { TableRow } from '../files/table';
+import { displayName, streetName } from '../places/words';
 import type { RestAreaRecord } from './restAreaStore';
 
 const COLUMNS = {
@@ -51,18 +52,11 @@ function facilitiesOf(row: Row): Facility[] {
 function directionOf(row: Row): string | null {
   const text = row.text('direction').toLowerCase();
   if (text.startsWith('both')) return 'Both directions';
-  return /^(north|south|east|west)bound$/.test(text) ? titleCase(text) : null;
-}
-
-function titleCase(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/(?<![\p{L}'])\p{L}/gu, letter => letter.toUpperCase());
+  return /^(north|south|east|west)bound$/.test(text) ? displayName(text) : null;
 }
 
 function restAreaOf(row: Row): RestAreaRecord {
-  const road = row.text('road');
-  const roadName = road === road.toUpperCase() ? titleCase(road) : road;
+  const roadName = streetName(row.text('road'));
   return {
     id: row.text('id'),
     name: row.text('name') || `${roadName} rest area`.trim(),

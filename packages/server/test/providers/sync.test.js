@@ -1,0 +1,169 @@
+// `sync`, against a loopback TfNSW with the real importers.
+import { readdirSync, rmSync } from 'node:fs';
+import { strToU8, zipSync } from 'fflate';
+import { afterEach, expect, test, vi } from 'vitest';
+import { syncDaily, syncOnce } from '../../src/jobs/sync';
+import { runSync } from '../../src/jobs/syncRun';
+import { SYNC_SOURCES } from '../../src/jobs/syncSources';
+import { isSyncDue } from '../../src/services/providers/syncState';
+import { networkPath } from '../../src/services/timetable/networkFiles';
+import { TEST_KEY, openFakeProvider } from '../support/fakeProvider';
+import { feedFiles, loadTimetable } from '../support/gtfs';
+import { scratchDir } from '../support/scratch';
+import { testContext, testJob } from '../support/testApi';
+
+const METRO = '/v2/gtfs/schedule/metro';
+const TRAINS = '/v1/gtfs/schedule/sydneytrains';
+const COMPLETE = '/v1/publictransport/timetables/complete/gtfs';
+
+function bundle(agency, edition, daily = {}) {
+  const files = feedFiles({
+    agency,
+    services: { daily },
+    trips: { t: 'A 08:00, B 08:10' },
+  });
+  const entries = Object.entries(files).map(([name, text]) => [
+    name,
+    strToU8(text),
+  ]);
+  return {
+    headers: { 'Last-Modified': edition },
+    body: zipSync(Object.fromEntries(entries)),
+  };
+}
+
+let fake;
+afterEach(() => fake?.close());
+
+async function open(
+  answers,
+  sources = SYNC_SOURCES.filter(({ path }) => path in answers)
+) {
+  fake = await openFakeProvider(answers);
+  const context = testContext({ env: fake.env });
+  const downloadDir = scratchDir();
+  return {
+    ...context,
+    downloadDir,
+    /** Gives what was reported, with any error as the last line. */
+    async sync() {
+      const job = testJob(context);
+      await runSync(context, job, {
+        sources,
+        downloadDir,
+        retryPausesMs: [0],
+      }).catch(error => job.lines.push(`error: ${error.message}`));
+      return job.lines.join('\n');
+    },
+    networks: async () => (await loadTimetable(context.dataDir)).networks,
+  };
+}
+
+test('every network, the zones and the complete bundle are sources', () => {
+  const names = SYNC_SOURCES.map(source => source.name);
+  expect([names.length, names[0], names.at(-1)]).toEqual([
+    47,
+    'loading-zones',
+    'complete',
+  ]);
+});
+
+test('a bundle is downloaded again only when it has changed or been deleted', async () => {
+  const { sync, dataDir, downloadDir } = await open({
+    [METRO]: bundle('SMNW', 'Monday'),
+  });
+  expect(await sync()).toContain('[1/1] metro: imported');
+  expect(await sync()).toContain('metro: unchanged');
+  expect(fake.calls.map(call => call.method)).toEqual(['GET', 'HEAD']);
+  fake.answer(METRO, bundle('SMNW', 'Tuesday'));
+  expect(await sync()).toContain('metro: imported');
+  rmSync(networkPath(dataDir, 'metro'));
+  expect(await sync()).toContain('metro: imported');
+  expect(readdirSync(downloadDir)).toEqual([]);
+});
+
+test('the old bundle stays until the new one covers today', async () => {
+  const { sync, networks, clock } = await open({
+    [METRO]: bundle('SMNW', 'Monday'),
+  });
+  await sync();
+  const [{ firstDay }] = await networks();
+  fake.answer(METRO, bundle('SMNW', 'Tuesday', { from: '20270114' }));
+  expect(await sync()).toContain('metro: held back');
+  expect((await networks())[0].firstDay).toBe(firstDay);
+  clock.set('2027-01-14T05:00:00+11:00');
+  expect(await sync()).toContain('metro: imported');
+});
+
+test('a failing network does not stop the rest, and the complete bundle is redone when it arrives', async () => {
+  const { sync, networks } = await open({
+    [TRAINS]: 'not a zip',
+    [METRO]: bundle('SMNW', 'Monday'),
+    [COMPLETE]: bundle('PRIVATE', 'Monday'),
+  });
+  const first = await sync();
+  expect(first).toContain('sydneytrains: failed: sydneytrains.zip: not a zip');
+  expect(first).toMatch(/error: Not updated.*: sydneytrains$/);
+  expect((await networks()).map(network => network.name).sort()).toEqual([
+    'complete',
+    'metro',
+  ]);
+  fake.answer(TRAINS, bundle('SydneyTrains', 'Monday'));
+  expect(await sync()).toMatch(/metro: unchanged[^]*complete: imported/);
+});
+
+test('a 503 is tried again, and a 404 is no failure', async () => {
+  const replies = [{ status: 503 }, bundle('SMNW', 'Monday')];
+  const { sync } = await open({
+    [TRAINS]: { status: 404 },
+    [METRO]: () => replies.shift(),
+  });
+  expect(await sync()).toMatch(
+    /1 imported, 0 unchanged, 0 held back, 1 not published, 0 failed.$/
+  );
+});
+
+test('a refused key ends the run early, and is never printed', async () => {
+  const refusals = SYNC_SOURCES.map(({ path }) => [
+    path,
+    { status: 401, body: TEST_KEY },
+  ]);
+  const { sync } = await open(Object.fromEntries(refusals));
+  const report = await sync();
+  expect(report).toContain('check TFNSW_API_KEY');
+  expect(report).not.toContain(TEST_KEY);
+  expect(fake.calls).toHaveLength(5);
+});
+
+test('without a key, sync names the setting', async () => {
+  await expect(syncOnce(testContext(), testJob())).rejects.toThrow(
+    'TFNSW_API_KEY'
+  );
+});
+
+test('inside the server it runs on a thread, logs its lines and can be stopped', async () => {
+  const context = await open({ [TRAINS]: bundle('SydneyTrains', 'Monday') });
+  const stop = syncDaily(context, { tfnsw: {} });
+  await vi
+    .waitFor(
+      () => expect(context.logged.join()).toContain('sydneytrains: imported'),
+      { timeout: 50_000 }
+    )
+    .finally(stop);
+  expect(await context.networks()).toHaveLength(1);
+}, 60_000);
+
+test.each([
+  ['2027-01-13T04:40', [], '2027-01-14T04:29', false],
+  ['2027-01-13T04:40', [], '2027-01-14T04:30', true],
+  ['2027-01-13T04:40', ['metro'], '2027-01-13T07:39', false],
+  ['2027-01-13T04:40', ['metro'], '2027-01-13T07:40', true],
+])(
+  'after a run at %s that failed %j, at %s another is due: %s',
+  (ended, failed, now, due) => {
+    const at = time => Date.parse(`${time}+11:00`);
+    expect(
+      isSyncDue({ lastRun: { endedAt: at(ended), failed } }, at(now))
+    ).toBe(due);
+  }
+);
