@@ -57,3 +57,18 @@ body {
   display: block;
   font: 16px Inter-SemiBold;
 }
+
+/* A browser scrolls a hidden overflow to reach what has focus; a phone never does. */
+[data-testid='map-sheet'],
+[data-testid='map-sheet'] > :last-child {
+  overflow: clip !important;
+}
+
+/* A covered screen keeps its layout, as on a phone, so its map and sheet stay true. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

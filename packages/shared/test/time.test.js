@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   HOUR,
   dayOf,
-  formatAge,
+  formatExactAge,
   formatClock,
   formatClockFrom,
   formatDistance,
@@ -59,7 +59,7 @@ describe('formats', () => {
   });
 
   it('never gives a negative age', () => {
-    expect(formatAge(now + 900, now)).toBe('0 s ago');
+    expect(formatExactAge(now + 900, now)).toBe('0 s ago');
   });
 
   it.each([

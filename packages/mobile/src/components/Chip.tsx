@@ -1,7 +1,7 @@
 // A small rounded control: one of a choice, a filter, or a button.
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { radius, space } from '../theme/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { floatingShadow, radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import type { IconName } from './iconPaths';
@@ -15,6 +15,7 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   disabled?: boolean;
+  floating?: boolean;
   icon?: IconName;
   /** Read out in place of `label`, where that alone is unclear. */
   spokenLabel?: string;
@@ -26,6 +27,7 @@ export function Chip({
   role = 'button',
   selected = false,
   disabled,
+  floating,
   icon,
   spokenLabel,
 }: ChipProps): ReactElement {
@@ -40,6 +42,7 @@ export function Chip({
       disabled={disabled}
       style={[
         styles.chip,
+        floating && floatingShadow,
         selected
           ? { backgroundColor: tones.info.wash, borderColor: colours.link }
           : { backgroundColor: colours.fill, borderColor: colours.fill },
@@ -51,6 +54,25 @@ export function Chip({
       </Text>
     </Touchable>
   );
+}
+
+/** One line of chips that scrolls sideways, out to the screen's edges. */
+export function ChipLine({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+      contentContainerStyle={styles.lineContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface Layout {
+  /** For use inside a `ChipLine`. */
+  oneLine?: boolean;
 }
 
 export interface Option<Value> {
@@ -73,9 +95,10 @@ export function ChipChoice<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  oneLine,
+}: ChoiceProps<Value> & Layout): ReactElement {
   return (
-    <Inline wrap role="radiogroup" aria-label={label}>
+    <Inline wrap={!oneLine} role="radiogroup" aria-label={label}>
       {options.map(option => (
         <Chip
           key={option.label}
@@ -103,7 +126,8 @@ export function ChipFilter<Value>({
   options,
   values,
   onChange,
-}: FilterProps<Value>): ReactElement {
+  oneLine,
+}: FilterProps<Value> & Layout): ReactElement {
   const toggle = (toggled: Value): void =>
     onChange(
       options
@@ -111,7 +135,7 @@ export function ChipFilter<Value>({
         .filter(value => values.includes(value) !== (value === toggled))
     );
   return (
-    <Inline wrap role="group" aria-label={label}>
+    <Inline wrap={!oneLine} role="group" aria-label={label}>
       {options.map(option => (
         <Chip
           key={option.label}
@@ -127,6 +151,8 @@ export function ChipFilter<Value>({
 }
 
 const styles = StyleSheet.create({
+  line: { flexGrow: 0, marginHorizontal: -space.base },
+  lineContent: { gap: space.tight, paddingHorizontal: space.base },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,14 +7,14 @@ interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that its siblings leave. */
   grow?: boolean;
-  /** Keeps the screen's side margins. */
-  inset?: boolean;
+  /** Stays put between a screen's heading and what scrolls. */
+  pinned?: boolean;
 }
 
 export function Stack({
   gap = 'tight',
   grow,
-  inset,
+  pinned,
   style,
   ...rest
 }: Props): ReactElement {
@@ -24,7 +24,7 @@ export function Stack({
       style={[
         gap !== 'none' && { gap: space[gap] },
         grow && { flex: 1 },
-        inset && { paddingHorizontal: space.base },
+        pinned && { paddingHorizontal: space.base, paddingBottom: space.tight },
         style,
       ]}
     />

@@ -17,7 +17,7 @@ interface Props {
 }
 
 const RAIL_WIDTH = 16;
-const TIME_WIDTH = 48;
+const TIME_WIDTH = 50;
 
 export function TimelineEntry({
   time,
@@ -30,9 +30,7 @@ export function TimelineEntry({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.entry}>
-      <View style={{ minWidth: TIME_WIDTH * Math.min(fontScale, 2) }}>
-        {time}
-      </View>
+      <View style={{ width: TIME_WIDTH * Math.min(fontScale, 2) }}>{time}</View>
       <View style={styles.rail}>
         {onward !== 'none' && (
           <View style={styles.line}>

@@ -4,6 +4,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
@@ -60,7 +61,13 @@ function TabStacks(): ReactElement {
       screenOptions={NO_HEADER}
       tabBar={props => (
         <>
-          <StopTimerBar />
+          <StopTimerBar
+            hidden={
+              getFocusedRouteNameFromRoute(
+                props.state.routes[props.state.index]
+              ) === 'StopTimer'
+            }
+          />
           <TabBar {...props} />
         </>
       )}

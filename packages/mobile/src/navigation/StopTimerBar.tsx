@@ -40,13 +40,17 @@ function Bar({ endsAt }: { endsAt: number }): ReactElement {
   );
 }
 
-export function StopTimerBar(): ReactElement | null {
+export function StopTimerBar({
+  hidden,
+}: {
+  hidden: boolean;
+}): ReactElement | null {
   const timer = useStored('stopTimer');
   const foreground = useIsForeground();
   useEffect(() => {
     if (foreground) resumeStop();
   }, [foreground]);
-  return timer && <Bar endsAt={timer.endsAt} />;
+  return timer && !hidden ? <Bar endsAt={timer.endsAt} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -68,13 +68,21 @@ export function formatDuration(minutes: number): string {
   return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
 }
 
-/** "12 s ago", "3 min ago", "5 h ago", "2 days ago". */
+/** "just now", "3 min ago", "5 h ago", "2 days ago". */
 export function formatAge(instant: number, now: number): string {
   const age = Math.max(0, now - instant);
-  if (age < MINUTE) return `${Math.floor(age / SECOND)} s ago`;
+  if (age < MINUTE) return 'just now';
   if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
   if (age < 2 * DAY) return `${Math.floor(age / HOUR)} h ago`;
   return `${Math.floor(age / DAY)} days ago`;
+}
+
+/** To the second for as long as seconds matter: "12 s ago", "3 min ago". */
+export function formatExactAge(instant: number, now: number): string {
+  const age = Math.max(0, now - instant);
+  return age < 3 * MINUTE
+    ? `${Math.floor(age / SECOND)} s ago`
+    : formatAge(instant, now);
 }
 
 /** "1 space", "3 spaces". */

@@ -46,6 +46,7 @@ const SLACK_METRES = 50;
 /** Google measures dashes in metres on iOS and in pixels on Android. */
 const DASHES = Platform.select({ ios: [15, 15], default: [4, 20] });
 const CENTRED = { x: 0.5, y: 0.5 };
+const STANDING = { x: 0.5, y: 1 };
 const EDGE_PADDING = {
   top: FRAME_MARGIN,
   right: FRAME_MARGIN,
@@ -204,6 +205,7 @@ export function MapMarker({
   label,
   onPress,
   glides,
+  stands,
   layer,
   testID,
   children,
@@ -234,7 +236,7 @@ export function MapMarker({
       ref={marker}
       testID={testID}
       coordinate={toLatLng(glides ? start : point)}
-      anchor={CENTRED}
+      anchor={stands ? STANDING : CENTRED}
       zIndex={layer}
       accessibilityLabel={label}
       tracksViewChanges={drawn !== wanted}

@@ -100,9 +100,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       if (!wasLongPress()) latest().onPress?.(toPoint(lngLat));
     });
     map.on('moveend', () => {
-      // A screen under another one has no size.
-      if (hasFramed.current && map.getContainer().clientWidth > 0)
-        latest().onViewChange?.(viewOf(map));
+      if (hasFramed.current) latest().onViewChange?.(viewOf(map));
     });
     map.once('style.load', () => {
       setParts({ map, shapes: new Shapes(map) });

@@ -44,6 +44,7 @@ interface Props extends Omit<MapCanvasProps, 'insets' | 'children'> {
 }
 
 const PEEK_HEIGHT = 88;
+const LEAST_RESTING_HEIGHT = 244;
 const RESTING = 1;
 const RAISED = 2;
 const HANDLE_SLOP = { top: 10, bottom: 10 };
@@ -64,7 +65,10 @@ export function MapSheet({
   const [height, setHeight] = useState(0);
   const [isRaised, setIsRaised] = useState(false);
 
-  const resting = Math.max(PEEK_HEIGHT + 1, Math.round(height * restingShare));
+  const resting = Math.max(
+    LEAST_RESTING_HEIGHT,
+    Math.round(height * restingShare)
+  );
   const snapPoints = useMemo(
     () => [PEEK_HEIGHT, resting, Math.max(resting + 1, height - safeTop)],
     [resting, height, safeTop]
@@ -90,11 +94,9 @@ export function MapSheet({
 
   return (
     <View
+      testID="map-sheet"
       style={[styles.screen, { backgroundColor: mapColours.land }]}
-      // A screen under another one measures nothing, and must keep its map.
-      onLayout={({ nativeEvent }) =>
-        setHeight(last => nativeEvent.layout.height || last)
-      }
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {height > 0 && (
         <>

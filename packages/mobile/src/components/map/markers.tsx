@@ -103,6 +103,26 @@ export function PinMarker({
   );
 }
 
+export function StopDot({
+  point,
+  colour,
+}: {
+  point: Point;
+  colour: string;
+}): ReactElement {
+  const { colours } = useTheme();
+  return (
+    <MapMarker point={point} look={colour}>
+      <View
+        style={[
+          styles.stop,
+          { backgroundColor: colours.ground, borderColor: colour },
+        ]}
+      />
+    </MapMarker>
+  );
+}
+
 export function MyPositionMarker({ point }: { point: Point }): ReactElement {
   const { colours } = useTheme();
   return (
@@ -142,6 +162,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
   },
   pin: { ...round, width: 34, height: 34, borderWidth: 2 },
+  stop: { ...round, width: 13, height: 13, borderWidth: 3 },
   halo: { ...round, width: 32, height: 32 },
   me: { ...round, width: 18, height: 18, borderWidth: 3 },
 });

@@ -51,13 +51,15 @@ export interface MapMarkerProps {
   onPress?: () => void;
   /** Slides to each new point instead of jumping. */
   glides?: boolean;
+  /** Stands above the point instead of being centred on it. */
+  stands?: boolean;
   /** Higher layers draw on top. */
   layer?: number;
   testID?: string;
   children: ReactNode;
 }
 
-export const FRAME_MARGIN = 24;
+export const FRAME_MARGIN = 36;
 export const GLIDE_MS = 1500;
 export const MAX_ZOOM = 20;
 /** At the Google zoom levels of a 256-point world. */

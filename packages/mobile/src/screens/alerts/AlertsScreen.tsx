@@ -29,13 +29,15 @@ export function AlertsScreen({
   const alerts = useAlerts();
   const all = currentAlerts(alerts.data ?? [], useNow());
   const lineIds = followed.map(line => line.lineId);
+  const openPicker = (): void => navigation.navigate('FollowLines');
 
   const emptyOfFollowed =
     followed.length === 0 ? (
       <Empty
         icon="bell"
         title="No lines followed"
-        hint="Tap Follow lines and choose the ones you use. You will be told of their trackwork, delays and changes."
+        hint="Follow the lines you use, to be told of their trackwork, delays and changes."
+        action={{ label: 'Choose lines', onPress: openPicker }}
       />
     ) : (
       <Placeholder
@@ -51,14 +53,10 @@ export function AlertsScreen({
     <Screen
       title="Alerts"
       actions={
-        <Button
-          kind="plain"
-          label="Follow lines"
-          onPress={() => navigation.navigate('FollowLines')}
-        />
+        <Button kind="plain" label="Follow lines" onPress={openPicker} />
       }
     >
-      <Stack inset>
+      <Stack pinned>
         <Segments
           label="Alerts shown"
           options={FILTERS}

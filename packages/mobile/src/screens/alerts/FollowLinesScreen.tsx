@@ -26,7 +26,6 @@ import { useLineSearch } from '../../hooks/useAlerts';
 import { askToNotify } from '../../hooks/usePushProblem';
 import type { ScreenProps } from '../../navigation/routes';
 import { getStored, setStored, useStored } from '../../stores/stored';
-import { TOUCH_TARGET, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 function toggle(line: FollowedLine): void {
@@ -110,9 +109,9 @@ export function FollowLinesScreen({
   const isBlank = text.trim() === '';
   return (
     <Screen title="Follow lines" onBack={() => navigation.goBack()}>
-      <Stack inset style={{ paddingBottom: space.tight }}>
+      <Stack pinned>
         <Field
-          label="Line, bus number or place"
+          label="Line or bus number"
           icon="search"
           value={text}
           onChangeText={setText}

@@ -10,7 +10,6 @@ import { Screen, Scroll } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useStopSearch } from '../../hooks/useStops';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme/tokens';
 import { StopRow } from './StopRow';
 
 export function BoardsScreen({
@@ -20,7 +19,7 @@ export function BoardsScreen({
   const stops = useStopSearch(text);
   return (
     <Screen title="Boards">
-      <Stack inset style={{ paddingBottom: space.tight }}>
+      <Stack pinned>
         <Field
           label="Station or stop"
           icon="search"

@@ -6,11 +6,12 @@ import {
   boundsContain,
   expectedAt,
   punctualityOf,
-  formatAge,
+  formatExactAge,
   formatClockFrom,
   isPositionStale,
   type Bounds,
   type Point,
+  type StopCall,
   type VehiclePosition,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
@@ -19,6 +20,7 @@ import { CallEntry } from '../../components/CallEntry';
 import { DataBanners } from '../../components/DataBanners';
 import { DelayStatus } from '../../components/DelayStatus';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
+import { StopDot } from '../../components/map/markers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { Placeholder } from '../../components/Placeholder';
 import { Inline, Stack } from '../../components/Stack';
@@ -31,6 +33,9 @@ import { lineColour } from '../../theme/transitColours';
 import { VehicleMarker } from './VehicleMarker';
 
 const VIEW_RADIUS_METRES = 900;
+
+const keyOf = ({ stopId, plannedTime }: StopCall): string =>
+  `${stopId} ${plannedTime}`;
 
 /** Moves only when the point nears its edge, so the user can pan in between. */
 function useFollowingFrame(point: Point | undefined): Bounds {
@@ -47,7 +52,7 @@ function PositionAge({ vehicle }: { vehicle: VehiclePosition }): ReactElement {
   return (
     <>
       <Text variant="detail" tone="muted">
-        Updated {formatAge(Date.parse(vehicle.timestamp), now)}
+        Updated {formatExactAge(Date.parse(vehicle.timestamp), now)}
       </Text>
       {isPositionStale(vehicle, now) && (
         <Tag tone="warning" icon="warning" label="stale" />
@@ -81,6 +86,13 @@ export function TrackingScreen({
               encodedShape={trip.encodedShape}
               colour={lineColour(trip.mode, trip.colour)}
             />
+            {trip.remainingStops.map(call => (
+              <StopDot
+                key={keyOf(call)}
+                point={call}
+                colour={lineColour(trip.mode, trip.colour)}
+              />
+            ))}
             {trip.vehicle && (
               <VehicleMarker
                 key={trip.tripId}
@@ -140,7 +152,7 @@ export function TrackingScreen({
             )}
             {trip.remainingStops.map((call, index, calls) => (
               <CallEntry
-                key={`${call.stopId} ${call.plannedTime}`}
+                key={keyOf(call)}
                 call={call}
                 mode={trip.mode}
                 colour={lineColour(trip.mode, trip.colour)}

@@ -7,7 +7,6 @@ import { Stack } from '../../components/Stack';
 import { useArea } from '../../hooks/useLocation';
 import type { ScreenProps } from '../../navigation/routes';
 import { setStored } from '../../stores/stored';
-import { space } from '../../theme/tokens';
 import { pickPlace } from '../places/pickPlace';
 import { FuelList } from './FuelList';
 import { ParkingList } from './ParkingList';
@@ -35,7 +34,7 @@ export function DriveScreen({
   };
   return (
     <Screen title="Drive">
-      <Stack inset style={{ paddingBottom: space.tight }}>
+      <Stack pinned>
         <Button
           icon="truck"
           label="Loading zones"

@@ -10,7 +10,7 @@ import {
   type FuelStation,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { Chip, ChipChoice } from '../../components/Chip';
+import { Chip, ChipChoice, ChipLine } from '../../components/Chip';
 import type { EmptyProps } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Inline, Stack } from '../../components/Stack';
@@ -105,19 +105,16 @@ export function FuelList({
       )}
       controls={
         <>
-          <ChipChoice
-            label="Fuel type"
-            options={TYPE_OPTIONS}
-            value={fuelType}
-            onChange={chosen => useFuelChoice.setState({ fuelType: chosen })}
-          />
-          <Inline wrap style={{ justifyContent: 'space-between' }}>
+          <ChipLine>
             <ChipChoice
-              label="Radius"
-              options={RADIUS_OPTIONS}
-              value={radiusKm}
-              onChange={chosen => useFuelChoice.setState({ radiusKm: chosen })}
+              oneLine
+              label="Fuel type"
+              options={TYPE_OPTIONS}
+              value={fuelType}
+              onChange={chosen => useFuelChoice.setState({ fuelType: chosen })}
             />
+          </ChipLine>
+          <ChipLine>
             <Chip
               icon="map"
               label="Map"
@@ -125,7 +122,14 @@ export function FuelList({
               disabled={!nearby.area.point}
               onPress={onOpenMap}
             />
-          </Inline>
+            <ChipChoice
+              oneLine
+              label="Radius"
+              options={RADIUS_OPTIONS}
+              value={radiusKm}
+              onChange={chosen => useFuelChoice.setState({ radiusKm: chosen })}
+            />
+          </ChipLine>
         </>
       }
     />

@@ -8,7 +8,7 @@ import {
   type RestArea,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { ChipFilter } from '../../components/Chip';
+import { ChipFilter, ChipLine } from '../../components/Chip';
 import type { IconName } from '../../components/iconPaths';
 import { Row, Titled } from '../../components/Row';
 import { Inline } from '../../components/Stack';
@@ -73,12 +73,15 @@ export function RestAreaList(nearby: NearbyProps): ReactElement {
       keyOf={area => area.id}
       renderRow={area => <RestAreaRow area={area} />}
       controls={
-        <ChipFilter
-          label="Facilities"
-          options={OPTIONS}
-          values={facilities}
-          onChange={setFacilities}
-        />
+        <ChipLine>
+          <ChipFilter
+            oneLine
+            label="Facilities"
+            options={OPTIONS}
+            values={facilities}
+            onChange={setFacilities}
+          />
+        </ChipLine>
       }
     />
   );

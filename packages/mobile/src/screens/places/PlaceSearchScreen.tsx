@@ -16,7 +16,7 @@ import { Placeholder } from '../../components/Placeholder';
 import { Row, Titled } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Inline, Stack } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
 import { SAVED_PLACE_ICONS, placeOfSaved } from '../../helpers/savedPlaces';
 import { usePlaceSearch } from '../../hooks/usePlaces';
 import type { ScreenProps } from '../../navigation/routes';
@@ -88,7 +88,7 @@ export function PlaceSearchScreen({
   };
   return (
     <Screen modal title={title} onBack={() => navigation.goBack()}>
-      <Stack inset>
+      <Stack pinned>
         <Field
           label="Address, place or stop"
           icon="search"
@@ -139,15 +139,12 @@ export function PlaceSearchScreen({
               testID="place"
               onPress={() => finishPicking(navigation, place)}
             >
-              <Titled
-                icon={icon}
-                title={place.name}
-                detail={[place.detail, place.note].filter(Boolean).join('\n')}
-              >
-                {place.approximate && (
-                  <Tag tone="caution" label="Approximate" />
-                )}
-              </Titled>
+              <Titled icon={icon} title={place.name} detail={place.detail} />
+              {place.approximate && (
+                <Text variant="detail" tone="caution">
+                  {['Approximate', place.note].filter(Boolean).join('. ')}
+                </Text>
+              )}
             </Row>
           )}
           placeholder={

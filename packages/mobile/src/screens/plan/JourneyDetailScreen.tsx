@@ -11,7 +11,7 @@ import {
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { DataBanners } from '../../components/DataBanners';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
@@ -72,6 +72,15 @@ export function JourneyDetailScreen({
       frame={frame}
       restingShare={0.58}
       onBack={() => navigation.goBack()}
+      buttons={
+        <Chip
+          floating
+          icon={isSaved ? 'check' : 'bookmark'}
+          label={isSaved ? 'Saved to recent trips' : 'Save trip'}
+          selected={isSaved}
+          onPress={save}
+        />
+      }
       overlays={
         <>
           {legs.map((leg, index) => (
@@ -141,12 +150,6 @@ export function JourneyDetailScreen({
             );
           })}
         </Stack>
-        <Button
-          label={isSaved ? 'Saved to recent trips' : 'Save trip'}
-          kind={isSaved ? 'secondary' : 'primary'}
-          icon={isSaved ? 'check' : undefined}
-          onPress={save}
-        />
       </SheetScroll>
     </MapSheet>
   );

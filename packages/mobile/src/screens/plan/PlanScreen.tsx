@@ -135,7 +135,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
                     oneLine
                     icon={kind}
                     title={KIND_NAMES[kind]}
-                    detail={place?.address ?? 'Tap to set'}
+                    detail={place?.address ?? 'Not set'}
                   />
                 </Row>
               </Stack>

@@ -7,9 +7,10 @@ import {
   type TransitMode,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipFilter } from '../../components/Chip';
+import { ChipFilter, ChipLine } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { Row, Titled } from '../../components/Row';
 import { Segments } from '../../components/Segments';
-import { Inline } from '../../components/Stack';
 import { TimeDialog } from '../../components/TimeDialog';
 import { MODE_OPTIONS } from '../../helpers/modes';
 import { TIME_MODE_NAMES, formatPickedTime } from '../../helpers/pickedTime';
@@ -52,21 +53,24 @@ export function TripOptions({
         value={timeMode}
         onChange={changeMode}
       />
-      <Inline>
-        <Chip
-          icon="clock"
-          label={when}
-          spokenLabel={`Time: ${when}`}
-          selected={time !== null}
-          onPress={() => setIsPicking(true)}
+      <Row
+        spokenLabel={`Time: ${when}`}
+        selected={time !== null}
+        onPress={() => setIsPicking(true)}
+      >
+        <Titled icon="clock" title={when}>
+          <Icon name="down" size={18} />
+        </Titled>
+      </Row>
+      <ChipLine>
+        <ChipFilter
+          oneLine
+          label="Modes"
+          options={MODE_OPTIONS}
+          values={modes}
+          onChange={chosen => useTripForm.setState({ modes: chosen })}
         />
-      </Inline>
-      <ChipFilter
-        label="Modes"
-        options={MODE_OPTIONS}
-        values={modes}
-        onChange={chosen => useTripForm.setState({ modes: chosen })}
-      />
+      </ChipLine>
       {isPicking && (
         <TimeDialog
           title={TIME_MODE_NAMES[timeMode]}

@@ -79,7 +79,9 @@ export function LoadingZonesScreen({
       ? listZonesFor(zones, query)
       : listAllZones(zones, query, me ? 'you' : "the map's centre"));
   const best = list?.best ?? NO_ZONES;
-  const frame = useZoneCamera({
+  const { frame, showAll } = useZoneCamera({
+    zones,
+    me,
     selected,
     destination: place,
     best,
@@ -160,14 +162,22 @@ export function LoadingZonesScreen({
         </>
       }
       buttons={
-        position && (
+        <>
+          {position && (
+            <IconButton
+              floating
+              icon="locate"
+              label="Zones near me"
+              onPress={() => head('here')}
+            />
+          )}
           <IconButton
             floating
-            icon="locate"
-            label="Zones near me"
-            onPress={() => head('here')}
+            icon="expand"
+            label="Show the whole CBD"
+            onPress={showAll}
           />
-        )
+        </>
       }
       overlays={
         <>

@@ -38,6 +38,10 @@ interface Props {
   onClose: () => void;
 }
 
+/** On a narrow screen, "leave by 10:42" wraps as one. */
+const unbroken = (headline: string): string =>
+  headline.replace('leave by ', 'leave\u00a0by\u00a0');
+
 export function ZoneDetail({
   zone,
   vehicle,
@@ -83,7 +87,7 @@ export function ZoneDetail({
             aria-live="polite"
             style={styles.headline}
           >
-            {headline}
+            {unbroken(headline)}
           </Text>
           <IconButton icon="close" label="Close this zone" onPress={onClose} />
         </Inline>

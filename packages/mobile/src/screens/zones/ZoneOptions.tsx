@@ -5,9 +5,8 @@ import {
   type Vehicle,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipChoice } from '../../components/Chip';
+import { Chip, ChipChoice, ChipLine } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
-import { Inline } from '../../components/Stack';
 import { TimeDialog } from '../../components/TimeDialog';
 import { formatPickedTime } from '../../helpers/pickedTime';
 import { useZoneSearchForm } from '../../stores/zoneSearch';
@@ -34,28 +33,30 @@ export function ZoneOptions({
   const stay = formatDuration(minutes);
   const { name } = VEHICLE_LABELS[vehicle];
   return (
-    <Inline wrap>
-      <Chip
-        icon="clock"
-        label={when}
-        spokenLabel={`Arriving: ${when}`}
-        selected={time !== null}
-        onPress={() => setAsking('time')}
-      />
-      {destination && (
+    <>
+      <ChipLine>
         <Chip
-          icon="timer"
-          label={stay}
-          spokenLabel={`Time needed: ${stay}`}
-          onPress={() => setAsking('stay')}
+          icon="clock"
+          label={when}
+          spokenLabel={`Arriving: ${when}`}
+          selected={time !== null}
+          onPress={() => setAsking('time')}
         />
-      )}
-      <Chip
-        icon={VEHICLE_ICONS[vehicle]}
-        label={name}
-        spokenLabel={`My vehicle: ${name}`}
-        onPress={() => setAsking('vehicle')}
-      />
+        {destination && (
+          <Chip
+            icon="timer"
+            label={stay}
+            spokenLabel={`Time needed: ${stay}`}
+            onPress={() => setAsking('stay')}
+          />
+        )}
+        <Chip
+          icon={VEHICLE_ICONS[vehicle]}
+          label={name}
+          spokenLabel={`My vehicle: ${name}`}
+          onPress={() => setAsking('vehicle')}
+        />
+      </ChipLine>
       {asking === 'time' && (
         <TimeDialog
           title="When do you arrive?"
@@ -82,6 +83,6 @@ export function ZoneOptions({
           <VehicleChoice onChosen={close} />
         </Dialog>
       )}
-    </Inline>
+    </>
   );
 }

@@ -10,6 +10,7 @@ import {
   type Vehicle,
 } from '@sydney-transit/shared';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MapArea, MapMarker } from '../../components/map/MapCanvas';
 import { Pill } from '../../components/map/markers';
 import type { MapView } from '../../components/map/types';
@@ -43,6 +44,7 @@ const ZoneOverlay = memo(function ZoneOverlay({
   const { solid, onSolid } = useTheme().tones[tone];
   const selected = size === 'selected';
   const flagged = hasNotice(zone);
+  const isPill = size === 'pill' || selected;
   return (
     <>
       <MapArea outline={zone.polygon} colour={solid} strong={selected} />
@@ -50,13 +52,12 @@ const ZoneOverlay = memo(function ZoneOverlay({
         testID={`marker-${zone.id}`}
         point={zoneCentre(zone)}
         look={`${look} ${size} ${figure} ${flagged}`}
+        stands={isPill}
         layer={selected ? SELECTED_LAYER : layer}
         onPress={() => onSelect(zone)}
       >
         <Flagged flagged={flagged} flagSize={size === 'small' ? 9 : 14}>
-          {size === 'small' || size === 'large' ? (
-            <ZoneSymbol look={look} size={size === 'small' ? 13 : 21} />
-          ) : (
+          {isPill ? (
             <Pill
               ground={solid}
               ink={onSolid}
@@ -64,8 +65,11 @@ const ZoneOverlay = memo(function ZoneOverlay({
               text={figure}
               selected={selected}
             />
+          ) : (
+            <ZoneSymbol look={look} size={size === 'small' ? 11 : 21} />
           )}
         </Flagged>
+        {isPill && <View style={[styles.stem, { backgroundColor: solid }]} />}
       </MapMarker>
     </>
   );
@@ -117,3 +121,8 @@ export function ZoneOverlays({
     );
   });
 }
+
+const styles = StyleSheet.create({
+  // Lifts the pill clear of the outline that it points to.
+  stem: { alignSelf: 'center', width: 2, height: 16, marginTop: -6 },
+});

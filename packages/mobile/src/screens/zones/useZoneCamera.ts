@@ -11,12 +11,13 @@ import {
 } from '@sydney-transit/shared';
 import { useState } from 'react';
 
-const LEAST_RADIUS_METRES = 70;
+const CLOSE_RADIUS_METRES = 70;
+const NEIGHBOURHOOD_RADIUS_METRES = 280;
 
 function around(points: Point[]): Bounds {
   const { south, west, north, east } = boundsAround(
     points[0],
-    LEAST_RADIUS_METRES
+    CLOSE_RADIUS_METRES
   );
   return boundsOf([
     ...points,
@@ -26,32 +27,53 @@ function around(points: Point[]): Bounds {
 }
 
 interface Subject {
+  zones: readonly LoadingZone[];
   selected: LoadingZone | null;
   destination: Point | null;
   best: LoadingZone[];
-  /** Changes when the driver asks something new, but not as time or they move. */
+  /** The driver, when they are in the CBD. */
+  me: Point | null;
+  /** Changes when the driver asks something new, but not as time passes or they move. */
   question: unknown;
 }
 
+interface Camera {
+  frame: Bounds;
+  showAll: () => void;
+}
+
 export function useZoneCamera({
+  zones,
   selected,
   destination,
   best,
+  me,
   question,
-}: Subject): Bounds {
-  const answerable = destination !== null && isInCbd(destination);
-  const asked = [selected?.id, question, answerable, best.length > 0];
-  const [camera, setCamera] = useState({
+}: Subject): Camera {
+  const extent = (): Bounds =>
+    zones.length > 0 ? boundsOf(zones.map(zoneCentre)) : CBD_BOUNDS;
+  const asked = [question, zones.length > 0, !destination && me !== null];
+  const [last, setLast] = useState({
     asked: [] as unknown[],
+    selectedId: selected?.id,
     frame: CBD_BOUNDS,
   });
-  if (asked.every((part, index) => part === camera.asked[index]))
-    return camera.frame;
+  const isNewQuestion = asked.some((part, index) => part !== last.asked[index]);
 
-  // Closing a zone that was tapped while browsing leaves the map where it is.
-  let frame = question === camera.asked[1] ? camera.frame : { ...CBD_BOUNDS };
-  if (selected) frame = around([zoneCentre(selected)]);
-  else if (answerable) frame = around([destination, ...best.map(zoneCentre)]);
-  setCamera({ asked, frame });
-  return frame;
+  const frameNow = (): Bounds => {
+    if (selected) return around([zoneCentre(selected)]);
+    if (destination)
+      return isInCbd(destination)
+        ? around([destination, ...best.map(zoneCentre)])
+        : extent();
+    // Closing a zone that was tapped while browsing leaves the map where it is.
+    if (!isNewQuestion) return last.frame;
+    return me ? boundsAround(me, NEIGHBOURHOOD_RADIUS_METRES) : extent();
+  };
+  if (isNewQuestion || selected?.id !== last.selectedId)
+    setLast({ asked, selectedId: selected?.id, frame: frameNow() });
+  return {
+    frame: last.frame,
+    showAll: () => setLast({ ...last, frame: extent() }),
+  };
 }

@@ -8,6 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { createPortal } from 'react-dom';
+import { View } from 'react-native';
 import { GLIDE_MS, type MapMarkerProps } from '../types';
 import { MapContext } from './shapes';
 
@@ -33,6 +34,7 @@ export function MapMarker({
   label,
   onPress,
   glides,
+  stands,
   layer = 0,
   testID,
   children,
@@ -75,7 +77,15 @@ export function MapMarker({
   }, [element, isButton, label, layer, testID]);
 
   return createPortal(
-    <div style={{ pointerEvents: 'none' }}>{children}</div>,
+    <div
+      style={{
+        pointerEvents: 'none',
+        translate: stands ? '0 -50%' : undefined,
+      }}
+    >
+      {' '}
+      <View>{children}</View>
+    </div>,
     element
   );
 }
