@@ -35,24 +35,8 @@ function isSameKerb(pair: Pair, removedIds: Set<string>): boolean {
 }
 
 /** Made from the kerb itself, so that it can never come to name another. */
-function newId({
-  polygon,
-  side,
-  weekday,
-  weekend,
-  street,
-  spaces,
-  crossStreets,
-}: Kerb): string {
-  const content = [
-    polygon,
-    side,
-    weekday,
-    weekend,
-    street,
-    spaces,
-    crossStreets,
-  ];
+function newId(kerb: Kerb): string {
+  const content = { ...kerb, id: null, date: null };
   const digest = createHash('sha256')
     .update(JSON.stringify(content))
     .digest('hex');
