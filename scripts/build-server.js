@@ -1,14 +1,16 @@
 // Bundles the program and its worker scripts into dist/, or the folder given.
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { licencesOf } from './licences.js';
 
 const source = 'packages/server/src';
+const outdir = process.argv[2] ?? 'dist';
 const workers = readdirSync(`${source}/workers`).filter(file =>
   file.endsWith('.ts')
 );
 
-await build({
+const { metafile } = await build({
   entryPoints: [
     { in: `${source}/cli.ts`, out: 'cli' },
     ...workers.map(file => ({
@@ -16,7 +18,8 @@ await build({
       out: `${path.parse(file).name}.worker`,
     })),
   ],
-  outdir: process.argv[2] ?? 'dist',
+  outdir,
+  metafile: true,
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -29,3 +32,8 @@ await build({
   define: { __filename: 'import.meta.filename' },
   logLevel: 'warning',
 });
+
+writeFileSync(
+  path.join(outdir, 'LICENCES.md'),
+  licencesOf(Object.keys(metafile.inputs))
+);

@@ -27,6 +27,7 @@ export default defineConfig({
   build: {
     outDir: path.join(import.meta.dirname, '../../dist/preview'),
     emptyOutDir: true,
+    license: { fileName: 'LICENCES.md' },
     chunkSizeWarningLimit: 3000,
   },
 });
