@@ -16,6 +16,7 @@ describe('times', () => {
       'A 08:00, B 08:10/08:12, C 08:20',
       'A 08:00, B 08:10/08:12, C 08:20',
     ],
+    ['a trip of two days', 'A 08:00, B 56:00', 'A 08:00, B 56:00'],
     ['hours past 24', 'A 23:50, B 27:39', 'A 23:50, B 27:39'],
     [
       'a clock that wraps at midnight',

@@ -1,7 +1,7 @@
 // Opens a zip file and streams its entries without unpacking them to disk.
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { InputError, messageOf } from '../../errors';
 
@@ -20,10 +20,28 @@ export interface Zip {
   close(): void;
 }
 
+const STORED = 0;
+const CHUNK_BYTES = 128 * 1024;
 const MAX_ENTRIES = 10_000;
 const NOT_CONTENT = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
 
 const open = promisify<string, yauzl.Options, ZipFile>(yauzl.open);
+
+/** Inflated here, because yauzl's own pieces are too small to be quick. */
+async function streamOf(zip: ZipFile, entry: Entry): Promise<Readable> {
+  if (!entry.canDecodeFileData())
+    throw new Error('it has a password or an unusual compression');
+  const stored = await promisify<Entry, yauzl.ZipFileOptions, Readable>(
+    zip.openReadStream.bind(zip)
+  )(entry, { decodeFileData: false });
+  if (entry.compressionMethod === STORED) return stored;
+  // A failure in the pipeline surfaces as the result is read.
+  return pipeline(
+    stored,
+    createInflateRaw({ chunkSize: CHUNK_BYTES }),
+    () => {}
+  );
+}
 
 async function* chunksOf(
   file: string,
@@ -31,11 +49,13 @@ async function* chunksOf(
   entry: Entry
 ): AsyncGenerator<Buffer> {
   try {
-    const stream = await promisify<Entry, Readable>(
-      zip.openReadStream.bind(zip)
-    )(entry);
-    let checksum = 0;
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
+    let [checksum, size] = [0, 0];
+    for await (const chunk of (await streamOf(
+      zip,
+      entry
+    )) as AsyncIterable<Buffer>) {
+      if ((size += chunk.length) > entry.uncompressedSize)
+        throw new Error('it is larger than it claims');
       checksum = crc32(chunk, checksum);
       yield chunk;
     }

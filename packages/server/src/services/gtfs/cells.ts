@@ -9,6 +9,7 @@ export const NO_TIME = -0x8000_0000;
 const MAX_HOURS = 240;
 const MAX_WHOLE = 0x7fff_ffff;
 const QUOTED_LENGTH = 60;
+const COLON = ':'.charCodeAt(0);
 const ZERO = '0'.charCodeAt(0);
 
 export const quoted = (text: string): string =>
@@ -32,6 +33,12 @@ function digitsIn(text: string, from: number, to: number): number {
   return value;
 }
 
+function sixtiethsAfter(text: string, colon: number): number {
+  return text.charCodeAt(colon) === COLON
+    ? digitsIn(text, colon + 1, colon + 3)
+    : NaN;
+}
+
 export function idIn<Column extends string>(
   row: TableRow<Column>,
   column: Column
@@ -51,6 +58,8 @@ export function wholeNumberIn<Column extends string>(
   if (text === '' && ifBlank !== undefined) return ifBlank;
   const value = digitsIn(text, 0, text.length);
   if (value <= MAX_WHOLE) return value;
+  // Data tools write "1.0" in a column that has blanks.
+  if (/^\d{1,9}\.0+$/.test(text)) return Number(text);
   throw badCell(row, column, 'is not a whole number');
 }
 
@@ -61,15 +70,12 @@ export function timeIn<Column extends string>(
 ): number {
   const text = row.text(column);
   if (text === '') return NO_TIME;
-  const colon = text.indexOf(':');
+  const hasSeconds =
+    text.length > 6 && text.charCodeAt(text.length - 6) === COLON;
+  const colon = text.length - (hasSeconds ? 6 : 3);
   const hours = digitsIn(text, 0, colon);
-  const minutes = digitsIn(text, colon + 1, colon + 3);
-  const seconds =
-    text.length === colon + 3
-      ? 0
-      : text.length === colon + 6 && text[colon + 3] === ':'
-        ? digitsIn(text, colon + 4, colon + 6)
-        : NaN;
+  const minutes = sixtiethsAfter(text, colon);
+  const seconds = hasSeconds ? sixtiethsAfter(text, colon + 3) : 0;
   if (hours < MAX_HOURS && minutes < 60 && seconds < 60)
     return hours * 3600 + minutes * 60 + seconds;
   throw badCell(row, column, 'is not a time such as 08:05:00');

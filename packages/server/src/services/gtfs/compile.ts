@@ -23,7 +23,8 @@ export interface CompiledNetwork extends Network {
   headsigns: string[];
   shapes: string[];
   successors: Map<number, number[]>;
-  timings: Int32Array;
+  /** The bulk of a network, so narrow unless a trip lasts over 18 hours. */
+  timings: Uint16Array | Int32Array;
 
   patternRoute: Int32Array;
   patternCallCount: Int32Array;
@@ -74,6 +75,11 @@ function patternColumns({ patterns, trips }: Schedule): PatternColumns {
   return columns;
 }
 
+function narrowed(values: Int32Array): Uint16Array | Int32Array {
+  for (let i = 0; i < values.length; i++) if (values[i] > 0xffff) return values;
+  return new Uint16Array(values);
+}
+
 export async function compileFeed(
   feed: FeedReader,
   name: string,
@@ -117,7 +123,7 @@ export async function compileFeed(
     headsigns: schedule.headsigns.texts,
     shapes: shapes.list,
     successors: findSuccessors(trips, stops.list, links),
-    timings: schedule.timings.items.view(),
+    timings: narrowed(schedule.timings.items.view()),
     ...patternColumns(schedule),
     tripId: trips.map(({ source }) => source.id),
     tripService: column(({ source }) => source.service),

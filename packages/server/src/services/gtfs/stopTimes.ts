@@ -33,7 +33,7 @@ const COLUMNS = {
 } as const;
 type Row = TableRow<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
 
-const NOT_AVAILABLE = '1';
+const NOT_AVAILABLE = 1;
 const STRETCH_SIZE = 5;
 
 export class StopTimes {
@@ -118,8 +118,10 @@ export class StopTimes {
     const headsign = row.text('stop_headsign');
     this.calls.push(stop);
     this.calls.push(
-      (row.text('pickup_type') === NOT_AVAILABLE ? 0 : CAN_BOARD) |
-        (row.text('drop_off_type') === NOT_AVAILABLE ? 0 : CAN_ALIGHT)
+      (wholeNumberIn(row, 'pickup_type', 0) === NOT_AVAILABLE ? 0 : CAN_BOARD) |
+        (wholeNumberIn(row, 'drop_off_type', 0) === NOT_AVAILABLE
+          ? 0
+          : CAN_ALIGHT)
     );
     this.calls.push(wholeNumberIn(row, 'stop_sequence'));
     this.calls.push(headsign === '' ? NONE : this.headsigns.add(headsign));

@@ -17,7 +17,7 @@ type KeyOf<Value> = {
     ? Key
     : never;
 }[keyof CompiledNetwork];
-type ColumnName = KeyOf<Int32Array>;
+type ColumnName = KeyOf<Int32Array | Uint16Array>;
 type ListName = KeyOf<{ length: number }>;
 
 /** Turns a value of one network into the merged timetable's. */

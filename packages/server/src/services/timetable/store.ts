@@ -1,5 +1,8 @@
 // Holds the timetable in use, and swaps in a new one when its files change.
 import { once } from 'node:events';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+import { SECOND } from '@sydney-transit/shared';
 import type { Logger } from 'pino';
 import { messageOf } from '../../errors';
 import { startWorker } from '../startWorker';
@@ -11,6 +14,9 @@ import { Timetable } from './timetable';
 /** Less than this loads sooner than a thread starts. */
 const MAX_INLINE_BYTES = 1024 * 1024;
 
+/** Time for the requests and threads that hold the old timetable to end. */
+const RELEASE_DELAY = 2 * SECOND;
+
 export interface Edition {
   timetable: Timetable;
   stops: StopFinder;
@@ -19,9 +25,21 @@ export interface Edition {
 async function load(files: NetworkFile[]): Promise<Loaded> {
   const bytes = files.reduce((sum, file) => sum + file.size, 0);
   if (bytes <= MAX_INLINE_BYTES) return loadNetworks(files);
-  const worker = startWorker('loadTimetable', { workerData: files });
+  const worker = startWorker('loadTimetable', {
+    workerData: files,
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  });
   const [loaded] = (await once(worker, 'message')) as [Loaded];
   return loaded;
+}
+
+/**
+ * V8 does not count shared memory when it decides to collect, so a quiet server
+ * would otherwise keep every timetable that it had ever used.
+ */
+function releaseOldTimetables(): void {
+  setFlagsFromString('--expose-gc');
+  (runInNewContext('gc') as () => void)();
 }
 
 export class TimetableStore {
@@ -61,6 +79,7 @@ export class TimetableStore {
     this.problems = problems;
     for (const problem of problems) this.log.error(problem);
     if (!contents) return;
+    if (this.edition) setTimeout(releaseOldTimetables, RELEASE_DELAY).unref();
     const timetable = new Timetable(contents.timetable);
     const stops = new StopFinder(timetable, contents.stops);
     this.edition = { timetable, stops };
