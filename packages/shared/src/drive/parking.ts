@@ -2,7 +2,7 @@
 import type { CarPark } from '../model/drive';
 import { MINUTE } from '../time/sydney';
 
-export const PARKING_LIVE_FOR_MS = 15 * MINUTE;
+const PARKING_LIVE_FOR_MS = 15 * MINUTE;
 const NEARLY_FULL_UNDER = 0.05;
 
 export type CarParkLabel = 'Full' | 'Nearly full' | 'Not live';

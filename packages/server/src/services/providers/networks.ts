@@ -1,4 +1,4 @@
-// TfNSW's networks: where each one's timetable, realtime feeds and alerts are.
+// TfNSW's networks: where each one's timetable and realtime feeds are.
 
 /** One pair of realtime feeds. All the bus contracts share a pair. */
 export interface RealtimeFeeds {
@@ -15,8 +15,6 @@ export interface Network {
   name: string;
   staticPath: string;
   realtime: RealtimeFeeds;
-  /** As in `/v2/gtfs/alerts/{alertsName}`. */
-  alertsName: string;
 }
 
 /** Every mode's alerts in one call. */
@@ -53,7 +51,6 @@ function network(
       vehiclesPath: `/${realtimeVersion}/gtfs/vehiclepos/${name}`,
       isMinor,
     },
-    alertsName: name.split('/')[0],
   };
 }
 
