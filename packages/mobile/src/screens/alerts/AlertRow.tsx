@@ -17,11 +17,9 @@ export function AlertRow({ alert, onPress }: Props): ReactElement {
     <Row testID="alert" onPress={onPress}>
       <AlertTags alert={alert} mostLines={3} />
       <Text variant="strong">{alert.title}</Text>
-      <Text variant="detail" tone="muted">
-        {formatAlertPeriod(alert, now)}
-      </Text>
+      <Text variant="detail">{formatAlertPeriod(alert, now)}</Text>
       {alert.body !== '' && (
-        <Text variant="detail" numberOfLines={2}>
+        <Text variant="detail" tone="muted" numberOfLines={2}>
           {alert.body.replace(/\s+/g, ' ')}
         </Text>
       )}

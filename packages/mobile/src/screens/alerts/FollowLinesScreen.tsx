@@ -26,6 +26,7 @@ import { useLineSearch } from '../../hooks/useAlerts';
 import { askToNotify } from '../../hooks/usePushProblem';
 import type { ScreenProps } from '../../navigation/routes';
 import { getStored, setStored, useStored } from '../../stores/stored';
+import { TOUCH_TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 function toggle(line: FollowedLine): void {

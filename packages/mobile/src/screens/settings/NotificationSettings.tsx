@@ -32,7 +32,8 @@ interface SwitchRowProps {
 }
 
 function SwitchRow({ on, onChange, ...words }: SwitchRowProps): ReactElement {
-  const { colours } = useTheme();
+  const { colours, tones } = useTheme();
+  const thumb = colours.onButton;
   return (
     <Row
       actions={
@@ -40,7 +41,9 @@ function SwitchRow({ on, onChange, ...words }: SwitchRowProps): ReactElement {
           aria-label={words.title}
           value={on}
           onValueChange={onChange}
-          trackColor={{ true: colours.accent }}
+          trackColor={{ true: colours.accent, false: tones.neutral.solid }}
+          // The browser preview takes the second of these.
+          {...{ thumbColor: thumb, activeThumbColor: thumb }}
           hitSlop={space.snug}
           style={{ marginRight: space.snug }}
         />

@@ -58,10 +58,8 @@ function Privacy(): ReactElement {
   const [confirming, setConfirming] = useState(false);
   return (
     <Section title="Privacy">
-      {PRIVACY_NOTE.map(paragraph => (
-        <Text key={paragraph} variant="detail">
-          {paragraph}
-        </Text>
+      {PRIVACY_NOTE.map(point => (
+        <Titled key={point.title} {...point} />
       ))}
       <Button
         kind="destructive"

@@ -1,23 +1,39 @@
 // The privacy note and the credits. docs/privacy.md says the same in full.
 
 export const PRIVACY_NOTE = [
-  'There is no account, advertising or analytics. Your saved places, trips, favourites and settings are stored only on this phone.',
-  "To answer you, the app sends its server a random install id with what you search for, the stops you open and the points you ask about, including your location. These travel encrypted, and the server doesn't store or log them.",
-  'While you follow lines with notifications on, the server keeps those lines under a hash of the install id. They are erased when you stop or delete your data, or after 90 days unused.',
-  'Google draws the maps, so it learns the area shown and receives device data under its own privacy policy. Directions passes the destination to your navigation app.',
+  {
+    title: 'On this phone',
+    detail:
+      'Your places, trips, favourites and settings are stored only here. There is no account or advertising.',
+  },
+  {
+    title: 'Sent to the server',
+    detail:
+      "A random install id, what you search for, the stops you open and the points you ask about, including your location. They travel encrypted, and the server doesn't store or log them.",
+  },
+  {
+    title: 'Kept by the server',
+    detail:
+      'The lines you follow, under a hash of the install id, while notifications are on. They are erased when you stop or delete your data, or after 90 days unused.',
+  },
+  {
+    title: 'Seen by others',
+    detail:
+      'Google draws the maps, so it learns the area shown and receives device data under its own privacy policy. Directions passes the destination to your navigation app.',
+  },
 ];
 
 export const CREDITS = [
   {
     title: 'Transport for NSW',
     detail:
-      'Timetables, live services, alerts, loading zones, car park counts and rest areas.',
+      'Timetables, live services, alerts, loading zones, car parks and rest areas (CC BY).',
   },
   { title: 'NSW FuelCheck', detail: 'Fuel prices.' },
   {
     title: 'City of Sydney',
     detail:
-      'Off-street car parks, and the traffic committee decisions that update loading zones. Their matching to zones is model-labelled and has not been checked on the street.',
+      'Traffic committee decisions that update loading zones. Their matching to zones is model-labelled and has not been checked on the street.',
   },
   {
     title: 'G-NAF',
