@@ -94,6 +94,21 @@ test.each([
   expect(search(job, name)[0]).toMatchObject({ name, detail });
 });
 
+test('digits that a spreadsheet grouped are one number', async () => {
+  const job = await imported(
+    'Number;Street;Suburb;Postcode;Lat;Lon\n1.234;Long Rd;Upper;2 800;-33,7;151\n'
+  );
+  expect(search(job, '1234 long rd')).toEqual([
+    {
+      kind: 'address',
+      name: '1234 Long Road',
+      detail: 'Upper 2800',
+      lat: -33.7,
+      lon: 151,
+    },
+  ]);
+});
+
 test('numbering that starts again next door is not mistaken for this street', async () => {
   const job = await imported(`number,street,suburb,lat,lon
 1,Long Road,Upper,-33.7000,151

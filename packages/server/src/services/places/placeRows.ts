@@ -54,9 +54,13 @@ function textOf(row: Row, column: Column): string {
   return text;
 }
 
-/** A spreadsheet may have saved 2000 as "2000.0" or "2,000". */
+/** A spreadsheet may have saved 2000 as "2,000", "2.000" or "2 000". */
+function ungrouped(row: Row, column: Column): string {
+  return textOf(row, column).replace(/^(\d{1,2})[,.'\s](?=\d{3}\b)/, '$1');
+}
+
 function postcodeOf(row: Row): string {
-  return /^\d{3,4}/.exec(row.text('postcode').replace(',', ''))?.[0] ?? '';
+  return /^\d{3,4}/.exec(ungrouped(row, 'postcode'))?.[0] ?? '';
 }
 
 /** The statistical area "Sydney (North) - Millers Point" is shown as "Sydney". */
@@ -66,7 +70,10 @@ function districtOf(row: Row): string {
 
 function addressInColumns(row: Row, { lat, lon }: Point): NewAddress {
   const suffix = textOf(row, 'streetSuffix');
-  const [number, last] = [textOf(row, 'number'), textOf(row, 'lastNumber')];
+  const [number, last] = [
+    ungrouped(row, 'number'),
+    ungrouped(row, 'lastNumber'),
+  ];
   if (/^\d+-[a-z]{3}$|^[a-z]{3}-\d+$/i.test(number))
     throw row.error(`the number "${number}" was turned into a date`);
   return {

@@ -50,29 +50,27 @@ export class Viewpoint {
 }
 
 /** "Central Railway Station" is "Central Station", and a corner has no order. */
-function sameNameKey({ name }: Place): string {
-  return name
-    .split(' & ')
-    .map(part => nameKey(part).replace(' railway station', ' station'))
-    .sort()
-    .join();
+function sameNameKey({ name, kind }: Place): string {
+  if (kind === 'corner') return name.split(' & ').sort().join();
+  const key = nameKey(name);
+  return kind === 'stop' || kind === 'landmark'
+    ? key.replace(/( railway)? (station|stop)$/, '')
+    : `${kind} ${key}`;
 }
 
 function repeats(result: Result, kept: Result): boolean {
   const [a, b] = [result.place, kept.place];
   const metres = distanceMetres(a, b);
-  if (metres > SAME_STREET_METRES) return false;
-  if (a.stopId && b.stopId) return false;
-  if (a.kind === 'street' && result.street === kept.street && result.street)
-    return (
-      b.kind === 'address' || a.detail === b.detail || !a.detail || !b.detail
-    );
-  if (a.approximate && result.street && result.street === kept.street)
-    return metres <= SAME_SPOT_METRES;
+  if (metres > SAME_STREET_METRES || (a.stopId && b.stopId)) return false;
+  const isWeakerAnswer =
+    a.approximate && result.street && result.street === kept.street;
+  if (isWeakerAnswer && b.kind === 'address')
+    return a.kind === 'street' || metres <= SAME_SPOT_METRES;
   if (sameNameKey(a) !== sameNameKey(b)) return false;
-  if (a.kind === 'street' && b.kind === 'street')
-    return a.detail === b.detail || !a.detail || !b.detail;
-  return metres <= SAME_SPOT_METRES;
+  // A street is listed once for each suburb that it is known to run through.
+  return a.kind === 'street'
+    ? a.detail === b.detail || !a.detail || !b.detail
+    : metres <= SAME_SPOT_METRES;
 }
 
 export function bestPlaces(results: Result[]): Place[] {

@@ -91,7 +91,7 @@ const KEPT_IN_CAPITALS =
 
 /** Tidies spacing, and gives capitals to a name that is all in one case. */
 export function displayName(text: string): string {
-  const name = text.replace(/\s+/g, ' ').trim();
+  const name = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const lower = name.toLowerCase();
   if (name !== lower && name !== name.toUpperCase()) return name;
   return lower.replace(/[\p{L}\p{N}'’]+/gu, (word, offset: number) => {
