@@ -111,9 +111,10 @@ function areasOf({ near, kind }: Scope): string[][] {
 
 function lookUpSpellings(
   spellings: Spellings[],
-  areas: string[][],
-  gazetteer: Gazetteer
+  gazetteer: Gazetteer,
+  scope: Scope
 ): Entry[] {
+  const areas = areasOf(scope);
   const firstInName = ([first, ...others]: string[]): string[] => [
     `name:${first}`,
     ...others,
@@ -125,7 +126,7 @@ function lookUpSpellings(
   const typoAreas = hits.length < HITS_PER_LOOKUP ? areas : areas.slice(-1);
   if (corrected.join() !== asTyped.join())
     hits.push(...lookUp(firstInName(corrected), typoAreas, gazetteer));
-  if (hits.length > 0 || spellings.length === 1) return hits;
+  if (hits.length > 0 || spellings.length === 1 || scope.kind) return hits;
   // The suburb may have come first: "parramatta westfield".
   return lookUp(
     [...corrected, `name:${anyOf(corrected.slice(1))}`],
@@ -143,7 +144,7 @@ export function findCandidates(
   const all = terms.map((_, index) => spellingsOf(terms, index, gazetteer));
   const needed = all.filter(({ term }) => !term.isOptional);
   const find = (spellings: Spellings[]): Entry[] =>
-    lookUpSpellings(spellings, areasOf(scope), gazetteer);
+    lookUpSpellings(spellings, gazetteer, scope);
   const hits = find(needed);
   if (hits.length >= HITS_PER_LOOKUP && needed.length < all.length)
     hits.push(...find(all));

@@ -43,11 +43,10 @@ export class Gazetteer {
 
   /** The commonest words with one of these skeletons, or that begin with one. */
   wordsShaped(skeletons: Iterable<string>, orBeginning: boolean): string[] {
+    const fits = orBeginning ? "BETWEEN value AND value || '~'" : '= value';
     return this.words(
-      `SELECT DISTINCT word FROM json_each(?) CROSS JOIN words
-       ON skeleton BETWEEN value AND value || ?`,
-      JSON.stringify([...skeletons]),
-      orBeginning ? '~' : ''
+      `SELECT DISTINCT word FROM json_each(?) CROSS JOIN words ON skeleton ${fits}`,
+      JSON.stringify([...skeletons])
     );
   }
 

@@ -3,12 +3,11 @@ import {
   distanceMetres,
   isInCbd,
   SYDNEY_CENTRE,
-  type Bounds,
   type Place,
   type Point,
 } from '@sydney-transit/shared';
-import type { NewEntry } from './entry';
-import { metresToBounds, pointBounds } from './geometry';
+import type { Entry, NewEntry } from './entry';
+import { metresToBounds } from './geometry';
 import { nameKey } from './words';
 
 export interface Result {
@@ -34,11 +33,11 @@ export class Viewpoint {
   }
 
   /** Distance counts for less the better known a place is. */
-  pointsFor(entry: NewEntry & Partial<Bounds>): number {
-    const metres = metresToBounds(this.point, {
-      ...pointBounds(entry),
-      ...entry,
-    });
+  pointsFor(entry: Entry | NewEntry): number {
+    const metres =
+      'south' in entry
+        ? metresToBounds(this.point, entry)
+        : distanceMetres(this.point, entry);
     const remoteness =
       (1 - 0.8 * entry.prominence) * Math.log2(1 + metres / 1000);
     return (

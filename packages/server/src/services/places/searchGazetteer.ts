@@ -7,6 +7,7 @@ import { findHouseNumber } from './houseNumbers';
 import type { Query, Term } from './query';
 import type { Result, Viewpoint } from './ranking';
 import { textScore } from './textMatch';
+import { isStreetType } from './words';
 
 const STREETS_TRIED = 16;
 const POINTS = { exact: 14, estimated: 8, streetOnly: -4, corner: 10 };
@@ -84,7 +85,8 @@ export function searchGazetteer(query: Query, search: Search): Result[] {
     ...addressResults(query, search),
     ...cornerResults(query, search),
   ];
-  return results.some(({ place }) => place.kind !== 'street')
-    ? results
-    : [...results, ...nameResults(query, search)];
+  const isSettled =
+    results.some(({ place }) => place.kind !== 'street') ||
+    query.address?.terms.slice(1).some(term => isStreetType(term.text));
+  return isSettled ? results : [...results, ...nameResults(query, search)];
 }
