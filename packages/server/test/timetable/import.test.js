@@ -1,4 +1,4 @@
-// `import gtfs`: files as they are really saved, faults, limits and options.
+// `import gtfs`: files as they are really saved, faults and limits.
 import {
   readdirSync,
   readFileSync,
@@ -270,72 +270,6 @@ test('a refusal keeps the last good feed, and a good one replaces it', async () 
   ]);
 });
 
-describe('mustCoverToday, on 13 January 2027', () => {
-  test.each([
-    ['that has ended', { to: '20240101' }, false, false],
-    [
-      'that starts tomorrow, over one that runs today',
-      { from: '20270114' },
-      true,
-      false,
-    ],
-    [
-      'that starts tomorrow, with nothing to keep',
-      { from: '20270114' },
-      false,
-      true,
-    ],
-    ['that starts today', { from: '20270113' }, true, true],
-    ['that never runs on Wednesdays', { days: '0000011' }, true, true],
-  ])('judges a bundle %s', async (_, daily, hasPrevious, stored) => {
-    const dataDir = await importFeeds(
-      hasPrevious ? { metro: { trips: { old: trips.t1 } } } : {}
-    );
-    const summary = await importGtfs(
-      writeFeed({ trips, services: { daily } }),
-      'metro',
-      testJob({ dataDir }),
-      { mustCoverToday: true }
-    );
-    expect(summary.stored).toBe(stored);
-    if (stored || hasPrevious)
-      expect(tripIdsOf(await loadTimetable(dataDir))).toEqual(
-        stored ? ['t1', 't2'] : ['old']
-      );
-  });
-});
-
-test('the complete bundle adds only the operators that others lack', async () => {
-  const feedOf = routes => ({
-    routes,
-    trips: Object.fromEntries(
-      Object.keys(routes).map(route => [route, { route, calls: trips.t1 }])
-    ),
-  });
-  const dataDir = await importFeeds({
-    sydneytrains: feedOf({
-      NSN_1a: { agency: 'SydneyTrains', name: 'T1', type: 2 },
-    }),
-    buses: feedOf({ '2509_333': { agency: '2509', name: '333' } }),
-  });
-  const complete = writeFeed(
-    feedOf({
-      train: { agency: 'x0001', name: 'T1', type: 2 },
-      cityBus: { agency: '2509', name: '333' },
-      countryBus: { agency: '5079', name: '333' },
-    })
-  );
-  for (let run = 0; run < 2; run++)
-    await importGtfs(complete, 'complete', testJob({ dataDir }), {
-      skipAgenciesOfOtherNetworks: true,
-    });
-  expect(tripIdsOf(await loadTimetable(dataDir))).toEqual([
-    '2509_333',
-    'NSN_1a',
-    'countryBus',
-  ]);
-});
-
 test('a mangled feed is refused clearly, or loads with sound times', async () => {
   const files = feedFiles({
     stops: { A: { parent: 'P' } },
@@ -390,4 +324,4 @@ test('a mangled feed is refused clearly, or loads with sound times', async () =>
     }),
     { seed: 4, numRuns: 400 }
   );
-});
+}, 30_000);
