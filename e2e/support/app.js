@@ -85,3 +85,41 @@ export async function choosePlace(page, text, name = text) {
     .fill(text);
   await rows(page, 'place').filter({ hasText: name }).first().click();
 }
+
+export async function openBoard(page, name) {
+  await openTab(page, 'Boards');
+  await page.getByRole('textbox', { name: 'Station or stop' }).fill(name);
+  await rows(page, 'stop').filter({ hasText: name }).first().click();
+  await rows(page, 'departure').first().waitFor();
+}
+
+/** Presses the map, `x` and `y` points from its top left corner. */
+export async function pressMap(page, x, y, { long = false } = {}) {
+  await rows(page, 'map')
+    .locator('canvas')
+    .click({ position: { x, y }, delay: long ? 900 : 0, force: true });
+}
+
+/** The text of each row, from the top down: a recycling list's page order is not its screen order. */
+export function textsOf(page, testId) {
+  return rows(page, testId).evaluateAll(elements =>
+    elements
+      .toSorted(
+        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top
+      )
+      .map(element => element.innerText.replace(/\s+/g, ' '))
+  );
+}
+
+/** Starts the app afresh with no signal. A phone has its own code, so the page's files still load. */
+export async function restartOffline(page) {
+  await page.context().setOffline(false);
+  await page.route(
+    url => !url.pathname.startsWith('/app/'),
+    route => route.abort()
+  );
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false })
+  );
+  await page.reload();
+}

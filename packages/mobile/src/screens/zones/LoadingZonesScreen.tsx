@@ -92,7 +92,10 @@ export function LoadingZonesScreen({
     (zone: LoadingZone | null) => setSelectedId(zone?.id ?? null),
     []
   );
-  usePreventRemove(selected !== null, () => select(null));
+  // Going back closes an open zone first; a press on the tab leaves outright.
+  usePreventRemove(selected !== null, ({ data: { action } }) =>
+    action.type === 'POP_TO_TOP' ? navigation.dispatch(action) : select(null)
+  );
 
   const head = (destination: Destination | null): void => {
     useZoneSearchForm.setState({ destination });
