@@ -1,7 +1,7 @@
 // The rows of a departure board, and the one that a favourite bus opens.
 import type { FavouriteBus } from '../model/personal';
 import type { Departure } from '../model/transit';
-import { expectedAt } from './delay';
+import { expectedAt, withoutEstimate } from './delay';
 
 export const BOARD_ROWS = 20;
 
@@ -17,7 +17,7 @@ export function byExpectedTime(a: Departure, b: Departure): number {
  */
 export function asScheduled(rows: readonly Departure[]): Departure[] {
   return rows
-    .map(row => ({ ...row, estimatedTime: null, realtime: false }))
+    .map(row => ({ ...withoutEstimate(row), realtime: false }))
     .sort(byExpectedTime);
 }
 

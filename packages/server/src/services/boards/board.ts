@@ -2,6 +2,7 @@
 import {
   BOARD_ROWS,
   DAY,
+  HOUR,
   MINUTE,
   SECOND,
   isSameSign,
@@ -29,8 +30,8 @@ import {
   type PlannedDeparture,
 } from './plannedDepartures';
 
-/** Far enough for a coach that runs once a week. */
-const DAYS_AHEAD = 7;
+/** An hour fills a busy board cheaply; a week finds the rarest coach. */
+const HORIZONS_MS = [HOUR, 7 * DAY];
 /** An overnight train still calls two service days after it set out. */
 const DAYS_BEHIND = 2;
 const MOST_EARLY_MS = 20 * MINUTE;
@@ -52,13 +53,13 @@ class Rows {
 
   constructor(
     private readonly timetable: Timetable,
-    private readonly query: BoardQuery
+    private readonly query: BoardQuery,
+    private readonly horizon: number
   ) {}
 
   /** Nothing expected after this can get onto the board. */
   get cutOff(): number {
-    const horizon = this.query.now + DAYS_AHEAD * DAY;
-    return this.kept[BOARD_ROWS - 1]?.expectedAt ?? horizon;
+    return this.kept[BOARD_ROWS - 1]?.expectedAt ?? this.horizon;
   }
 
   offer(run: Run, position: number): void {
@@ -115,21 +116,23 @@ function offerRerouted(rows: Rows, live: LiveTimes, stops: StopIndex[]): void {
   }
 }
 
-function findRows(
+function rowsUntil(
   timetable: Timetable,
   live: LiveTimes,
-  query: BoardQuery
+  query: BoardQuery,
+  horizon: number
 ): Row[] {
   const { stop, now, routeName } = query;
-  const rows = new Rows(timetable, query);
+  const rows = new Rows(timetable, query, horizon);
   offerRerouted(rows, live, timetable.stopsWithin(stop));
 
   const points = boardingPoints(timetable, stop).filter(
     ({ route }) => !routeName || isSameSign(route.name, routeName)
   );
-  const from = now - LONGEST_DELAY_SECONDS * SECOND;
-  const today = toWallTime(now).day;
-  for (let day = today - DAYS_BEHIND; day <= today + DAYS_AHEAD; day++) {
+  const from =
+    live.feeds.length > 0 ? now - LONGEST_DELAY_SECONDS * SECOND : now;
+  const lastDay = toWallTime(horizon + HOUR).day;
+  for (let day = toWallTime(now).day - DAYS_BEHIND; day <= lastDay; day++) {
     const until = rows.cutOff + MOST_EARLY_MS;
     const departures = plannedDepartures(timetable, points, day, from, until);
     for (const planned of departures) {
@@ -144,6 +147,19 @@ function findRows(
     }
   }
   return rows.kept;
+}
+
+function findRows(
+  timetable: Timetable,
+  live: LiveTimes,
+  query: BoardQuery
+): Row[] {
+  let rows: Row[] = [];
+  for (const ahead of HORIZONS_MS) {
+    rows = rowsUntil(timetable, live, query, query.now + ahead);
+    if (rows.length === BOARD_ROWS) break;
+  }
+  return rows;
 }
 
 function describeRow(timetable: Timetable, { run, position }: Row): Departure {

@@ -28,10 +28,20 @@ const LAYERS: {
   ) => Snapshots[Kind];
 } = { tripUpdates: layTripUpdates, vehicles: layVehicles };
 
+/** An index remembers stop ids, so it is kept as long as its timetable. */
+const indexes = new WeakMap<Timetable, Map<string, FeedIndex>>();
+
+function indexOf(timetable: Timetable, feedName: string): FeedIndex {
+  const byFeed = indexes.get(timetable) ?? new Map<string, FeedIndex>();
+  const index = byFeed.get(feedName) ?? new FeedIndex(timetable, feedName);
+  indexes.set(timetable, byFeed.set(feedName, index));
+  return index;
+}
+
 /** Throws on garbage. */
 export function layFeed<Kind extends FeedKind>(
   timetable: Timetable,
   { kind, feedName, bytes, producedAt }: RawFeed<Kind>
 ): Snapshots[Kind] {
-  return LAYERS[kind](new FeedIndex(timetable, feedName), bytes, producedAt);
+  return LAYERS[kind](indexOf(timetable, feedName), bytes, producedAt);
 }

@@ -1,5 +1,5 @@
 // Joins a feed of vehicle positions to the timetable, as one snapshot.
-import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { HOUR, MINUTE, toWallTime } from '@sydney-transit/shared';
 import {
   indexTexts,
@@ -60,8 +60,7 @@ function hasPosition({ lat, lon }: VehicleReport): boolean {
 
 /** The same for a trip in every copy of the feed, so that markers stay. */
 function rankOf(tripId: string, isBus: boolean): number {
-  const draw = createHash('sha256').update(tripId).digest().readUInt32BE();
-  return isBus ? draw * BUS_HANDICAP : draw;
+  return crc32(tripId) * (isBus ? BUS_HANDICAP : 1);
 }
 
 function place(

@@ -12,6 +12,9 @@ import {
 /** A few milliseconds' work, which should not queue behind the bus feed. */
 const SMALL_FEED_BYTES = 128 * 1024;
 
+/** Each entity is garbage at once, so a larger nursery only costs memory. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8 };
+
 interface Thread {
   timetable: Timetable;
   worker: Worker;
@@ -45,7 +48,10 @@ export class LayingThread {
   }
 
   private start(timetable: Timetable): Thread {
-    const worker = startWorker('realtime', { workerData: timetable.data });
+    const worker = startWorker('realtime', {
+      workerData: timetable.data,
+      resourceLimits: RESOURCE_LIMITS,
+    });
     const thread: Thread = { timetable, worker, waiting: [] };
     const abandon = (): void => {
       if (this.thread === thread) this.thread = null;
