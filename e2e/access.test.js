@@ -34,11 +34,11 @@ async function faultsOnScreen(page) {
     );
     const small = [...controls]
       .filter(control => control.checkVisibility({ visibilityProperty: true }))
-      // Markers repeat what the sheet lists, and the sheet's handle has slop on a phone.
+      // Each of these repeats a full-sized row, or has slop around it on a phone.
       .filter(
         control =>
           !control.matches(
-            '.maplibregl-marker, [aria-label="Expand the sheet"], [aria-label="Show the map"]'
+            '.maplibregl-marker, [role=switch], [aria-label="Expand the sheet"], [aria-label="Show the map"]'
           )
       )
       .filter(

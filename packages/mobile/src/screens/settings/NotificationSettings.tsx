@@ -36,6 +36,9 @@ function SwitchRow({ on, onChange, ...words }: SwitchRowProps): ReactElement {
   const thumb = colours.onButton;
   return (
     <Row
+      role="checkbox"
+      selected={on}
+      onPress={() => onChange(!on)}
       actions={
         <Switch
           aria-label={words.title}
@@ -44,7 +47,6 @@ function SwitchRow({ on, onChange, ...words }: SwitchRowProps): ReactElement {
           trackColor={{ true: colours.accent, false: tones.neutral.solid }}
           // The browser preview takes the second of these.
           {...{ thumbColor: thumb, activeThumbColor: thumb }}
-          hitSlop={space.snug}
           style={{ marginRight: space.snug }}
         />
       }
