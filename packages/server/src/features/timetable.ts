@@ -28,8 +28,6 @@ export interface TimetableFeature extends Feature {
   refresh(): Promise<void>;
   /** Best first, and empty with no timetable. */
   searchStops(query: string, near?: Point): Stop[];
-  /** Nearest first, and empty with no timetable. */
-  nearbyStops(point: Point, limit: number, maxMetres?: number): Stop[];
 }
 
 const isoDate = (day: number): string => toIso(day * DAY).slice(0, 10);
@@ -60,8 +58,6 @@ export async function openTimetable({
     refresh: () => store.refresh(),
     searchStops: (query, near) =>
       store.edition?.stops.search(query, near) ?? [],
-    nearbyStops: (point, limit, maxMetres) =>
-      store.edition?.stops.nearby(point, limit, maxMetres) ?? [],
     health: () => ({
       timetables: (store.edition?.timetable.networks ?? []).map(network => ({
         network: network.name,

@@ -41,9 +41,9 @@ export class StopFinder {
   }
 
   /** Nearest first. */
-  nearby(point: Point, limit: number, maxMetres = Infinity): Stop[] {
-    return around(this.tree, point.lon, point.lat, limit, maxMetres / 1000).map(
-      entry => this.describe(entry, point)
+  nearby(point: Point, limit: number): Stop[] {
+    return around(this.tree, point.lon, point.lat, limit).map(entry =>
+      this.describe(entry, point)
     );
   }
 
