@@ -7,7 +7,7 @@ export const BOARD_ROWS = 20;
 
 export type SignedRoute = Pick<FavouriteBus, 'routeName' | 'headsign'>;
 
-export function byExpectedTime(a: Departure, b: Departure): number {
+function byExpectedTime(a: Departure, b: Departure): number {
   return expectedAt(a) - expectedAt(b);
 }
 
