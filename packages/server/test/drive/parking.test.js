@@ -45,7 +45,7 @@ const GARAGE = 'F1,Acme,Café Tower,2.1,94,-33.86,151.21,Valet only,1/09/2016';
 
 function garageFile(...rows) {
   const file = path.join(scratchDir(), 'garages.csv');
-  writeFileSync(file, [HEADER, ...rows].join('\r\n'), 'latin1');
+  writeFileSync(file, [HEADER, ...rows].join('\r\n'));
   return file;
 }
 

@@ -66,9 +66,15 @@ describe('the same rows come from a file', () => {
     expect(await read(content)).toEqual(ROWS);
   });
 
-  test('in a stated encoding', async () => {
-    const bytes = Buffer.from(CLEAN, 'latin1');
-    expect(await read(bytes, { encoding: 'windows-1252' })).toEqual(ROWS);
+  test('with a stray byte in a column that is not read', async () => {
+    const bytes = Buffer.concat([
+      Buffer.from(
+        'name;bays;lat;lon;phone\nCafé, rear;1200;-33.865;151.209;02'
+      ),
+      Buffer.of(0xa0),
+      Buffer.from('9\nDock;;-33.87;151.2;'),
+    ]);
+    expect(await read(bytes)).toEqual(ROWS);
   });
 });
 
@@ -92,7 +98,7 @@ test.each([
   ['row 2: 6 cells under 4 headings', `${HEADER}Dock,1,-33,8,151,2`],
   ['row 2: a quote is misplaced', `${HEADER}"Dock,1,-33.8,151.2\nBay,1,2,3`],
   ['row 2: the row is too long', `${HEADER}"${'x'.repeat(900_000)}`],
-  ['not UTF-8 text', Buffer.from(CLEAN, 'latin1')],
+  ['row 2: site_name is not UTF-8 text', Buffer.from(CLEAN, 'latin1')],
   ['the gzip data is cut short', gzipSync(CLEAN).subarray(0, 40)],
   ['the limit of 4 MB', gzipSync(CLEAN + `${' '.repeat(999)}\n`.repeat(5000))],
 ])('a broken file is refused: %s', async (cause, content) => {

@@ -70,6 +70,6 @@ export function findHeader<Column extends string>(
     need.map(column => `"${columns[column][0]}"`).join(' or ')
   );
   throw new InputError(
-    `${file}: the header row has no column ${names.join(', and no column ')}`
+    `${file}: the header row has no column ${names.join(', and no column ')}; the file must be a UTF-8 CSV`
   );
 }

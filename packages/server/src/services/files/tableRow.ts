@@ -9,6 +9,8 @@ const AUSTRALIA: Bounds = { south: -56, west: 96, north: -9, east: 169 };
 const PLAIN_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const QUOTED_LENGTH = 40;
+/** Refused only in a cell that is read: TfNSW's garage file has one in a phone number. */
+const UNDECODED = '\ufffd';
 
 export class TableRow<Column extends string> {
   constructor(
@@ -27,7 +29,13 @@ export class TableRow<Column extends string> {
   /** Trimmed; empty for a blank cell or an absent column. */
   text(column: Column): string {
     const position = this.header.positions[column];
-    return position === undefined ? '' : (this.cells[position]?.trim() ?? '');
+    const text =
+      position === undefined ? '' : (this.cells[position]?.trim() ?? '');
+    if (text.includes(UNDECODED))
+      throw this.error(
+        `${this.heading(column)} is not UTF-8 text; save the file as "CSV UTF-8"`
+      );
+    return text;
   }
 
   /** Null when blank. "1,200" is 1200 in a comma file, and 1.2 in any other. */

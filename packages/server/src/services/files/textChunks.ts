@@ -1,4 +1,4 @@
-// Streams a text file, plain or gzipped, with every line ending as LF.
+// Streams a UTF-8 file, plain or gzipped, with every line ending as LF.
 import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
@@ -6,8 +6,6 @@ import { InputError, messageOf } from '../../errors';
 import type { Progress } from '../../jobs/job';
 
 export interface TextOptions {
-  /** A WHATWG label such as `windows-1252`. UTF-8 unless stated. */
-  encoding?: string;
   /** Counted after unzipping. */
   maxMegabytes: number;
   /** Updated with bytes read. The caller finishes it. */
@@ -24,8 +22,6 @@ const CAUSES: Record<string, string> = {
   EACCES: 'no permission to read it',
   Z_BUF_ERROR: 'the gzip data is cut short',
   Z_DATA_ERROR: 'the gzip data is damaged',
-  ERR_ENCODING_INVALID_ENCODED_DATA:
-    'this is not UTF-8 text; unzip it, or save it as "CSV UTF-8"',
 };
 
 async function* byteChunks(
@@ -61,7 +57,7 @@ export async function* textChunks(
   file: string,
   options: TextOptions
 ): AsyncGenerator<string> {
-  const decoder = new TextDecoder(options.encoding, { fatal: true });
+  const decoder = new TextDecoder();
   let handle: FileHandle | undefined;
   try {
     handle = await open(file);

@@ -114,7 +114,6 @@ export async function readGarages(file: string): Promise<CarPark[]> {
       columns: COLUMNS,
       required: ['id', 'building', 'bays', 'lat', 'lon', 'surveyed'],
       // As TfNSW publishes it.
-      encoding: 'windows-1252',
       maxMegabytes: 5,
     },
     garageOf
