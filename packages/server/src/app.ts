@@ -1,51 +1,59 @@
 // Builds the Express app around a backend's endpoints. It does not listen.
-import compression from 'compression';
-import express, { type Express } from 'express';
-import helmet from 'helmet';
+import express, { type Express, type RequestHandler } from 'express';
 import type { Backend } from './backend';
-import { notFound } from './errors';
-import { MAX_BODY_BYTES, errorReplies } from './http/errorReplies';
+import { ApiError, notFound } from './errors';
+import type { Endpoint } from './http/endpoint';
+import { errorReplies } from './http/errorReplies';
+import {
+  commonHeaders,
+  securityHeaders,
+  sizeLimits,
+} from './http/everyRequest';
 import { handlerFor } from './http/handler';
 import { describeApi } from './http/openApi';
-import { rateLimits } from './http/rateLimits';
+import { RateLimits } from './http/rateLimits';
+import { SharedBody } from './http/sharedBody';
 import { previewRoutes } from './routes/preview';
 
-/** Smaller replies fit a few packets, and compressing them only adds delay. */
-const COMPRESS_OVER_BYTES = 8 * 1024;
+const DESCRIPTION = { method: 'get', path: '/openapi.json' } as const;
+
+function descriptionOf(endpoints: Endpoint[]): RequestHandler {
+  let body: SharedBody | undefined;
+  return (request, response) => {
+    body ??= new SharedBody(
+      Buffer.from(JSON.stringify(describeApi(endpoints))),
+      'json',
+      'no-cache'
+    );
+    return body.send(request, response);
+  };
+}
+
+/** No two endpoints share a path. */
+function wrongMethod(method: Endpoint['method']): RequestHandler {
+  const allowed = method.toUpperCase();
+  return (_request, response) => {
+    response.set('Allow', method === 'get' ? 'GET, HEAD' : allowed);
+    throw new ApiError(405, 'wrong_method', `This path takes ${allowed}`);
+  };
+}
 
 export function createApp({ context, endpoints, headers }: Backend): Express {
   const { clock, settings, log, dataDir } = context;
   const app = express()
     .disable('etag')
-    .set('trust proxy', settings.TRUSTED_PROXIES);
+    .disable('x-powered-by')
+    .set('trust proxy', settings.TRUSTED_PROXIES)
+    .use(securityHeaders, commonHeaders(context, headers), sizeLimits);
 
-  app.use(
-    // The preview is also opened over plain HTTP on a local network.
-    helmet({
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    }),
-    compression({ threshold: COMPRESS_OVER_BYTES }),
-    (_request, response, next) => {
-      response.set({ ...headers, Date: new Date(clock.now()).toUTCString() });
-      next();
-    }
-  );
+  const perMinute = settings.RATE_LIMIT_PER_MINUTE;
+  const limits = perMinute > 0 ? new RateLimits(perMinute, clock) : null;
+  for (const endpoint of endpoints)
+    app[endpoint.method](endpoint.path, handlerFor(endpoint, limits));
+  app.get(DESCRIPTION.path, descriptionOf(endpoints));
+  for (const { method, path } of [...endpoints, DESCRIPTION])
+    app.all(path, wrongMethod(method));
 
-  const limits = rateLimits(settings.RATE_LIMIT_PER_MINUTE);
-  const readJson = express.json({ limit: MAX_BODY_BYTES, type: () => true });
-  for (const endpoint of endpoints) {
-    app[endpoint.method](
-      endpoint.path,
-      ...(endpoint.open ? [] : limits),
-      ...(endpoint.body ? [readJson] : []),
-      handlerFor(endpoint)
-    );
-  }
-
-  let description: object | undefined;
-  app.get('/openapi.json', (_request, response) => {
-    response.json((description ??= describeApi(endpoints)));
-  });
   app.use(previewRoutes(dataDir));
   app.use(() => {
     throw notFound('No such endpoint; /openapi.json lists them');

@@ -10,6 +10,7 @@ import { openTrips } from './features/trips';
 import { openZones } from './features/zones';
 import type { Endpoint } from './http/endpoint';
 import { healthEndpoint } from './routes/health';
+import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';
 
 export interface Backend {
@@ -28,6 +29,7 @@ export async function openBackend(
   zonesDir: string = context.dataDir
 ): Promise<Backend> {
   await mkdir(context.dataDir, { recursive: true });
+  await removeUnfinishedWrites(context.dataDir);
   const zones = await openZones({ ...context, dataDir: zonesDir });
   const timetable = await openTimetable(context);
   const places = await openPlaces(context, { zones, timetable });

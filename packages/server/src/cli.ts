@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import dotenv from 'dotenv';
 import { version } from '../package.json';
 import { addDataCommands } from './commands/dataCommands';
+import { notEmpty } from './commands/options';
 import { addServerCommands } from './commands/serverCommands';
 import { InputError } from './errors';
 
@@ -12,7 +13,11 @@ dotenv.config({ quiet: true });
 const program = new Command('sydney-transit')
   .description('The backend of Sydney Transit Parking')
   .version(version)
-  .option('--data <dir>', 'the data folder (default: DATA_DIR, else ./data)')
+  .option(
+    '--data <dir>',
+    'the data folder (default: DATA_DIR, else ./data)',
+    notEmpty
+  )
   .configureHelp({ showGlobalOptions: true });
 
 addServerCommands(program);
@@ -26,5 +31,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof InputError || isFileError(error))) throw error;
-  program.error(`error: ${error.message}`);
+  // A cause can quote a file, line breaks and terminal codes included.
+  program.error(`error: ${error.message.replace(/\p{Cc}+/gu, ' ')}`);
 }

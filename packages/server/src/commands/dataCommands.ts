@@ -1,7 +1,8 @@
 // `import` and `sync`, which fill the data folder.
-import { mkdir } from 'node:fs/promises';
+import { mkdir, readdir, rmdir } from 'node:fs/promises';
 import { Presets, SingleBar } from 'cli-progress';
 import type { Command } from 'commander';
+import type { ServerContext } from '../features/feature';
 import { importCarParks } from '../jobs/importCarParks';
 import { importCorrections } from '../jobs/importCorrections';
 import { importGtfs } from '../jobs/importGtfs';
@@ -10,6 +11,7 @@ import { importRestAreas } from '../jobs/importRestAreas';
 import { importZones } from '../jobs/importZones';
 import type { JobContext, Progress } from '../jobs/job';
 import { syncOnce } from '../jobs/sync';
+import { removeUnfinishedWrites } from '../services/files/leftovers';
 import { contextOf } from './context';
 
 const FILE_IMPORTS = [
@@ -49,10 +51,21 @@ function startProgress(label: string): Progress {
   };
 }
 
-async function terminalJob(command: Command): Promise<JobContext> {
-  const { dataDir, clock } = contextOf(command);
-  await mkdir(dataDir, { recursive: true });
-  return { dataDir, clock, report: console.log, startProgress };
+async function runJob(
+  command: Command,
+  run: (job: JobContext, context: ServerContext) => Promise<unknown>
+): Promise<void> {
+  const context = contextOf(command);
+  const { dataDir, clock } = context;
+  const isNewFolder = await mkdir(dataDir, { recursive: true });
+  await removeUnfinishedWrites(dataDir);
+  try {
+    await run({ dataDir, clock, report: console.log, startProgress }, context);
+  } catch (error) {
+    if (isNewFolder && (await readdir(dataDir)).length === 0)
+      await rmdir(dataDir);
+    throw error;
+  }
 }
 
 export function addDataCommands(program: Command): void {
@@ -66,27 +79,21 @@ export function addDataCommands(program: Command): void {
       '--network <name>',
       "TfNSW's path for it (metro, sydneytrains, buses/GSBC001…), or any other word for one with no realtime"
     )
-    .action(
-      async (
-        file: string,
-        { network }: { network: string },
-        command: Command
-      ) => {
-        await importGtfs(file, network, await terminalJob(command));
-      }
+    .action((file: string, options: { network: string }, command: Command) =>
+      runJob(command, job => importGtfs(file, options.network, job))
     );
   for (const [kind, description, run] of FILE_IMPORTS) {
     imports
       .command(`${kind} <file>`)
       .description(description)
-      .action(async (file: string, _options: object, command: Command) => {
-        await run(file, await terminalJob(command));
-      });
+      .action((file: string, _options: object, command: Command) =>
+        runJob(command, job => run(file, job))
+      );
   }
   program
     .command('sync')
     .description('download and import what the providers publish')
-    .action(async (_options: object, command: Command) => {
-      await syncOnce(contextOf(command), await terminalJob(command));
-    });
+    .action((_options: object, command: Command) =>
+      runJob(command, (job, context) => syncOnce(context, job))
+    );
 }

@@ -1,15 +1,16 @@
 // `serve`, `stand-in`, and `start`, which chooses between them.
-import { InvalidArgumentError, type Command } from 'commander';
-import type { z } from 'zod';
+import type { Command } from 'commander';
 import { openBackend, type Backend } from '../backend';
+import { portParameter } from '../config/settings';
 import type { ServerContext } from '../features/feature';
 import { hasTimetable } from '../features/timetable';
-import { integerParameter, timeParameter } from '../http/parameters';
+import { timeParameter } from '../http/parameters';
 import { syncDaily } from '../jobs/sync';
 import { listen } from '../server';
 import { openProviders } from '../services/providers/providers';
 import { openStandIn } from '../standIn/standIn';
 import { contextOf } from './context';
+import { notEmpty, parsedBy } from './options';
 
 interface ServerOptions {
   host: string;
@@ -21,14 +22,6 @@ type Opener = (
   context: ServerContext,
   options: ServerOptions
 ) => Promise<Backend>;
-
-function parsedBy<Value>(schema: z.ZodType<Value>): (text: string) => Value {
-  return text => {
-    const result = schema.safeParse(text);
-    if (result.success) return result.data;
-    throw new InvalidArgumentError(result.error.issues[0].message);
-  };
-}
 
 const openReal: Opener = async (context, { sync }) => {
   const providers = await openProviders(context);
@@ -63,9 +56,14 @@ function addServer(program: Command, name: string, open: Opener): Command {
     .option(
       '--port <number>',
       'the port (default: PORT, else 3000)',
-      parsedBy(integerParameter(0, 65535))
+      parsedBy(portParameter)
     )
-    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .option(
+      '--host <address>',
+      'the address to listen on',
+      notEmpty,
+      '127.0.0.1'
+    )
     .option(
       '--now <time>',
       'start the clock at this ISO time',

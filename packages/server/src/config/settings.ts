@@ -1,14 +1,19 @@
 // The server's settings, read from the environment.
 import { z } from 'zod';
 import { InputError } from '../errors';
+import { integerParameter } from '../http/parameters';
 
 const text = z.string().optional();
-const wholeNumber = z.coerce.number<string>().int().min(0);
-const httpUrl = z.url({ protocol: /^https?$/ });
+const httpUrl = z.url({
+  protocol: /^https?$/,
+  error: 'expected an address that starts with https:// or http://',
+});
+
+export const portParameter = integerParameter(0, 65535);
 
 const schema = z
   .object({
-    PORT: wholeNumber.max(65535).default(3000),
+    PORT: portParameter.default(3000),
     DATA_DIR: z.string().default('data'),
     TFNSW_API_KEY: text,
     TFNSW_BASE_URL: httpUrl.default('https://api.transport.nsw.gov.au'),
@@ -17,8 +22,8 @@ const schema = z
     FUELCHECK_BASE_URL: httpUrl.default('https://api.onegov.nsw.gov.au'),
     TLS_CERT_FILE: text,
     TLS_KEY_FILE: text,
-    RATE_LIMIT_PER_MINUTE: wholeNumber.default(300),
-    TRUSTED_PROXIES: wholeNumber.default(0),
+    RATE_LIMIT_PER_MINUTE: integerParameter(0, 1_000_000_000).default(300),
+    TRUSTED_PROXIES: integerParameter(0, 10).default(0),
   })
   .refine(values => !values.TLS_CERT_FILE === !values.TLS_KEY_FILE, {
     path: ['TLS_CERT_FILE and TLS_KEY_FILE'],
@@ -31,7 +36,9 @@ export function readSettings(
   environment: Record<string, string | undefined>
 ): Settings {
   // A line such as `PORT=` in .env leaves the setting at its default.
-  const filled = Object.entries(environment).filter(([, value]) => value);
+  const filled = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
   const result = schema.safeParse(Object.fromEntries(filled));
   if (result.success) return result.data;
   const [issue] = result.error.issues;

@@ -4,8 +4,12 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 import { badParameter } from '../errors';
 import type { Endpoint } from './endpoint';
+import { refuse } from './errorReplies';
 import { installIdParameter } from './parameters';
 import { PreparedReply } from './preparedReply';
+import type { RateLimits } from './rateLimits';
+import { bodyOf, queryOf } from './readRequest';
+import { sendJson } from './sendJson';
 
 const plainWording: z.core.$ZodErrorMap = issue =>
   issue.input === undefined ? 'is required' : undefined;
@@ -22,7 +26,7 @@ function validate(
   throw badParameter(String(path[0] ?? name), message);
 }
 
-export function installIdOf(request: Request): string {
+function installIdOf(request: Request): string {
   const header = request.get(INSTALL_ID_HEADER);
   return validate(installIdParameter, header, INSTALL_ID_HEADER) as string;
 }
@@ -34,13 +38,21 @@ function hangUpSignal(response: Response): AbortSignal {
   return controller.signal;
 }
 
-export function handlerFor(endpoint: Endpoint): RequestHandler {
+export function handlerFor(
+  endpoint: Endpoint,
+  limits: RateLimits | null
+): RequestHandler {
   return async (request, response) => {
+    const installId = endpoint.open ? '' : installIdOf(request);
+    const refusal = installId && limits?.admit(installId, request.ip ?? '');
+    if (refusal) return refuse(response, refusal);
+
+    const body = endpoint.body && (await bodyOf(request, response));
     const reply = await endpoint.handle({
-      installId: endpoint.open ? '' : installIdOf(request),
+      installId,
       params: validate(endpoint.params, request.params, 'path'),
-      query: validate(endpoint.query, request.query, 'query'),
-      body: validate(endpoint.body, request.body, 'JSON body'),
+      query: validate(endpoint.query, queryOf(request), 'query'),
+      body: validate(endpoint.body, body, 'JSON body'),
       bearerToken:
         request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? null,
       get signal() {
@@ -48,7 +60,8 @@ export function handlerFor(endpoint: Endpoint): RequestHandler {
       },
     });
     if (reply === null) response.status(204).end();
-    else if (reply instanceof PreparedReply) reply.send(request, response);
-    else response.set('Cache-Control', 'no-store').json(reply);
+    else if (reply instanceof PreparedReply)
+      await reply.send(request, response);
+    else sendJson(response, JSON.stringify(reply));
   };
 }

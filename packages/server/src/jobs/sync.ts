@@ -1,12 +1,11 @@
 // `sync` on the command line, and the same once a day inside `serve`.
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { rm } from 'node:fs/promises';
 import type { Worker } from 'node:worker_threads';
 import { MINUTE } from '@sydney-transit/shared';
 import { InputError, messageOf } from '../errors';
 import type { ServerContext } from '../features/feature';
+import { makeScratchFolder } from '../services/files/leftovers';
 import { StoredJson } from '../services/files/storedJson';
 import { TFNSW_KEY_FIX, type Providers } from '../services/providers/providers';
 import { SYNC_STATE, isSyncDue } from '../services/providers/syncState';
@@ -21,7 +20,7 @@ const CHECK_EVERY_MS = 30 * MINUTE;
 async function withDownloadDir(
   use: (dir: string) => Promise<unknown>
 ): Promise<void> {
-  const dir = await mkdtemp(path.join(tmpdir(), 'sydney-transit-sync-'));
+  const dir = await makeScratchFolder();
   try {
     await use(dir);
   } finally {

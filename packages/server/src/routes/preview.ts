@@ -1,14 +1,36 @@
 // Serves the browser preview, and the data folder's base map if it has one.
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import express, { type Router } from 'express';
+import compression from 'compression';
+import express, { type RequestHandler, type Router } from 'express';
 import { previewDir } from '../config/paths';
+import { notConfigured } from '../errors';
+import { SharedBody } from '../http/sharedBody';
 
 const NO_BASEMAP = { type: 'FeatureCollection', features: [] };
+
+/** The build puts a hash of each asset's content in its name. */
+const FOR_EVER = 'public, max-age=31536000, immutable';
+
+function assetsIn(folder: string): RequestHandler<{ name: string }> {
+  const loaded = new Map<string, SharedBody>();
+  return async (request, response, next) => {
+    const { name } = request.params;
+    let asset = loaded.get(name);
+    if (!asset) {
+      if (!readdirSync(folder).includes(name)) return next();
+      const bytes = readFileSync(path.join(folder, name));
+      asset = new SharedBody(bytes, path.extname(name), FOR_EVER);
+      loaded.set(name, asset);
+    }
+    await asset.send(request, response);
+  };
+}
 
 export function previewRoutes(dataDir: string): Router {
   const router = express.Router();
   router.get('/', (_request, response) => response.redirect('app/'));
-  router.get('/app/basemap.geojson', (_request, response) => {
+  router.get('/app/basemap.geojson', compression(), (_request, response) => {
     response.sendFile(
       'basemap.geojson',
       { root: path.resolve(dataDir) },
@@ -17,6 +39,11 @@ export function previewRoutes(dataDir: string): Router {
       }
     );
   });
-  router.use('/app', express.static(previewDir));
+  router.use('/app', (_request, _response, next) => {
+    if (existsSync(previewDir)) return next();
+    throw notConfigured('The preview is not built. Run `npm run build`.');
+  });
+  router.get('/app/assets/:name', assetsIn(path.join(previewDir, 'assets')));
+  router.use('/app', compression(), express.static(previewDir));
   return router;
 }

@@ -1,0 +1,38 @@
+// What comes before routing: the headers of every reply, and the size limits.
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { ServerContext } from '../features/feature';
+import { refuse } from './errorReplies';
+import {
+  BODY_TOO_LARGE,
+  MAX_BODY_BYTES,
+  MAX_URL_BYTES,
+  URL_TOO_LONG,
+} from './requestLimits';
+
+const HSTS = 'max-age=31536000';
+
+/** The preview is also opened over plain HTTP on a local network. */
+export const securityHeaders: RequestHandler = helmet({
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  strictTransportSecurity: false,
+});
+
+export function commonHeaders(
+  { clock }: ServerContext,
+  extra: Record<string, string> = {}
+): RequestHandler {
+  return (request, response, next) => {
+    response.set(extra).setHeader('Date', new Date(clock.now()).toUTCString());
+    if (request.secure) response.setHeader('Strict-Transport-Security', HSTS);
+    next();
+  };
+}
+
+/** The body parser would take in all of an oversized body before refusing it. */
+export const sizeLimits: RequestHandler = (request, response, next) => {
+  if (request.url.length > MAX_URL_BYTES) refuse(response, URL_TOO_LONG);
+  else if (Number(request.headers['content-length']) > MAX_BODY_BYTES)
+    refuse(response, BODY_TOO_LARGE);
+  else next();
+};
