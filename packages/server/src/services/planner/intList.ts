@@ -2,8 +2,12 @@
 
 export class IntList {
   /** Valid up to `length`, and replaced when the list grows. */
-  items = new Int32Array(256);
+  items: Int32Array;
   length = 0;
+
+  constructor(capacity = 0) {
+    this.items = new Int32Array(capacity + 256);
+  }
 
   push(value: number): void {
     if (this.length === this.items.length) {

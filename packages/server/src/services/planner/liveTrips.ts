@@ -7,6 +7,7 @@ import {
   type Leg,
 } from '@sydney-transit/shared';
 import type { AlertIndex } from '../alerts/alertIndex';
+import type { Freshness, LiveReading } from '../realtime/liveFeeds';
 import type { LiveTimes } from '../timetable/liveTimes';
 import { readPublicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
@@ -18,17 +19,11 @@ const LIVE_HORIZON = 3 * HOUR;
 
 export interface LiveSources {
   liveTimesAtHand(timetable: Timetable): LiveTimes;
-  liveTimesFor(
-    timetable: Timetable,
-    networks: string[]
-  ): Promise<{ live: LiveTimes; liveUnavailable: boolean }>;
+  liveTimesFor(timetable: Timetable, networks: string[]): Promise<LiveReading>;
   activeAlerts(): Promise<AlertIndex>;
 }
 
-interface LivePlan extends Plan {
-  isLive: boolean;
-  liveUnavailable: boolean;
-}
+type LivePlan = Plan & Partial<Freshness>;
 
 /**
  * Only a plan shows which feeds matter. So it is made on the feeds at hand,
@@ -43,13 +38,13 @@ async function planLive(
   const { feeds } = sources.liveTimesAtHand(timetable);
   let plan = await pool.plan({ request, feeds });
   const reading = await sources.liveTimesFor(timetable, plan.networks);
-  const { live, liveUnavailable } = reading;
+  const { live, ...freshness } = reading;
   const used = new Set(feeds.map(feed => feed.id));
   if (live.feeds.some(feed => !used.has(feed.id))) {
     const newer = sources.liveTimesAtHand(timetable);
     plan = await pool.plan({ request, feeds: newer.feeds });
   }
-  return { ...plan, isLive: live.feeds.length > 0, liveUnavailable };
+  return { ...plan, ...freshness };
 }
 
 function addAlerts(timetable: Timetable, index: AlertIndex, leg: Leg): void {
@@ -74,11 +69,11 @@ export async function planTrip(
   request: PlanRequest,
   now: number
 ): Promise<Envelope<Journey[]>> {
-  const planning: Promise<Plan & Partial<LivePlan>> =
+  const planning: Promise<LivePlan> =
     request.time <= now + LIVE_HORIZON
       ? planLive(pool, sources, request)
       : pool.plan({ request, feeds: [] });
-  const [{ journeys, notices, isLive, liveUnavailable }, alerts] =
+  const [{ journeys, notices, producedAt, liveUnavailable }, alerts] =
     await Promise.all([planning, sources.activeAlerts()]);
   for (const leg of journeys.flatMap(journey => journey.legs)) {
     addAlerts(pool.timetable, alerts, leg);
@@ -86,8 +81,8 @@ export async function planTrip(
   return {
     data: journeys,
     meta: {
-      updatedAt: toIso(now),
-      source: isLive ? 'live' : 'scheduled',
+      updatedAt: toIso(producedAt ?? now),
+      source: producedAt ? 'live' : 'scheduled',
       ...(liveUnavailable && { liveUnavailable }),
       ...(notices.length > 0 && { notices }),
     },

@@ -10,7 +10,7 @@ import {
 } from '@sydney-transit/shared';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { buildSheet } from './buildSheet';
+import { Sheets } from './sheets';
 import { findChanges, type Changes } from './changes';
 import { chooseItineraries } from './choose';
 import { describeItinerary, describeWalk } from './describe';
@@ -24,7 +24,6 @@ import { tidy, type Itinerary, type Setting } from './tidy';
 import { View, type Direction } from './view';
 import { Walking, endWalkSeconds, modeBits, walkMetres } from './walking';
 
-const SHEETS_KEPT = 3;
 /** Cancelled journeys take the places of at most this many usable ones. */
 const MAX_CANCELLED = 2;
 
@@ -33,13 +32,13 @@ export class Planner {
   private readonly nodes: Nodes;
   private readonly changes: Changes;
   private readonly search: RangeSearch;
-  /** The one used last comes first. */
-  private sheets: { key: string; feeds: string; sheet: Sheet }[] = [];
+  private readonly sheets: Sheets;
 
   constructor(private readonly timetable: Timetable) {
     this.walking = new Walking(timetable);
     this.nodes = new Nodes(timetable);
     this.changes = findChanges(timetable, this.walking, this.nodes);
+    this.sheets = new Sheets(timetable, this.nodes);
     this.search = new RangeSearch(this.nodes.count);
   }
 
@@ -55,7 +54,7 @@ export class Planner {
       const notices = ['The start and the destination are the same place.'];
       return { journeys: [], notices, networks: [] };
     }
-    const sheet = this.sheetFor(toWallTime(request.time).day, feeds);
+    const sheet = this.sheets.get(toWallTime(request.time).day, feeds);
     const journeys = this.findJourneys(request, sheet, ends, metres);
     return {
       journeys: orderJourneys(journeys, request.timeMode),
@@ -83,19 +82,6 @@ export class Planner {
     const isWalkable =
       metres <= maxWalk && this.walking.isPossible(from, to, metres);
     return isWalkable ? metres : undefined;
-  }
-
-  private sheetFor(day: number, live: readonly LiveFeedData[]): Sheet {
-    const key = `${day} ${live.length > 0}`;
-    const feeds = live.map(feed => feed.id).join();
-    const kept = this.sheets.find(entry => entry.key === key);
-    const sheet =
-      kept?.feeds === feeds
-        ? kept.sheet
-        : buildSheet(this.timetable, this.nodes, day, live);
-    const others = this.sheets.filter(entry => entry !== kept);
-    this.sheets = [{ key, feeds, sheet }, ...others].slice(0, SHEETS_KEPT);
-    return sheet;
   }
 
   /**
@@ -137,7 +123,8 @@ export class Planner {
     const { changes } = this;
     const sign: Direction = timeMode === 'depart' ? 1 : -1;
     const [firstWalks, lastWalks] = ends.map(e => endWalksOf(this.nodes, e));
-    const setting: Setting = { sheet, changes, maxWalk, firstWalks, lastWalks };
+    const forwards = new View(sheet, changes, 1, kinds & ~DISRUPTED, maxWalk);
+    const setting: Setting = { forwards, changes, firstWalks, lastWalks };
     const outwardTime = (instant: number): number =>
       Math.ceil((sign * (instant - sheet.origin)) / SECOND) | 0;
     // To the end of the next day, or back to the start of the day before.

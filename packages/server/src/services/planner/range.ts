@@ -3,8 +3,9 @@
 // and shows what is within reach. Range RAPTOR then works back from each later
 // arrival in turn, keeping its labels, for as long as more journeys are wanted.
 // For Arrive By all of this is mirrored: see view.ts.
+import { DAY, SECOND } from '@sydney-transit/shared';
 import { NONE } from '../timetable/packed';
-import { MAX_RIDES, NEVER, improve, labelAt } from './labels';
+import { NEVER } from './labels';
 import { PATIENCE, Raptor, type EndWalk } from './raptor';
 import type { Ride } from './sheet';
 import type { View } from './view';
@@ -35,14 +36,14 @@ export class RangeSearch {
   private readonly tracer: Raptor;
 
   constructor(nodeCount: number) {
-    this.scout = new Raptor(nodeCount);
-    this.tracer = new Raptor(nodeCount);
+    this.scout = new Raptor(nodeCount, null);
+    this.tracer = new Raptor(nodeCount, this.scout);
   }
 
   /** Only the generator made last may be used. */
   *journeys(query: RangeQuery): Generator<Found> {
     const { scout, tracer } = this;
-    tracer.reset(query.homeward, query.origin, scout.labels);
+    tracer.reset(query.homeward, query.origin);
     const found: Found[] = [];
     let scoutedFrom = query.earliest;
     let from = this.scoutFrom(query, scoutedFrom);
@@ -50,7 +51,7 @@ export class RangeSearch {
     while (from < NEVER && floor <= query.latest) {
       for (const [arrival, walks] of this.arrivalsFrom(query, from)) {
         floor = floorAt(found, arrival, floor);
-        improve(tracer.toBeat, 0, 0, 1 - floor);
+        tracer.wantBefore(1 - floor);
         for (const { time, rides } of tracer.run(0 - arrival, walks)) {
           const journey = { departure: 0 - time, arrival, rides };
           found.push(journey);
@@ -64,16 +65,20 @@ export class RangeSearch {
         if (floor > scoutedFrom) {
           from = Math.max(from, this.scoutFrom(query, (scoutedFrom = floor)));
           tracer.effort = 0;
-        } else if (isIdle && from > query.latest + 86_400) return;
+        } else if (isIdle && from > query.latest + DAY / SECOND) return;
       }
     }
   }
 
   /** Returns the first arrival at the target, or NEVER. */
   private scoutFrom(query: RangeQuery, time: number): number {
-    this.scout.reset(query.outward, query.target, null);
+    this.scout.reset(query.outward, []);
     this.scout.run(time, query.origin);
-    return this.scout.toBeat[MAX_RIDES - 1];
+    return query.target.reduce(
+      (first, { node, seconds }) =>
+        Math.min(first, this.scout.alighted.best(node) + seconds),
+      NEVER
+    );
   }
 
   /** One batch of the times at which a service and a walk reach the target. */
@@ -85,7 +90,7 @@ export class RangeSearch {
     const arrivals = new Map<number, EndWalk[]>();
     for (const walk of target) {
       const { node, seconds } = walk;
-      const reached = this.scout.labels.alighted[labelAt(node, MAX_RIDES - 1)];
+      const reached = this.scout.alighted.best(node);
       const first = Math.max(from - seconds, reached);
       const last = from + BATCH - 1 - seconds;
       if (first > last) continue;

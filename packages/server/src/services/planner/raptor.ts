@@ -2,15 +2,7 @@
 // outlast a run, so running it again for an earlier departure is range RAPTOR.
 import { NONE } from '../timetable/packed';
 import { CHANGE } from './changes';
-import {
-  Labels,
-  MAX_RIDES,
-  Marks,
-  NEVER,
-  firstRoundBy,
-  improve,
-  labelAt,
-} from './labels';
+import { Labels, MAX_RIDES, Marks, NEVER } from './labels';
 import { laneOf, type Ride } from './sheet';
 import { Trail } from './trail';
 import type { View } from './view';
@@ -33,14 +25,15 @@ export interface Arrival {
 }
 
 export class Raptor {
-  readonly labels: Labels;
+  /** When one can board, and step off: apart, so that no walk follows another. */
+  readonly ready: Labels;
+  readonly alighted: Labels;
   /** For each round, the arrival at the target that is to be beaten. */
-  readonly toBeat = new Int32Array(MAX_RIDES);
+  private readonly toBeat = new Int32Array(MAX_RIDES);
   /** Calls scanned so far: a measure of effort that needs no clock. */
   effort = 0;
 
   private view!: View;
-  private guide: Labels | null = null;
   private round = 0;
   private readonly trail = new Trail();
   private readonly readyNodes: Marks;
@@ -60,8 +53,17 @@ export class Raptor {
   private boardedRun = NONE;
   private boardedPosition = 0;
 
-  constructor(nodeCount: number) {
-    this.labels = new Labels(nodeCount);
+  /**
+   * Without a `guide`, a search labels all that it can reach and keeps no
+   * trail. A guide is such a search from the target, in the other direction:
+   * it shows which nodes can lead there, and in how many rides.
+   */
+  constructor(
+    nodeCount: number,
+    private readonly guide: Raptor | null
+  ) {
+    this.ready = new Labels(nodeCount);
+    this.alighted = new Labels(nodeCount);
     this.readyNodes = new Marks(nodeCount);
     this.alightedNodes = new Marks(nodeCount);
     this.readyStep = new Int32Array(nodeCount);
@@ -69,15 +71,11 @@ export class Raptor {
     this.walkToTarget = new Int32Array(nodeCount);
   }
 
-  /**
-   * `guide` holds the labels of a search from the target in the other
-   * direction. They show which nodes can lead there, and in how many rides.
-   */
-  reset(view: View, target: EndWalk[], guide: Labels | null): void {
+  reset(view: View, target: EndWalk[]): void {
     this.view = view;
-    this.guide = guide;
     this.effort = 0;
-    this.labels.clear();
+    this.ready.clear();
+    this.alighted.clear();
     this.toBeat.fill(NEVER);
     this.walkToTarget.fill(NEVER);
     for (const { node, seconds } of target) this.walkToTarget[node] = seconds;
@@ -92,25 +90,37 @@ export class Raptor {
     this.joined.fill(0xff);
   }
 
+  /** From this round on, only arrivals before `time` are wanted. */
+  wantBefore(time: number, round = 0): void {
+    for (let later = round; later < MAX_RIDES; later++) {
+      this.toBeat[later] = Math.min(this.toBeat[later], time);
+    }
+  }
+
   /** Sets out at `time`, and gives each arrival that beats those known. */
   run(time: number, walks: EndWalk[]): Arrival[] {
+    const { lanes, ready, alighted } = this;
     const arrivals: Arrival[] = [];
     this.trail.clear();
     for (const { node, seconds } of walks) {
+      if (time + seconds >= ready.rounds[0][node]) continue;
       this.getReady(node, 0, time + seconds, NONE);
     }
-    for (this.round = 0; this.readyNodes.count > 0; this.round++) {
+    for (let round = 0; round < MAX_RIDES; round++) {
+      this.round = round;
       this.targetStep = NONE;
       this.markLanes();
-      const { lanes } = this;
+      lanes.arrange();
       for (let i = 0; i < lanes.count; i++) this.scanLane(lanes.items[i]);
       lanes.clear();
       this.readyNodes.clear();
-      if (this.round + 1 < MAX_RIDES) this.makeChanges();
+      ready.carryInto(round + 1);
+      alighted.carryInto(round + 1);
+      if (round + 1 < MAX_RIDES) this.makeChanges();
       this.alightedNodes.clear();
       if (this.targetStep === NONE) continue;
       const rides = this.trail.ridesTo(this.view, this.targetStep);
-      arrivals.push({ time: this.toBeat[this.round], rides });
+      arrivals.push({ time: this.toBeat[round], rides });
     }
     return arrivals;
   }
@@ -120,12 +130,13 @@ export class Raptor {
     const { start, items } = view.sheet.nodeCalls;
     const { callLane } = view.sheet;
     const isForwards = view.sign === 1;
+    readyNodes.arrange();
     for (let i = 0; i < readyNodes.count; i++) {
       const node = readyNodes.items[i];
       for (let at = start[node]; at < start[node + 1]; at++) {
         const call = items[at];
         const lane = callLane[call];
-        if (!lanes.has(lane)) {
+        if (lanes.flags[lane] === 0) {
           if (!view.allows(lane)) continue;
           lanes.add(lane);
           laneEntry[lane] = call;
@@ -137,10 +148,12 @@ export class Raptor {
   }
 
   private scanLane(lane: number): void {
-    const { view, readyNodes, round } = this;
+    const { view } = this;
     const { sheet, sign, boardFlag, alightFlag } = view;
     const { laneCalls, laneRuns, callNode, callFlags } = sheet;
-    const { ready, alighted } = this.labels;
+    const isReady = this.readyNodes.flags;
+    const ready = this.ready.rounds[this.round];
+    const alighted = this.alighted.rounds[this.round];
     const firstCall = laneCalls[lane];
     const end = view.endOf(laneCalls, lane);
     const firstRun = view.firstOf(laneRuns, lane);
@@ -148,27 +161,21 @@ export class Raptor {
     this.effort += Math.abs(end - this.laneEntry[lane]);
     for (let call = this.laneEntry[lane]; call !== end; call += sign) {
       const node = callNode[call];
+      const flags = callFlags[call];
       const position = call - firstCall;
-      if (run !== NONE && (callFlags[call] & alightFlag) !== 0) {
+      if (run !== NONE) {
         const time = view.arrival(run, position);
-        if (time < alighted[labelAt(node, round)]) {
+        if (time < alighted[node] && (flags & alightFlag) !== 0) {
           this.alight(node, time, run, position);
         }
       }
-      if (!readyNodes.has(node) || (callFlags[call] & boardFlag) === 0)
-        continue;
+      if (isReady[node] === 0 || (flags & boardFlag) === 0) continue;
       if (call + sign === end) break;
-      const time = ready[labelAt(node, round)];
-      let caught = run;
-      if (run === NONE) caught = view.firstRunFrom(lane, position, time);
-      else {
-        while (
-          caught !== firstRun &&
-          view.departure(caught - sign, position) >= time
-        ) {
-          caught -= sign;
-        }
-      }
+      if (run !== NONE && ready[node] > view.departure(run, position)) continue;
+      const caught =
+        run === NONE
+          ? view.firstRunFrom(lane, position, ready[node])
+          : view.backFrom(run, firstRun, position, ready[node]);
       if (caught === run) continue;
       run = this.boardedRun = caught;
       this.boardedPosition = position;
@@ -207,50 +214,61 @@ export class Raptor {
       if ((callFlags[call] & view.alightFlag) === 0) continue;
       const position = call - laneCalls[lane];
       const time = view.arrival(run, position);
-      if (time < this.labels.alighted[labelAt(callNode[call], round)]) {
+      if (time < this.alighted.rounds[round][callNode[call]]) {
         this.alight(callNode[call], time, run, position);
       }
     }
     return true;
   }
 
+  /** Whether the target might be reached sooner than is known, from here. */
+  private isPromising(
+    guide: Labels,
+    node: number,
+    round: number,
+    time: number
+  ): boolean {
+    const lastRound = round + guide.firstRoundBy(node, 0 - time);
+    return lastRound < MAX_RIDES && time < this.toBeat[lastRound];
+  }
+
   private alight(node: number, time: number, run: number, at: number): void {
-    const { round, guide, toBeat } = this;
-    improve(this.labels.alighted, node, round, time);
-    const lastRound =
-      round + (guide ? firstRoundBy(guide.ready, node, 0 - time) : 0);
-    if (lastRound >= MAX_RIDES || (guide && time >= toBeat[lastRound])) return;
-    const { boardedStep, boardedRun, boardedPosition } = this;
+    const { round, guide } = this;
+    this.alighted.improve(round, node, time);
+    if (guide && !this.isPromising(guide.ready, node, round, time)) return;
+    this.alightedNodes.add(node);
+    if (!guide) return;
     const step = this.trail.add(
-      boardedStep,
-      boardedRun,
-      boardedPosition,
+      this.boardedStep,
+      this.boardedRun,
+      this.boardedPosition,
       run,
       at
     );
-    this.alightedNodes.add(node);
     this.alightedStep[node] = step;
     const walk = this.walkToTarget[node];
-    if (walk !== NEVER && time + walk < toBeat[round]) {
-      improve(toBeat, 0, round, time + walk);
-      this.targetStep = step;
-    }
+    if (walk === NEVER || time + walk >= this.toBeat[round]) return;
+    this.wantBefore(time + walk, round);
+    this.targetStep = step;
   }
 
   private makeChanges(): void {
     const { alightedNodes, round } = this;
     const { maxWalk } = this.view;
     const { start, items } = this.view.changes;
-    const { ready, alighted } = this.labels;
+    const alighted = this.alighted.rounds[round];
+    const ready = this.ready.rounds[round + 1];
+    alightedNodes.arrange();
     for (let i = 0; i < alightedNodes.count; i++) {
       const from = alightedNodes.items[i];
-      const alightedAt = alighted[labelAt(from, round)];
-      for (let at = start[from]; at < start[from + 1]; at += CHANGE.size) {
+      const alightedAt = alighted[from];
+      const end = start[from + 1];
+      for (let at = start[from]; at < end; at += CHANGE.size) {
         const node = items[at + CHANGE.node];
         const time = alightedAt + items[at + CHANGE.seconds];
-        if (time >= ready[labelAt(node, round + 1)]) continue;
-        if (items[at + CHANGE.metres] > maxWalk) continue;
-        this.getReady(node, round + 1, time, this.alightedStep[from]);
+        if (time < ready[node] && items[at + CHANGE.metres] <= maxWalk) {
+          this.getReady(node, round + 1, time, this.alightedStep[from]);
+        }
       }
     }
   }
@@ -262,12 +280,8 @@ export class Raptor {
     step: number
   ): void {
     const { guide } = this;
-    if (time >= this.labels.ready[labelAt(node, round)]) return;
-    improve(this.labels.ready, node, round, time);
-    if (guide) {
-      const lastRound = round + firstRoundBy(guide.alighted, node, 0 - time);
-      if (lastRound >= MAX_RIDES || time >= this.toBeat[lastRound]) return;
-    }
+    this.ready.improve(round, node, time);
+    if (guide && !this.isPromising(guide.alighted, node, round, time)) return;
     this.readyNodes.add(node);
     this.readyStep[node] = step;
   }

@@ -2,7 +2,7 @@
 // one clock, with live times in place of planned ones. Its runs are dealt into
 // lanes. A lane's runs make the same calls and never overtake each other.
 // A time is seconds after the sheet's `origin`.
-import type { TripIndex } from '../timetable/layout';
+import type { TimetableData, TripIndex } from '../timetable/layout';
 import { readRun, type LiveFeedData, type Run } from '../timetable/liveTimes';
 import type { PackedLists } from '../timetable/packed';
 import { plannedRun } from '../timetable/runs';
@@ -27,6 +27,8 @@ export interface Sheet {
 
   /** The lane's `modeBits`, perhaps with DISRUPTED. */
   laneKind: Uint8Array;
+  /** The pattern whose calls it makes, or NONE. */
+  lanePattern: Int32Array;
   /** Lane `l` has calls `laneCalls[l]` to `laneCalls[l + 1] - 1`. */
   laneCalls: Int32Array;
   /** Likewise its runs, earliest first. */
@@ -48,7 +50,7 @@ export interface Sheet {
   runPrevious: Int32Array;
 
   /** Both hold an arrival and a departure for each call, after `runStart`. */
-  timings: Int32Array;
+  timings: TimetableData['timings'];
   liveTimings: Int32Array;
   liveRows: LiveRow[];
 }

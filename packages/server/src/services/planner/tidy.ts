@@ -1,6 +1,7 @@
-// The search takes the first stops that work. This keeps its vehicles, and
-// moves to the stops that a person would use: less walking, easier changes.
+// The search takes the first stops that work. This moves a journey to the
+// stops that a person would use: less walking, and easier changes.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
+import { NONE, listAt } from '../timetable/packed';
 import { changeSeconds, type Changes } from './changes';
 import type { EndWalk } from './raptor';
 import {
@@ -12,6 +13,7 @@ import {
   type Stretch,
   lastPosition,
 } from './sheet';
+import type { View } from './view';
 import { walkSeconds } from './walking';
 
 /** Spare time beyond this makes a change no safer. */
@@ -27,9 +29,9 @@ export interface Itinerary {
 }
 
 export interface Setting {
-  sheet: Sheet;
+  /** Of the services that do run. */
+  forwards: View;
   changes: Changes;
-  maxWalk: number;
   /** By node. */
   firstWalks: Map<number, EndWalk>;
   lastWalks: Map<number, EndWalk>;
@@ -91,7 +93,8 @@ function bestEnd(
 }
 
 function easeChange(setting: Setting, left: Stretch, joined: Stretch): void {
-  const { sheet, changes, maxWalk } = setting;
+  const { changes } = setting;
+  const { sheet, maxWalk } = setting.forwards;
   const boardings = optionsOn(sheet, joined, CAN_BOARD);
   let bestCost = Infinity;
   for (const off of optionsOn(sheet, left, CAN_ALIGHT)) {
@@ -107,9 +110,50 @@ function easeChange(setting: Setting, left: Stretch, joined: Stretch): void {
   }
 }
 
+/**
+ * Working backwards finds the last service that will do. Between two changes,
+ * a person takes the first one, and keeps the spare time in hand.
+ */
+function takeFirstService(
+  { forwards, changes }: Setting,
+  left: Stretch,
+  found: Stretch
+): Stretch {
+  const { sheet, maxWalk } = forwards;
+  const { callNode, callFlags, callLane, laneCalls, nodeCalls } = sheet;
+  const off = callNode[callOf(sheet, left.run, left.to)];
+  const on = callNode[callOf(sheet, found.run, found.from)];
+  const goal = callNode[callOf(sheet, found.run, found.to)];
+  const ready =
+    arrivalAt(sheet, left.run, left.to) +
+    (changeSeconds(changes, off, on, maxWalk) ?? 0);
+  let best = found;
+  for (const call of listAt(nodeCalls, on)) {
+    const lane = callLane[call];
+    if (!forwards.allows(lane) || (callFlags[call] & CAN_BOARD) === 0) continue;
+    const from = call - laneCalls[lane];
+    const nodes = callNode.subarray(laneCalls[lane], laneCalls[lane + 1]);
+    const to = nodes.indexOf(goal, from + 1);
+    if (to === NONE || (callFlags[call + to - from] & CAN_ALIGHT) === 0)
+      continue;
+    const run = forwards.firstRunFrom(lane, from, ready);
+    if (run === NONE) continue;
+    if (arrivalAt(sheet, run, to) < arrivalAt(sheet, best.run, best.to)) {
+      best = { run, from, to };
+    }
+  }
+  return best;
+}
+
 export function tidy(setting: Setting, found: Ride[], span: Span): Itinerary {
-  const { sheet, firstWalks, lastWalks } = setting;
+  const { firstWalks, lastWalks } = setting;
+  const { sheet } = setting.forwards;
   const rides = found.map(ride => ride.map(stretch => ({ ...stretch })));
+  for (let i = 1; i < rides.length - 1; i++) {
+    if (rides[i].length > 1) continue;
+    const left = rides[i - 1][rides[i - 1].length - 1];
+    rides[i] = [takeFirstService(setting, left, rides[i][0])];
+  }
   const stretches = rides.flat();
   const [first, last] = [stretches[0], stretches[stretches.length - 1]];
 

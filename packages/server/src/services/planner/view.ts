@@ -58,19 +58,32 @@ export class View {
     return Math.imul(this.sign, time);
   }
 
+  /** The first run to leave at or after `time`, given that `run` does. */
+  backFrom(run: number, first: number, position: number, time: number): number {
+    while (run !== first && this.departure(run - this.sign, position) >= time) {
+      run -= this.sign;
+    }
+    return run;
+  }
+
   /** The lane's first run to leave at or after `time`, or NONE. */
   firstRunFrom(lane: number, position: number, time: number): number {
-    const { laneRuns } = this.sheet;
-    const first = this.firstOf(laneRuns, lane);
-    const count = laneRuns[lane + 1] - laneRuns[lane];
-    let low = 0;
-    let high = count;
+    const { sheet, sign } = this;
+    const { laneRuns, runStart } = sheet;
+    // Start times lie together in memory, so they give a cheap first guess.
+    let low = laneRuns[lane];
+    let high = laneRuns[lane + 1] - 1;
+    const underway = timeAt(sheet, low, position * 2) - runStart[low];
+    const start = Math.imul(sign, time) - underway;
     while (low < high) {
       const middle = (low + high) >> 1;
-      const run = first + Math.imul(this.sign, middle);
-      if (this.departure(run, position) < time) low = middle + 1;
+      if (runStart[middle] < start) low = middle + 1;
       else high = middle;
     }
-    return low === count ? NONE : first + Math.imul(this.sign, low);
+    const end = this.endOf(laneRuns, lane);
+    let run = low;
+    while (run !== end && this.departure(run, position) < time) run += sign;
+    if (run === end) return NONE;
+    return this.backFrom(run, this.firstOf(laneRuns, lane), position, time);
   }
 }
