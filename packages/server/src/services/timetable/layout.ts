@@ -112,7 +112,7 @@ export interface TimetableColumns {
    * Arrival then departure for each call, in seconds after `tripStart` and
    * never decreasing. Trips that keep the same pace share one stretch.
    */
-  timings: Int32Array;
+  timings: Uint16Array | Int32Array;
 
   /** Bit 0 is Monday. Applies from the first day to the last, inclusive. */
   serviceWeekdays: Uint8Array;
