@@ -7,7 +7,7 @@ import {
 } from '../timetable/layout';
 import { packLists, type PackedLists } from '../timetable/packed';
 import type { Timetable } from '../timetable/timetable';
-import { IntList } from './intList';
+import { IntList } from '../gtfs/pools';
 import { endsOfRule, type NodeKey, type Nodes } from './nodes';
 import { walkMetres, walkSeconds, type Walking } from './walking';
 
@@ -166,14 +166,14 @@ export function findChanges(
   for (let stop = 0 as StopIndex; stop < timetable.stopCount; stop++) {
     finder.addChangesFrom(stop);
   }
-  const { items, length } = finder.rows;
+  const { values, length } = finder.rows;
   const listBy = (end: 0 | 1): PackedLists =>
     packLists(nodes.count, add => {
       for (let row = 0; row < length; row += 1 + CHANGE.size) {
-        const node = items[row + end];
-        add(node, items[row + 1 - end]);
-        add(node, items[row + 1 + CHANGE.seconds]);
-        add(node, items[row + 1 + CHANGE.metres]);
+        const node = values[row + end];
+        add(node, values[row + 1 - end]);
+        add(node, values[row + 1 + CHANGE.seconds]);
+        add(node, values[row + 1 + CHANGE.metres]);
       }
     });
   return { onward: listBy(0), inward: listBy(1) };

@@ -1,6 +1,6 @@
 // The times at which the search expects a live run to make its calls.
 import type { RunCall } from '../timetable/liveTimes';
-import type { IntList } from './intList';
+import type { IntList } from '../gtfs/pools';
 
 /**
  * Appends an arrival and a departure for each call: the estimate, or else the
@@ -16,8 +16,8 @@ export function appendExpectedTimes(calls: RunCall[], times: IntList): void {
     latestEstimate = Math.max(latestEstimate, departure ?? -Infinity);
     times.push(Math.max(latestEstimate, departure ?? call.plannedDeparture));
   }
-  const { items } = times;
+  const { values } = times;
   for (let slot = times.length - 2; slot >= first; slot--) {
-    items[slot] = Math.min(items[slot], items[slot + 1]);
+    values[slot] = Math.min(values[slot], values[slot + 1]);
   }
 }

@@ -1,6 +1,6 @@
 // Deals runs that make the same calls into lanes, and packs them for a sheet.
 import { packLists } from '../timetable/packed';
-import { IntList } from './intList';
+import { IntList } from '../gtfs/pools';
 import type { Sheet } from './sheet';
 
 /** A lane's entries in the sheet's columns. */
@@ -42,17 +42,11 @@ export class LanePacker {
   private readonly callNode = new IntList();
   private readonly callFlags = new IntList();
   private readonly callLane = new IntList();
-  private readonly runStart: IntList;
-  private readonly runTiming: IntList;
-  private readonly runSource: IntList;
+  private readonly runStart = new IntList();
+  private readonly runTiming = new IntList();
+  private readonly runSource = new IntList();
 
-  constructor(
-    private readonly frame: Frame,
-    expectedRuns: number
-  ) {
-    this.runStart = new IntList(expectedRuns);
-    this.runTiming = new IntList(expectedRuns);
-    this.runSource = new IntList(expectedRuns);
+  constructor(private readonly frame: Frame) {
     this.laneCalls.push(0);
     this.laneRuns.push(0);
   }
@@ -115,7 +109,7 @@ export class LanePacker {
   }
 
   finish(nodeCount: number): Sheet {
-    const callNode = this.callNode.toArray();
+    const callNode = this.callNode.view().slice();
     const unlinked = new Int32Array(0);
     // Named one by one, so that every sheet has one shape for the optimiser.
     const { origin, firstDay, dayCount, timings, liveTimings, liveRows } =
@@ -127,21 +121,21 @@ export class LanePacker {
       timings,
       liveTimings,
       liveRows,
-      laneKind: new Uint8Array(this.laneKind.toArray()),
-      lanePattern: this.lanePattern.toArray(),
-      laneCalls: this.laneCalls.toArray(),
-      laneRuns: this.laneRuns.toArray(),
+      laneKind: new Uint8Array(this.laneKind.view()),
+      lanePattern: this.lanePattern.view().slice(),
+      laneCalls: this.laneCalls.view().slice(),
+      laneRuns: this.laneRuns.view().slice(),
       callNode,
-      callFlags: new Uint8Array(this.callFlags.toArray()),
-      callLane: this.callLane.toArray(),
+      callFlags: new Uint8Array(this.callFlags.view()),
+      callLane: this.callLane.view().slice(),
       nodeCalls: packLists(nodeCount, add => {
         for (let call = 0; call < callNode.length; call++) {
           add(callNode[call], call);
         }
       }),
-      runStart: this.runStart.toArray(),
-      runTiming: this.runTiming.toArray(),
-      runSource: this.runSource.toArray(),
+      runStart: this.runStart.view().slice(),
+      runTiming: this.runTiming.view().slice(),
+      runSource: this.runSource.view().slice(),
       runNext: unlinked,
       runPrevious: unlinked,
     };

@@ -12,7 +12,7 @@ import { runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 import { Courses } from './courses';
 import { appendExpectedTimes } from './expectedTimes';
-import { IntList } from './intList';
+import { IntList } from '../gtfs/pools';
 import { LanePacker, type SheetRun } from './lanes';
 import type { Nodes } from './nodes';
 import { DISRUPTED, type LiveRow, type Sheet } from './sheet';
@@ -58,10 +58,11 @@ class Overlay {
 
   finish(): Sheet {
     const { planned, liveRows, byPattern, courses, nodes } = this;
-    const packer = new LanePacker(
-      { ...planned, liveRows, liveTimings: this.liveTimings.toArray() },
-      planned.runStart.length + liveRows.length
-    );
+    const packer = new LanePacker({
+      ...planned,
+      liveRows,
+      liveTimings: this.liveTimings.view().slice(),
+    });
     planned.lanePattern.forEach((pattern, lane) => {
       packer.copy(planned, lane, this.isReplaced, byPattern.get(pattern) ?? []);
       byPattern.delete(pattern);
@@ -88,9 +89,9 @@ class Overlay {
     const { liveTimings, timetable, planned } = this;
     const at = liveTimings.length;
     appendExpectedTimes(run.calls, liveTimings);
-    const { items, length } = liveTimings;
-    const leaves = items[at + 1];
-    for (let slot = at; slot < length; slot++) items[slot] -= leaves;
+    const { values, length } = liveTimings;
+    const leaves = values[at + 1];
+    for (let slot = at; slot < length; slot++) values[slot] -= leaves;
     const dayStart = (runDayStart(timetable, run) - planned.origin) / SECOND;
     return { start: (dayStart + leaves) | 0, timing: ~at, source };
   }

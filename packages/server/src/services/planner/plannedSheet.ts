@@ -79,7 +79,7 @@ export function plannedSheet(
     return runs;
   }
 
-  const packer = new LanePacker(frame, timetable.tripCount);
+  const packer = new LanePacker(frame);
   for (let p = 0 as PatternIndex; p < timetable.patternCount; p++) {
     packer.add(courses.ofPattern(p), runsOf(p));
   }

@@ -13,7 +13,7 @@ import type { View } from './view';
 /** How many seconds of arrivals are listed at once. */
 const BATCH = 15 * 60;
 
-export interface RangeQuery {
+interface RangeQuery {
   /** In the query's direction, and against it. */
   outward: View;
   homeward: View;

@@ -38,7 +38,7 @@ export interface Setting {
 }
 
 /** The times within which the journey must stay. */
-export interface Span {
+interface Span {
   earliest: number;
   latest: number;
 }

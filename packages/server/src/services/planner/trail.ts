@@ -1,6 +1,6 @@
 // Remembers the rides of one search, so that a journey can be read back.
 import { NONE } from '../timetable/packed';
-import { IntList } from './intList';
+import { IntList } from '../gtfs/pools';
 import { lastPosition, type Ride } from './sheet';
 import type { View } from './view';
 
@@ -41,18 +41,18 @@ export class Trail {
   /** The rides that led to a step, in the order that they are taken. */
   ridesTo(view: View, last: number): Ride[] {
     const rides: Ride[] = [];
-    const { items } = this.steps;
-    for (let step = last; step !== NONE; step = items[step + STEP.previous]) {
+    const { values } = this.steps;
+    for (let step = last; step !== NONE; step = values[step + STEP.previous]) {
       rides.push(this.rideAt(view, step));
     }
     return view.sign === 1 ? rides.reverse() : rides;
   }
 
   private rideAt({ sheet, sign }: View, step: number): Ride {
-    const { items } = this.steps;
+    const { values } = this.steps;
     const ends = [
-      [items[step + STEP.boardRun], items[step + STEP.boardPosition]],
-      [items[step + STEP.alightRun], items[step + STEP.alightPosition]],
+      [values[step + STEP.boardRun], values[step + STEP.boardPosition]],
+      [values[step + STEP.alightRun], values[step + STEP.alightPosition]],
     ];
     const [boarded, [lastRun, to]] = sign === 1 ? ends : ends.reverse();
     const ride: Ride = [];

@@ -2,6 +2,7 @@
 // in shared memory. A run is a trip on one service day. A snapshot holds
 // indexes, so it fits only the timetable that it was built on.
 import { randomUUID } from 'node:crypto';
+import { IntList } from '../gtfs/pools';
 import type { RouteIndex, StopIndex, TripIndex } from './layout';
 import { NONE, sharedCopy } from './packed';
 
@@ -79,13 +80,13 @@ export interface LiveFeedData {
 export class LiveFeedBuilder {
   private readonly runs = new Map<string, number[]>();
   private readonly added: AddedTrip[] = [];
-  private calls = new Int32Array(1024 * CALL.size);
-  private callCount = 0;
+  private readonly calls = new IntList();
 
   /** A later run of the same timetabled trip and day replaces the earlier. */
   add({ trip, day, cancelled, rerouted, calls }: Run): void {
     const code = typeof trip === 'number' ? trip : -this.added.push(trip);
-    const row = [code, day, +cancelled, +rerouted, this.callCount];
+    const firstCall = this.calls.length / CALL.size;
+    const row = [code, day, +cancelled, +rerouted, firstCall];
     this.runs.set(`${code} ${day}`, [...row, calls.length]);
     for (const call of calls) this.addCall(call);
   }
@@ -94,30 +95,23 @@ export class LiveFeedBuilder {
     const rows = [...this.runs.values()].sort(
       (a, b) => a[RUN.trip] - b[RUN.trip] || a[RUN.day] - b[RUN.day]
     );
-    const used = this.calls.subarray(0, this.callCount * CALL.size);
     return {
       id: randomUUID(),
       runs: sharedCopy(Int32Array, rows.flat()),
-      calls: sharedCopy(Int32Array, used),
+      calls: sharedCopy(Int32Array, this.calls.view()),
       added: this.added,
     };
   }
 
+  /** In the order of CALL. */
   private addCall(call: RunCall): void {
-    const at = this.callCount++ * CALL.size;
-    if (at === this.calls.length) {
-      const larger = new Int32Array(at * 2);
-      larger.set(this.calls);
-      this.calls = larger;
-    }
     const { calls } = this;
-    calls[at + CALL.stop] = call.stop;
-    calls[at + CALL.flags] = call.flags;
-    calls[at + CALL.plannedArrival] = call.plannedArrival;
-    calls[at + CALL.plannedDeparture] = call.plannedDeparture;
-    calls[at + CALL.estimatedArrival] = call.estimatedArrival ?? NO_ESTIMATE;
-    calls[at + CALL.estimatedDeparture] =
-      call.estimatedDeparture ?? NO_ESTIMATE;
+    calls.push(call.stop);
+    calls.push(call.flags);
+    calls.push(call.plannedArrival);
+    calls.push(call.plannedDeparture);
+    calls.push(call.estimatedArrival ?? NO_ESTIMATE);
+    calls.push(call.estimatedDeparture ?? NO_ESTIMATE);
   }
 }
 
