@@ -11,7 +11,7 @@ const httpUrl = z.url({
 
 export const portParameter = integerParameter(0, 65535);
 
-const schema = z
+export const settingsSchema = z
   .object({
     PORT: portParameter.default(3000),
     DATA_DIR: z.string().default('data'),
@@ -30,7 +30,7 @@ const schema = z
     error: 'set both or neither',
   });
 
-export type Settings = z.infer<typeof schema>;
+export type Settings = z.infer<typeof settingsSchema>;
 
 export function readSettings(
   environment: Record<string, string | undefined>
@@ -39,7 +39,7 @@ export function readSettings(
   const filled = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(filled));
+  const result = settingsSchema.safeParse(Object.fromEntries(filled));
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new InputError(`Setting ${issue.path.join('.')}: ${issue.message}`);
