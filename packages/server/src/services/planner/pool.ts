@@ -10,8 +10,11 @@ import type { Plan, PlanRequest } from './request';
 /** One core is left for the main thread; memory sets the upper limit. */
 const THREADS = Math.max(1, Math.min(2, availableParallelism() - 1));
 const MAX_WAITING = 32;
-/** A plan leaves little garbage, and a larger nursery only costs memory. */
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };
+/** A plan needs little heap, and with a low ceiling garbage goes sooner. */
+const RESOURCE_LIMITS = {
+  maxYoungGenerationSizeMb: 3,
+  maxOldGenerationSizeMb: 512,
+};
 
 export interface PlanOrder {
   request: PlanRequest;

@@ -60,8 +60,9 @@ export class RangeSearch {
       }
       from += BATCH;
       floor = floorAt(found, from, floor);
+      // Scouting again from the floor skips a lull, and prunes harder.
       const isIdle = found.every(({ departure }) => departure < floor);
-      if (isIdle || tracer.effort > scout.effort) {
+      if (isIdle || tracer.effort > 2 * scout.effort) {
         if (floor > scoutedFrom) {
           from = Math.max(from, this.scoutFrom(query, (scoutedFrom = floor)));
           tracer.effort = 0;

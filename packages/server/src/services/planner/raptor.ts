@@ -48,6 +48,8 @@ export class Raptor {
   private laneEntry = new Int32Array(0);
   /** For each run, the best round and continuation in which it was joined. */
   private joined = new Uint8Array(0);
+  /** For each call, the first run ridden to it. Kept only without a guide. */
+  private ridden = new Int32Array(0);
   /** How the ride being followed began. */
   private boardedStep = NONE;
   private boardedRun = NONE;
@@ -88,6 +90,9 @@ export class Raptor {
       this.joined = new Uint8Array(view.onward.length);
     }
     this.joined.fill(0xff);
+    const callCount = view.sheet.callNode.length;
+    if (this.ridden.length < callCount) this.ridden = new Int32Array(callCount);
+    this.ridden.fill(NONE);
   }
 
   /** From this round on, only arrivals before `time` are wanted. */
@@ -148,7 +153,7 @@ export class Raptor {
   }
 
   private scanLane(lane: number): void {
-    const { view } = this;
+    const { view, guide, ridden } = this;
     const { sheet, sign, boardFlag, alightFlag } = view;
     const { laneCalls, laneRuns, callNode, callFlags } = sheet;
     const isReady = this.readyNodes.flags;
@@ -163,6 +168,11 @@ export class Raptor {
       const node = callNode[call];
       const flags = callFlags[call];
       const position = call - firstCall;
+      if (run !== NONE && !guide) {
+        const known = ridden[call];
+        if (known !== NONE && Math.imul(run - known, sign) >= 0) run = NONE;
+        else ridden[call] = run;
+      }
       if (run !== NONE) {
         const time = view.arrival(run, position);
         if (time < alighted[node] && (flags & alightFlag) !== 0) {
@@ -171,12 +181,12 @@ export class Raptor {
       }
       if (isReady[node] === 0 || (flags & boardFlag) === 0) continue;
       if (call + sign === end) break;
-      if (run !== NONE && ready[node] > view.departure(run, position)) continue;
+      const rival = run === NONE ? ridden[call + sign] : run;
       const caught =
-        run === NONE
+        rival === NONE
           ? view.firstRunFrom(lane, position, ready[node])
-          : view.backFrom(run, firstRun, position, ready[node]);
-      if (caught === run) continue;
+          : view.backFrom(rival, firstRun, position, ready[node]);
+      if (caught === rival) continue;
       run = this.boardedRun = caught;
       this.boardedPosition = position;
       this.boardedStep = this.readyStep[node];

@@ -58,7 +58,7 @@ export class View {
     return Math.imul(this.sign, time);
   }
 
-  /** The first run to leave at or after `time`, given that `run` does. */
+  /** The first run before `run` to leave at or after `time`, or else `run`. */
   backFrom(run: number, first: number, position: number, time: number): number {
     while (run !== first && this.departure(run - this.sign, position) >= time) {
       run -= this.sign;
