@@ -7,6 +7,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
+  globalSetup: '<rootDir>/test/support/startBackend.js',
+  globalTeardown: '<rootDir>/test/support/stopBackend.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

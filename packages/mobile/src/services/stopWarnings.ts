@@ -36,10 +36,11 @@ async function scheduleFrom(
     [END_ID]: timer.endsAt,
   };
   for (const [id, at] of Object.entries(times)) {
-    // The driver may have left, or deleted their data, while the system was asked.
     if (at >= earliest && getStored('stopTimer') === timer)
       await notifications.schedule(noticeOf(id, timer), toDeviceTime(at));
   }
+  // The driver may have left, or deleted their data, while the system was asked.
+  if (!getStored('stopTimer')) await cancelStopWarnings();
   return (await notifications.firesOnTime()) ? null : 'inexact';
 }
 

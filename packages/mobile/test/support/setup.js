@@ -14,6 +14,8 @@ jest.mock('@notifee/react-native', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  // Missing from the library's mock.
+  useBottomSheetScrollableCreator: () => undefined,
 }));
 jest.mock('react-native-maps', () => require('./mapsMock'));
 jest.mock('react-native-reanimated', () =>

@@ -213,7 +213,8 @@ export function MapMarker({
   const { dark } = useTheme();
   const { lat, lon } = point;
   const marker = useRef<MarkerHandle>(null);
-  const [start] = useState(point);
+  const target = useRef(point);
+  const [resting, setResting] = useState(point);
 
   // Google copies a marker's view to a bitmap on every frame while it tracks it.
   const wanted = `${look} ${dark}`;
@@ -224,18 +225,21 @@ export function MapMarker({
   }, [wanted]);
 
   useEffect(() => {
-    if (glides)
-      marker.current?.animateMarkerToCoordinate(
-        toLatLng({ lat, lon }),
-        GLIDE_MS
-      );
+    if (!glides) return;
+    const next = { lat, lon };
+    if (distanceMetres(target.current, next) > 0)
+      marker.current?.animateMarkerToCoordinate(toLatLng(next), GLIDE_MS);
+    target.current = next;
+    // Android puts a marker back at its `coordinate` when its screen returns.
+    const timer = setTimeout(() => setResting(next), GLIDE_MS);
+    return () => clearTimeout(timer);
   }, [glides, lat, lon]);
 
   return (
     <Marker
       ref={marker}
       testID={testID}
-      coordinate={toLatLng(glides ? start : point)}
+      coordinate={toLatLng(glides ? resting : point)}
       anchor={stands ? STANDING : CENTRED}
       zIndex={layer}
       accessibilityLabel={label}
