@@ -68,7 +68,7 @@ test.describe('beside a zone', () => {
       .poll(() => topZone(app))
       .toContain('Loading from Wed 27 Jan 06:00');
 
-    await tap(app, 'Now');
+    await tap(app, /Go back to now$/);
     await tap(app, /^My vehicle/);
     await tap(app, /Passenger vehicle/, 'radio');
     await tap(app, 'Zones near me');
@@ -95,6 +95,21 @@ test.describe('beside a zone', () => {
       await tap(app, "I've left");
       await expect(answer(app)).toContainText('Not a loading zone now');
       await expect(answer(app)).toContainText('Loading from Thu 06:00');
+      await expect(answer(app)).toContainText('may be tow-away');
+    });
+
+    test('a driver who arrives after the time picked reads the answer for now', async ({
+      app,
+    }) => {
+      await app.clock.install();
+      await openZones(app);
+      await setTime(app, /^Arriving/, '2027-01-13T17:58');
+      await rows(app, 'zone').first().click();
+      await expect(answer(app)).toContainText('Load at 17:58');
+
+      await app.context().setOffline(true);
+      await app.clock.fastForward('10:00');
+      await expect(answer(app)).toContainText('Not a loading zone now');
     });
   });
 });
@@ -159,6 +174,18 @@ test.describe('late on a Sunday, with nothing allowed', () => {
     await tap(app, 'Start timer');
     await expect(shown(app, 'Notifications are off')).toBeVisible();
   });
+});
+
+test('dragging the sheet by a row raises it and opens nothing', async ({
+  app,
+}) => {
+  await openZones(app);
+  await rows(app, 'zone').first().hover();
+  await app.mouse.down();
+  await app.mouse.move(195, 250, { steps: 12 });
+  await app.mouse.up();
+  await expect(app.getByRole('button', { name: 'Show the map' })).toBeVisible();
+  await expect(answer(app)).toHaveCount(0);
 });
 
 test('a long press finds zones there, and the map is held to the CBD', async ({

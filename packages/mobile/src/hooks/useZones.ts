@@ -1,18 +1,32 @@
-// The loading zones, and the place that the driver is heading for.
+// The loading zones, and where and when the driver is heading.
 import {
   HOUR,
   type LoadingZone,
   type Place,
   type Point,
 } from '@sydney-transit/shared';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { zonesResource } from '../services/api/zones';
-import type { Destination } from '../stores/zoneSearch';
+import {
+  setArrivalTime,
+  useZoneSearchForm,
+  type Destination,
+} from '../stores/zoneSearch';
 import { usePlaceAt } from './usePlaces';
 import { useResource, type ResourceState } from './useResource';
 
 export function useZones(): ResourceState<LoadingZone[]> {
   return useResource(zonesResource, { refreshMs: HOUR });
+}
+
+/** The instant that statuses are for. A driver who arrives late must not read the planned time's answer. */
+export function useArrivalTime(now: number): number {
+  const { time, isTimeAhead } = useZoneSearchForm();
+  const hasCome = isTimeAhead && time !== null && time <= now;
+  useEffect(() => {
+    if (hasCome) setArrivalTime(null, now);
+  }, [hasCome, now]);
+  return time === null || hasCome ? now : time;
 }
 
 export function useDestinationPlace(

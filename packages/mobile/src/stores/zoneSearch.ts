@@ -13,11 +13,21 @@ interface ZoneSearchForm {
   destination: Destination | null;
   /** Null is now. */
   time: number | null;
+  /** A time picked ahead gives way to now once it comes; a past one stays. */
+  isTimeAhead: boolean;
   minutes: number;
 }
 
 export const useZoneSearchForm = createInstallStore<ZoneSearchForm>({
   destination: null,
   time: null,
+  isTimeAhead: false,
   minutes: DEFAULT_STOP_MIN,
 });
+
+export function setArrivalTime(time: number | null, now: number): void {
+  useZoneSearchForm.setState({
+    time: time === now ? null : time,
+    isTimeAhead: time !== null && time > now,
+  });
+}

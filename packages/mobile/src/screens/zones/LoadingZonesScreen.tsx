@@ -4,6 +4,7 @@ import {
   ZONE_WORDING,
   boundsCentre,
   holidayBanner,
+  holidayOn,
   isInCbd,
   nearestZone,
   toWallTime,
@@ -15,20 +16,30 @@ import {
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
 import { DataBanners } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { MyPositionMarker, PinMarker } from '../../components/map/markers';
 import type { MapView } from '../../components/map/types';
+import { Inline } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatPickedTime } from '../../helpers/pickedTime';
 import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
-import { useDestinationPlace, useZones } from '../../hooks/useZones';
+import {
+  useArrivalTime,
+  useDestinationPlace,
+  useZones,
+} from '../../hooks/useZones';
 import type { ScreenProps } from '../../navigation/routes';
 import { setStored, updateStored, useStored } from '../../stores/stored';
-import { useZoneSearchForm, type Destination } from '../../stores/zoneSearch';
+import {
+  setArrivalTime,
+  useZoneSearchForm,
+  type Destination,
+} from '../../stores/zoneSearch';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { pickPlace } from '../places/pickPlace';
 import { useZoneCamera } from './useZoneCamera';
@@ -59,11 +70,11 @@ export function LoadingZonesScreen({
   const { point: position } = useLocation();
   const form = useZoneSearchForm();
   const place = useDestinationPlace(form.destination, position);
+  const at = useArrivalTime(now);
   const [view, setView] = useState<MapView | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const zones = resource.data ?? NO_ZONES;
-  const at = form.time ?? now;
   const selected = zones.find(({ id }) => id === selectedId) ?? null;
   const mapCentre = view ? boundsCentre(view.bounds) : CBD_CENTRE;
   const me = position && isInCbd(position) ? position : null;
@@ -122,7 +133,11 @@ export function LoadingZonesScreen({
   const isOutside = [mapCentre, place ?? position].some(
     point => point && !isInCbd(point)
   );
-  const holiday = holidayBanner(toWallTime(at).day);
+  const { day } = toWallTime(at);
+  const holidayName = holidayOn(day)?.name;
+  const isHolidaySaid =
+    !selected && holidayName && list?.message?.startsWith(holidayName);
+  const holiday = isHolidaySaid ? null : holidayBanner(day);
   const banners = (
     <>
       {holiday ? (
@@ -147,21 +162,19 @@ export function LoadingZonesScreen({
       }}
       top={
         <>
-          {form.time !== null && (
-            <Banner
-              icon="clock"
-              text={`Showing ${formatPickedTime(form.time, now)}`}
-              actions={[
-                {
-                  label: 'Now',
-                  onPress: () => useZoneSearchForm.setState({ time: null }),
-                },
-              ]}
-            />
+          {at !== now && (
+            <Inline>
+              <Chip
+                floating
+                selected
+                icon="close"
+                label={formatPickedTime(at, now)}
+                spokenLabel={`Showing ${formatPickedTime(at, now)}. Go back to now`}
+                onPress={() => setArrivalTime(null, now)}
+              />
+            </Inline>
           )}
-          {isOutside && (
-            <Banner tone="neutral" icon="map" text={ZONE_WORDING.outsideCbd} />
-          )}
+          {isOutside && <Banner icon="map" text={ZONE_WORDING.outsideCbd} />}
         </>
       }
       buttons={

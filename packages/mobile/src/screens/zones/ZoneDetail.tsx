@@ -21,6 +21,7 @@ import { Text } from '../../components/Text';
 import { now as exactNow } from '../../services/clock';
 import { startStop } from '../../stores/stopTimer';
 import { useStored } from '../../stores/stored';
+import { setArrivalTime } from '../../stores/zoneSearch';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { StopEndDialog } from './StopEndDialog';
@@ -59,10 +60,12 @@ export function ZoneDetail({
   const { tone } = ZONE_LOOKS[look];
   const { headline, detail } = describeStatus(status, at, now);
   const place = [zone.street, describeSide(zone)].filter(Boolean).join(' · ');
+  const mayStopNow = status.state === 'open' && at === now;
   const notice = zone.notices.at(-1);
 
   const start = (endsAt: number): void => {
     startStop(zone, endsAt);
+    setArrivalTime(null, now);
     onOpenTimer();
   };
   // A stop begins now, whatever time the map is showing.
@@ -102,7 +105,10 @@ export function ZoneDetail({
               <Text variant="tag">{describeNotice(notice)}</Text>
             </Inline>
           )}
-          <Text variant="detail">{ZONE_WORDING.signWins}</Text>
+          <Text variant="detail">
+            {status.state === 'closed' && `${ZONE_WORDING.towAway} `}
+            {ZONE_WORDING.signWins}
+          </Text>
         </Stack>
       </Stack>
       <Inline wrap>
@@ -113,6 +119,7 @@ export function ZoneDetail({
         />
         <Button
           grow
+          kind={mayStopNow || isStoppedHere ? 'primary' : 'secondary'}
           icon="timer"
           label={isStoppedHere ? 'See timer' : "I've stopped"}
           onPress={isStoppedHere ? onOpenTimer : stop}

@@ -9,7 +9,7 @@ import { Chip, ChipChoice, ChipLine } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { TimeDialog } from '../../components/TimeDialog';
 import { formatPickedTime } from '../../helpers/pickedTime';
-import { useZoneSearchForm } from '../../stores/zoneSearch';
+import { setArrivalTime, useZoneSearchForm } from '../../stores/zoneSearch';
 import { VEHICLE_ICONS, VehicleChoice } from './VehicleChoice';
 
 const STAYS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
@@ -61,7 +61,7 @@ export function ZoneOptions({
         <TimeDialog
           title="When do you arrive?"
           value={time}
-          onChange={picked => useZoneSearchForm.setState({ time: picked })}
+          onChange={picked => setArrivalTime(picked, now)}
           onClose={close}
         />
       )}

@@ -7,6 +7,7 @@ import { SheetList } from '../../components/map/MapSheet';
 import { Placeholder } from '../../components/Placeholder';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import type { ResourceStatus } from '../../hooks/useResource';
 import type { ZoneList } from './zoneList';
 import { ZoneOptions } from './ZoneOptions';
@@ -52,12 +53,16 @@ export function ZoneSheet({
             onPress={onSearch}
             onClear={onClear}
           />
+          {place?.note ? (
+            <Text variant="detail" tone="caution">
+              {place.note}
+            </Text>
+          ) : null}
           <ZoneOptions vehicle={vehicle} now={now} />
-          {banners}
-          {place?.note ? <Banner icon="pin" text={place.note} /> : null}
           {hasZones && list.message ? (
             <Banner tone="warning" icon="warning" text={list.message} />
           ) : null}
+          {banners}
           {!place && legend}
         </>
       }
