@@ -131,3 +131,10 @@ test('the map opens a vehicle and a stop, and stops polling once hidden', async 
   await app.clock.fastForward('00:31');
   await expect.poll(() => asked).toEqual(['/departures']);
 });
+
+test('the map says so when it has stops but no vehicles', async ({ app }) => {
+  await app.route(/\/vehicles/, route => route.fulfill({ status: 503 }));
+  await openTab(app, 'Map');
+  await rows(app, 'stop').first().waitFor();
+  await expect(shown(app, 'Live data unavailable')).toBeVisible();
+});

@@ -48,6 +48,7 @@ export function List<Item>({
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      tabIndex={0}
     />
   );
 }

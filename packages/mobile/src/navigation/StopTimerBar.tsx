@@ -25,7 +25,7 @@ function Bar({ endsAt }: { endsAt: number }): ReactElement {
   return (
     <Touchable
       testID="stop-timer-bar"
-      aria-label={`Stop timer: ${headline}${isSilent ? ', notifications are off' : ''}`}
+      aria-label={`Stop timer: ${headline} ${remaining}${isSilent ? ', notifications are off' : ''}`}
       onPress={openStopTimer}
       style={[styles.bar, { backgroundColor: solid }]}
     >

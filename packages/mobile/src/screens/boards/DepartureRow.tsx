@@ -31,7 +31,8 @@ const COUNTDOWN_MINUTES = 90;
 /** "now", "12 min", or the day when it is far off. */
 function formatWait(leavesAt: number, now: number): string {
   const minutes = Math.floor(leavesAt / MINUTE) - now / MINUTE;
-  if (minutes < 0) return 'gone';
+  // Not "gone": a row shown at its timetable time may be running late.
+  if (minutes < 0) return 'was due';
   if (minutes === 0) return 'now';
   if (minutes <= COUNTDOWN_MINUTES) return formatDuration(minutes);
   return formatRelativeDay(toWallTime(leavesAt).day, now);

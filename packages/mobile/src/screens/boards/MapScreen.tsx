@@ -9,6 +9,7 @@ import {
   type Stop,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
 import { DataBanners } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
@@ -31,6 +32,7 @@ import { usePlaceAt } from '../../hooks/usePlaces';
 import { useNearbyStops } from '../../hooks/useStops';
 import { useVehicles } from '../../hooks/useTracking';
 import type { ScreenProps } from '../../navigation/routes';
+import { LIVE_UNAVAILABLE } from '../../services/failure';
 import { getStored, setStored } from '../../stores/stored';
 import { useTheme } from '../../theme/useTheme';
 import { pickPlace } from '../places/pickPlace';
@@ -69,6 +71,10 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
           ({ vehicleId }) => vehicleId === selection.vehicleId
         )
       : undefined;
+
+  // Stops can come from the timetable while vehicles have never answered.
+  const lacksVehicles =
+    vehicles.failure?.kind === 'unavailable' && !vehicles.meta && !!stops.meta;
 
   const centreOn = (point: Point): void =>
     setFrame(boundsAround(point, VIEW_RADIUS_METRES));
@@ -123,7 +129,8 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
               point={stop}
               look={stop.modes[0]}
               label={stop.name}
-              layer={1}
+              // A station stays in sight among its bus stands.
+              layer={stop.modes[0] === 'bus' ? 1 : 2}
               onPress={() => openBoard(stop)}
             >
               <Pill
@@ -174,6 +181,9 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
           header={
             <>
               <DataBanners resource={vehicles} />
+              {lacksVehicles && (
+                <Banner tone="caution" icon="warning" text={LIVE_UNAVAILABLE} />
+              )}
               <LocationBanner />
               <Section title="Nearby stops" />
             </>

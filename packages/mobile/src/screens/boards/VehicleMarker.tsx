@@ -28,7 +28,7 @@ export function VehicleMarker({
       point={vehicle}
       look={`${mode} ${name} ${selected}`}
       label={`${MODE_NAMES[mode]} ${routeName} to ${headsign}`}
-      layer={selected ? 850 : 2}
+      layer={selected ? 850 : 3}
       onPress={onPress}
     >
       <LinePill mode={mode} name={name} selected={selected} />
