@@ -2,6 +2,7 @@
 import { create } from 'zustand';
 import { newId } from '../helpers/newId';
 import { readKey, removeKeysExcept, writeKey } from '../services/storage/disk';
+import { REPLY_SLOTS } from '../services/storage/replySlots';
 import {
   SLOTS,
   STORAGE_VERSION,
@@ -18,6 +19,9 @@ interface State {
 
 const useStore = create<State>(() => ({ values: {}, unsavedKeys: [] }));
 
+/** What these hold may yet be readable, so this run must not write over it. */
+const unreadKeys = new Set<string>();
+
 const slotOf = (name: SlotName): Slot<unknown> => SLOTS[name];
 const NAMES = Object.keys(SLOTS) as SlotName[];
 
@@ -25,6 +29,12 @@ function keyOf(name: SlotName, onStandIn: boolean): string {
   const realm = onStandIn && SLOTS[name].holdsSamples ? 'sample/' : '';
   return `v${STORAGE_VERSION}/${realm}${name}`;
 }
+
+const NAMES_BY_KEY = new Map(
+  NAMES.flatMap(name =>
+    [false, true].map(onStandIn => [keyOf(name, onStandIn), name] as const)
+  )
+);
 
 function currentKey({ values }: State, name: SlotName): string {
   return keyOf(name, values[keyOf('onStandIn', false)] === true);
@@ -48,6 +58,17 @@ function noteSaved(key: string, saved: boolean): void {
   });
 }
 
+function save(key: string): void {
+  const name = NAMES_BY_KEY.get(key);
+  if (!name || unreadKeys.has(key)) return noteSaved(key, false);
+  const slot = slotOf(name);
+  const text = slot.write(useStore.getState().values[key]);
+  writeKey(key, text === slot.write(slot.initial) ? null : text).then(
+    () => noteSaved(key, true),
+    () => noteSaved(key, false)
+  );
+}
+
 export function useStored<Name extends SlotName>(name: Name): Stored[Name] {
   return useStore(state => valueIn(state, name));
 }
@@ -68,12 +89,9 @@ export function setStored<Name extends SlotName>(
   if (value === valueIn(state, name)) return;
   const key = currentKey(state, name);
   useStore.setState({ values: { ...state.values, [key]: value } });
-  const slot = slotOf(name);
-  const text = slot.write(value);
-  writeKey(key, text === slot.write(slot.initial) ? null : text).then(
-    () => noteSaved(key, true),
-    () => noteSaved(key, false)
-  );
+  save(key);
+  // There may be room again for what failed before.
+  state.unsavedKeys.filter(other => other !== key).forEach(save);
 }
 
 export function updateStored<Name extends SlotName>(
@@ -84,21 +102,20 @@ export function updateStored<Name extends SlotName>(
 }
 
 export async function loadStored(): Promise<void> {
-  const slotsByKey = new Map(
-    NAMES.flatMap(name =>
-      [false, true].map(
-        onStandIn => [keyOf(name, onStandIn), slotOf(name)] as const
-      )
-    )
-  );
   const values: State['values'] = {};
+  unreadKeys.clear();
   await Promise.all(
-    [...slotsByKey].map(async ([key, slot]) => {
-      const text = await readKey(key);
-      if (text !== null) values[key] = slot.read(text);
+    [...NAMES_BY_KEY].map(async ([key, name]) => {
+      try {
+        const text = await readKey(key);
+        if (text !== null) values[key] = slotOf(name).read(text);
+      } catch {
+        // A reply can be fetched again; anything else has no other copy.
+        if (!(name in REPLY_SLOTS)) unreadKeys.add(key);
+      }
     })
   );
-  useStore.setState({ values });
+  useStore.setState({ values, unsavedKeys: [] });
   if (!getStored('installId')) setStored('installId', newId());
 }
 
@@ -107,6 +124,7 @@ export function wipeStored(kept: SlotName[]): Promise<void> {
   const keys = kept.flatMap(name => [keyOf(name, false), keyOf(name, true)]);
   const entries = Object.entries(useStore.getState().values);
   const removed = removeKeysExcept(keys);
+  for (const key of unreadKeys) if (!keys.includes(key)) unreadKeys.delete(key);
   useStore.setState({
     values: Object.fromEntries(entries.filter(([key]) => keys.includes(key))),
     unsavedKeys: [],

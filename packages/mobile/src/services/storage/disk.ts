@@ -9,9 +9,9 @@ function inTurn(write: () => Promise<void>): Promise<void> {
   return done;
 }
 
-/** Null when the key is absent or cannot be read. */
+/** Null when the key is absent. */
 export function readKey(key: string): Promise<string | null> {
-  return AsyncStorage.getItem(key).catch(() => null);
+  return AsyncStorage.getItem(key);
 }
 
 /** Null removes the key. */

@@ -9,10 +9,16 @@ export interface PushRegistration {
   cursor: string | null;
 }
 
+/** Neither is required, so a list would pass this too. */
+const hasRegistrationFields = shaped({
+  pushToken: optional(isText),
+  cursor: optional(isText),
+});
+
 export const PUSH_SLOTS = {
   pushRegistration: valueSlot<PushRegistration | null>(
     null,
-    shaped({ pushToken: optional(isText), cursor: optional(isText) }),
+    value => !Array.isArray(value) && hasRegistrationFields(value),
     { holdsSamples: true }
   ),
   /** Newest last. */
