@@ -36,7 +36,7 @@ export async function openBackend(
   const alerts = openAlerts(context, { providers, timetable });
   const realtime = await openRealtime(context, { providers, timetable });
   const trips = await openTrips(context, { timetable, realtime, alerts });
-  const drive = await openDrive(context, { providers });
+  const drive = openDrive(context, { providers });
 
   // Listed so that each closes before the features that it uses.
   const features: Feature[] = [
