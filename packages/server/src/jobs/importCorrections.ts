@@ -26,20 +26,18 @@ export async function importCorrections(
   job: JobContext
 ): Promise<void> {
   const store = new ZoneStore(job.dataDir);
-  const { edition, imported, zones } = store.read();
+  const { edition, zones } = store.read();
   const ids = new Set(
     [...edition.kerbs, ...edition.retired].map(({ id }) => id)
   );
-  const earlier = imported?.corrections ?? [];
-  const corrections = withoutRepeats([
-    ...earlier,
-    ...(await readCorrectionsFile(file, ids, line => job.report(line))),
-  ]);
-  if (!isDeepStrictEqual(corrections, earlier))
-    await store.correctionsFile.write({
-      updatedAt: toIso(job.clock.now()),
-      corrections,
-    });
+  const rows = await readCorrectionsFile(file, ids, line => job.report(line));
+  store.correctionsFile.update(() => {
+    const earlier = store.correctionsFile.read()?.corrections ?? [];
+    const corrections = withoutRepeats([...earlier, ...rows]);
+    return isDeepStrictEqual(corrections, earlier)
+      ? null
+      : { updatedAt: toIso(job.clock.now()), corrections };
+  });
   for (const line of describeChanges(zones, store.read().zones))
     job.report(line);
 }

@@ -50,6 +50,14 @@ test('files add up, and a repeated row counts once', async () => {
   expect(servedZone(job, 35).hours).toBe(SIGN);
 });
 
+test('imports that run at once are all kept', async () => {
+  const job = testJob();
+  await Promise.all(
+    [1, 3, 4].map(zone => correct(job, `loading-${zone},removed`))
+  );
+  expect(served(job)).toHaveLength(258);
+});
+
 test('a sign that is not understood is kept, with a warning', async () => {
   const job = testJob();
   await correct(job, 'loading-1,replaced,Loading Zone school days');
@@ -72,7 +80,18 @@ test("a spreadsheet's file gives the same zones as a clean one", async () => {
   expect(served(saved)).toEqual(served(clean));
 });
 
+test.each(['5/1/27', '05-Jan-27', '5 January 2027', '2027-01-05 00:00:00'])(
+  'the date %s is 5 January 2027',
+  async date => {
+    const job = testJob();
+    await correct(job, `loading-1,notice,,${date}`);
+    expect(servedZone(job, 1).notices).toMatchObject([{ date: '2027-01-05' }]);
+  }
+);
+
 test.each([
+  ['loading-1,notice,,5 Foo 2027', 'the date "5 Foo 2027"'],
+  ['loading-1,notice,,27-01-05', 'the date "27-01-05"'],
   ['loading-999,removed', 'there is no zone "loading-999"'],
   ['loading-1,gone', 'the effect "gone" is not one of'],
   ['loading-1,replaced', '"replaced" needs the sign'],

@@ -2,6 +2,7 @@
 // and is read again whenever another process replaces it.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import Database from 'better-sqlite3';
 import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { InputError } from '../../errors';
@@ -11,6 +12,8 @@ export interface JsonFormat<Content> {
   version: number;
   schema: z.ZodType<Content>;
 }
+
+const LOCK_WAIT_MS = 30_000;
 
 const versioned = z.object({ version: z.number(), content: z.unknown() });
 
@@ -36,8 +39,28 @@ export class StoredJson<Content> {
   }
 
   write(content: Content): Promise<void> {
-    const { version } = this.format;
-    return writeFileAtomic(this.file, JSON.stringify({ version, content }));
+    return writeFileAtomic(this.file, this.textOf(content));
+  }
+
+  /**
+   * For content made from what is stored: processes take turns, so that none
+   * loses another's change. `change` gives null to leave the file alone.
+   */
+  update(change: () => Content | null): void {
+    // SQLite's lock, unlike a marker file, ends with a process that is killed.
+    const lock = new Database(`${this.file}.lock`, { timeout: LOCK_WAIT_MS });
+    try {
+      lock.exec('PRAGMA journal_mode = MEMORY; BEGIN IMMEDIATE');
+      this.last = null;
+      const content = change();
+      if (content) writeFileAtomic.sync(this.file, this.textOf(content));
+    } finally {
+      lock.close();
+    }
+  }
+
+  private textOf(content: Content): string {
+    return JSON.stringify({ version: this.format.version, content });
   }
 
   private parse(): Content {

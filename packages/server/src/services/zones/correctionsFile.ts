@@ -33,13 +33,25 @@ function effectOf(row: Row): Correction['effect'] {
   );
 }
 
-/** A spreadsheet set to Australia saves 2021-08-19 as 19/08/2021. */
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
+/** A spreadsheet set to Australia saves 19/08/2021, 19/8/21 or 19-Aug-21. */
+function yearFirstForm(typed: string): string {
+  return typed
+    .replace(/[ T]\d\d?:\d\d.*$/, '')
+    .replace(
+      /^(\d\d?)[ -]([a-z]{3})[a-z]*[ -](?=\d)/i,
+      (_, day: string, month: string) =>
+        `${day}/${MONTHS.indexOf(month.toLowerCase()) + 1}/`
+    )
+    .replace(/^(\d\d?)\/(\d\d?)\/(\d\d)$/, '20$3-$2-$1')
+    .replace(/^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/, '$3-$2-$1');
+}
+
 function sourceDateOf(row: Row): string | null {
   const typed = row.text('date');
   if (typed === '') return null;
-  const yearFirst = typed
-    .replace(/[ T]\d\d?:\d\d.*$/, '')
-    .replace(/^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/, '$3-$2-$1');
+  const yearFirst = yearFirstForm(typed);
   const parts = yearFirst.split(/[/.-]/);
   const [year, month = 1, dayOfMonth = 1] = parts.map(Number);
   const real = dateOf(dayOf({ year, month, dayOfMonth }));

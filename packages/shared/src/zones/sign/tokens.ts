@@ -26,15 +26,15 @@ export const ALL_DAY: Hours = { from: 0, to: MINUTES_PER_DAY };
 
 const DAY_STEMS = ['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'];
 const DAY =
-  '(?:mon|tue|tues|wed|weds|wednes|thu|thur|thurs|fri|sat|satur|sun)(?:days?)?';
+  '(?:(?:mon|tue|tues|wed|weds|wednes|thu|thur|thurs|fri|sat|satur|sun)(?:days?)?|mo|tu|we|th|fr|sa|su)';
 const HOLIDAY = '(?:pub(?:lic)?\\.? ?hol(?:iday)?s?|ph)';
 const DURATION = '(\\d{1,3}) ?-?(min(?:ute)?|hour|hr)s?';
 /** An exemption must not swallow a day, another panel, or goods vehicles. */
 const EXEMPT_WORD = `(?!${DAY}\\b|week|school|holiday|load|zone|no |truck|goods|deliver|commercial|clearway|tow)[a-z&']+`;
 
 const PROHIBITIONS = [
-  ['no stopping|no standing', 'No Stopping'],
-  ['no parking', 'No Parking'],
+  ['no[ -]?(?:stopping|standing)', 'No Stopping'],
+  ['no[ -]?parking', 'No Parking'],
   ['clear ?way', 'Clearway'],
   ['bus (?:zone|stop)', 'Bus Zone'],
   ['bus(?:es)? (?:only )?lane', 'Bus Lane'],
@@ -62,7 +62,7 @@ type Phrase = [pattern: string, read: (...groups: string[]) => Token | null];
 /** Tried in order at each position. */
 const PHRASES: Phrase[] = [
   [
-    'loading ?z ?o ?n ?e',
+    'loading[ -]?z ?o ?n ?es?|lz',
     () => ({ type: 'heading', kind: 'loading', label: 'Loading Zone' }),
   ],
   ...PROHIBITIONS.map(([pattern, label]): Phrase => [
@@ -92,6 +92,16 @@ const PHRASES: Phrase[] = [
     `p ?${DURATION}`,
     (count, unit) => parking('timed parking', minutesOf(count, unit)),
   ],
+  // NSW signs give minutes after the P, and hours before it.
+  [
+    'p ?(5|10|15|20|30)(?![.:]\\d| ?(?:-|to|[ap]m))',
+    count => parking('timed parking', Number(count)),
+  ],
+  ['p (?:ticket|meter)', () => parking('paid parking')],
+  [
+    '(1/[24]) ?(?:hour|hr)(?: limit)?',
+    part => ({ type: 'limit', minutes: 60 / Number(part[2]) }),
+  ],
   [`${DURATION} parking`, () => parking('timed parking')],
   ['\\d\\d ?(?:deg(?:ree)?s?|°) angle parking', () => parking('angle parking')],
   [
@@ -112,13 +122,13 @@ const PHRASES: Phrase[] = [
     `(${DAY})(?:\\.? ?(?:-|to|thru|through) ?(${DAY}))?(?! ?- ?${DAY})`,
     (first, last = first) => ({ type: 'days', days: dayRange(first, last) }),
   ],
-  ['week ?days', () => ({ type: 'days', days: WEEKDAYS })],
+  ['week ?days|m ?- ?f', () => ({ type: 'days', days: WEEKDAYS })],
   ['weekends?', () => ({ type: 'days', days: WEEKEND })],
   [
     'every ?day|daily|all days|7 days(?: a week)?',
     () => ({ type: 'days', days: EVERY_DAY }),
   ],
-  ['ticket(?:less|ed)?|meter(?:ed)?', () => ({ type: 'filler' })],
+  ['ticket(?:less|ed)?|meter(?:ed)?|inclusive', () => ({ type: 'filler' })],
   ['and|[,&+;/]', () => ({ type: 'joiner' })],
   [
     `(?:${EXEMPT_WORD} ){0,8}?excepted(?: area [a-z\\d]{1,3})?`,
@@ -128,7 +138,8 @@ const PHRASES: Phrase[] = [
     '(?:rear|front) to kerb|vehicles under \\d+ ?m(?:etres)? only|tow[ -]?away(?: area| zone)?',
     () => ({ type: 'condition' }),
   ],
-  ['[-.:()·]', () => ({ type: 'filler' })],
+  [`on(?= (?:${DAY}|week))`, () => ({ type: 'filler' })],
+  ['[-.:()·•"“”]', () => ({ type: 'filler' })],
 ];
 
 // A phrase that ends in a letter or digit must not stop inside a word or number.
@@ -145,6 +156,9 @@ function normalise(text: string): string {
     .replace(/½/g, '1/2')
     .replace(/([ap])\.m\b\.?/g, '$1m')
     .replace(/\s+/g, ' ')
+    .replace(/\bbetween ([\d.: apm]+) and /g, '$1-')
+    .replace(/(\d{4}|:\d\d) ?(?:hrs|hours)\b/g, '$1')
+    .replace(new RegExp(`\\b(${DAY}|weekdays|weekends) only\\b`, 'g'), '$1')
     .trim();
 }
 
