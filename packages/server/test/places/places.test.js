@@ -79,6 +79,17 @@ describe('on the stand-in', () => {
     expect((await search(q))[0]).toMatchObject({ kind, name });
   });
 
+  test.each([
+    ['7 Eleven George St', '7 Eleven'],
+    ['Woolworths Metro, George Street, Sydney', 'Woolworths Metro'],
+  ])('"%s" gives the street, and says so', async (q, business) => {
+    expect(await best(q)).toMatchObject({
+      name: 'George Street',
+      approximate: true,
+      note: `${business} not found; showing the street`,
+    });
+  });
+
   test("a stop's id leads to its departures", async () => {
     const { stopId } = await best('central');
     await suite.api.get('/departures', { stopId }).expect(200);

@@ -1,7 +1,7 @@
 // Reads what someone typed or pasted into the ways that it might be meant.
 import { readAddressLine, type HouseNumber } from './address';
 import { slipsOf } from './spelling';
-import { JOINING_WORDS, synonymsOf, wordsOf } from './words';
+import { isStreetType, JOINING_WORDS, synonymsOf, wordsOf } from './words';
 
 export interface Term {
   text: string;
@@ -23,6 +23,7 @@ export interface Query {
 }
 
 const MOST_TERMS = 10;
+const LONGEST_STREET_NAME = 3;
 const STATE_AND_COUNTRY =
   /(?<=[\p{L}\d][ ,]{1,3})(?<!\bof )(nsw|new south wales|act|australia)\b(?=[ ,.]*($|\d|austr))/giu;
 const CORNER_OPENING =
@@ -70,4 +71,21 @@ export function readQuery(typed: string): Query {
     address: null,
     corner: isCorner ? [sides[0], sides[1]] : null,
   };
+}
+
+/** The ways to split "7 Eleven George St" in two, longest street first. */
+export function businessReadings(
+  typed: string
+): { business: string; rest: string }[] {
+  const words = typed.split(/[\s,]+/).filter(word => word !== '');
+  const typeAt = words.findIndex(
+    (word, index) => index > 1 && wordsOf(word).some(isStreetType)
+  );
+  const readings = [];
+  for (let at = Math.max(1, typeAt - LONGEST_STREET_NAME); at < typeAt; at++)
+    readings.push({
+      business: words.slice(0, at).join(' '),
+      rest: words.slice(at).join(' '),
+    });
+  return readings;
 }
