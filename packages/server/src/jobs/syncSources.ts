@@ -1,5 +1,7 @@
 // What `sync` downloads, in order, and how each download is imported.
 import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { NoWantedRoutes } from '../services/gtfs/compile';
 import {
   COMPLETE_BUNDLE,
   NETWORKS,
@@ -34,8 +36,17 @@ function timetable(
     path: staticPath,
     fillsGaps,
     isLost: dataDir => !existsSync(networkPath(dataDir, name)),
-    import: async (file, job) =>
-      (await importGtfs(file, name, job, options)).stored,
+    async import(file, job) {
+      try {
+        return (await importGtfs(file, name, job, options)).stored;
+      } catch (error) {
+        if (!(error instanceof NoWantedRoutes)) throw error;
+        // An earlier copy would now list those operators' trips twice.
+        await rm(networkPath(job.dataDir, name), { force: true });
+        job.report(`${name}: the other networks have all of its operators.`);
+        return true;
+      }
+    },
   };
 }
 

@@ -112,6 +112,17 @@ test('a failing network does not stop the rest, and the complete bundle is redon
   expect(await sync()).toMatch(/metro: unchanged[^]*complete: imported/);
 });
 
+test('a complete bundle that no longer adds an operator is dropped, and is no failure', async () => {
+  const { sync, networks } = await open({
+    [METRO]: { status: 404 },
+    [COMPLETE]: bundle('SMNW', 'Monday'),
+  });
+  await sync();
+  fake.answer(METRO, bundle('SMNW', 'Monday'));
+  expect(await sync()).toMatch(/all of its operators[^]*0 failed.$/);
+  expect((await networks()).map(network => network.name)).toEqual(['metro']);
+});
+
 test('a 503 is tried again, and a 404 is no failure', async () => {
   const replies = [{ status: 503 }, bundle('SMNW', 'Monday')];
   const { sync } = await open({

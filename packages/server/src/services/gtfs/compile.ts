@@ -47,6 +47,9 @@ type PatternColumns = Pick<
   Extract<keyof CompiledNetwork, `pattern${string}` | `call${string}`>
 >;
 
+/** A sound feed, all of whose routes were turned down by `isWanted`. */
+export class NoWantedRoutes extends Error {}
+
 const CALL_FIELDS = 4;
 
 function patternColumns({ patterns, trips }: Schedule): PatternColumns {
@@ -86,6 +89,8 @@ export async function compileFeed(
   isWanted: (route: FeedRoute) => boolean
 ): Promise<CompiledNetwork> {
   const routes = await readRoutes(feed, isWanted);
+  if (routes.list.length === 0 && routes.unwanted > 0)
+    throw new NoWantedRoutes();
   const stops = await readStops(feed);
   const services = await readServices(feed);
   const feedTrips = new FeedTrips(feed);

@@ -14,6 +14,8 @@ export interface FeedRoutes {
   list: FeedRoute[];
   /** NONE for a route that is left out on purpose. */
   positions: Map<string, number>;
+  /** How many routes the caller turned down. */
+  unwanted: number;
 }
 
 interface Agency {
@@ -85,6 +87,7 @@ export async function readRoutes(
   const agencies = await readAgencies(feed);
   const list: FeedRoute[] = [];
   const positions = new Map<string, number>();
+  let unwanted = 0;
   await feed.read(
     'routes.txt',
     {
@@ -132,7 +135,8 @@ export async function readRoutes(
         colour: colour && `#${colour[1].toUpperCase()}`,
       };
       if (isWanted(route)) positions.set(gtfsId, list.push(route) - 1);
+      else unwanted += 1;
     }
   );
-  return { timeZone: agencies[0].timeZone, list, positions };
+  return { timeZone: agencies[0].timeZone, list, positions, unwanted };
 }
