@@ -24,6 +24,8 @@ const { metafile } = await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // Inlines the planner's constants into its inner loops.
+  minifySyntax: true,
   external: ['better-sqlite3'],
   // The CommonJS libraries in the bundle expect require and __filename.
   banner: {
