@@ -21,11 +21,7 @@ export function LocationBanner(): ReactElement | null {
     <Banner
       tone="caution"
       icon="locate"
-      text={
-        status === 'denied'
-          ? 'Location is off. Search for a place instead.'
-          : 'Your position could not be found.'
-      }
+      text={status === 'denied' ? 'Location is off' : 'Position not found'}
       actions={IS_PREVIEW ? [OPEN_SETTINGS, USE_SAMPLE] : [OPEN_SETTINGS]}
     />
   );

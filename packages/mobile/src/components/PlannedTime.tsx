@@ -1,5 +1,10 @@
-// A time as it is now expected, with the timetable's struck out when it differs.
-import { formatClock, type IsoTime } from '@sydney-transit/shared';
+// A time as it is now expected, with the timetable's struck out when it is late or early.
+import {
+  delaySecondsOf,
+  formatClock,
+  punctualityOfDelay,
+  type IsoTime,
+} from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Text } from './Text';
 
@@ -19,6 +24,9 @@ export function PlannedTime({
   const plannedClock = formatClock(Date.parse(planned));
   const clock =
     estimated && !cancelled ? formatClock(Date.parse(estimated)) : plannedClock;
+  const { delayMinutes } = punctualityOfDelay(
+    delaySecondsOf(planned, estimated)
+  );
   return (
     <>
       <Text
@@ -28,7 +36,7 @@ export function PlannedTime({
       >
         {clock}
       </Text>
-      {clock !== plannedClock && (
+      {!cancelled && !!delayMinutes && (
         <Text
           variant="detail"
           tone="muted"

@@ -6,6 +6,7 @@ import {
   journeyAsScheduled,
   planTimeProblem,
   type Journey,
+  type Leg,
 } from '@sydney-transit/shared';
 import { useState } from 'react';
 import { tripsResource, type TripQuery } from '../services/api/trips';
@@ -38,7 +39,14 @@ interface FollowedJourney {
 const ridesOf = ({ legs }: Journey): string =>
   legs.flatMap(leg => leg.tripId ?? []).join(' ');
 
-/** Plans again from just before the journey leaves, and finds it among the answers. */
+const firstRideOf = ({ legs }: Journey): Leg =>
+  legs.find(leg => leg.tripId) ?? legs[0];
+
+/**
+ * Plans again from just before the journey leaves, and finds it among the
+ * answers. That earlier start may catch the same service at another stop, so
+ * the original query is asked too when it does not offer this journey.
+ */
 export function useJourney(opened: Journey, query: TripQuery): FollowedJourney {
   const now = useNow();
   const rides = ridesOf(opened);
@@ -50,18 +58,32 @@ export function useJourney(opened: Journey, query: TripQuery): FollowedJourney {
       )
     ) - MINUTE;
   const canFollow = rides !== '' && planTimeProblem(time, now) === null;
+  const { fromStop, estimatedDep, plannedDep } = firstRideOf(opened);
+  const hasBoarded = Date.parse(estimatedDep ?? plannedDep) < now;
+  // A stop's name outlasts a change of platform.
+  const isOpened = (journey: Journey): boolean =>
+    ridesOf(journey) === rides &&
+    (hasBoarded || firstRideOf(journey).fromStop.name === fromStop.name);
+
   const resource = useJourneys(
     canFollow ? { ...query, timeMode: 'depart', time } : null
   );
-  const current = resource.data?.find(journey => ridesOf(journey) === rides);
+  const followed = resource.data?.find(isOpened);
+  const original = useJourneys(
+    resource.data && !followed && !hasBoarded
+      ? { ...query, time: query.time ?? Date.parse(opened.departAt) }
+      : null
+  );
+  const current = followed ?? original.data?.find(isOpened);
+  const isLoading = resource.loading || original.loading;
   const [wasOffered, setWasOffered] = useState(false);
   if (current && !wasOffered) setWasOffered(true);
   return {
-    journey:
-      current ?? (resource.loading ? opened : journeyAsScheduled(opened)),
+    journey: current ?? (isLoading ? opened : journeyAsScheduled(opened)),
     isWithdrawn:
       wasOffered &&
       !current &&
+      !isLoading &&
       resource.data !== null &&
       Date.parse(opened.departAt) > now,
     resource,
