@@ -13,6 +13,11 @@ import { findZonesAt, openZones } from './support/zones.js';
 /** Serious findings of axe, and controls too small for a thumb. */
 async function faultsOnScreen(page) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  // A sheet starts below the screen, where its text has no ground to be measured on.
+  if (await rows(page, 'map-sheet').count())
+    await expect(
+      page.getByRole('button', { name: 'Expand the sheet' })
+    ).toBeInViewport();
   await page.evaluate(() =>
     Promise.allSettled(
       document.getAnimations().map(animation => animation.finished)

@@ -1,6 +1,11 @@
 // The frame of a screen with no map: a heading above whatever scrolls.
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -53,13 +58,15 @@ export function Screen({
           variant={onBack ? 'title' : 'display'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
-          style={styles.title}
+          style={styles.fill}
         >
           {title}
         </Text>
         {actions}
       </Inline>
-      {children}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
     </View>
   );
 }
@@ -69,7 +76,6 @@ export function Scroll({ children }: { children: ReactNode }): ReactElement {
     <ScrollView
       contentContainerStyle={scrollContent}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       tabIndex={0}
     >
       {children}
@@ -90,5 +96,5 @@ const styles = StyleSheet.create({
     paddingRight: space.tight,
   },
   rootHeading: { paddingLeft: space.base, minHeight: 60 },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -47,9 +47,11 @@ export function StopTimerBar({
 }): ReactElement | null {
   const timer = useStored('stopTimer');
   const foreground = useIsForeground();
+  // Alarms are set by the phone's clock, so they are set again when it is corrected.
+  const clockOffset = useStored('clockOffset');
   useEffect(() => {
     if (foreground) resumeStop();
-  }, [foreground]);
+  }, [foreground, clockOffset]);
   return timer && !hidden ? <Bar endsAt={timer.endsAt} /> : null;
 }
 

@@ -6,7 +6,6 @@ import {
   type PlaceKind,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { Button } from '../../components/Button';
 import { DataBanners } from '../../components/DataBanners';
 import { Field } from '../../components/Field';
@@ -100,65 +99,58 @@ export function PlaceSearchScreen({
           autoFocus
         />
       </Stack>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <List
-          items={suggestions}
-          keyOf={keyOf}
-          header={
-            <>
-              {isBlank && (
-                <Inline wrap>
-                  {offersCurrentLocation && (
-                    <Button
-                      kind="plain"
-                      icon="locate"
-                      label="Current location"
-                      onPress={() =>
-                        finishPicking(navigation, 'currentLocation')
-                      }
-                    />
-                  )}
+      <List
+        items={suggestions}
+        keyOf={keyOf}
+        header={
+          <>
+            {isBlank && (
+              <Inline wrap>
+                {offersCurrentLocation && (
                   <Button
                     kind="plain"
-                    icon="map"
-                    label="Choose on the map"
-                    onPress={() =>
-                      navigation.navigate('PickOnMap', {
-                        title,
-                        near: near ?? undefined,
-                      })
-                    }
+                    icon="locate"
+                    label="Current location"
+                    onPress={() => finishPicking(navigation, 'currentLocation')}
                   />
-                </Inline>
-              )}
-              <DataBanners resource={search} />
-            </>
-          }
-          renderRow={({ place, icon }) => (
-            <Row
-              testID="place"
-              onPress={() => finishPicking(navigation, place)}
-            >
-              <Titled icon={icon} title={place.name} detail={place.detail} />
-              {place.approximate && (
-                <Text variant="detail" tone="caution">
-                  {['Approximate', place.note].filter(Boolean).join('. ')}
-                </Text>
-              )}
-            </Row>
-          )}
-          placeholder={
-            <Placeholder
-              resource={search}
-              empty={{
-                icon: 'search',
-                title: isBlank ? 'Search for a place' : 'Nothing found',
-                hint: 'Type an address, a building, a stop, or a corner such as "Pitt & King".',
-              }}
-            />
-          }
-        />
-      </KeyboardAvoidingView>
+                )}
+                <Button
+                  kind="plain"
+                  icon="map"
+                  label="Choose on the map"
+                  onPress={() =>
+                    navigation.navigate('PickOnMap', {
+                      title,
+                      near: near ?? undefined,
+                    })
+                  }
+                />
+              </Inline>
+            )}
+            <DataBanners resource={search} />
+          </>
+        }
+        renderRow={({ place, icon }) => (
+          <Row testID="place" onPress={() => finishPicking(navigation, place)}>
+            <Titled icon={icon} title={place.name} detail={place.detail} />
+            {place.approximate && (
+              <Text variant="detail" tone="caution">
+                {['Approximate', place.note].filter(Boolean).join('. ')}
+              </Text>
+            )}
+          </Row>
+        )}
+        placeholder={
+          <Placeholder
+            resource={search}
+            empty={{
+              icon: 'search',
+              title: isBlank ? 'Search for a place' : 'Nothing found',
+              hint: 'Type an address, a building, a stop, or a corner such as "Pitt & King".',
+            }}
+          />
+        }
+      />
     </Screen>
   );
 }
