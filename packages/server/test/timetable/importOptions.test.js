@@ -72,3 +72,10 @@ test('the complete bundle adds only the operators that others lack', async () =>
     'countryBus',
   ]);
 });
+
+test("a replacement character in a feed's own UTF-8 text does not cost the timetable", async () => {
+  const dataDir = await importFeeds({
+    ferries: { trips: { t1: 'Caf\ufffd 08:00, B 08:10' } },
+  });
+  expect(tripIdsOf(await loadTimetable(dataDir))).toEqual(['t1']);
+});

@@ -11,9 +11,8 @@ import {
 } from './sydney';
 
 export const WEEKDAY_NAMES = 'Mon Tue Wed Thu Fri Sat Sun'.split(' ');
-const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
-  ' '
-);
+export const MONTH_NAMES =
+  'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

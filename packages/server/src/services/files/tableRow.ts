@@ -10,7 +10,7 @@ const PLAIN_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const QUOTED_LENGTH = 40;
 /** Refused only in a cell that is read: TfNSW's garage file has one in a phone number. */
-const UNDECODED = '\ufffd';
+export const UNDECODED = '\ufffd';
 
 export class TableRow<Column extends string> {
   constructor(
@@ -18,7 +18,9 @@ export class TableRow<Column extends string> {
     private readonly header: TableHeader<Column>,
     /** Counted from 1, as a spreadsheet shows it. */
     readonly rowNumber: number,
-    private readonly cells: string[]
+    private readonly cells: string[],
+    /** False when no cell can hold UNDECODED, which spares looking. */
+    private readonly isSuspect: boolean
   ) {}
 
   /** Whether the file has this column at all. */
@@ -31,7 +33,7 @@ export class TableRow<Column extends string> {
     const position = this.header.positions[column];
     const text =
       position === undefined ? '' : (this.cells[position]?.trim() ?? '');
-    if (text.includes(UNDECODED))
+    if (this.isSuspect && text.includes(UNDECODED))
       throw this.error(
         `${this.heading(column)} is not UTF-8 text; save the file as "CSV UTF-8"`
       );

@@ -1,4 +1,4 @@
-// Streams a UTF-8 file, plain or gzipped, with every line ending as LF.
+// Streams a UTF-8 file, plain or gzipped, as text.
 import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
@@ -61,13 +61,8 @@ export async function* textChunks(
   let handle: FileHandle | undefined;
   try {
     handle = await open(file);
-    let endedInReturn = false;
-    for await (const bytes of byteChunks(handle, options)) {
-      const text = decoder.decode(bytes, { stream: true });
-      const start = endedInReturn && text.startsWith('\n') ? 1 : 0;
-      endedInReturn = text.endsWith('\r');
-      yield text.slice(start).replace(/\r\n?/g, '\n');
-    }
+    for await (const bytes of byteChunks(handle, options))
+      yield decoder.decode(bytes, { stream: true });
     yield decoder.decode();
   } catch (error) {
     const { code = '' } = error as NodeJS.ErrnoException;

@@ -1,9 +1,9 @@
 // Streams the rows of a feed's files, and gathers the faults that it forgives.
-import Papa from 'papaparse';
 import { InputError } from '../../errors';
 import type { Progress } from '../../jobs/job';
-import { findHeader, type TableHeader } from '../files/tableHeader';
-import { TableRow } from '../files/tableRow';
+import { isFilled, readCsvRows } from '../files/csvRows';
+import type { TableColumns, TableHeader } from '../files/tableHeader';
+import type { TableRow } from '../files/tableRow';
 import {
   sizeOfFeed,
   type FeedFile,
@@ -11,7 +11,6 @@ import {
   type FileName,
 } from './source';
 
-const MAX_ROW_LENGTH = 256 * 1024;
 const MAX_LISTED_WARNINGS = 20;
 
 export interface Columns<Column extends string> {
@@ -19,16 +18,13 @@ export interface Columns<Column extends string> {
   optional?: readonly Column[];
 }
 
-const isFilled = (cell: string): boolean => cell.trim() !== '';
-
-function headerOf<Column extends string>(
-  file: string,
-  opening: string,
-  { required, optional = [] }: Columns<Column>
-): TableHeader<Column> {
+function tableColumns<Column extends string>({
+  required,
+  optional = [],
+}: Columns<Column>): TableColumns<Column> {
   const columns = {} as Record<Column, string[]>;
   for (const column of [...required, ...optional]) columns[column] = [column];
-  return findHeader(file, opening, { columns, required });
+  return { columns, required };
 }
 
 export class FeedReader {
@@ -70,15 +66,16 @@ export class FeedReader {
   ): Promise<void> {
     const file = this.source.files[name];
     if (!file) throw this.error(name, 'the file is missing');
-    let pending = '';
-    let consume: ((text: string, moreFollows: boolean) => string) | undefined;
-    for await (const text of this.textOf(name, file)) {
-      pending += text;
-      if (!consume && pending.length < MAX_ROW_LENGTH) continue;
-      consume ??= this.parserFor(name, pending, columns, onRow);
-      pending = consume(pending, true);
-    }
-    (consume ?? this.parserFor(name, pending, columns, onRow))(pending, false);
+    const csv = {
+      file: `${this.source.label}: ${name}`,
+      chunks: this.textOf(name, file),
+      isLossy: false,
+    };
+    await readCsvRows(csv, tableColumns(columns), (row, cells, header) => {
+      if (cells.length !== header.cells.length)
+        this.judgeRagged(row, cells, header, columns);
+      onRow(row);
+    });
   }
 
   async readIfPresent<Column extends string>(
@@ -102,60 +99,11 @@ export class FeedReader {
       }
     };
     const total = sizeOfFeed(this.source);
-    let heldReturn = '';
     for await (const bytes of file.chunks()) {
       this.progress.update((this.bytesRead += bytes.length), total);
-      const text = heldReturn + decode(bytes);
-      heldReturn = text.endsWith('\r') ? '\r' : '';
-      yield text
-        .slice(0, text.length - heldReturn.length)
-        .replace(/\r\n?/g, '\n');
+      yield decode(bytes);
     }
     yield decode();
-  }
-
-  /** The parser hands on each whole row and returns the unfinished last one. */
-  private parserFor<Column extends string>(
-    name: FileName,
-    opening: string,
-    columns: Columns<Column>,
-    onRow: (row: TableRow<Column>) => void
-  ): (text: string, moreFollows: boolean) => string {
-    const file = `${this.source.label}: ${name}`;
-    const header = headerOf(file, opening, columns);
-    const parser = new Papa.Parser({
-      delimiter: header.delimiter,
-      newline: '\n',
-      // Despite its name, that mode takes twice as long.
-      fastMode: false,
-    });
-    let rowNumber = 0;
-    return (text, moreFollows) => {
-      const { data, errors, meta } = parser.parse(
-        text,
-        0,
-        moreFollows
-      ) as Papa.ParseResult<string[]>;
-      // A quote left open by the end of this piece may close in the next.
-      const misquoted = errors.find(({ row = 0 }) => row < data.length);
-      if (misquoted)
-        throw this.error(
-          name,
-          'a quote is misplaced or never closed',
-          rowNumber + (misquoted.row ?? 0) + 1
-        );
-      for (const cells of data) {
-        if (++rowNumber <= header.rowNumber || !cells.some(isFilled)) continue;
-        const row = new TableRow(file, header, rowNumber, cells);
-        if (cells.length !== header.cells.length)
-          this.judgeRagged(row, cells, header, columns);
-        onRow(row);
-      }
-      const rest = text.slice(meta.cursor);
-      if (rest.length > MAX_ROW_LENGTH)
-        throw this.error(name, 'the row is too long', rowNumber + 1);
-      return rest;
-    };
   }
 
   /** Forgiven unless a needed cell is lost or a filled one has no heading. */

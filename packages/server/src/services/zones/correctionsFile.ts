@@ -1,6 +1,7 @@
 // Reads a CSV of corrections to zones.
 import {
   MAX_SIGN_LENGTH,
+  MONTH_NAMES,
   dateOf,
   dayOf,
   parseSign,
@@ -33,7 +34,7 @@ function effectOf(row: Row): Correction['effect'] {
   );
 }
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTHS = MONTH_NAMES.map(name => name.toLowerCase());
 
 /** A spreadsheet set to Australia saves 19/08/2021, 19/8/21 or 19-Aug-21. */
 function yearFirstForm(typed: string): string {
