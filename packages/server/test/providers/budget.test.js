@@ -37,6 +37,14 @@ const crowdedSeconds = () =>
     (call, index) => index >= 5 && call.at - sent[index - 5].at <= SECOND
   );
 
+/** Vitest's own way waits a turn of the event loop for each timer, which is slow. */
+async function runTimersUntil(instant) {
+  while (Date.now() < instant) {
+    await new Promise(resolve => process.nextTick(resolve));
+    vi.advanceTimersToNextTimer();
+  }
+}
+
 function everyFeed() {
   const pairs = [...new Set(NETWORKS.map(network => network.realtime))];
   const spec = (path, timings, isMinor) => ({
@@ -64,7 +72,7 @@ test('with every feed in use all day, the quota lasts and every copy stays live'
       if (minute > 0 && !feed.peek().isLive) notLive += 1;
       void feed.read();
     }
-    await vi.advanceTimersByTimeAsync(MINUTE);
+    await runTimersUntil(MIDNIGHT + (minute + 1) * MINUTE);
   }
   providers.close();
 

@@ -66,7 +66,9 @@ export function openQuota(dataDir: string, clock: Clock): Quota {
     'DELETE FROM burst WHERE sent_at <= ? OR sent_at > ?'
   );
   const readBurst = db
-    .prepare<[], number>('SELECT sent_at FROM burst ORDER BY sent_at')
+    .prepare<[number, number], number>(
+      'SELECT sent_at FROM burst WHERE sent_at > ? AND sent_at <= ? ORDER BY sent_at'
+    )
     .pluck();
   const joinBurst = db.prepare<[number]>('INSERT INTO burst VALUES (?)');
 
@@ -79,9 +81,9 @@ export function openQuota(dataDir: string, clock: Clock): Quota {
     }
     // The gateway meters real seconds, whatever time the server is set to.
     const realNow = systemClock.now();
-    trimBurst.run(realNow - BURST_MS, realNow);
-    const burst = readBurst.all();
+    const burst = readBurst.all(realNow - BURST_MS, realNow);
     if (burst.length >= CALLS_PER_BURST) return burst[0] + BURST_MS - realNow;
+    trimBurst.run(realNow - BURST_MS, realNow);
     joinBurst.run(realNow);
     countCall.run(Math.floor(clock.now() / HOUR) * HOUR);
     return 0;
