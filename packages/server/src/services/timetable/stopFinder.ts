@@ -32,6 +32,8 @@ const WEIGHT = {
 
 export class StopFinder {
   private readonly tree: KDBush;
+  /** For one search, whose retries ask about the same words. */
+  private readonly knownFits = new Map<string, WordFits>();
 
   constructor(
     private readonly timetable: Timetable,
@@ -49,6 +51,7 @@ export class StopFinder {
 
   /** Best first. */
   search(query: string, near?: Point): Stop[] {
+    this.knownFits.clear();
     let typed = typedWords(query);
     let scores = this.matchesOf(typed);
     // People add words that no name has: "Newtown train station".
@@ -62,8 +65,12 @@ export class StopFinder {
 
     const best: { entry: number; score: number }[] = [];
     for (const [entry, nameScore] of scores) {
-      const score = nameScore + this.prominence(entry, near);
-      if (score <= (best[MAX_MATCHES - 1]?.score ?? -Infinity)) continue;
+      const toBeat = best[MAX_MATCHES - 1]?.score ?? -Infinity;
+      const anywhere = nameScore + this.prominence(entry);
+      // Distance only takes away, and is the dearest part to work out.
+      if (anywhere <= toBeat) continue;
+      const score = anywhere + (near ? this.remoteness(entry, near) : 0);
+      if (score <= toBeat) continue;
       best[Math.min(best.length, MAX_MATCHES - 1)] = { entry, score };
       best.sort((a, b) => b.score - a.score);
     }
@@ -80,6 +87,14 @@ export class StopFinder {
     return scores;
   }
 
+  private fitsOf(word: string, forgiving: boolean): WordFits {
+    const key = `${forgiving} ${word}`;
+    const fits =
+      this.knownFits.get(key) ?? fitsOf(this.index.words, word, forgiving);
+    this.knownFits.set(key, fits);
+    return fits;
+  }
+
   /** Scores every name that has all the words, keeping each one's best. */
   private score(
     typed: string[],
@@ -88,10 +103,11 @@ export class StopFinder {
     scores: Map<number, number>
   ): void {
     const { start, items } = this.index.entriesByWord;
-    const fits = typed.map(word => fitsOf(this.index.words, word, forgiving));
+    const fits = typed.map(word => this.fitsOf(word, forgiving));
     const reachOf = (fit: WordFits): number =>
       [...fit.keys()].reduce((sum, w) => sum + start[w + 1] - start[w], 0);
-    const [rarest] = [...fits].sort((a, b) => reachOf(a) - reachOf(b));
+    const reaches = fits.map(reachOf);
+    const rarest = fits[reaches.indexOf(Math.min(...reaches))];
     for (const word of rarest.keys()) {
       for (let at = start[word]; at < start[word + 1]; at++) {
         const score = this.nameScore(items[at], fits) + bonus;
@@ -105,6 +121,7 @@ export class StopFinder {
   private nameScore(entry: number, fits: WordFits[]): number {
     const { start, items } = this.index.wordsByEntry;
     const length = start[entry + 1] - start[entry];
+    if (length < fits.length) return -Infinity;
     const taken: number[] = [];
     let total = 0;
     for (const fit of fits) {
@@ -126,17 +143,20 @@ export class StopFinder {
     );
   }
 
-  private prominence(entry: number, near: Point | undefined): number {
+  private prominence(entry: number): number {
     const { modes, calls } = this.index;
-    const km = near
-      ? distanceMetres(near, this.timetable.stopPoint(this.stopAt(entry))) /
-        1000
-      : 0;
     return (
       ((modes[entry] & ~ROAD_MODES) === 0 ? 0 : WEIGHT.station) +
-      WEIGHT.perDoublingOfCalls * Math.log2(calls[entry]) +
-      WEIGHT.perDoublingOfDistance * Math.log2(1 + km)
+      WEIGHT.perDoublingOfCalls * Math.log2(calls[entry])
     );
+  }
+
+  private remoteness(entry: number, near: Point): number {
+    const metres = distanceMetres(
+      near,
+      this.timetable.stopPoint(this.stopAt(entry))
+    );
+    return WEIGHT.perDoublingOfDistance * Math.log2(1 + metres / 1000);
   }
 
   /** TfNSW prints a stop's id on its sign. */

@@ -34,7 +34,7 @@ function isWithin(
   i = 0,
   j = 0
 ): boolean {
-  while (i < typed.length && typed[i] === word[j]) [i, j] = [i + 1, j + 1];
+  for (; i < typed.length && typed[i] === word[j]; j++) i++;
   if (i === typed.length) return true;
   if (slips === 0) return false;
   const isSwap = typed[i] === word[j + 1] && typed[i + 1] === word[j];
@@ -44,6 +44,29 @@ function isWithin(
     isWithin(typed, word, slips - 1, i + 1, j) ||
     isWithin(typed, word, slips - 1, i, j + 1)
   );
+}
+
+/** One bit for each letter that occurs. */
+function lettersOf(word: string): number {
+  let letters = 0;
+  for (let i = 0; i < word.length; i++) letters |= 1 << word.charCodeAt(i);
+  return letters;
+}
+
+const lettersByList = new WeakMap<string[], Int32Array>();
+
+/** Each typed letter that a word lacks costs a slip, which rules most words out. */
+function wordsWithin(words: string[], typed: string, slips: number): number[] {
+  const letters = lettersByList.get(words) ?? Int32Array.from(words, lettersOf);
+  lettersByList.set(words, letters);
+  const wanted = lettersOf(typed);
+  const found: number[] = [];
+  for (let i = 0; i < letters.length; i++) {
+    let lacking = wanted & ~letters[i];
+    for (let slip = 0; slip < slips; slip++) lacking &= lacking - 1;
+    if (lacking === 0 && isWithin(typed, words[i], slips)) found.push(i);
+  }
+  return found;
 }
 
 /** With `forgiving`, a word of four letters may have a slip; of eight, two. */
@@ -56,11 +79,10 @@ export function fitsOf(
   const allowed =
     forgiving && !/\d/.test(typed) ? Math.min(2, typed.length >> 2) : 0;
   for (let slips = allowed; slips > 0; slips--) {
-    words.forEach((word, i) => {
-      if (!isWithin(typed, word, slips)) return;
-      const isWhole = word.length <= typed.length + slips;
+    for (const i of wordsWithin(words, typed, slips)) {
+      const isWhole = words[i].length <= typed.length + slips;
       fits.set(i, (isWhole ? 1 : PREFIX_FIT) - slips * FIT_LOST_PER_SLIP);
-    });
+    }
   }
   for (let i = firstFrom(words, typed); words[i]?.startsWith(typed); i++) {
     fits.set(i, words[i] === typed ? 1 : PREFIX_FIT);
