@@ -7,6 +7,15 @@ import { idParameter } from '../http/parameters';
 import type { AlertBoard } from '../services/alerts/alertBoard';
 import type { Registrations } from '../services/push/registrations';
 
+/** A line's id, or the line as `/lines` gives it. */
+const lineSchema = z.union(
+  [
+    idParameter,
+    z.object({ lineId: idParameter }).transform(line => line.lineId),
+  ],
+  'expected line ids, or lines with a lineId'
+);
+
 export function pushRegisterEndpoint(
   registrations: Registrations,
   board: AlertBoard,
@@ -20,7 +29,7 @@ export function pushRegisterEndpoint(
     bearer: true,
     body: z.object({
       lines: z
-        .array(idParameter)
+        .array(lineSchema)
         .max(MAX_FOLLOWED_LINES, `at most ${MAX_FOLLOWED_LINES} lines`),
     }),
     data: z.object({ pushToken: z.string() }),

@@ -48,3 +48,9 @@ test('a bad list of lines is refused by name', async () => {
   }
   await api.post('/push/register', { lines: ["'); --", T1, T1] }).expect(200);
 });
+
+test('a line may be given as /lines gives it', async () => {
+  const phone = phoneOn(await openRelay());
+  const reply = await phone.register([{ lineId: T1, name: 'T1' }, T4]);
+  expect(reply.status).toBe(200);
+});
