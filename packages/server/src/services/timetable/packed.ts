@@ -71,13 +71,16 @@ export function packTexts(texts: readonly string[]): PackedTexts {
   return { start, bytes };
 }
 
+/** Making a Buffer costs more than reading a short text from it. */
+const buffers = new WeakMap<Uint8Array, Buffer>();
+
 export function textAt({ start, bytes }: PackedTexts, i: number): string {
-  const length = start[i + 1] - start[i];
-  return Buffer.from(
-    bytes.buffer,
-    bytes.byteOffset + start[i],
-    length
-  ).toString();
+  let buffer = buffers.get(bytes);
+  if (!buffer) {
+    buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    buffers.set(bytes, buffer);
+  }
+  return buffer.toString(undefined, start[i], start[i + 1]);
 }
 
 /** FNV-1a. */

@@ -2,7 +2,7 @@
 import { DAY, HOUR } from '@sydney-transit/shared';
 
 const MAX_REMEMBERED = 4096;
-const starts = new Map<string, number>();
+const startsByZone = new Map<string, Map<number, number>>();
 
 /** How far ahead of UTC the zone's clocks are at an instant. */
 function offsetAt(timeZone: string, instant: number): number {
@@ -11,14 +11,15 @@ function offsetAt(timeZone: string, instant: number): number {
 }
 
 export function serviceDayStart(timeZone: string, day: number): number {
-  const key = `${day} ${timeZone}`;
-  let start = starts.get(key);
+  let starts = startsByZone.get(timeZone);
+  if (!starts) startsByZone.set(timeZone, (starts = new Map<number, number>()));
+  let start = starts.get(day);
   if (start === undefined) {
     const wallNoon = day * DAY + 12 * HOUR;
     const nearNoon = wallNoon - offsetAt(timeZone, wallNoon);
     start = wallNoon - offsetAt(timeZone, nearNoon) - 12 * HOUR;
     if (starts.size >= MAX_REMEMBERED) starts.clear();
-    starts.set(key, start);
+    starts.set(day, start);
   }
   return start;
 }
