@@ -7,7 +7,6 @@ import {
   type Line,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { DataBanners } from '../../components/DataBanners';
@@ -126,41 +125,39 @@ export function FollowLinesScreen({
           />
         )}
       </Stack>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <List
-          items={search.data}
-          keyOf={line => line.lineId}
-          header={
-            <>
-              <DataBanners resource={search} />
-              {isBlank && <Following lines={followed} />}
-              {isBlank && <Section title="Rail and ferry lines" />}
-            </>
-          }
-          renderRow={line => {
-            const isFollowed = followed.some(
-              ({ lineId }) => lineId === line.lineId
-            );
-            return (
-              <LineRow
-                line={line}
-                followed={isFollowed}
-                disabled={isFull && !isFollowed}
-              />
-            );
-          }}
-          placeholder={
-            <Placeholder
-              resource={search}
-              empty={{
-                icon: 'search',
-                title: isBlank ? 'Search for a line' : 'No such line',
-                hint: 'Type a number such as T1 or 333, or a place that the line is named for.',
-              }}
+      <List
+        items={search.data}
+        keyOf={line => line.lineId}
+        header={
+          <>
+            <DataBanners resource={search} />
+            {isBlank && <Following lines={followed} />}
+            {isBlank && <Section title="Rail and ferry lines" />}
+          </>
+        }
+        renderRow={line => {
+          const isFollowed = followed.some(
+            ({ lineId }) => lineId === line.lineId
+          );
+          return (
+            <LineRow
+              line={line}
+              followed={isFollowed}
+              disabled={isFull && !isFollowed}
             />
-          }
-        />
-      </KeyboardAvoidingView>
+          );
+        }}
+        placeholder={
+          <Placeholder
+            resource={search}
+            empty={{
+              icon: 'search',
+              title: isBlank ? 'Search for a line' : 'No such line',
+              hint: 'Type a number such as T1 or 333, or a place that the line is named for.',
+            }}
+          />
+        }
+      />
     </Screen>
   );
 }
