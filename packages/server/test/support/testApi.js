@@ -91,9 +91,9 @@ export async function openApi({ standIn = false, ...options } = {}) {
   );
   const server = await listen({ ...backend, endpoints }, '127.0.0.1', 0);
   const installId = randomUUID();
+  const client = supertest(server.url);
   const call = (method, url) =>
-    supertest(server.url)
-      [method](url)
+    client[method](url)
       .set('X-Install-Id', installId)
       .expect(() => {
         if (strays.length > 0) throw strays.pop();

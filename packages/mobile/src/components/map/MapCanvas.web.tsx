@@ -29,10 +29,10 @@ import {
   type MapCanvasProps,
   type MapView,
 } from './types';
-import { loadBasemap } from './web/basemap';
 import { onLongPress as watchLongPress } from './web/longPress';
 import { MapContext, Shapes, type MapParts } from './web/shapes';
 import { mapStyle, paintMap, setSourceData } from './web/style';
+import { useBasemap } from './web/useBasemap';
 
 export { MapMarker } from './web/MapMarker';
 export { MapArea, MapLine } from './web/shapes';
@@ -75,6 +75,7 @@ function viewOf(map: LibreMap): MapView {
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { frame, insets, limits, children } = props;
   const theme = useTheme();
+  const basemap = useBasemap();
   const container = useRef<HTMLDivElement>(null);
   const hasFramed = useRef(false);
   const [parts, setParts] = useState<MapParts | null>(null);
@@ -102,14 +103,13 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     map.on('moveend', () => {
       if (hasFramed.current) latest().onViewChange?.(viewOf(map));
     });
-    map.once('style.load', () => {
-      setParts({ map, shapes: new Shapes(map) });
-      void loadBasemap().then(basemap =>
-        setSourceData(map, 'basemap', basemap)
-      );
-    });
+    map.once('style.load', () => setParts({ map, shapes: new Shapes(map) }));
     return () => map.remove();
   }, [limits]);
+
+  useEffect(() => {
+    if (parts) setSourceData(parts.map, 'basemap', basemap);
+  }, [parts, basemap]);
 
   useEffect(() => {
     if (parts) paintMap(parts.map, theme);
