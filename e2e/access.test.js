@@ -13,7 +13,7 @@ import { findZonesAt, openZones } from './support/zones.js';
 /** Serious findings of axe, and controls too small for a thumb. */
 async function faultsOnScreen(page) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  // A sheet starts below the screen, where its text has no ground to be measured on.
+  // A sheet starts below the screen, where axe would skip it.
   if (await rows(page, 'map-sheet').count())
     await expect(
       page.getByRole('button', { name: 'Expand the sheet' })
@@ -97,6 +97,7 @@ const TOURS = {
     await rows(page, 'departure').first().click();
     await look('tracking');
     await openTab(page, 'Map');
+    await rows(page, 'stop').first().waitFor();
     await look('map');
     await openTab(page, 'Alerts');
     await look('alerts');

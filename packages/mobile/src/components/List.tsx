@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { Stack } from './Stack';
 
 export interface ListProps<Item> extends Pick<
@@ -32,6 +33,7 @@ export function List<Item>({
   placeholder,
   ...rest
 }: ListProps<Item>): ReactElement {
+  const { colours } = useTheme();
   return (
     <FlashList
       {...rest}
@@ -44,7 +46,11 @@ export function List<Item>({
         footer && <Stack style={styles.footer}>{footer}</Stack>
       }
       ListEmptyComponent={placeholder}
-      contentContainerStyle={styles.content}
+      // Contrast checkers cannot find the ground behind a list in a lowered sheet.
+      contentContainerStyle={[
+        styles.content,
+        { backgroundColor: colours.ground },
+      ]}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
