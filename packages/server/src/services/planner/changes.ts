@@ -1,16 +1,15 @@
 // Every change from one service to another: at the same stop, by one walk, or
 // as transfers.txt lists it.
 import {
-  CAN_ALIGHT,
   CAN_BOARD,
   type StopIndex,
   type TransferRule,
 } from '../timetable/layout';
-import { listAt, packLists, type PackedLists } from '../timetable/packed';
+import { packLists, type PackedLists } from '../timetable/packed';
 import type { Timetable } from '../timetable/timetable';
 import { IntList } from '../gtfs/pools';
 import { endsOfRule, type NodeKey, type Nodes } from './nodes';
-import { walkMetres, walkSeconds, type Spot, type Walking } from './walking';
+import { walkMetres, walkSeconds, type Walking } from './walking';
 
 /** Allowed on top of any walk, to get off one vehicle and onto the next. */
 const CHANGE_SECONDS = 60;
@@ -18,8 +17,6 @@ const CHANGE_SECONDS = 60;
 const NEARBY_METRES = 100;
 /** Out to here, a stop is linked if it is the nearest of some pattern. */
 const LONGEST_CHANGE_METRES = 800;
-/** Riding on to the next stop pays if it saves this much walking. */
-const WORTH_RIDING_METRES = 100;
 
 /** Offsets in one change. A node's list holds its changes end to end. */
 export const CHANGE = {
@@ -92,42 +89,15 @@ class ChangeFinder {
     const walks = new Map<StopIndex, number>();
     for (const near of walking.stopsAround(spot, LONGEST_CHANGE_METRES)) {
       const { stop, metres } = near;
-      const isNearby = metres <= NEARBY_METRES;
-      if (!isNearby && !this.hasNewPattern(from, stop)) continue;
-      const to = walking.spotOf(stop);
-      if (!walking.isPossible(spot, to, metres)) continue;
+      if (metres > NEARBY_METRES && !this.hasNewPattern(from, stop)) continue;
+      if (!walking.isPossible(spot, walking.spotOf(stop), metres)) continue;
       this.notePatterns(from, stop);
-      if (isNearby || this.isBestPlaceOff(from, to, metres)) {
-        walks.set(stop, metres);
-      }
+      walks.set(stop, metres);
     }
     for (const stop of timetable.stopsWithin(timetable.stationOf(from))) {
       walks.set(stop, 0);
     }
     return walks;
-  }
-
-  /** False if every service here has a stop either side that suits `to` better. */
-  private isBestPlaceOff(from: StopIndex, to: Spot, metres: number): boolean {
-    const { stopCalls, callPattern, callFlags, callStop } = this.timetable.data;
-    const isBetter = (call: number, step: number, limit: number): boolean => {
-      if (callPattern[call + step] !== callPattern[call]) return false;
-      if ((callFlags[call + step] & CAN_ALIGHT) === 0) return false;
-      const other = this.walking.spotOf(callStop[call + step] as StopIndex);
-      const walk = walkMetres(other, to);
-      return walk < limit && this.walking.isPossible(other, to, walk);
-    };
-    const calls = listAt(stopCalls, from);
-    // A stop with no planned calls may still get a diverted service.
-    if (calls.length === 0) return true;
-    return calls.some(call => {
-      // Nobody alights at the call before if it is where the trip begins.
-      const isSecond = callPattern[call - 2] !== callPattern[call];
-      return (
-        (isSecond || !isBetter(call, -1, metres)) &&
-        !isBetter(call, 1, metres - WORTH_RIDING_METRES)
-      );
-    });
   }
 
   private isBoardable(call: number): boolean {

@@ -10,7 +10,7 @@ import { NONE, sharedCopy } from './packed';
 export const SKIPPED = 4;
 
 /** In `LiveFeedData.calls`, an estimate that does not exist. */
-export const NO_ESTIMATE = -0x8000_0000;
+const NO_ESTIMATE = -0x8000_0000;
 
 /** Times are seconds from the start of the run's service day. */
 export interface RunCall {
@@ -57,7 +57,7 @@ export const RUN = {
 } as const;
 
 /** Offsets in a row of `LiveFeedData.calls`. */
-export const CALL = {
+const CALL = {
   stop: 0,
   flags: 1,
   plannedArrival: 2,
