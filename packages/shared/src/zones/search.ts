@@ -53,19 +53,24 @@ export function zonesByDistance(
 const inState = (matches: ZoneMatch[], state: string): ZoneMatch[] =>
   matches.filter(({ status }) => status.state === state);
 
-/** A zone that opens within the hour is worth more than one in doubt. */
-function fallbacksAmong(close: ZoneMatch[], at: number): ZoneMatch[] {
+/** A zone that will allow the stop within the hour is worth more than one in doubt. */
+function fallbacksAmong(
+  close: ZoneMatch[],
+  { at, vehicle, minutes }: ZoneQuery
+): ZoneMatch[] {
   const opensAt = ({ status }: ZoneMatch): number =>
     status.nextOpenAt ?? Infinity;
   const opening = inState(close, 'closed')
     .filter(({ status }) => status.nextOpenAt !== null)
     .sort((a, b) => opensAt(a) - opensAt(b))
     .slice(0, FALLBACKS_OF_A_KIND);
+  const isWorthWaitingFor = (match: ZoneMatch): boolean =>
+    opensAt(match) <= at + HOUR && stayLimitMin(match.zone, vehicle) >= minutes;
   return [
-    ...opening.filter(match => opensAt(match) <= at + HOUR),
+    ...opening.filter(isWorthWaitingFor),
     ...inState(close, 'open').slice(0, FALLBACKS_OF_A_KIND),
     ...inState(close, 'unknown').slice(0, FALLBACKS_OF_A_KIND),
-    ...opening.filter(match => opensAt(match) > at + HOUR),
+    ...opening.filter(match => !isWorthWaitingFor(match)),
   ];
 }
 
@@ -120,7 +125,7 @@ export function findZones(
   return {
     outcome: 'noneClose',
     message: whyNoneClose(close, query),
-    fallbacks: fallbacksAmong(close, query.at),
+    fallbacks: fallbacksAmong(close, query),
     usable,
   };
 }

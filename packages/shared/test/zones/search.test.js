@@ -85,6 +85,11 @@ describe('search', () => {
     expect(distances(found.usable)).toEqual([400]);
   });
 
+  test('does not advise waiting for a zone that will not allow the stay either', () => {
+    const found = search([open(90), signed('9.20am-6pm', 20)], { minutes: 45 });
+    expect(distances(found.fallbacks)).toEqual([90, 20]);
+  });
+
   test.each([
     [[open(400)], {}, 'There is no loading zone within 250 m.'],
     [
