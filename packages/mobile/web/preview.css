@@ -72,3 +72,8 @@ body {
 #root [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* Without a GPU, Chromium skips the mirror image of what an opaque sheet covers on the map. */
+[data-testid='map-sheet'] > :last-child {
+  opacity: 0.999;
+}

@@ -1,8 +1,8 @@
 // A stop on a service's way, as an entry of the timeline.
 import type { StopCall, LegMode } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { formatPlatform } from '../helpers/modes';
 import { PlannedTime } from './PlannedTime';
+import { PlatformLine } from './PlatformLine';
 import { Text } from './Text';
 import { TimelineEntry } from './Timeline';
 
@@ -44,11 +44,9 @@ export function CallEntry({
           Not stopping
         </Text>
       )}
-      {platform && !minor ? (
-        <Text variant="detail" tone="muted">
-          {formatPlatform(mode, platform)}
-        </Text>
-      ) : null}
+      {!minor && (
+        <PlatformLine mode={mode} stopName={name} platform={platform} />
+      )}
     </TimelineEntry>
   );
 }

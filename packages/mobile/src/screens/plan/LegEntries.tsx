@@ -14,11 +14,11 @@ import { CallEntry } from '../../components/CallEntry';
 import { Chip } from '../../components/Chip';
 import { DelayStatus } from '../../components/DelayStatus';
 import { PlannedTime } from '../../components/PlannedTime';
+import { PlatformLine } from '../../components/PlatformLine';
 import { Inline } from '../../components/Stack';
 import { LineTag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { TimelineEntry } from '../../components/Timeline';
-import { formatPlatform } from '../../helpers/modes';
 import { lineColour } from '../../theme/transitColours';
 
 function durationOf({
@@ -123,9 +123,14 @@ export function RideEntries({
             Stay aboard: the service continues as this one
           </Text>
         )}
-        {platform && !leg.staysAboard ? (
-          <Text variant="tag">{formatPlatform(mode, platform)}</Text>
-        ) : null}
+        {!leg.staysAboard && (
+          <PlatformLine
+            boarding
+            mode={mode}
+            stopName={leg.fromStop.name}
+            platform={platform}
+          />
+        )}
         <Inline wrap>
           <LineTag
             mode={mode}
@@ -194,11 +199,11 @@ export function RideEntries({
         <Text variant="strong" struck={cancelled}>
           {leg.toStop.name}
         </Text>
-        {arrivalPlatform ? (
-          <Text variant="detail" tone="muted">
-            {formatPlatform(mode, arrivalPlatform)}
-          </Text>
-        ) : null}
+        <PlatformLine
+          mode={mode}
+          stopName={leg.toStop.name}
+          platform={arrivalPlatform}
+        />
       </TimelineEntry>
     </>
   );
