@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['packages/{shared,server}/test/**/*.test.js'],
     setupFiles: ['packages/server/test/support/setup.js'],
+    // The default leaves a core spare, which on two cores is half of them.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 180_000,
   },

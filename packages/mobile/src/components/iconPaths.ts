@@ -20,7 +20,6 @@ export const ICON_PATHS = {
   minus: 'M6 12h12',
   question:
     'M8.5 8.5a3.5 3.5 0 1 1 5.4 2.9c-1.2.8-1.9 1.4-1.9 2.9' + dot(12, 19),
-  exclamation: 'M12 5v9' + dot(12, 19),
   expand: 'M4 9V4h5M15 4h5v5M20 15v5h-5M9 20H4v-5',
   hourglass: 'M6.5 4h11L6.5 20h11z',
   search: circle(10.5, 10.5, 6.5) + 'M15.5 15.5L20.5 20.5',

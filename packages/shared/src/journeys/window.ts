@@ -1,13 +1,13 @@
 // The times that a trip may be planned for.
 import { DAY, HOUR, floorToMinute } from '../time/sydney';
 
-export interface PlanWindow {
+interface PlanWindow {
   earliest: number;
   latest: number;
 }
 
 /** Pickers offer whole minutes, so the window opens on one. */
-export function planWindow(now: number): PlanWindow {
+function planWindow(now: number): PlanWindow {
   return { earliest: floorToMinute(now) - HOUR, latest: now + 28 * DAY };
 }
 

@@ -1,6 +1,6 @@
 // The names that users give to what they save.
 
-export const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 40;
 
 export function labelProblem(label: string): string | null {
   const { length } = [...label.trim()];
