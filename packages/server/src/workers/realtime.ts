@@ -1,6 +1,7 @@
 // The thread that lays large realtime feeds over one timetable, in turn.
 import { parentPort, workerData } from 'node:worker_threads';
 import { layFeed, type RawFeed } from '../services/realtime/layFeed';
+import { releaseSharedMemorySoon } from '../services/releaseSharedMemory';
 import type { TimetableData } from '../services/timetable/layout';
 import { Timetable } from '../services/timetable/timetable';
 
@@ -12,4 +13,5 @@ parentPort?.on('message', (feed: RawFeed) => {
   } catch {
     parentPort?.postMessage(null);
   }
+  releaseSharedMemorySoon();
 });

@@ -1,5 +1,6 @@
 // Keeps the decoding of large feeds off the thread that answers requests.
 import type { Worker } from 'node:worker_threads';
+import { releaseSharedMemorySoon } from '../releaseSharedMemory';
 import { startWorker } from '../startWorker';
 import type { Timetable } from '../timetable/timetable';
 import {
@@ -11,6 +12,9 @@ import {
 
 /** A few milliseconds' work, which should not queue behind the bus feed. */
 const SMALL_FEED_BYTES = 128 * 1024;
+
+/** Collecting pauses every call, so only the copy that one this large replaces is worth it. */
+const HUGE_FEED_BYTES = 2 * 1024 * 1024;
 
 /** Each entity is garbage at once, so a larger nursery only costs memory. */
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8 };
@@ -37,6 +41,7 @@ export class LayingThread {
       waiting.push(resolve);
       worker.postMessage(feed);
     });
+    if (feed.bytes.length > HUGE_FEED_BYTES) releaseSharedMemorySoon();
     if (!snapshot) throw new Error('The feed could not be decoded');
     return snapshot as Snapshots[Kind];
   }

@@ -1,10 +1,8 @@
 // Holds the timetable in use, and swaps in a new one when its files change.
 import { once } from 'node:events';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
-import { SECOND } from '@sydney-transit/shared';
 import type { Logger } from 'pino';
 import { messageOf } from '../../errors';
+import { releaseSharedMemorySoon } from '../releaseSharedMemory';
 import { startWorker } from '../startWorker';
 import { loadNetworks, type Loaded } from './load';
 import { listNetworkFiles, type NetworkFile } from './networkFiles';
@@ -13,9 +11,6 @@ import { Timetable } from './timetable';
 
 /** Less than this loads sooner than a thread starts. */
 const MAX_INLINE_BYTES = 1024 * 1024;
-
-/** Time for the requests and threads that hold the old timetable to end. */
-const RELEASE_DELAY = 2 * SECOND;
 
 export interface Edition {
   timetable: Timetable;
@@ -31,15 +26,6 @@ async function load(files: NetworkFile[]): Promise<Loaded> {
   });
   const [loaded] = (await once(worker, 'message')) as [Loaded];
   return loaded;
-}
-
-/**
- * V8 does not count shared memory when it decides to collect, so a quiet server
- * would otherwise keep every timetable that it had ever used.
- */
-function releaseOldTimetables(): void {
-  setFlagsFromString('--expose-gc');
-  (runInNewContext('gc') as () => void)();
 }
 
 export class TimetableStore {
@@ -79,7 +65,7 @@ export class TimetableStore {
     this.problems = problems;
     for (const problem of problems) this.log.error(problem);
     if (!contents) return;
-    if (this.edition) setTimeout(releaseOldTimetables, RELEASE_DELAY).unref();
+    if (this.edition) releaseSharedMemorySoon();
     const timetable = new Timetable(contents.timetable);
     const stops = new StopFinder(timetable, contents.stops);
     this.edition = { timetable, stops };
