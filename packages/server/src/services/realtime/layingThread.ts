@@ -13,9 +13,6 @@ import {
 /** A few milliseconds' work, which should not queue behind the bus feed. */
 const SMALL_FEED_BYTES = 128 * 1024;
 
-/** Collecting pauses every call, so only the copy that one this large replaces is worth it. */
-const HUGE_FEED_BYTES = 2 * 1024 * 1024;
-
 /** Each entity is garbage at once, so a larger nursery only costs memory. */
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8 };
 
@@ -40,8 +37,8 @@ export class LayingThread {
     const snapshot = await new Promise(resolve => {
       waiting.push(resolve);
       worker.postMessage(feed);
+      releaseSharedMemorySoon();
     });
-    if (feed.bytes.length > HUGE_FEED_BYTES) releaseSharedMemorySoon();
     if (!snapshot) throw new Error('The feed could not be decoded');
     return snapshot as Snapshots[Kind];
   }
