@@ -188,23 +188,36 @@ test('dragging the sheet by a row raises it and opens nothing', async ({
   await expect(answer(app)).toHaveCount(0);
 });
 
-test('a long press finds zones there, and the map is held to the CBD', async ({
-  app,
-}) => {
+test('a long press finds zones there', async ({ app }) => {
   await openZones(app);
   await pressMap(app, 195, 150, { long: true });
   await expect(shown(app, 'Nearest you can use')).toBeVisible();
-
   await tap(app, /^Clear/);
+  await expect(shown(app, 'Nearest to you')).toBeVisible();
+});
+
+test('the map is held to the CBD, and says so at its edge', async ({ app }) => {
+  const markers = app.getByTestId(/^marker-loading-/);
+  const markersInView = () =>
+    markers.evaluateAll(
+      elements =>
+        elements.filter(element => {
+          const { x, y } = element.getBoundingClientRect();
+          return x > 0 && x < innerWidth && y > 0 && y < innerHeight / 2;
+        }).length
+    );
+  await openZones(app);
   await tap(app, 'Show the whole CBD');
-  await expect(async () => {
+  // A drag would stop the camera part way, at a closer zoom.
+  await expect.poll(markersInView).toBe(261);
+
+  // Three screens' widths: a free map would leave every zone behind.
+  for (let drag = 0; drag < 3; drag++) {
     await app.mouse.move(30, 200);
     await app.mouse.down();
     await app.mouse.move(380, 200, { steps: 5 });
     await app.mouse.up();
-    await expect(shown(app, 'Only CBD zones available')).toBeVisible({
-      timeout: 2000,
-    });
-  }).toPass();
-  await expect(app.getByTestId('marker-loading-2')).toBeInViewport();
+  }
+  await expect(shown(app, 'Only CBD zones available')).toBeVisible();
+  expect(await markersInView()).toBe(261);
 });
