@@ -10,159 +10,177 @@ import {
   type Departure,
   type SignedRoute,
 } from '@sydney-transit/shared';
-import { LONGEST_DELAY_SECONDS } from '../realtime/estimateCalls';
 import { signOfRun } from '../realtime/progress';
-import { CAN_BOARD, type StopIndex } from '../timetable/layout';
-import { SKIPPED, type LiveTimes, type Run } from '../timetable/liveTimes';
+import { CAN_BOARD, type StopIndex, type TripIndex } from '../timetable/layout';
+import {
+  SKIPPED,
+  expectedDeparture,
+  type LiveTimes,
+  type Run,
+  type RunCall,
+} from '../timetable/liveTimes';
 import { NONE } from '../timetable/packed';
 import {
+  currentRun,
   describeCall,
   headsignOfRun,
-  plannedRun,
   publicTripId,
   routeOfRun,
   runDayStart,
+  type RunKey,
 } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import {
-  boardingPoints,
-  plannedDepartures,
-  type PlannedDeparture,
-} from './plannedDepartures';
+import { boardingPoints, type BoardingPoint } from './boardingPoints';
 
-/** An hour fills a busy board cheaply; a week finds the rarest coach. */
-const HORIZONS_MS = [HOUR, 7 * DAY];
+/** A week finds the rarest coach. */
+const HORIZON_MS = 7 * DAY;
 /** An overnight train still calls two service days after it set out. */
 const DAYS_BEHIND = 2;
-const MOST_EARLY_MS = 20 * MINUTE;
 
 export interface BoardQuery extends Partial<SignedRoute> {
   stop: StopIndex;
   now: number;
 }
 
-interface Row {
-  run: Run;
+interface Row extends RunKey {
   position: number;
+  plannedAt: number;
   expectedAt: number;
+  /** Read only where needed: most rows are pushed off the board again. */
+  run?: Run;
 }
 
-/** The soonest rows so far, in order. */
+/** Gathers the soonest rows, in order. */
 class Rows {
   readonly kept: Row[] = [];
+  /** Nothing expected after this can get onto the board. */
+  private cutOff: number;
 
   constructor(
     private readonly timetable: Timetable,
-    private readonly query: BoardQuery,
-    private readonly horizon: number
-  ) {}
-
-  /** Nothing expected after this can get onto the board. */
-  get cutOff(): number {
-    return this.kept[BOARD_ROWS - 1]?.expectedAt ?? this.horizon;
-  }
-
-  offer(run: Run, position: number): void {
-    const call = run.calls[position];
-    const time = call.estimatedDeparture ?? call.plannedDeparture;
-    const expectedAt = runDayStart(this.timetable, run) + time * SECOND;
-    if (expectedAt < this.query.now || expectedAt > this.cutOff) return;
-    if (!this.isWanted(run, position) || this.has(run, position)) return;
-    const after = this.kept.findLastIndex(row => row.expectedAt <= expectedAt);
-    this.kept.splice(after + 1, 0, { run, position, expectedAt });
-    this.kept.splice(BOARD_ROWS);
-  }
-
-  private isWanted(run: Run, position: number): boolean {
-    const { routeName, headsign } = this.query;
-    return (
-      (!routeName ||
-        isSameSign(routeOfRun(this.timetable, run).name, routeName)) &&
-      (!headsign ||
-        isSameSign(headsignOfRun(this.timetable, run, position), headsign))
+    private readonly live: LiveTimes,
+    private readonly query: BoardQuery
+  ) {
+    this.cutOff = query.now + HORIZON_MS;
+    const points = boardingPoints(timetable, query.stop).filter(({ route }) =>
+      this.isWantedRoute(route.name)
     );
+    this.addRerouted();
+    for (const point of points) this.addLive(point);
+    let day = toWallTime(query.now).day - DAYS_BEHIND;
+    for (; day <= toWallTime(this.cutOff + HOUR).day; day++)
+      for (const point of points) this.addScheduled(point, day);
   }
 
-  private has({ trip, day }: Run, position: number): boolean {
-    return this.kept.some(
-      row =>
-        row.run.trip === trip &&
-        row.run.day === day &&
-        row.position === position
-    );
+  runOf({ run, trip, day }: Row): Run {
+    return run ?? currentRun(this.timetable, this.live, trip as TripIndex, day);
   }
-}
 
-/** Follows a planned call to its new platform, so the old one's board says so. */
-function positionInRun(
-  timetable: Timetable,
-  run: Run,
-  { trip, position }: PlannedDeparture
-): number {
-  if (!run.rerouted) return position;
-  const stop = timetable.callStop(timetable.tripPattern(trip), position);
-  return run.calls.findIndex(
-    call =>
-      call.plannedDeparture === timetable.departure(trip, position) &&
-      timetable.stationOf(call.stop) === timetable.stationOf(stop)
-  );
-}
-
-function offerRerouted(rows: Rows, live: LiveTimes, stops: StopIndex[]): void {
-  for (const run of live.reroutedAt(stops)) {
-    run.calls.slice(0, -1).forEach(({ stop, flags }, position) => {
-      if (flags & CAN_BOARD && stops.includes(stop)) rows.offer(run, position);
-    });
-  }
-}
-
-function rowsUntil(
-  timetable: Timetable,
-  live: LiveTimes,
-  query: BoardQuery,
-  horizon: number
-): Row[] {
-  const { stop, now, routeName } = query;
-  const rows = new Rows(timetable, query, horizon);
-  offerRerouted(rows, live, timetable.stopsWithin(stop));
-
-  const points = boardingPoints(timetable, stop).filter(
-    ({ route }) => !routeName || isSameSign(route.name, routeName)
-  );
-  const from =
-    live.feeds.length > 0 ? now - LONGEST_DELAY_SECONDS * SECOND : now;
-  const lastDay = toWallTime(horizon + HOUR).day;
-  for (let day = toWallTime(now).day - DAYS_BEHIND; day <= lastDay; day++) {
-    const until = rows.cutOff + MOST_EARLY_MS;
-    const departures = plannedDepartures(timetable, points, day, from, until);
-    for (const planned of departures) {
-      if (planned.at > rows.cutOff + MOST_EARLY_MS) break;
-      const run = live.find(planned.trip, day);
-      if (run) {
-        const position = positionInRun(timetable, run, planned);
-        if (position !== NONE) rows.offer(run, position);
-      } else if (planned.at >= now && planned.at <= rows.cutOff) {
-        rows.offer(plannedRun(timetable, planned.trip, day), planned.position);
-      }
+  private addRerouted(): void {
+    const stops = this.timetable.stopsWithin(this.query.stop);
+    for (const run of this.live.reroutedAt(stops)) {
+      if (!this.isWantedRoute(routeOfRun(this.timetable, run).name)) continue;
+      run.calls.slice(0, -1).forEach(({ stop, flags }, position) => {
+        if (flags & CAN_BOARD && stops.includes(stop))
+          this.offerCall(run, position);
+      });
     }
   }
-  return rows.kept;
-}
 
-function findRows(
-  timetable: Timetable,
-  live: LiveTimes,
-  query: BoardQuery
-): Row[] {
-  let rows: Row[] = [];
-  for (const ahead of HORIZONS_MS) {
-    rows = rowsUntil(timetable, live, query, query.now + ahead);
-    if (rows.length === BOARD_ROWS) break;
+  private addLive({ pattern, position }: BoardingPoint): void {
+    const { timetable, live } = this;
+    const trips = timetable.patternTrips(pattern);
+    live.forEachCall(trips, position, (trip, day, call) => {
+      if (call) this.offer(this.rowOf({ trip, day }, position, call));
+      else this.offerMoved(trip, day, position);
+    });
   }
-  return rows;
+
+  private addScheduled(
+    { route, pattern, position }: BoardingPoint,
+    day: number
+  ): void {
+    const { timetable, live, query } = this;
+    const dayStart = timetable.dayStart(timetable.networks[route.network], day);
+    const { first, end } = timetable.patternTrips(pattern);
+    for (let trip = first; trip < end; trip++) {
+      if (dayStart + timetable.data.tripStart[trip] * SECOND > this.cutOff)
+        return;
+      const at = dayStart + timetable.departure(trip, position) * SECOND;
+      if (at < query.now || !timetable.runsOn(trip, day)) continue;
+      if (!live.mentions(trip, day))
+        this.offer({ trip, day, position, plannedAt: at, expectedAt: at });
+    }
+  }
+
+  /** Follows a planned call to its new platform, so the old one's board says so. */
+  private offerMoved(trip: TripIndex, day: number, planned: number): void {
+    const { timetable } = this;
+    const run = currentRun(timetable, this.live, trip, day);
+    const stop = timetable.callStop(timetable.tripPattern(trip), planned);
+    const position = run.calls.findIndex(
+      call =>
+        call.plannedDeparture === timetable.departure(trip, planned) &&
+        timetable.stationOf(call.stop) === timetable.stationOf(stop)
+    );
+    if (position !== NONE) this.offerCall(run, position);
+  }
+
+  private offerCall(run: Run, position: number): void {
+    const { trip, day, calls } = run;
+    const isKept = this.kept.some(
+      row => row.trip === trip && row.day === day && row.position === position
+    );
+    if (!isKept)
+      this.offer({ ...this.rowOf(run, position, calls[position]), run });
+  }
+
+  private rowOf(run: RunKey, position: number, call: RunCall): Row {
+    const dayStart = runDayStart(this.timetable, run);
+    return {
+      trip: run.trip,
+      day: run.day,
+      position,
+      plannedAt: dayStart + call.plannedDeparture * SECOND,
+      expectedAt: dayStart + expectedDeparture(call) * SECOND,
+    };
+  }
+
+  private offer(row: Row): void {
+    const { kept } = this;
+    const { plannedAt, expectedAt } = row;
+    if (expectedAt < this.query.now || expectedAt > this.cutOff) return;
+    if (!this.isWantedHeadsign(row)) return;
+    const after = kept.findLastIndex(
+      other =>
+        (other.expectedAt - expectedAt || other.plannedAt - plannedAt) <= 0
+    );
+    kept.splice(after + 1, 0, row);
+    if (kept.length < BOARD_ROWS) return;
+    kept.length = BOARD_ROWS;
+    this.cutOff = kept[BOARD_ROWS - 1].expectedAt;
+  }
+
+  private isWantedRoute(name: string): boolean {
+    const { routeName } = this.query;
+    return !routeName || isSameSign(name, routeName);
+  }
+
+  private isWantedHeadsign(row: Row): boolean {
+    const { timetable, query } = this;
+    if (!query.headsign) return true;
+    const shown = row.run
+      ? headsignOfRun(timetable, row.run, row.position)
+      : timetable.headsign(row.trip as TripIndex, row.position);
+    return isSameSign(shown, query.headsign);
+  }
 }
 
-function describeRow(timetable: Timetable, { run, position }: Row): Departure {
+function describeRow(
+  timetable: Timetable,
+  run: Run,
+  position: number
+): Departure {
   const call = describeCall(timetable, run, position, 'Departure');
   const endsHere = run.calls
     .slice(position + 1)
@@ -187,9 +205,10 @@ export function departureBoard(
   live: LiveTimes,
   query: BoardQuery
 ): Departure[] {
-  let rows = findRows(timetable, live, query);
-  if (rows.length === 0 && query.routeName && query.headsign) {
-    rows = findRows(timetable, live, { ...query, headsign: undefined });
-  }
-  return rows.map(row => describeRow(timetable, row));
+  const rows = new Rows(timetable, live, query);
+  if (rows.kept.length === 0 && query.routeName && query.headsign)
+    return departureBoard(timetable, live, { ...query, headsign: undefined });
+  return rows.kept.map(row =>
+    describeRow(timetable, rows.runOf(row), row.position)
+  );
 }

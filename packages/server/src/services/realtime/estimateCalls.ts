@@ -4,7 +4,7 @@ import { STOP_RELATIONSHIP, type StopEvent } from './decodeTripUpdates';
 import type { MatchedCalls, Matching } from './matchCalls';
 
 /** A larger gap is a wrong clock or the wrong day, not a delay. */
-export const LONGEST_DELAY_SECONDS = 9 * 3600;
+const LONGEST_DELAY_SECONDS = 9 * 3600;
 
 function believable(delay: number | null): number | null {
   return delay !== null && Math.abs(delay) <= LONGEST_DELAY_SECONDS

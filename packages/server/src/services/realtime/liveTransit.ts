@@ -13,7 +13,7 @@ import {
 import type { Clock } from '../../config/clock';
 import { notFound } from '../../errors';
 import { departureBoard } from '../boards/board';
-import { networksAt } from '../boards/plannedDepartures';
+import { networksAt } from '../boards/boardingPoints';
 import {
   currentRun,
   headsignOfRun,

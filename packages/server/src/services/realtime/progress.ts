@@ -6,7 +6,12 @@ import {
   type TransitMode,
 } from '@sydney-transit/shared';
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
-import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
+import {
+  SKIPPED,
+  expectedDeparture,
+  type Run,
+  type RunCall,
+} from '../timetable/liveTimes';
 import { describeCall, routeOfRun, runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 
@@ -37,9 +42,7 @@ export function nextPosition(
 ): number {
   const seconds = (now - runDayStart(timetable, run)) / SECOND;
   const next = run.calls.findIndex(
-    call =>
-      isMade(call) &&
-      (call.estimatedDeparture ?? call.plannedDeparture) >= seconds
+    call => isMade(call) && expectedDeparture(call) >= seconds
   );
   return next < 0 ? run.calls.length : next;
 }

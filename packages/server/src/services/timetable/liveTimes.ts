@@ -26,6 +26,10 @@ export interface RunCall {
   estimatedDeparture: number | null;
 }
 
+export function expectedDeparture(call: RunCall): number {
+  return call.estimatedDeparture ?? call.plannedDeparture;
+}
+
 /** A trip that only the realtime feed knows. */
 export interface AddedTrip {
   gtfsId: string;
@@ -115,19 +119,29 @@ export class LiveFeedBuilder {
   }
 }
 
-/** Where the run's row begins in `runs`, or NONE. */
-function findRow({ runs }: LiveFeedData, trip: number, day: number): number {
+/** Where the first row that does not sort before the run begins in `runs`. */
+function rowFrom({ runs }: LiveFeedData, trip: number, day: number): number {
   let low = 0;
   let high = runs.length / RUN.size;
   while (low < high) {
     const middle = (low + high) >> 1;
     const row = middle * RUN.size;
     const order = runs[row + RUN.trip] - trip || runs[row + RUN.day] - day;
-    if (order === 0) return row;
     if (order < 0) low = middle + 1;
     else high = middle;
   }
-  return NONE;
+  return low * RUN.size;
+}
+
+/** Where the run's row begins in `runs`, or NONE. */
+function findRow(feed: LiveFeedData, trip: number, day: number): number {
+  const { runs } = feed;
+  const row = rowFrom(feed, trip, day);
+  const isRun =
+    row < runs.length &&
+    runs[row + RUN.trip] === trip &&
+    runs[row + RUN.day] === day;
+  return isRun ? row : NONE;
 }
 
 function readCall({ calls }: LiveFeedData, call: number): RunCall {
@@ -172,6 +186,31 @@ export class LiveTimes {
       if (row !== NONE) return readRun(feed, row);
     }
     return undefined;
+  }
+
+  mentions(trip: TripIndex, day: number): boolean {
+    return this.feeds.some(feed => findRow(feed, trip, day) !== NONE);
+  }
+
+  /**
+   * Visits the runs of one pattern's trips, each with its call at `position`.
+   * That is null for a rerouted run, whose calls are not the pattern's.
+   */
+  forEachCall(
+    { first, end }: { first: TripIndex; end: TripIndex },
+    position: number,
+    visit: (trip: TripIndex, day: number, call: RunCall | null) => void
+  ): void {
+    for (const feed of this.feeds) {
+      const { runs } = feed;
+      const endRow = rowFrom(feed, end, 0);
+      for (let row = rowFrom(feed, first, 0); row < endRow; row += RUN.size) {
+        const call = runs[row + RUN.rerouted]
+          ? null
+          : readCall(feed, runs[row + RUN.firstCall] + position);
+        visit(runs[row + RUN.trip] as TripIndex, runs[row + RUN.day], call);
+      }
+    }
   }
 
   findAdded(gtfsId: string, day: number): Run | undefined {

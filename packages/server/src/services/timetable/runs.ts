@@ -1,5 +1,5 @@
 // A trip on one service day as it stands now, and its id in the API.
-import { SECOND, type StopCall } from '@sydney-transit/shared';
+import { SECOND, toIso, type StopCall } from '@sydney-transit/shared';
 import type { Route, TripIndex } from './layout';
 import { SKIPPED, type LiveTimes, type Run, type RunCall } from './liveTimes';
 import type { Timetable } from './timetable';
@@ -33,7 +33,7 @@ export function currentRun(
   return live.find(trip, day) ?? plannedRun(timetable, trip, day);
 }
 
-type RunKey = Pick<Run, 'trip' | 'day'>;
+export type RunKey = Pick<Run, 'trip' | 'day'>;
 
 export function routeOfRun(timetable: Timetable, { trip }: RunKey): Route {
   return typeof trip === 'number'
@@ -71,8 +71,6 @@ export function describeCall(
 ): StopCall {
   const call = run.calls[position];
   const dayStart = runDayStart(timetable, run);
-  const toIso = (time: number): string =>
-    new Date(dayStart + time * SECOND).toISOString();
   const cancelled = run.cancelled || (call.flags & SKIPPED) !== 0;
   const estimate = cancelled ? null : call[`estimated${event}`];
   return {
@@ -80,15 +78,15 @@ export function describeCall(
     name: timetable.stopName(timetable.stationOf(call.stop)),
     lat: timetable.data.stopLat[call.stop],
     lon: timetable.data.stopLon[call.stop],
-    plannedTime: toIso(call[`planned${event}`]),
-    estimatedTime: estimate === null ? null : toIso(estimate),
+    plannedTime: toIso(dayStart + call[`planned${event}`] * SECOND),
+    estimatedTime:
+      estimate === null ? null : toIso(dayStart + estimate * SECOND),
     platform: timetable.stopPlatform(call.stop),
     cancelled,
   };
 }
 
-/** Holds no index, so it still works after a new timetable is swapped in. */
-export function publicTripId(timetable: Timetable, run: RunKey): string {
+function writeTripId(timetable: Timetable, run: RunKey): string {
   const { trip, day } = run;
   const { name } = timetable.networks[routeOfRun(timetable, run).network];
   const isAdded = typeof trip !== 'number';
@@ -96,6 +94,22 @@ export function publicTripId(timetable: Timetable, run: RunKey): string {
   const repeat = isAdded ? 0 : timetable.findTrips(name, gtfsId).indexOf(trip);
   const parts = [day, repeat, name, gtfsId];
   return Buffer.from(parts.join('\n')).toString('base64url');
+}
+
+/** Every board and map names the same few thousand runs over and over. */
+const writtenIds = new WeakMap<Timetable, Map<number, string>>();
+const MAX_WRITTEN_IDS = 50_000;
+
+/** Holds no index, so it still works after a new timetable is swapped in. */
+export function publicTripId(timetable: Timetable, run: RunKey): string {
+  if (typeof run.trip !== 'number') return writeTripId(timetable, run);
+  let ids = writtenIds.get(timetable);
+  if (!ids || ids.size >= MAX_WRITTEN_IDS)
+    writtenIds.set(timetable, (ids = new Map<number, string>()));
+  const key = run.day * timetable.tripCount + run.trip;
+  let id = ids.get(key);
+  if (!id) ids.set(key, (id = writeTripId(timetable, run)));
+  return id;
 }
 
 export interface TripReference {

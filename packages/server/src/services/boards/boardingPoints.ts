@@ -1,11 +1,9 @@
-// What the timetable alone has leaving a station or platform.
-import { SECOND } from '@sydney-transit/shared';
+// Where services take on passengers at a station or platform.
 import {
   CAN_BOARD,
   type PatternIndex,
   type Route,
   type StopIndex,
-  type TripIndex,
 } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 
@@ -13,12 +11,6 @@ export interface BoardingPoint {
   route: Route;
   pattern: PatternIndex;
   position: number;
-}
-
-export interface PlannedDeparture {
-  trip: TripIndex;
-  position: number;
-  at: number;
 }
 
 function callsWithin(timetable: Timetable, stop: StopIndex): BoardingPoint[] {
@@ -51,32 +43,4 @@ export function networksAt(timetable: Timetable, stop: StopIndex): Set<string> {
       ({ route }) => timetable.networks[route.network].name
     )
   );
-}
-
-/** One service day's departures between two instants, in order. */
-export function plannedDepartures(
-  timetable: Timetable,
-  points: BoardingPoint[],
-  day: number,
-  from: number,
-  until: number
-): PlannedDeparture[] {
-  const found: PlannedDeparture[] = [];
-  const dayStarts: number[] = [];
-  for (const { route, pattern, position } of points) {
-    const network = timetable.networks[route.network];
-    const dayStart = (dayStarts[route.network] ??= timetable.dayStart(
-      network,
-      day
-    ));
-    if (dayStart > until) continue;
-    const { first, end } = timetable.patternTrips(pattern);
-    for (let trip = first; trip < end; trip++) {
-      const at = dayStart + timetable.departure(trip, position) * SECOND;
-      if (at >= from && at <= until && timetable.runsOn(trip, day)) {
-        found.push({ trip, position, at });
-      }
-    }
-  }
-  return found.sort((a, b) => a.at - b.at);
 }
