@@ -10,8 +10,11 @@ export interface Call<Query, Body, Params> {
   /** In lower case; empty on an endpoint that is `open`. */
   installId: string;
   bearerToken: string | null;
-  /** Aborts when the caller hangs up. */
-  readonly signal: AbortSignal;
+  /**
+   * A signal that aborts when the caller hangs up. As a getter, it would keep
+   * each call's garbage until a full collection.
+   */
+  watchHangUp: () => AbortSignal;
 }
 
 /** Null is sent as 204. */

@@ -34,7 +34,7 @@ function installIdOf(request: Request): string {
 function hangUpSignal(response: Response): AbortSignal {
   if (response.closed) return AbortSignal.abort();
   const controller = new AbortController();
-  response.once('close', () => controller.abort());
+  response.once('close', () => response.writableEnded || controller.abort());
   return controller.signal;
 }
 
@@ -55,9 +55,7 @@ export function handlerFor(
       body: validate(endpoint.body, body, 'JSON body'),
       bearerToken:
         request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? null,
-      get signal() {
-        return hangUpSignal(response);
-      },
+      watchHangUp: () => hangUpSignal(response),
     });
     if (reply === null) response.status(204).end();
     else if (reply instanceof PreparedReply)

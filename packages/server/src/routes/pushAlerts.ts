@@ -20,9 +20,13 @@ export function pushAlertsEndpoint(relay: Relay, clock: Clock): Endpoint {
       alerts: z.array(alertSchema),
       cursor: z.string(),
     }) satisfies z.ZodType<AlertBatch>,
-    async handle({ params, bearerToken: token, query, signal }) {
+    async handle({ params, bearerToken: token, query, watchHangUp }) {
       return {
-        data: await relay.poll({ ...params, token }, query.after, signal),
+        data: await relay.poll(
+          { ...params, token },
+          query.after,
+          watchHangUp()
+        ),
         meta: { updatedAt: toIso(clock.now()), source: 'live' },
       };
     },

@@ -33,11 +33,11 @@ export function pushRegisterEndpoint(
         .max(MAX_FOLLOWED_LINES, `at most ${MAX_FOLLOWED_LINES} lines`),
     }),
     data: z.object({ pushToken: z.string() }),
-    async handle({ installId, bearerToken: token, body, signal }) {
+    async handle({ installId, bearerToken: token, body, watchHangUp }) {
       // What is already in the feed must be in the log first, as backlog.
       await board.read();
       // A caller that gave up may since have registered again, or deleted its data.
-      if (signal.aborted) return null;
+      if (watchHangUp().aborted) return null;
       const pushToken = registrations.register(
         { installId, token },
         body.lines
