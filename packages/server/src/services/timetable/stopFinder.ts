@@ -13,6 +13,8 @@ import { fitsOf, respacingsOf, typedWords, type WordFits } from './stopWords';
 import type { Timetable } from './timetable';
 
 const MAX_MATCHES = 20;
+/** One for each bit of a mask. */
+const MAX_NAME_WORDS = 32;
 const NAME_LIKE = /\p{L}{4}/u;
 const ROAD_MODES =
   (1 << TRANSIT_MODES.indexOf('bus')) | (1 << TRANSIT_MODES.indexOf('coach'));
@@ -30,8 +32,15 @@ const WEIGHT = {
   stopNumber: 100,
 };
 
+interface Matches {
+  near: Point | undefined;
+  /** In order, each stop with the best of its scores. */
+  best: { entry: number; score: number }[];
+}
+
 export class StopFinder {
   private readonly tree: KDBush;
+  private readonly prominence: Float64Array;
   /** For one search, whose retries ask about the same words. */
   private readonly knownFits = new Map<string, WordFits>();
 
@@ -40,6 +49,12 @@ export class StopFinder {
     private readonly index: StopIndexData
   ) {
     this.tree = KDBush.from(index.tree);
+    this.prominence = Float64Array.from(
+      index.calls,
+      (calls, entry) =>
+        ((index.modes[entry] & ~ROAD_MODES) === 0 ? 0 : WEIGHT.station) +
+        WEIGHT.perDoublingOfCalls * Math.log2(calls)
+    );
   }
 
   /** Nearest first. */
@@ -52,39 +67,43 @@ export class StopFinder {
   /** Best first. */
   search(query: string, near?: Point): Stop[] {
     this.knownFits.clear();
+    const matches: Matches = { near, best: [] };
     let typed = typedWords(query);
-    let scores = this.matchesOf(typed);
+    this.match(typed, matches);
     // People add words that no name has: "Newtown train station".
     while (
-      scores.size === 0 &&
+      matches.best.length === 0 &&
       NAME_LIKE.test((typed = typed.slice(0, -1)).join(''))
     )
-      scores = this.matchesOf(typed);
+      this.match(typed, matches);
     const numbered = this.entryWithId(query.trim());
-    if (numbered >= 0) scores.set(numbered, WEIGHT.stopNumber);
-
-    const best: { entry: number; score: number }[] = [];
-    for (const [entry, nameScore] of scores) {
-      const toBeat = best[MAX_MATCHES - 1]?.score ?? -Infinity;
-      const anywhere = nameScore + this.prominence(entry);
-      // Distance only takes away, and is the dearest part to work out.
-      if (anywhere <= toBeat) continue;
-      const score = anywhere + (near ? this.remoteness(entry, near) : 0);
-      if (score <= toBeat) continue;
-      best[Math.min(best.length, MAX_MATCHES - 1)] = { entry, score };
-      best.sort((a, b) => b.score - a.score);
-    }
-    return best.map(({ entry }) => this.describe(entry, near));
+    if (numbered >= 0) this.offer(numbered, WEIGHT.stopNumber, matches);
+    return matches.best.map(({ entry }) => this.describe(entry, near));
   }
 
-  private matchesOf(typed: string[]): Map<number, number> {
-    const scores = new Map<number, number>();
-    if (typed.length === 0) return scores;
-    this.score(typed, false, 0, scores);
+  private match(typed: string[], matches: Matches): void {
+    if (typed.length === 0) return;
+    this.score(typed, false, 0, matches);
     for (const reading of respacingsOf(this.index.words, typed))
-      this.score(reading, false, WEIGHT.respaced, scores);
-    if (scores.size < MAX_MATCHES) this.score(typed, true, 0, scores);
-    return scores;
+      this.score(reading, false, WEIGHT.respaced, matches);
+    if (matches.best.length < MAX_MATCHES) this.score(typed, true, 0, matches);
+  }
+
+  private offer(
+    entry: number,
+    nameScore: number,
+    { near, best }: Matches
+  ): void {
+    const toBeat = best[MAX_MATCHES - 1]?.score ?? -Infinity;
+    const anywhere = nameScore + this.prominence[entry];
+    // Distance only takes away, and is the dearest part to work out.
+    if (anywhere <= toBeat) return;
+    const score = anywhere + (near ? this.remoteness(entry, near) : 0);
+    if (score <= toBeat) return;
+    const listed = best.find(match => match.entry === entry);
+    if (listed) listed.score = Math.max(listed.score, score);
+    else best[Math.min(best.length, MAX_MATCHES - 1)] = { entry, score };
+    best.sort((a, b) => b.score - a.score);
   }
 
   private fitsOf(word: string, forgiving: boolean): WordFits {
@@ -95,12 +114,12 @@ export class StopFinder {
     return fits;
   }
 
-  /** Scores every name that has all the words, keeping each one's best. */
+  /** Offers every name that has all the words. */
   private score(
     typed: string[],
     forgiving: boolean,
     bonus: number,
-    scores: Map<number, number>
+    matches: Matches
   ): void {
     const { start, items } = this.index.entriesByWord;
     const fits = typed.map(word => this.fitsOf(word, forgiving));
@@ -110,9 +129,8 @@ export class StopFinder {
     const rarest = fits[reaches.indexOf(Math.min(...reaches))];
     for (const word of rarest.keys()) {
       for (let at = start[word]; at < start[word + 1]; at++) {
-        const score = this.nameScore(items[at], fits) + bonus;
-        if (score > (scores.get(items[at]) ?? -Infinity))
-          scores.set(items[at], score);
+        const score = this.nameScore(items[at], fits);
+        if (score > -Infinity) this.offer(items[at], score + bonus, matches);
       }
     }
   }
@@ -120,34 +138,33 @@ export class StopFinder {
   /** -Infinity unless each typed word fits a word of its own in the name. */
   private nameScore(entry: number, fits: WordFits[]): number {
     const { start, items } = this.index.wordsByEntry;
-    const length = start[entry + 1] - start[entry];
+    const length = Math.min(start[entry + 1] - start[entry], MAX_NAME_WORDS);
     if (length < fits.length) return -Infinity;
-    const taken: number[] = [];
+    let taken = 0;
     let total = 0;
-    for (const fit of fits) {
-      let [bestFit, bestAt] = [0, 0];
+    let firstAt = 0;
+    let isInOrder = true;
+    for (let i = 0; i < fits.length; i++) {
+      let bestFit = 0;
+      let bestAt = 0;
       for (let at = 0; at < length; at++) {
-        const value = fit.get(items[start[entry] + at]) ?? 0;
-        if (value > bestFit && !taken.includes(at))
-          [bestFit, bestAt] = [value, at];
+        if (taken & (1 << at)) continue;
+        const fit = fits[i].get(items[start[entry] + at]) ?? 0;
+        if (fit <= bestFit) continue;
+        bestFit = fit;
+        bestAt = at;
       }
       if (bestFit === 0) return -Infinity;
+      if (i === 0) firstAt = bestAt;
+      isInOrder &&= bestAt === firstAt + i;
       total += bestFit;
-      taken.push(bestAt);
+      taken |= 1 << bestAt;
     }
     return (
       (WEIGHT.fit * total) / fits.length +
       (WEIGHT.shareOfName * fits.length) / length +
-      (taken[0] === 0 ? WEIGHT.startsName : 0) +
-      (taken.every((at, i) => at === taken[0] + i) ? WEIGHT.inOrder : 0)
-    );
-  }
-
-  private prominence(entry: number): number {
-    const { modes, calls } = this.index;
-    return (
-      ((modes[entry] & ~ROAD_MODES) === 0 ? 0 : WEIGHT.station) +
-      WEIGHT.perDoublingOfCalls * Math.log2(calls[entry])
+      (firstAt === 0 ? WEIGHT.startsName : 0) +
+      (isInOrder ? WEIGHT.inOrder : 0)
     );
   }
 
