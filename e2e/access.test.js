@@ -39,13 +39,8 @@ async function faultsOnScreen(page) {
     );
     const small = [...controls]
       .filter(control => control.checkVisibility({ visibilityProperty: true }))
-      // Each of these repeats a full-sized row, or has slop around it on a phone.
-      .filter(
-        control =>
-          !control.matches(
-            '.maplibregl-marker, [role=switch], [aria-label="Expand the sheet"], [aria-label="Show the map"]'
-          )
-      )
+      // Each of these repeats a full-sized row.
+      .filter(control => !control.matches('.maplibregl-marker, [role=switch]'))
       .filter(
         ({ offsetWidth, offsetHeight }) =>
           Math.min(offsetWidth, offsetHeight) < 44

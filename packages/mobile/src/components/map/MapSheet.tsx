@@ -47,7 +47,13 @@ const PEEK_HEIGHT = 88;
 const LEAST_RESTING_HEIGHT = 244;
 const RESTING = 1;
 const RAISED = 2;
-const HANDLE_SLOP = { top: 10, bottom: 10 };
+/** The handle reaches this far above the sheet's edge, to be a full target. */
+const HANDLE_REACH = 20;
+
+function SheetGround(): ReactElement {
+  const { colours } = useTheme();
+  return <View style={[styles.ground, { backgroundColor: colours.ground }]} />;
+}
 
 export function MapSheet({
   onBack,
@@ -70,7 +76,10 @@ export function MapSheet({
     Math.round(height * restingShare)
   );
   const snapPoints = useMemo(
-    () => [PEEK_HEIGHT, resting, Math.max(resting + 1, height - safeTop)],
+    () =>
+      [PEEK_HEIGHT, resting, Math.max(resting + 1, height - safeTop)].map(
+        shown => shown + HANDLE_REACH
+      ),
     [resting, height, safeTop]
   );
 
@@ -82,7 +91,6 @@ export function MapSheet({
       <Pressable
         role="button"
         aria-label={isRaised ? 'Show the map' : 'Expand the sheet'}
-        hitSlop={HANDLE_SLOP}
         onPress={() => sheet.current?.snapToIndex(isRaised ? RESTING : RAISED)}
         style={styles.handle}
       >
@@ -106,7 +114,13 @@ export function MapSheet({
           >
             {overlays}
           </MapCanvas>
-          <View style={[styles.floating, { top: safeTop }]}>
+          <View
+            style={[
+              styles.floating,
+              { top: safeTop },
+              isRaised && styles.covered,
+            ]}
+          >
             {onBack && (
               <IconButton floating icon="back" label="Back" onPress={onBack} />
             )}
@@ -125,8 +139,7 @@ export function MapSheet({
             accessibilityRole="none"
             accessibilityLabel={null}
             handleComponent={renderHandle}
-            backgroundComponent={null}
-            style={[styles.sheet, { backgroundColor: colours.ground }]}
+            backgroundComponent={SheetGround}
             onChange={index => setIsRaised(index === RAISED)}
           >
             {children}
@@ -169,13 +182,25 @@ const styles = StyleSheet.create({
     gap: space.tight,
     pointerEvents: 'box-none',
   },
+  covered: { display: 'none' },
   column: { gap: space.tight, pointerEvents: 'box-none' },
   middle: { flex: 1 },
-  sheet: {
+  ground: {
     ...floatingShadow,
+    position: 'absolute',
+    top: HANDLE_REACH,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    height: TOUCH_TARGET,
+    paddingTop: HANDLE_REACH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   grip: { width: 72, height: 4, borderRadius: radius.round },
 });
