@@ -1,6 +1,7 @@
 // The sheet's list: the search, its options, and the zones nearest first.
 import type { LoadingZone, Place, Vehicle } from '@sydney-transit/shared';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FieldButton } from '../../components/Field';
 import { SheetList } from '../../components/map/MapSheet';
@@ -13,6 +14,9 @@ import type { ZoneList } from './zoneList';
 import { ZoneOptions } from './ZoneOptions';
 import { ZoneRow } from './ZoneRow';
 import { ZoneLegend } from './ZoneSymbol';
+
+/** On a shorter screen, the legend would push the nearest zone out of view. */
+const LEGEND_FIRST_HEIGHT = 740;
 
 interface Props {
   list: ZoneList;
@@ -41,6 +45,7 @@ export function ZoneSheet({
 }: Props): ReactElement {
   const hasZones = resource.meta !== null;
   const legend = <ZoneLegend mayLoad={vehicle !== 'passengerVehicle'} />;
+  const isLegendFirst = useWindowDimensions().height >= LEGEND_FIRST_HEIGHT;
   return (
     <SheetList
       items={list.zones}
@@ -63,10 +68,10 @@ export function ZoneSheet({
             <Banner tone="warning" icon="warning" text={list.message} />
           ) : null}
           {banners}
-          {!place && legend}
+          {!place && isLegendFirst && legend}
         </>
       }
-      renderRow={match => (
+      renderRow={(match, index) => (
         <Stack>
           {match.heading ? <Section title={match.heading} /> : null}
           <ZoneRow
@@ -75,6 +80,7 @@ export function ZoneSheet({
             now={now}
             onPress={() => onSelect(match.zone)}
           />
+          {!place && !isLegendFirst && index === 0 && legend}
         </Stack>
       )}
       placeholder={
