@@ -24,16 +24,16 @@ import {
   Pill,
   PinMarker,
 } from '../../components/map/markers';
-import type { MapView } from '../../components/map/types';
 import { Placeholder } from '../../components/Placeholder';
 import { Section } from '../../components/Section';
 import { useLocation } from '../../hooks/useLocation';
+import { useMapView } from '../../hooks/useMapView';
 import { usePlaceAt } from '../../hooks/usePlaces';
 import { useNearbyStops } from '../../hooks/useStops';
 import { useVehicles } from '../../hooks/useTracking';
 import type { ScreenProps } from '../../navigation/routes';
 import { LIVE_UNAVAILABLE } from '../../services/failure';
-import { getStored, setStored } from '../../stores/stored';
+import { getStored } from '../../stores/stored';
 import { useTheme } from '../../theme/useTheme';
 import { pickPlace } from '../places/pickPlace';
 import { PressedPlace } from './PressedPlace';
@@ -57,7 +57,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
     )
   );
   const [hasFoundMe, setHasFoundMe] = useState(position !== null);
-  const [view, setView] = useState<MapView | null>(null);
+  const [view, setView] = useMapView();
   const [selection, setSelection] = useState<Selection>(null);
 
   const vehicles = useVehicles(view?.bounds ?? null);
@@ -91,10 +91,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
       frame={frame}
       restingShare={0.36}
       subject={selection}
-      onViewChange={next => {
-        setView(next);
-        setStored('mapCentre', boundsCentre(next.bounds));
-      }}
+      onViewChange={setView}
       onPress={clear}
       onLongPress={point => setSelection({ pressed: point })}
       buttons={

@@ -8,7 +8,7 @@ import {
   type Alert,
   type Leg,
 } from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { CallEntry } from '../../components/CallEntry';
 import { Chip } from '../../components/Chip';
@@ -46,41 +46,29 @@ export function WalkEntries({
   endName,
 }: WalkProps): ReactElement {
   const colour = lineColour('walk');
+  const end = (
+    name: string | undefined,
+    time: string,
+    onward: 'dotted' | 'none'
+  ): ReactNode =>
+    name !== undefined && (
+      <TimelineEntry
+        colour={colour}
+        onward={onward}
+        time={<PlannedTime planned={time} estimated={null} />}
+      >
+        <Text variant="strong">{name}</Text>
+      </TimelineEntry>
+    );
   return (
     <>
-      {startName !== undefined && (
-        <TimelineEntry
-          colour={colour}
-          onward="dotted"
-          time={
-            <PlannedTime
-              planned={leg.estimatedDep ?? leg.plannedDep}
-              estimated={null}
-            />
-          }
-        >
-          <Text variant="strong">{startName}</Text>
-        </TimelineEntry>
-      )}
+      {end(startName, leg.estimatedDep ?? leg.plannedDep, 'dotted')}
       <TimelineEntry colour={colour} dot="none" onward="dotted">
         <Text variant="detail" tone="muted">
           Walk about {formatDistance(leg.walkMetres)} · {durationOf(leg)}
         </Text>
       </TimelineEntry>
-      {endName !== undefined && (
-        <TimelineEntry
-          colour={colour}
-          onward="none"
-          time={
-            <PlannedTime
-              planned={leg.estimatedArr ?? leg.plannedArr}
-              estimated={null}
-            />
-          }
-        >
-          <Text variant="strong">{endName}</Text>
-        </TimelineEntry>
-      )}
+      {end(endName, leg.estimatedArr ?? leg.plannedArr, 'none')}
     </>
   );
 }

@@ -22,11 +22,11 @@ import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { MyPositionMarker, PinMarker } from '../../components/map/markers';
-import type { MapView } from '../../components/map/types';
 import { Inline } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatPickedTime } from '../../helpers/pickedTime';
 import { useLocation } from '../../hooks/useLocation';
+import { useMapView } from '../../hooks/useMapView';
 import { useNow } from '../../hooks/useNow';
 import {
   useArrivalTime,
@@ -34,7 +34,7 @@ import {
   useZones,
 } from '../../hooks/useZones';
 import type { ScreenProps } from '../../navigation/routes';
-import { setStored, updateStored, useStored } from '../../stores/stored';
+import { updateStored, useStored } from '../../stores/stored';
 import {
   setArrivalTime,
   useZoneSearchForm,
@@ -71,7 +71,7 @@ export function LoadingZonesScreen({
   const form = useZoneSearchForm();
   const place = useDestinationPlace(form.destination, position);
   const at = useArrivalTime(now);
-  const [view, setView] = useState<MapView | null>(null);
+  const [view, setView] = useMapView();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const zones = resource.data ?? NO_ZONES;
@@ -156,10 +156,7 @@ export function LoadingZonesScreen({
       onBack={() => navigation.goBack()}
       onPress={vehicle ? tap : undefined}
       onLongPress={point => head({ pressed: point })}
-      onViewChange={next => {
-        setView(next);
-        setStored('mapCentre', boundsCentre(next.bounds));
-      }}
+      onViewChange={setView}
       top={
         <>
           {at !== now && (
