@@ -55,7 +55,9 @@ export const timeParameter = z
   .string()
   .describe('ISO 8601 with an offset or Z')
   // An unescaped "+" in a query arrives as a space.
-  .transform(text => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+  .transform(text => text.replace(/ (?=\d\d:?\d\d$)/, '+'))
+  // As `date +%z` writes an offset.
+  .transform(text => text.replace(/(?<=[+-]\d\d)(?=\d\d$)/, ':'))
   .pipe(
     z.union(
       [

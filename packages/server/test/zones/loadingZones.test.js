@@ -73,6 +73,16 @@ describe('status', () => {
     });
   });
 
+  test.each([
+    '09:00+11:00',
+    '09:00:00 11:00',
+    '09:00:00+1100',
+    '08:00:00 1000',
+  ])('reads the time %s', async time => {
+    const { data } = await get({ at: `2027-01-14T${time}` });
+    expect(data[0].status.leaveBy).toBe(sydney('14T09:30'));
+  });
+
   test('either parameter defaults the other', async () => {
     expect(
       (await get({ vehicle: 'stationWagon' })).data[0].status.leaveBy
