@@ -90,6 +90,17 @@ describe('on the stand-in', () => {
     });
   });
 
+  test.each([
+    ['200 george st tamworth', '200 George Street'],
+    ['george st tamworth', 'George Street'],
+  ])('"%s" says that its suburb was not matched', async (q, name) => {
+    expect(await best(q)).toMatchObject({
+      name,
+      approximate: true,
+      note: 'No match for "tamworth"; check the suburb',
+    });
+  });
+
   test("a stop's id leads to its departures", async () => {
     const { stopId } = await best('central');
     await suite.api.get('/departures', { stopId }).expect(200);

@@ -1,4 +1,5 @@
 // Answers a query from one gazetteer: as an address, as a corner and as a name.
+import type { Place } from '@sydney-transit/shared';
 import { cornerOfStreets } from './addressCorners';
 import { findCandidates, type Scope } from './candidates';
 import { placeOf, type Entry } from './entry';
@@ -6,7 +7,7 @@ import type { Gazetteer } from './gazetteer';
 import { findHouseNumber } from './houseNumbers';
 import type { Query, Term } from './query';
 import type { Result, Viewpoint } from './ranking';
-import { textScore } from './textMatch';
+import { textScore, unmatchedWords } from './textMatch';
 import { isStreetType } from './words';
 
 const STREETS_TRIED = 16;
@@ -43,19 +44,29 @@ function likelyStreets(
   );
 }
 
+/** Another suburb's street of the same name must not pass for the one typed. */
+function withDoubt(place: Place, terms: Term[], street: Entry): Place {
+  const words = unmatchedWords(terms, street).join(' ');
+  if (!words) return place;
+  const doubt = `No match for "${words}"; check the suburb`;
+  const note = place.note ? `${doubt}. ${place.note}` : doubt;
+  return { ...place, approximate: true, note };
+}
+
 function addressResults({ address }: Query, search: Search): Result[] {
   if (!address) return [];
   const { number, terms } = address;
   return likelyStreets(terms, search).map(({ entry, score }) => {
     const answer = findHouseNumber(number, entry, search.gazetteer);
+    const place = answer?.place ?? {
+      ...placeOf(entry),
+      approximate: true,
+      note: `Number ${number.label} not found; showing the street`,
+    };
     return {
       street: entry.name,
       score: score + POINTS[answer?.precision ?? 'streetOnly'],
-      place: answer?.place ?? {
-        ...placeOf(entry),
-        approximate: true,
-        note: `Number ${number.label} not found; showing the street`,
-      },
+      place: withDoubt(place, terms, entry),
     };
   });
 }
@@ -75,7 +86,13 @@ function cornerResults({ corner }: Query, search: Search): Result[] {
 function nameResults(query: Query, search: Search): Result[] {
   const needsEveryWord = query.address !== null || query.corner !== null;
   return scoredEntries(query.terms, search, { needsEveryWord }).map(
-    ({ entry, score }) => ({ place: placeOf(entry), score })
+    ({ entry, score }) => ({
+      score,
+      place:
+        entry.kind === 'street'
+          ? withDoubt(placeOf(entry), query.terms, entry)
+          : placeOf(entry),
+    })
   );
 }
 

@@ -41,10 +41,12 @@ interface Fits {
   optional: number;
   /** The best fit of a needed term outside the name. */
   context: number;
+  /** The needed terms that fit nothing. */
+  unmatched: string[];
 }
 
 function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
-  const fits: Fits = { needed: [], optional: 0, context: 0 };
+  const fits: Fits = { needed: [], optional: 0, context: 0, unmatched: [] };
   for (let index = 0; index < terms.length; index++) {
     const [term, next] = [terms[index], terms[index + 1]];
     if (name.claimJoined(term, next) || context.claimJoined(term, next)) {
@@ -58,10 +60,17 @@ function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
     if (term.isOptional) fits.optional += inName + inContext;
     else {
       fits.needed.push(inName + inContext);
+      if (inName + inContext === 0) fits.unmatched.push(term.text);
       fits.context = Math.max(fits.context, inContext);
     }
   }
   return fits;
+}
+
+/** The typed words that `textScore` passed over. */
+export function unmatchedWords(terms: Term[], entry: NewEntry): string[] {
+  const name = new WordClaims(wordsOf(entry.name));
+  return fitsOf(terms, name, new WordClaims(contextWordsOf(entry))).unmatched;
 }
 
 /** About 136 for a name typed whole. Null when the entry is not what was meant. */
