@@ -1,5 +1,11 @@
 // Alerts: the list, following lines, and notifications from the relay.
-import { followLine, isPoll, t1Alert, tickLine } from './support/alerts.js';
+import {
+  followLine,
+  installIdOf,
+  isPoll,
+  t1Alert,
+  tickLine,
+} from './support/alerts.js';
 import { expect, openTab, rows, shown, tap, test } from './support/app.js';
 
 const notifications = page => page.getByRole('alert');
@@ -45,6 +51,29 @@ test('alerts missed offline or while closed are caught up, each once', async ({
   await backend.sendAlert(t1Alert('While closed'));
   await app.goto(backend.url);
   await expect(notifications(app)).toHaveText([/While closed/]);
+});
+
+test('a phone whose token is damaged registers anew', async ({
+  app,
+  backend,
+}) => {
+  await followLine(app, 'T1');
+  await backend.sendAlert(t1Alert('Before'));
+  await expect(notifications(app)).toHaveText([/Before/]);
+  await app.addInitScript(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.endsWith('/pushRegistration'))
+        localStorage.setItem(key, '{"push');
+  });
+  const oldId = await installIdOf(app);
+  await Promise.all([
+    app.waitForRequest(
+      request => isPoll(request) && !request.url().includes(oldId)
+    ),
+    app.reload(),
+  ]);
+  await backend.sendAlert(t1Alert('After'));
+  await expect(notifications(app)).toHaveText([/After/]);
 });
 
 test('quiet hours and the switch silence alerts, which stay listed', async ({

@@ -1,5 +1,11 @@
 // Settings, and Delete my data.
-import { followLine, isPoll, t1Alert, tickLine } from './support/alerts.js';
+import {
+  followLine,
+  installIdOf,
+  isPoll,
+  t1Alert,
+  tickLine,
+} from './support/alerts.js';
 import {
   choosePlace,
   expect,
@@ -20,9 +26,6 @@ function storageOf(page) {
       .sort()
   );
 }
-
-const installIdOf = page =>
-  page.evaluate(() => JSON.parse(localStorage.getItem('v1/installId')));
 
 async function freshStorage(page) {
   await expect(shown(page, 'Sample data')).toBeVisible();

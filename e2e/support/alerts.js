@@ -3,6 +3,9 @@ import { openTab, rows, tap } from './app.js';
 
 export const isPoll = request => /\/push\/.+\/alerts/.test(request.url());
 
+export const installIdOf = page =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('v1/installId')));
+
 export const t1Alert = (title, more) => ({
   id: title,
   severity: 'severe',

@@ -1,5 +1,6 @@
 // A `PushChannel` that long-polls the backend's relay while the app runs.
 import { SECOND, type Alert } from '@sydney-transit/shared';
+import { newId } from '../../helpers/newId';
 import { getStored, setStored, updateStored } from '../../stores/stored';
 import {
   awaitAlerts,
@@ -15,6 +16,7 @@ const handlers = new Set<(alert: Alert) => void>();
 /** Aborted by the next `register` or `unregister`, after which it writes nothing. */
 let session = new AbortController();
 let lastChange: Promise<unknown> = Promise.resolve();
+let hasChangedId = false;
 
 /** One change at a time, so that a slow registering cannot undo a deletion. */
 function inTurn(change: () => Promise<void>): Promise<void> {
@@ -57,6 +59,14 @@ async function finishUnregistering(): Promise<void> {
   }
 }
 
+/** A lost token would lock this install out. Once a run, since the app restarts with it. */
+function takeNewId(): void {
+  if (hasChangedId) return;
+  hasChangedId = true;
+  setStored('pushRegistration', null);
+  setStored('installId', newId());
+}
+
 async function sendLines(
   lineIds: readonly string[],
   signal: AbortSignal
@@ -69,7 +79,12 @@ async function sendLines(
     known => known ?? { pushToken: null, cursor: null }
   );
   const identity = currentIdentity();
-  const pushToken = await putRegistration(identity, lineIds);
+  const pushToken = await putRegistration(identity, lineIds).catch(
+    (error: unknown) => {
+      if (isTokenRefused(error) && !signal.aborted) takeNewId();
+      throw error;
+    }
+  );
   if (!signal.aborted && pushToken !== identity.pushToken)
     setStored('pushRegistration', { pushToken, cursor: null });
 }
