@@ -1,33 +1,8 @@
 // Gives each test its own backend and an open preview.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { test as base, expect } from '@playwright/test';
+import { startServer } from '../../bench/support/program';
 
 export { expect };
-
-const PROGRAM = process.env.E2E_PROGRAM ?? 'dist/cli.js';
-
-/** Blank keys outrank those in .env, so no test calls a provider. */
-const SETTINGS = {
-  TFNSW_API_KEY: '',
-  FUELCHECK_API_KEY: '',
-  TLS_CERT_FILE: '',
-  TLS_KEY_FILE: '',
-  RATE_LIMIT_PER_MINUTE: '0',
-};
-
-async function startProgram(args, settings) {
-  const child = spawn(process.execPath, [PROGRAM, ...args, '--port', '0'], {
-    env: { ...process.env, ...SETTINGS, ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  for await (const line of createInterface(child.stdout)) {
-    const url = /^Open (.+)\/app\/$/.exec(line)?.[1];
-    if (url) return { url, child };
-  }
-  throw new Error('The backend did not start');
-}
 
 export const test = base.extend({
   now: ['2027-01-13T09:00:00+11:00', { option: true }],
@@ -36,7 +11,7 @@ export const test = base.extend({
 
   backend: async ({ now, program, request }, use, testInfo) => {
     const [command, ...rest] = program.args;
-    const { url, child } = await startProgram(
+    const { url, stop } = await startServer(
       [command, '--now', now, '--data', testInfo.outputPath('data'), ...rest],
       program.settings
     );
@@ -47,8 +22,7 @@ export const test = base.extend({
       setSwitches: switches => post('/stand-in/switches', switches),
       sendAlert: alert => post('/stand-in/alerts', alert),
     });
-    child.kill();
-    await once(child, 'exit');
+    await stop();
   },
 
   /** The page, open on Plan. Any uncaught error or outside request fails the test. */
