@@ -32,6 +32,9 @@ const Tabs = createBottomTabNavigator();
 /** Screens draw their own headings. */
 const NO_HEADER = { headerShown: false };
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with panning a map. */
+const STACKED = { ...NO_HEADER, fullScreenGestureEnabled: false };
+
 /** Not a system modal: iOS cannot present a dialog while one is closing. */
 const RISES = { animation: 'slide_from_bottom' } as const;
 
@@ -75,7 +78,7 @@ function TabStacks(): ReactElement {
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={`${name}Tab`}>
           {() => (
-            <Stack.Navigator initialRouteName={name} screenOptions={NO_HEADER}>
+            <Stack.Navigator initialRouteName={name} screenOptions={STACKED}>
               {TAB_SCREENS}
             </Stack.Navigator>
           )}
@@ -108,7 +111,7 @@ export function Navigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACKED}>
         <Stack.Screen name="Tabs" component={TabStacks} />
         <Stack.Group screenOptions={RISES}>
           {screensOf(placesScreens)}
