@@ -43,6 +43,8 @@ export function Dialog({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // VoiceOver's gesture for Back, which a Modal does not answer.
+        onAccessibilityEscape={onClose}
         style={[
           styles.scrim,
           {
