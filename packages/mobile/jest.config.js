@@ -3,27 +3,42 @@
 // Set before the workers start: nothing may rely on the phone being in Sydney.
 process.env.TZ = 'Europe/London';
 
+/** `Platform.OS` and every library's platform files follow `platform`. */
+function phone(platform, tests) {
+  return {
+    displayName: platform,
+    rootDir: __dirname,
+    preset: '@react-native/jest-preset',
+    haste: {
+      defaultPlatform: platform,
+      platforms: ['android', 'ios', 'native'],
+    },
+    resolver: '<rootDir>/test/support/resolver.js',
+    // As Metro does: in the compiled copy, worklets capture all of React Native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: tests.map(pattern => `<rootDir>/test/${pattern}.test.js`),
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/test/support/setup.js',
+    ],
+    transform: { '\\.[jt]sx?$': '<rootDir>/test/support/transform.js' },
+    transformIgnorePatterns: [
+      'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@notifee|@shopify/flash-list|@gorhom|standard-navigation)/)',
+    ],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test'],
-  testMatch: ['<rootDir>/test/**/*.test.js'],
+  projects: [
+    phone('ios', ['**/*']),
+    phone('android', ['{platform,push,screens}/*', 'zones/stopTimer']),
+  ],
   globalSetup: '<rootDir>/test/support/startBackend.js',
   globalTeardown: '<rootDir>/test/support/stopBackend.js',
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
-    '<rootDir>/test/support/setup.js',
-  ],
-  // Named, because Jest is run from the root and libraries are outside this folder.
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { configFile: require.resolve('./babel.config.js') },
-    ],
-  },
-  transformIgnorePatterns: [
-    'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@notifee|@shopify/flash-list|@gorhom|standard-navigation)/)',
-  ],
-  // The first test of a file also pays for transforming the libraries.
-  testTimeout: 120_000,
+  // Jest would leave one of two cores idle.
+  maxWorkers: 2,
+  // Only for a hang: a file's first test may also compile the libraries.
+  testTimeout: 600_000,
 };

@@ -1,21 +1,20 @@
 // Position and its permission, on each platform.
+import { Platform } from 'react-native';
+
 const TOWN_HALL = { lat: -33.8732, lon: 151.2069 };
 
-function loadOn(platform) {
+function load() {
   jest.resetModules();
-  const { Platform, PermissionsAndroid } = require('react-native');
-  Platform.OS = platform;
-  const receiver = require('@react-native-community/geolocation');
   return {
-    PermissionsAndroid,
-    receiver,
+    ...require('../support/androidMock'),
+    receiver: require('@react-native-community/geolocation'),
     ...require('../../src/services/platform/location'),
   };
 }
 
 describe('watching', () => {
   function watch() {
-    const { receiver, watchLocation } = loadOn('ios');
+    const { receiver, watchLocation } = load();
     const heard = [];
     const note = event => heard.push(event);
     return { receiver, heard, stop: watchLocation(note, note) };
@@ -49,30 +48,26 @@ describe('watching', () => {
   });
 });
 
-test('iOS answers every request, and follows a change made in Settings', async () => {
-  const { receiver, checkLocationAccess, requestLocationAccess } =
-    loadOn('ios');
-  const { requestAuthorization } = receiver.default;
-  expect(await checkLocationAccess()).toBe('undecided');
-  expect(requestAuthorization).not.toHaveBeenCalled();
-  expect(await requestLocationAccess()).toBe('granted');
-  expect(await requestLocationAccess()).toBe('granted');
-  const [, onRefused] = requestAuthorization.mock.lastCall;
-  onRefused();
-  expect(await checkLocationAccess()).toBe('denied');
-});
+if (Platform.OS === 'ios')
+  test('iOS answers every request, and follows a change made in Settings', async () => {
+    const { receiver, checkLocationAccess, requestLocationAccess } = load();
+    const { requestAuthorization } = receiver.default;
+    expect(await checkLocationAccess()).toBe('undecided');
+    expect(requestAuthorization).not.toHaveBeenCalled();
+    expect(await requestLocationAccess()).toBe('granted');
+    expect(await requestLocationAccess()).toBe('granted');
+    const [, onRefused] = requestAuthorization.mock.lastCall;
+    onRefused();
+    expect(await checkLocationAccess()).toBe('denied');
+  });
 
-test.each([
-  ['granted', ['android.permission.ACCESS_COARSE_LOCATION']],
-  ['denied', []],
-])('Android is %s when the user allows %j', async (access, allowed) => {
-  const { PermissionsAndroid, checkLocationAccess, requestLocationAccess } =
-    loadOn('android');
-  let held = [];
-  PermissionsAndroid.check = async permission => held.includes(permission);
-  PermissionsAndroid.requestMultiple = async asked => {
-    held = asked.filter(permission => allowed.includes(permission));
-  };
-  expect(await checkLocationAccess()).toBe('denied');
-  expect(await requestLocationAccess()).toBe(access);
-});
+if (Platform.OS === 'android')
+  test.each([
+    ['granted', ['android.permission.ACCESS_COARSE_LOCATION']],
+    ['denied', []],
+  ])('Android is %s when the user allows %j', async (access, allowed) => {
+    const { android, checkLocationAccess, requestLocationAccess } = load();
+    android.allows = allowed;
+    expect(await checkLocationAccess()).toBe('denied');
+    expect(await requestLocationAccess()).toBe(access);
+  });

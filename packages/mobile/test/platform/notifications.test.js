@@ -1,4 +1,6 @@
 // What is asked of notifee, and how taps come back.
+import { Platform } from 'react-native';
+
 const alert = { id: 'a1', title: 'T1 <closed>', lines: ['T1'] };
 const notice = {
   id: 'alert-a1',
@@ -8,9 +10,8 @@ const notice = {
   target: { kind: 'alert', alert },
 };
 
-function loadOn(platform) {
+function load() {
   jest.resetModules();
-  require('react-native').Platform.OS = platform;
   const { default: notifee, ...constants } = require('@notifee/react-native');
   notifee.getInitialNotification.mockResolvedValue(null);
   return {
@@ -20,11 +21,12 @@ function loadOn(platform) {
   };
 }
 
-test.each([
-  ['android', 'T1 &lt;closed&gt;', 'Park &amp; Ride<br>is open'],
-  ['ios', notice.title, notice.body],
-])('text stays text on %s', async (platform, title, body) => {
-  const { notifee, notifications } = loadOn(platform);
+test('text stays text', async () => {
+  const [title, body] = Platform.select({
+    android: ['T1 &lt;closed&gt;', 'Park &amp; Ride<br>is open'],
+    ios: [notice.title, notice.body],
+  });
+  const { notifee, notifications } = load();
   await notifications.show(notice);
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
     title,
@@ -35,7 +37,7 @@ test.each([
 test.each([notice.body, ''])(
   "notifee's own validation accepts a body of %j",
   async body => {
-    const { notifee, notifications } = loadOn('android');
+    const { notifee, notifications } = load();
     const validator = name =>
       require(`@notifee/react-native/dist/validators/${name}`).default;
     await notifications.show({ ...notice, body });
@@ -45,33 +47,39 @@ test.each([notice.body, ''])(
     const shown = validator('validateNotification')(
       notifee.displayNotification.mock.lastCall[0]
     );
-    expect(shown.android.channelId).toBe(channel.id);
+    expect(shown).toMatchObject(
+      Platform.select({
+        android: { android: { channelId: channel.id } },
+        ios: { ios: { threadId: channel.id } },
+      })
+    );
   }
 );
 
-test.each([
-  ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE', true],
-  ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE', false],
-])(
-  'with exact alarms %s, Android schedules by %s',
-  async (setting, type, onTime) => {
-    const { notifee, notifications, AlarmType, AndroidNotificationSetting } =
-      loadOn('android');
-    notifee.getNotificationSettings.mockResolvedValue({
-      android: { alarm: AndroidNotificationSetting[setting] },
-    });
-    const at = Date.now() + 3_600_000;
-    await notifications.schedule(notice, at);
-    expect(notifee.createTriggerNotification.mock.lastCall[1]).toMatchObject({
-      timestamp: at,
-      alarmManager: { type: AlarmType[type] },
-    });
-    expect(await notifications.firesOnTime()).toBe(onTime);
-  }
-);
+if (Platform.OS === 'android')
+  test.each([
+    ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE', true],
+    ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE', false],
+  ])(
+    'with exact alarms %s, Android schedules by %s',
+    async (setting, type, onTime) => {
+      const { notifee, notifications, AlarmType, AndroidNotificationSetting } =
+        load();
+      notifee.getNotificationSettings.mockResolvedValue({
+        android: { alarm: AndroidNotificationSetting[setting] },
+      });
+      const at = Date.now() + 3_600_000;
+      await notifications.schedule(notice, at);
+      expect(notifee.createTriggerNotification.mock.lastCall[1]).toMatchObject({
+        timestamp: at,
+        alarmManager: { type: AlarmType[type] },
+      });
+      expect(await notifications.firesOnTime()).toBe(onTime);
+    }
+  );
 
 test('a time that has passed is shown at once', async () => {
-  const { notifee, notifications } = loadOn('ios');
+  const { notifee, notifications } = load();
   await notifications.schedule(notice, Date.now() - 1);
   expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
   expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
@@ -82,7 +90,7 @@ test.each([
   ['DENIED', false],
   ['AUTHORIZED', true],
 ])('%s is permitted: %s', async (status, permitted) => {
-  const { notifee, notifications, AuthorizationStatus } = loadOn('ios');
+  const { notifee, notifications, AuthorizationStatus } = load();
   notifee.requestPermission.mockResolvedValue({
     authorizationStatus: AuthorizationStatus[status],
   });
@@ -91,7 +99,7 @@ test.each([
 
 describe('taps', () => {
   async function showOne() {
-    const loaded = loadOn('android');
+    const loaded = load();
     const { notifee, EventType } = loaded;
     loaded.listenForNotificationTaps();
     await loaded.notifications.show(notice);

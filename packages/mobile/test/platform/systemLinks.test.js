@@ -9,12 +9,12 @@ const ZONE = { lat: -33.87, lon: 151.21 };
 
 beforeEach(() => Linking.openURL.mockReset().mockResolvedValue());
 
-test.each([
-  ['ios', 'maps://?daddr=-33.87,151.21&dirflg=d'],
-  ['android', 'geo:-33.87,151.21?q=-33.87,151.21(Pitt%20%26%20King%20east)'],
-])('directions on %s', async (platform, url) => {
-  Platform.OS = platform;
+test('directions open in the navigation app', async () => {
   await openDirections(ZONE, 'Pitt & King (east)');
+  const url = Platform.select({
+    ios: 'maps://?daddr=-33.87,151.21&dirflg=d',
+    android: 'geo:-33.87,151.21?q=-33.87,151.21(Pitt%20%26%20King%20east)',
+  });
   expect(Linking.openURL.mock.calls).toEqual([[url]]);
 });
 

@@ -11,20 +11,22 @@ jest.mock('@react-native-community/geolocation', () =>
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock')
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-  // Missing from the library's mock.
-  useBottomSheetScrollableCreator: () => undefined,
-}));
 jest.mock('react-native-maps', () => require('./mapsMock'));
-jest.mock('react-native-reanimated', () =>
-  require('react-native-reanimated/mock')
-);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
-jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/src/mock')
-);
+
+if (require('react-native').Platform.OS === 'android') require('./androidMock');
+
+const SHEET_NOISE = [
+  // The bottom sheet passes Reanimated lists that only the web needs.
+  'Dependencies should only be used on the web',
+  // No view has a native handle here.
+  "Couldn't find the scrollable node handle",
+];
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!SHEET_NOISE.some(text => String(parts[0]).includes(text)))
+    warn(...parts);
+};
