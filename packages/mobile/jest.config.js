@@ -14,8 +14,11 @@ function phone(platform, tests) {
       platforms: ['android', 'ios', 'native'],
     },
     resolver: '<rootDir>/test/support/resolver.js',
-    // As Metro does: in the compiled copy, worklets capture all of React Native.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    // Their source, as Metro takes. The sheet's compiled worklets capture all of
+    // React Native, and the gesture handler would load a second Reanimated.
+    moduleNameMapper: {
+      '^(@gorhom/bottom-sheet|react-native-reanimated)$': '$1/src',
+    },
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: tests.map(pattern => `<rootDir>/test/${pattern}.test.js`),
     setupFiles: [
