@@ -31,6 +31,21 @@ test('an old sighting does not outrank a later decision', async () => {
   ]);
 });
 
+test('a sheet sorted newest first gives the newest word on each zone', async () => {
+  const job = testJob();
+  await correct(
+    job,
+    'loading-1,replaced,No Stopping At All Times,2027-01-05',
+    `loading-3,replaced,${SIGN},2027-01-05`,
+    'loading-3,removed,,2020',
+    `loading-1,replaced,${SIGN},2019-03-01`,
+    `loading-178,replaced,${SIGN},2019-03-01`
+  );
+  expect(servedZone(job, 1).hours).toBe('No Stopping At All Times');
+  expect(servedZone(job, 3).hours).toBe(SIGN);
+  expect(servedZone(job, 178)).toBeUndefined();
+});
+
 test('a further reading cannot lengthen the stay', async () => {
   const job = testJob();
   await correct(job, 'loading-1,maybe-replaced,Loading Zone 1 hour');

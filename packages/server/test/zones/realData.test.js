@@ -18,7 +18,7 @@ const real = name => referenceFile(`zones/${name}`);
 const linesOf = name => readFileSync(real(name), 'utf8').trim().split(/\r?\n/);
 const EDITION_2018 = 'tfnsw-loading-zones-2018.geojson';
 
-describe.skipIf(!hasReferenceData)('real data', { timeout: 30_000 }, () => {
+describe.skipIf(!hasReferenceData)('real data', () => {
   test('the holidays of 2026 to 2028 are the statutory ones', () => {
     const found = [];
     for (let time = Date.UTC(2026, 0); time < Date.UTC(2029, 0); time += DAY) {

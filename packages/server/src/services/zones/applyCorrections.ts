@@ -23,12 +23,17 @@ const IN_DOUBT: Record<Correction['effect'], Correction['effect']> = {
 
 /** Only a sign seen on the street afterwards brings a removed zone back. */
 export function removedIds(corrections: Correction[]): Set<string> {
-  const removed = new Set<string>();
-  for (const { zoneId, effect } of corrections) {
-    if (effect === 'removed') removed.add(zoneId);
-    if (effect === 'replaced') removed.delete(zoneId);
+  const deciding = new Map<string, Correction>();
+  for (const row of corrections) {
+    if (row.effect !== 'removed' && row.effect !== 'replaced') continue;
+    const before = deciding.get(row.zoneId);
+    if (!before || !isLater(before, row)) deciding.set(row.zoneId, row);
   }
-  return removed;
+  return new Set(
+    [...deciding.values()]
+      .filter(({ effect }) => effect === 'removed')
+      .map(({ zoneId }) => zoneId)
+  );
 }
 
 function correctionsOf(
@@ -61,9 +66,10 @@ function withCorrection(
   if (kind === 'maybe-removed')
     return [...readings, { kind, text: '', panels: [], source, date }];
   const reading = { kind, text, panels: parseSign(text).panels, source, date };
-  return kind === 'replaced'
-    ? [reading, ...readings.slice(1).filter(other => isLater(other, reading))]
-    : [...readings, reading];
+  if (kind !== 'replaced') return [...readings, reading];
+  const [main, ...further] = readings;
+  if (main.kind === 'replaced' && isLater(main, reading)) return readings;
+  return [reading, ...further.filter(other => isLater(other, reading))];
 }
 
 /** The shortest that any reading allows. */
@@ -103,7 +109,7 @@ function correctedZone(kerb: Kerb, corrections: Correction[]): LoadingZone {
   };
 }
 
-/** Corrections apply in the order given. */
+/** Corrections apply in the order given, but none undoes a later-dated one. */
 export function applyCorrections(
   kerbs: Kerb[],
   corrections: Correction[]
