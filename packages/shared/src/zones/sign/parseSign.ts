@@ -87,7 +87,8 @@ function readPanel({ heading, tokens }: Draft): WordedPanel | null {
   const isOtherTimes = tokens.some(({ type }) => type === 'otherTimes');
   if (!spans || (isOtherTimes && spans.length > 0)) return null;
   if (kind !== 'parking' && mayLackDash(tokens)) return null;
-  if (kind !== 'loading') return { kind, label, spans, isOtherTimes };
+  if (kind !== 'loading')
+    return { kind, label, spans, isOtherTimes, minutes: heading.minutes };
   const minutes = loadingLimit(tokens);
   const isConditional = tokens.some(({ type }) => type === 'condition');
   return minutes === null || isConditional
@@ -111,7 +112,24 @@ function readPanels(wording: string): WordedPanel[] | null {
   return panels.length > 0 ? panels : null;
 }
 
+/** With no hours, a second loading panel or a "P15" may be part of the first. */
+function mayBeSplit(worded: WordedPanel[]): boolean {
+  return worded.some(
+    panel =>
+      panel.spans.length === 0 &&
+      !panel.isOtherTimes &&
+      worded.some(
+        ({ kind, spans, minutes = 0 }) =>
+          kind === 'loading' &&
+          (panel.kind === 'loading'
+            ? spans.length > 0
+            : panel.kind === 'parking' && (panel.minutes ?? Infinity) < minutes)
+      )
+  );
+}
+
 function assemble(worded: WordedPanel[]): Sign | null {
+  if (mayBeSplit(worded)) return null;
   const loading = worded.filter(({ kind }) => kind === 'loading');
   const loadsAtOtherTimes = loading.some(panel => panel.isOtherTimes);
   const loadingSpans = mergeSpans(

@@ -3,6 +3,7 @@ import { MINUTES_PER_DAY } from '../../time/sydney';
 import type { Hours } from '../model';
 
 const NOON = 720;
+const DAWN = 360;
 const NAMED_TIME = '(?:12(?:[.:]00)? ?)?(?:noon|midday|midnight)';
 const TIME = `${NAMED_TIME}|\\d{1,2}(?: ?[.:] ?\\d\\d|\\d\\d)?(?: ?[ap]m)?`;
 
@@ -40,7 +41,9 @@ function readTime(text: string): Time | null {
 /** A start with no am or pm takes the end's, unless that puts it too late. */
 function bareStart(start: Time, end: Time, to: number): number | null {
   const morning = start.minute % NOON;
-  if (end.form === 'pm') return morning + NOON < to ? morning + NOON : morning;
+  if (end.form === 'pm' && morning + NOON < to) return morning + NOON;
+  // "3-12pm" is likelier a slip for midnight than a start at 3 am.
+  if (end.form === 'pm') return morning >= DAWN ? morning : null;
   if (end.form === 'am') return morning < end.minute ? morning : null;
   const isAfternoonEnd = end.form === 'padded' && end.minute > NOON;
   const isTwoDigitStart = start.minute >= 600 && end.form !== 'midnight';
