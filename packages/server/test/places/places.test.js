@@ -20,7 +20,7 @@ function searching(open) {
     },
     best: async (q, near = CBD) => (await suite.search(q, near))[0],
   };
-  beforeAll(async () => void (suite.api = await open()), 60_000);
+  beforeAll(async () => void (suite.api = await open()));
   afterAll(() => suite.api.close());
   return suite;
 }
@@ -99,6 +99,17 @@ describe('on the stand-in', () => {
       approximate: true,
       note: 'No match for "tamworth"; check the suburb',
     });
+  });
+
+  test.each([
+    ['200 George St NSW 2170', '200 George Street', 'Liverpool 2170'],
+    ['Unit 5-200 George St', '200 George Street', 'Sydney 2000'],
+    ['5-200 George St', '200 George Street', 'Sydney 2000'],
+    ['Shop 1-3, 200 George St', '200 George Street', 'Sydney 2000'],
+  ])('"%s" is exactly %s, %s', async (q, name, detail) => {
+    const place = await best(q);
+    expect(place).toMatchObject({ name, detail });
+    expect(place.approximate).toBeUndefined();
   });
 
   test("a stop's id leads to its departures", async () => {
@@ -245,14 +256,45 @@ describe.skipIf(!hasReferenceData)('on real data', () => {
     ['moore & bigge', 'Moore Street & Bigge Street', 'Liverpool 2170'],
     ['wooloomoloo', 'Woolloomooloo', 'Suburb 2011'],
     ['darling hurst', 'Darlinghurst', 'Suburb 2010'],
+    ['10 Pitt St 2580', '10 Pitt Street', 'Goulburn 2580'],
+    ['Hay NSW 2711', 'Hay', 'Suburb 2711'],
     ['newcastle', 'Newcastle', 'Suburb 2300'],
     ['opera house', 'Sydney Opera House', 'Community Facility, Sydney'],
   ])('"%s" finds %s', async (q, name, detail) => {
     expect(await best(q)).toMatchObject({ name, detail });
   });
 
-  test('streets that run side by side have no corner', async () => {
-    const places = await search('york & clarence', CBD);
+  test.each([
+    ['Myer Pitt St', 'Pitt Street', 'Myer not found; showing the street'],
+    ['Kmart George St', 'George Street', 'Kmart not found; showing the street'],
+    [
+      '12 Church St Parramatta',
+      'Parramatta',
+      'Street not found there; showing the suburb',
+    ],
+    ['730 George St Haymarket', '730-742 George Street', undefined],
+    ['King St Wharf', 'King Street', undefined],
+  ])('"%s" gives %s, noted %j', async (q, name, note) => {
+    const place = await best(q);
+    expect([place.name, place.note]).toEqual([name, note]);
+  });
+
+  test.each([
+    ['York', 'Clarence'],
+    ['Kent', 'Sussex'],
+    ['Castlereagh', 'Elizabeth'],
+  ])('%s and %s Streets run side by side, so both are given', async (a, b) => {
+    const places = await search(`${a} St & ${b} St`, CBD);
     expect(places.map(place => place.kind)).not.toContain('corner');
+    expect(
+      places
+        .slice(0, 2)
+        .map(({ name, note }) => `${name}: ${note}`)
+        .sort()
+    ).toEqual(
+      [a, b]
+        .sort()
+        .map(name => `${name} Street: Corner not found; showing the street`)
+    );
   });
 });

@@ -26,7 +26,7 @@ const NUMBER_BEFORE_STREET = new RegExp(
   'giu'
 );
 const PARTS_OF_BUILDING =
-  /\b(?:(?:unit|apartment|apt|flat|shop|suite|ste|office|kiosk|tenancy|level|lvl|lv|floor|lot|u|l)\.? ?[a-z]{0,2}\d[\w.]*(?:-\d+)? ?\/?|(?:ground|\d+(?:st|nd|rd|th)) (?:floor|level)\b|[a-z]{0,2}\d[\w.]{0,5} ?\/ ?(?=\d))/gi;
+  /\b(?:(?:unit|apartment|apt|flat|shop|suite|ste|office|kiosk|tenancy|level|lvl|lv|floor|lot|u|l)\.? ?[a-z]{0,2}\d[\w.]*(?:-\d+(?!\d|[a-z]? [a-z]))? ?\/?|(?:ground|\d+(?:st|nd|rd|th)) (?:floor|level)\b|[a-z]{0,2}\d[\w.]{0,5} ?\/ ?(?=\d))/gi;
 
 /** Also the first word of many street names, as in "Cedar Grove Road". */
 const RARER_STREET_TYPES = new Set(

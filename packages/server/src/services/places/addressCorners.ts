@@ -21,6 +21,13 @@ const MOST_DOORS = 400;
 /** Doors within this of a corner show which way their street runs. */
 const RUN_METRES = 250;
 
+/** About 45°: a few doors, on either side, give only a rough line. */
+const LEAST_SINE = 0.7;
+
+const isLane = ({ south, west, north, east }: Bounds): boolean =>
+  distanceMetres({ lat: south, lon: west }, { lat: north, lon: east }) <=
+  FARTHEST_DOORS_METRES;
+
 export function cornerEntry(
   streets: string[],
   { lat, lon }: Point,
@@ -66,9 +73,15 @@ export function cornerOfStreets(
       gazetteer.addressesWithin(street, boundsAround(between, RUN_METRES))
     )
   );
-  const areAdjoining = doors.metres <= FARTHEST_DOORS_METRES / 2;
+  // Only a lane is excused from showing which way it runs.
+  const isLaneEnd =
+    doors.metres <= FARTHEST_DOORS_METRES / 2 &&
+    (first || isLane(a)) &&
+    (second || isLane(b));
   const point =
-    first && second ? crossing(first, second) : areAdjoining && between;
+    first && second
+      ? crossing(first, second, LEAST_SINE)
+      : isLaneEnd && between;
   return point && distanceMetres(point, between) <= FARTHEST_DOORS_METRES
     ? cornerEntry([a.name, b.name], point, a.suburb ? a : b)
     : null;

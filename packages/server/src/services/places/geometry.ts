@@ -2,16 +2,14 @@
 import {
   boundsAround,
   distanceMetres,
+  nearestWithin,
   type Bounds,
   type Point,
 } from '@sydney-transit/shared';
 
 /** Zero inside the box. */
 export function metresToBounds(point: Point, bounds: Bounds): number {
-  return distanceMetres(point, {
-    lat: Math.min(bounds.north, Math.max(bounds.south, point.lat)),
-    lon: Math.min(bounds.east, Math.max(bounds.west, point.lon)),
-  });
+  return distanceMetres(point, nearestWithin(bounds, point));
 }
 
 export function pointBounds({ lat, lon }: Point): Bounds {

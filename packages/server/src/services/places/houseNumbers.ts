@@ -1,6 +1,6 @@
 // Finds a house number on a street, or the best honest stand-in for it.
 import { distanceMetres, type Place } from '@sydney-transit/shared';
-import type { HouseNumber } from './address';
+import { readHouseNumber, type HouseNumber } from './address';
 import { addressPlace, type Entry } from './entry';
 import { grownBounds, pointBetween } from './geometry';
 import type { Address, Gazetteer } from './gazetteer';
@@ -20,6 +20,9 @@ const SAME_ROAD_METRES = 400;
 const WIDEST_GAP_METRES = 1500;
 /** How far past the last known number another is still placed beside it. */
 const NUMBERS_PAST_END = 10;
+
+/** Wider than this, an unknown range is a flat and its number: "5-200". */
+const WIDEST_RANGE = 100;
 
 const isSameSide = (a: HouseNumber, b: HouseNumber): boolean =>
   a.first % 2 === b.first % 2;
@@ -103,6 +106,11 @@ export function findHouseNumber(
   const own = on(street);
   const ownHolder = holderOf(number, own);
   if (ownHolder?.label === number.label) return found(number, ownHolder);
+
+  const afterFlat =
+    number.last - number.first > WIDEST_RANGE &&
+    readHouseNumber(number.label.replace('-', '/'));
+  if (afterFlat) return findHouseNumber(afterFlat, street, gazetteer);
 
   const ownNeighbours = neighboursOf(number, own);
   // Where numbering starts again in the next suburb, its houses are other houses.

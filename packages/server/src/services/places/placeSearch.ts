@@ -9,8 +9,9 @@ import {
 import type { Gazetteer } from './gazetteer';
 import { openGazetteer } from './gazetteerFile';
 import { namePoint } from './namePoint';
-import { businessReadings, readQuery, type Query } from './query';
-import { bestPlaces, Viewpoint, type Result } from './ranking';
+import { withPartialAnswers, type Find } from './partialAnswers';
+import { readQuery } from './query';
+import { bestPlaces, Viewpoint } from './ranking';
 import { searchGazetteer } from './searchGazetteer';
 import { stopResults } from './stopResults';
 import { zoneGazetteer } from './zoneGazetteer';
@@ -53,13 +54,17 @@ export class PlaceSearch {
     if (query.terms.length === 0) return [];
     const viewpoint = new Viewpoint(near);
     const stops = this.sources.searchStops(text, viewpoint.point);
+    const find: Find = asked =>
+      this.gazetteers().flatMap(gazetteer =>
+        searchGazetteer(asked, { gazetteer, viewpoint })
+      );
     const results = [
       ...stopResults(stops, query.terms, viewpoint),
-      ...this.fromGazetteers(query, viewpoint),
+      ...find(query),
     ];
-    return bestPlaces(
-      results.length > 0 ? results : this.withoutBusiness(text, viewpoint)
-    ).map(withArea);
+    return bestPlaces(withPartialAnswers(results, { text, query }, find)).map(
+      withArea
+    );
   }
 
   name(point: Point): Place {
@@ -69,30 +74,6 @@ export class PlaceSearch {
   close(): void {
     this.onDisk?.close();
     this.fromZones?.gazetteer.close();
-  }
-
-  private fromGazetteers(query: Query, viewpoint: Viewpoint): Result[] {
-    return this.gazetteers().flatMap(gazetteer =>
-      searchGazetteer(query, { gazetteer, viewpoint })
-    );
-  }
-
-  /** Shops are not in the data, but the street in "Woolworths George St" is. */
-  private withoutBusiness(text: string, viewpoint: Viewpoint): Result[] {
-    for (const { business, rest } of businessReadings(text)) {
-      const results = this.fromGazetteers(readQuery(rest), viewpoint)
-        .filter(({ place }) => ['street', 'corner'].includes(place.kind))
-        .map(({ place, score }) => ({
-          score,
-          place: {
-            ...place,
-            approximate: true,
-            note: `${business} not found; showing the ${place.kind}`,
-          },
-        }));
-      if (results.length > 0) return results;
-    }
-    return [];
   }
 
   private gazetteers(): Gazetteer[] {

@@ -15,6 +15,8 @@ export interface Result {
   score: number;
   /** The street that a house number was looked for in. */
   street?: string;
+  /** Words typed after a street that fit neither it nor its suburb. */
+  unmatched?: string;
 }
 
 const MOST_RESULTS = 10;

@@ -1,5 +1,4 @@
 // Answers a query from one gazetteer: as an address, as a corner and as a name.
-import type { Place } from '@sydney-transit/shared';
 import { cornerOfStreets } from './addressCorners';
 import { findCandidates, type Scope } from './candidates';
 import { placeOf, type Entry } from './entry';
@@ -44,15 +43,6 @@ function likelyStreets(
   );
 }
 
-/** Another suburb's street of the same name must not pass for the one typed. */
-function withDoubt(place: Place, terms: Term[], street: Entry): Place {
-  const words = unmatchedWords(terms, street).join(' ');
-  if (!words) return place;
-  const doubt = `No match for "${words}"; check the suburb`;
-  const note = place.note ? `${doubt}. ${place.note}` : doubt;
-  return { ...place, approximate: true, note };
-}
-
 function addressResults({ address }: Query, search: Search): Result[] {
   if (!address) return [];
   const { number, terms } = address;
@@ -66,7 +56,8 @@ function addressResults({ address }: Query, search: Search): Result[] {
     return {
       street: entry.name,
       score: score + POINTS[answer?.precision ?? 'streetOnly'],
-      place: withDoubt(place, terms, entry),
+      place,
+      unmatched: unmatchedWords(terms, entry),
     };
   });
 }
@@ -88,10 +79,9 @@ function nameResults(query: Query, search: Search): Result[] {
   return scoredEntries(query.terms, search, { needsEveryWord }).map(
     ({ entry, score }) => ({
       score,
-      place:
-        entry.kind === 'street'
-          ? withDoubt(placeOf(entry), query.terms, entry)
-          : placeOf(entry),
+      place: placeOf(entry),
+      unmatched:
+        entry.kind === 'street' ? unmatchedWords(query.terms, entry) : '',
     })
   );
 }

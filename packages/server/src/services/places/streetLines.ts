@@ -41,9 +41,13 @@ export function lineThrough(points: Point[]): Line | null {
     : { through, angle: Math.atan2(product, difference) / 2 };
 }
 
-export function crossing(a: Line, b: Line): Point | null {
+export function crossing(
+  a: Line,
+  b: Line,
+  leastSine = LEAST_SINE
+): Point | null {
   const sine = Math.sin(b.angle - a.angle);
-  if (Math.abs(sine) < LEAST_SINE) return null;
+  if (Math.abs(sine) < leastSine) return null;
   const [east, north] = offsetMetres(b.through, a.through);
   const along = (east * Math.sin(b.angle) - north * Math.cos(b.angle)) / sine;
   const { lat, lon } = a.through;

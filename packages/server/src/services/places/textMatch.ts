@@ -1,4 +1,5 @@
 // Scores how well a query's words fit a name, whichever source it came from.
+import { isInCbd } from '@sydney-transit/shared';
 import { aliasOf, contextWordsOf, type NewEntry } from './entry';
 import type { Term } from './query';
 import { FIT, WordClaims } from './wordClaims';
@@ -13,10 +14,13 @@ const POINTS = {
   optionalWord: 6,
   streetAndSuburb: 40,
   streetTypeUnsaid: -8,
+  otherPostcode: -45,
 };
 
 /** People leave these out: "Central" for "Central Railway Station". */
 const UNSAID = new Set(['station', 'railway', 'wharf', 'sydney']);
+const POSTCODE = /^2\d{3}$/;
+const CBD_POSTCODE = '2000';
 const STATE = new Set(['new', 'south', 'wales']);
 
 const mean = (values: number[]): number =>
@@ -67,10 +71,23 @@ function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
   return fits;
 }
 
+/** The zones name no postcode, and nor do some address lists. */
+function isInOtherPostcode(terms: Term[], entry: NewEntry): boolean {
+  const typed = terms.findLast(
+    ({ text, isOptional }) => isOptional && POSTCODE.test(text)
+  )?.text;
+  if (!typed || entry.name.includes(typed)) return false;
+  return (entry.postcode || (isInCbd(entry) ? CBD_POSTCODE : typed)) !== typed;
+}
+
 /** The typed words that `textScore` passed over. */
-export function unmatchedWords(terms: Term[], entry: NewEntry): string[] {
+export function unmatchedWords(terms: Term[], entry: NewEntry): string {
   const name = new WordClaims(wordsOf(entry.name));
-  return fitsOf(terms, name, new WordClaims(contextWordsOf(entry))).unmatched;
+  return fitsOf(
+    terms,
+    name,
+    new WordClaims(contextWordsOf(entry))
+  ).unmatched.join(' ');
 }
 
 /** About 136 for a name typed whole. Null when the entry is not what was meant. */
@@ -101,6 +118,7 @@ export function textScore(
     POINTS.optionalWord * fits.optional +
     (shares[0] > 0 || entry.kind === 'corner' ? POINTS.firstWord : 0) +
     (isWholeStreet ? POINTS.streetAndSuburb * fits.context : 0) +
+    (isInOtherPostcode(terms, entry) ? POINTS.otherPostcode : 0) +
     (entry.kind === 'street' && !isWholeStreet ? POINTS.streetTypeUnsaid : 0)
   );
 }
