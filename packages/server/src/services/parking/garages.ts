@@ -1,7 +1,6 @@
 // Off-street garages: TfNSW's survey of capacities and heights, with no counts.
 import {
   CAR_PARK_KINDS,
-  dateOf,
   dayOf,
   fromWallTime,
   toIso,
@@ -13,6 +12,7 @@ import { isoTime, pointFields } from '../../http/schemas';
 import { readList } from '../files/importedList';
 import type { JsonFormat } from '../files/storedJson';
 import type { TableRow } from '../files/table';
+import { readTypedDate } from '../files/typedDate';
 
 export const carParkSchema = z.object({
   id: z.string(),
@@ -52,20 +52,13 @@ type Row = TableRow<keyof typeof COLUMNS>;
 
 const MAX_HEIGHT_METRES = 10;
 const MAX_BAYS = 100_000;
-const DAY_FIRST =
-  /^(?<day>\d\d?)[-/.](?<month>\d\d?)[-/.](?<year>\d{4}|\d\d)(?!\d)/;
-const YEAR_FIRST =
-  /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?!\d)/;
 
 function surveyDayOf(row: Row): IsoTime {
-  const text = row.text('surveyed');
-  const parts = (DAY_FIRST.exec(text) ?? YEAR_FIRST.exec(text))?.groups ?? {};
-  const month = Number(parts.month);
-  const year = Number(parts.year?.padStart(4, '20'));
-  const day = dayOf({ year, month, dayOfMonth: Number(parts.day) });
-  if (dateOf(day).month !== month) {
+  const date = readTypedDate(row.text('surveyed')) ?? '';
+  const [year, month, dayOfMonth] = date.split('-').map(Number);
+  if (!dayOfMonth)
     throw row.error('Last updated is not a date such as 30/09/2016');
-  }
+  const day = dayOf({ year, month, dayOfMonth });
   // Noon, so that the date reads the same in UTC.
   return toIso(fromWallTime({ day, minute: 12 * 60 }));
 }

@@ -1,13 +1,8 @@
 // Reads a CSV of corrections to zones.
-import {
-  MAX_SIGN_LENGTH,
-  MONTH_NAMES,
-  dateOf,
-  dayOf,
-  parseSign,
-} from '@sydney-transit/shared';
+import { MAX_SIGN_LENGTH, parseSign } from '@sydney-transit/shared';
 import { InputError } from '../../errors';
 import { readTable, type TableRow } from '../files/table';
+import { readTypedDate } from '../files/typedDate';
 import { EFFECTS, type Correction } from './formats';
 
 const COLUMNS = {
@@ -34,33 +29,13 @@ function effectOf(row: Row): Correction['effect'] {
   );
 }
 
-const MONTHS = MONTH_NAMES.map(name => name.toLowerCase());
-
-/** A spreadsheet set to Australia saves 19/08/2021, 19/8/21 or 19-Aug-21. */
-function yearFirstForm(typed: string): string {
-  return typed
-    .replace(/[ T]\d\d?:\d\d.*$/, '')
-    .replace(
-      /^(\d\d?)[ -]([a-z]{3})[a-z]*[ -](?=\d)/i,
-      (_, day: string, month: string) =>
-        `${day}/${MONTHS.indexOf(month.toLowerCase()) + 1}/`
-    )
-    .replace(/^(\d\d?)\/(\d\d?)\/(\d\d)$/, '20$3-$2-$1')
-    .replace(/^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/, '$3-$2-$1');
-}
-
 function sourceDateOf(row: Row): string | null {
   const typed = row.text('date');
-  if (typed === '') return null;
-  const yearFirst = yearFirstForm(typed);
-  const parts = yearFirst.split(/[/.-]/);
-  const [year, month = 1, dayOfMonth = 1] = parts.map(Number);
-  const real = dateOf(dayOf({ year, month, dayOfMonth }));
-  if (!/^(19|20)\d\d([/.-]\d\d?){0,2}$/.test(yearFirst) || real.month !== month)
-    throw row.error(
-      `the date "${typed}" is not like 2021-08-19, 19/08/2021 or 2021`
-    );
-  return parts.map(part => part.padStart(2, '0')).join('-');
+  const date = readTypedDate(typed);
+  if (date || typed === '') return date;
+  throw row.error(
+    `the date "${typed}" is not like 2021-08-19, 19/08/2021 or 2021`
+  );
 }
 
 function signOf(row: Row, effect: Correction['effect']): string {
