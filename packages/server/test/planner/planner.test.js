@@ -166,6 +166,17 @@ test('finds the one coach of today and of tomorrow, or says none', async () => {
   }
 });
 
+test('a distant nearest stop is named though water lies between', async () => {
+  const { plan } = await wednesday({
+    stops: { A: [-33.8569, 151.196], B: [-33.8005, 151.284] },
+    trips: { t: 'A 09:00, B 09:30' },
+  });
+  const parramatta = [-33.8175, 151.0053];
+  expect(plan(parramatta, 'B', '08:00').notices).toEqual([
+    expect.stringContaining('The nearest is A,'),
+  ]);
+});
+
 test('names the nearest stop, and a timetable that has ended', async () => {
   const { plan } = await wednesday({
     stops: { A: north(0) },

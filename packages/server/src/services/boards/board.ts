@@ -3,7 +3,6 @@ import {
   BOARD_ROWS,
   DAY,
   HOUR,
-  MINUTE,
   SECOND,
   isSameSign,
   toWallTime,

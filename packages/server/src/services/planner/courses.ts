@@ -1,11 +1,14 @@
 // A course is the calls that some runs share, as the search sees them.
-import type { PatternIndex, RouteIndex } from '../timetable/layout';
+import {
+  modeBits,
+  type PatternIndex,
+  type RouteIndex,
+} from '../timetable/layout';
 import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
 import { NONE } from '../timetable/packed';
 import type { Timetable } from '../timetable/timetable';
 import type { Course, LanePacker, SheetRun } from './lanes';
 import type { Nodes } from './nodes';
-import { modeBits } from './walking';
 
 export class Courses {
   /** The runs that do not make their pattern's calls, by those they do. */

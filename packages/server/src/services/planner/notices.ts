@@ -5,12 +5,12 @@ import {
   toWallTime,
   type Journey,
 } from '@sydney-transit/shared';
-import type { Network } from '../timetable/layout';
+import { modeBits, type Network } from '../timetable/layout';
 import { readPublicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 import type { End } from './ends';
 import type { PlanRequest } from './request';
-import { modeBits, type Walking } from './walking';
+import type { Walking } from './walking';
 
 /** More networks than this are counted rather than named. */
 const MAX_NAMED = 3;

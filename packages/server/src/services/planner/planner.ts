@@ -8,6 +8,7 @@ import {
   toWallTime,
   type Journey,
 } from '@sydney-transit/shared';
+import { modeBits } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import { Sheets } from './sheets';
@@ -22,7 +23,7 @@ import type { Plan, PlanRequest } from './request';
 import { DISRUPTED, type Sheet } from './sheet';
 import { tidy, type Itinerary, type Setting } from './tidy';
 import { View, type Direction } from './view';
-import { Walking, endWalkSeconds, modeBits, walkMetres } from './walking';
+import { Walking, endWalkSeconds, walkMetres } from './walking';
 
 /** Cancelled journeys take the places of at most this many usable ones. */
 const MAX_CANCELLED = 2;

@@ -1,13 +1,11 @@
 // Walks, estimated from straight lines, and the stops within one.
 import {
-  TRANSIT_MODES,
   boundsAround,
   distanceMetres,
   type Point,
-  type TransitMode,
 } from '@sydney-transit/shared';
 import KDBush from 'kdbush';
-import type { StopIndex } from '../timetable/layout';
+import { modeBits, type StopIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 import { crossesWater } from './water';
 
@@ -16,6 +14,9 @@ const DETOUR = 1.25;
 const METRES_PER_MINUTE = 80;
 /** Wharves further apart than this are taken to have water between them. */
 const WHARF_SPACING_METRES = 350;
+
+/** This far off, a stop over the water is no harder to reach than another. */
+const BRIDGED_METRES = 5000;
 
 export function walkMetres(from: Point, to: Point): number {
   return Math.round(distanceMetres(from, to) * DETOUR);
@@ -28,14 +29,6 @@ export function walkSeconds(metres: number): number {
 /** A walk at either end of a journey takes whole minutes. */
 export function endWalkSeconds(metres: number): number {
   return Math.ceil(walkSeconds(metres) / 60) * 60;
-}
-
-/** A set of modes, one bit each. */
-export function modeBits(modes: readonly TransitMode[]): number {
-  return modes.reduce(
-    (bits, mode) => bits | (1 << TRANSIT_MODES.indexOf(mode)),
-    0
-  );
 }
 
 /** Where a walk starts or ends. */
@@ -107,7 +100,7 @@ export class Walking {
       const to = this.spotOf(stop as StopIndex);
       const metres = walkMetres(from, to);
       if (best && best.metres <= metres) return;
-      if (this.isPossible(from, to, metres)) {
+      if (metres > BRIDGED_METRES || this.isPossible(from, to, metres)) {
         best = { stop: stop as StopIndex, metres };
       }
     });

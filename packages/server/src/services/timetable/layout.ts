@@ -1,7 +1,7 @@
 // The layout of the merged timetable. Every array lies on a SharedArrayBuffer,
 // so posting it to a worker copies only the networks and routes.
 // A day is days since 1970-01-01; a time is seconds from its service day's start.
-import type { TransitMode } from '@sydney-transit/shared';
+import { TRANSIT_MODES, type TransitMode } from '@sydney-transit/shared';
 import {
   indexTexts,
   NONE,
@@ -39,6 +39,14 @@ export interface Route {
   mode: TransitMode;
   /** `#RRGGBB`. */
   colour: string | null;
+}
+
+/** A set of modes, one bit each. */
+export function modeBits(modes: readonly TransitMode[]): number {
+  return modes.reduce(
+    (bits, mode) => bits | (1 << TRANSIT_MODES.indexOf(mode)),
+    0
+  );
 }
 
 /** Bits of a call's flags. */

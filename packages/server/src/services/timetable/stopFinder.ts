@@ -7,7 +7,7 @@ import {
 } from '@sydney-transit/shared';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import type { StopIndex } from './layout';
+import { modeBits, type StopIndex } from './layout';
 import type { StopIndexData } from './stopIndex';
 import { fitsOf, respacingsOf, typedWords, type WordFits } from './stopWords';
 import type { Timetable } from './timetable';
@@ -16,8 +16,7 @@ const MAX_MATCHES = 20;
 /** One for each bit of a mask. */
 const MAX_NAME_WORDS = 32;
 const NAME_LIKE = /\p{L}{4}/u;
-const ROAD_MODES =
-  (1 << TRANSIT_MODES.indexOf('bus')) | (1 << TRANSIT_MODES.indexOf('coach'));
+const ROAD_MODES = modeBits(['bus', 'coach']);
 
 /** What each merit adds to a stop's score. */
 const WEIGHT = {

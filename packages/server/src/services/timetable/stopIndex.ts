@@ -1,15 +1,14 @@
 // Indexes the stops that people look for: each served station or lone stop.
-import { TRANSIT_MODES } from '@sydney-transit/shared';
 import KDBush from 'kdbush';
 import { wordsOf } from '../places/words';
-import type { PatternIndex, StopIndex } from './layout';
+import { modeBits, type PatternIndex, type StopIndex } from './layout';
 import { packLists, sharedCopy, type PackedLists } from './packed';
 import type { Timetable } from './timetable';
 
 /** An entry is a position in `stops`. */
 export interface StopIndexData {
   stops: Int32Array;
-  /** Bit `i` is `TRANSIT_MODES[i]`. */
+  /** As `modeBits`. */
   modes: Uint8Array;
   /** How many trips call there. */
   calls: Int32Array;
@@ -27,11 +26,12 @@ function tallyCalls(timetable: Timetable): [Uint8Array, Int32Array] {
   for (let i = 0; i < timetable.patternCount; i++) {
     const pattern = i as PatternIndex;
     const { mode } = timetable.routes[timetable.patternRoute(pattern)];
+    const bit = modeBits([mode]);
     const { first, end } = timetable.patternTrips(pattern);
     for (let at = 0; at < timetable.callCount(pattern); at++) {
       if (timetable.callFlags(pattern, at) === 0) continue;
       const station = timetable.stationOf(timetable.callStop(pattern, at));
-      modes[station] |= 1 << TRANSIT_MODES.indexOf(mode);
+      modes[station] |= bit;
       calls[station] += end - first;
     }
   }
