@@ -7,7 +7,9 @@ export default defineConfig({
     setupFiles: ['packages/server/test/support/setup.js'],
     // The default leaves a core spare, which on two cores is half of them.
     maxWorkers: '100%',
-    testTimeout: 60_000,
+    // Limits only end a hang: no test is timed.
+    expect: { poll: { timeout: 30_000 } },
+    testTimeout: 120_000,
     hookTimeout: 180_000,
   },
 });

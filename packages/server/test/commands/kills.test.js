@@ -90,7 +90,7 @@ test("a killed program's scratch folder is cleared, and a running one's is kept"
   });
   onTestFinished(provider.close);
   const syncing = launch(['sync'], provider.env);
-  await expect.poll(() => provider.calls.length, { timeout: 30_000 }).toBe(1);
+  await expect.poll(() => provider.calls.length).toBe(1);
   await syncing.stop('SIGKILL');
   await (await start(['stand-in'])).stop('SIGKILL');
   expect(readdirSync(tmpDir)).toHaveLength(1);

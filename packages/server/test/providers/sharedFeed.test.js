@@ -1,6 +1,6 @@
 // A shared feed over the real client and a loopback provider.
 import { MINUTE, SECOND } from '@sydney-transit/shared';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test } from 'vitest';
 import { openProviders } from '../../src/services/providers/providers';
 import { TEST_KEY, openFakeProvider } from '../support/fakeProvider';
 import { openApi, testContext } from '../support/testApi';
@@ -61,7 +61,7 @@ test('a live copy is given at once while the next is fetched', async () => {
   clock.advance(15 * SECOND);
   serve(2);
   expect((await feed.read()).value.edition).toBe(1);
-  await vi.waitFor(() => expect(feed.peek().value.edition).toBe(2));
+  await expect.poll(() => feed.peek().value.edition).toBe(2);
 });
 
 test('a copy that lay unused is replaced before the next read returns', async () => {

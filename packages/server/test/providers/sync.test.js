@@ -162,7 +162,7 @@ test('inside the server it runs on a thread, logs its lines and can be stopped',
     )
     .finally(stop);
   expect(await context.networks()).toHaveLength(1);
-}, 60_000);
+});
 
 test.each([
   ['2027-01-13T04:40', [], '2027-01-14T04:29', false],

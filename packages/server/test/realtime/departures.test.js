@@ -73,7 +73,7 @@ test('the copy at hand is laid afresh over a new timetable', async () => {
   const trips = { before: 'Y 09:00, Z 09:10', t: 'A1 09:40, B 09:55' };
   await importFeeds({ buses: { ...buses, trips } }, api.dataDir);
   await expect
-    .poll(async () => (await firstRow(api)).shown, { timeout: 10_000 })
+    .poll(async () => (await firstRow(api)).shown)
     .toBe('09:40 +5 min');
   expect(provider.callsTo(UPDATES)).toHaveLength(1);
 });

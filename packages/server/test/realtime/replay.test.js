@@ -13,8 +13,6 @@ import {
   testClock,
 } from '../support/testApi';
 
-const PATIENCE = { timeout: 30_000 };
-
 const capture = (kind, minute) =>
   gunzipSync(
     readFileSync(
@@ -47,7 +45,7 @@ describe.skipIf(!hasReferenceData)('the replay', () => {
     provider.answer('/v1/gtfs/vehiclepos/buses', capture('VP', minute));
     api.clock.set(`2020-09-01T08:0${minute}:30+10:00`);
     await expect
-      .poll(() => get('/vehicles', { bbox: '-34,151,-33.9,151.1' }), PATIENCE)
+      .poll(() => get('/vehicles', { bbox: '-34,151,-33.9,151.1' }))
       .toMatchObject({ meta: { updatedAt: madeAt, liveUnavailable: false } });
   }
 

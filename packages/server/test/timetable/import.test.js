@@ -324,4 +324,4 @@ test('a mangled feed is refused clearly, or loads with sound times', async () =>
     }),
     { seed: 4, numRuns: 400 }
   );
-}, 30_000);
+});

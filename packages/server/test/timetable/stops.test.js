@@ -8,7 +8,7 @@ import { openApi } from '../support/testApi';
 let api;
 beforeAll(async () => {
   api = await openApi({ standIn: true });
-}, 30_000);
+});
 afterAll(() => api.close());
 
 const stopsFor = async (query, from = api) =>

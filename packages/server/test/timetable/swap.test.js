@@ -67,7 +67,7 @@ test('loads a large timetable on another thread, into shared memory', async () =
     SharedArrayBuffer
   );
   expect(feature.searchStops('b').map(stop => stop.id)).toEqual(['B']);
-}, 30_000);
+});
 
 test.each([
   ['its format is version 9', bytes => bytes.fill(9, 8, 9)],
