@@ -33,6 +33,8 @@ export function Banner({
     <View
       role="status"
       aria-live="polite"
+      // Flattened away, the live region would have no text in it.
+      collapsable={false}
       style={[styles.banner, { backgroundColor: colours.wash }]}
     >
       <Inline style={styles.message}>

@@ -1,6 +1,7 @@
 // The base of every control: large enough for a thumb, and dims when pressed.
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -14,10 +15,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   children: ReactNode;
 }
 
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  role = 'button',
+  ...rest
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // VoiceOver has no trait for a tab, and would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...rest}
       style={({ pressed }) => [
         styles.target,

@@ -45,6 +45,8 @@ interface Props extends Omit<MapCanvasProps, 'insets' | 'children'> {
 
 const PEEK_HEIGHT = 88;
 const LEAST_RESTING_HEIGHT = 244;
+/** A sideways drag is left to the chips, which Android would otherwise cancel. */
+const DRAG_START: [number, number] = [-8, 8];
 const RESTING = 1;
 const RAISED = 2;
 /** The handle reaches this far above the sheet's edge, to be a full target. */
@@ -132,6 +134,7 @@ export function MapSheet({
             index={RESTING}
             snapPoints={snapPoints}
             enableDynamicSizing={false}
+            activeOffsetY={DRAG_START}
             enableOverDrag={false}
             animateOnMount={false}
             // Left accessible, the sheet would hide its contents from VoiceOver.

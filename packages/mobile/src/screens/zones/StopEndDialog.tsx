@@ -68,7 +68,7 @@ export function StopEndDialog({
       <Text
         variant="strong"
         tone={problem ? 'bad' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
       >
         {problem ??
           `Leave by ${formatClockFrom(endsAt, now)}, in ${formatDuration((endsAt - now) / MINUTE)}`}

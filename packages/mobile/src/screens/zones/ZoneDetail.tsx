@@ -87,7 +87,7 @@ export function ZoneDetail({
           <Text
             variant="title"
             role="heading"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             style={styles.headline}
           >
             {unbroken(headline)}
