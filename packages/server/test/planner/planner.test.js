@@ -115,9 +115,15 @@ test.each([
     stops: { Near: north(100), Far: north(-500) },
     trips: { calls },
   });
-  const { journeys } = plan(north(0), 'B', '07:40');
-  expect(journeys.map(({ legs }) => legs[1].fromStop.stopId)).toEqual(['Near']);
-  expect(journeys[0].walkMetres).toBe(125);
+  for (const { journeys } of [
+    plan(north(0), 'B', '07:40'),
+    plan(north(0), 'B', '08:45', { timeMode: 'arrive' }),
+  ]) {
+    expect(journeys.map(({ legs }) => legs[1].fromStop.stopId)).toEqual([
+      'Near',
+    ]);
+    expect(journeys[0].walkMetres).toBe(125);
+  }
 });
 
 test('takes the first service between two changes', async () => {

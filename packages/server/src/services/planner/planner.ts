@@ -142,14 +142,14 @@ export class Planner {
     let best: number | undefined;
     for (const { arrival, rides } of found) {
       best ??= arrival;
-      // The best time of all is never traded for a shorter walk.
+      // The earliest arrival of all is never traded for a shorter walk.
       const latest = arrival === best ? best : Infinity;
       yield tidy(
         setting,
         rides,
         sign === 1
           ? { earliest, latest }
-          : { earliest: -latest, latest: -earliest }
+          : { earliest: -Infinity, latest: -earliest }
       );
     }
   }
