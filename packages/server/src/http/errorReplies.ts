@@ -24,7 +24,7 @@ export function errorJson({ code, message }: Refusal): string {
 export function refuse(response: Response, refusal: Refusal): void {
   if (refusal.retryAfterSeconds)
     response.setHeader('Retry-After', refusal.retryAfterSeconds);
-  sendJson(response.status(refusal.status), errorJson(refusal));
+  sendJson(response.status(refusal.status), Buffer.from(errorJson(refusal)));
 }
 
 /** Express and its middleware mark the caller's faults with a 4xx status. */

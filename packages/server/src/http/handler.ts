@@ -10,6 +10,7 @@ import { PreparedReply } from './preparedReply';
 import type { RateLimits } from './rateLimits';
 import { bodyOf, queryOf } from './readRequest';
 import { sendJson } from './sendJson';
+import { serialise } from './sharedRecords';
 
 const plainWording: z.core.$ZodErrorMap = issue =>
   issue.input === undefined ? 'is required' : undefined;
@@ -60,6 +61,6 @@ export function handlerFor(
     if (reply === null) response.status(204).end();
     else if (reply instanceof PreparedReply)
       await reply.send(request, response);
-    else sendJson(response, JSON.stringify(reply));
+    else sendJson(response, serialise(reply));
   };
 }

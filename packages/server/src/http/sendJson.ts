@@ -5,8 +5,8 @@ import { gzipSync } from 'node:zlib';
 /** Smaller replies fit a few packets, and compressing them only adds delay. */
 const COMPRESS_OVER_BYTES = 8 * 1024;
 
-export function sendJson(response: Response, json: string): void {
-  let body = Buffer.from(json);
+export function sendJson(response: Response, json: Buffer): void {
+  let body = json;
   if (body.length > COMPRESS_OVER_BYTES) {
     response.setHeader('Vary', 'Accept-Encoding');
     if (response.req.acceptsEncodings('gzip')) {

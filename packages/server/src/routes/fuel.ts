@@ -13,9 +13,10 @@ import type { Clock } from '../config/clock';
 import { liveDataUnavailable, notConfigured } from '../errors';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { numberParameter, pointParameter } from '../http/parameters';
+import { listOfRecords } from '../http/sharedRecords';
 import type { FuelPrices } from '../services/fuel/fuelPrices';
 import { stationRecordSchema } from '../services/fuel/fuelStore';
-import { nearestFirst } from '../services/nearestFirst';
+import { withDistances } from '../services/nearestFirst';
 
 export const FUEL_KEY_FIX =
   'Set FUELCHECK_API_KEY and FUELCHECK_API_SECRET for fuel prices (free at api.nsw.gov.au)';
@@ -46,12 +47,25 @@ export function fuelEndpoint(
       if (!prices) throw notConfigured(FUEL_KEY_FIX);
       const snapshot = await prices.read();
       if (!snapshot) throw liveDataUnavailable();
-      const nearby = nearestFirst(snapshot.stations, near, {
+      const nearby = withDistances(snapshot.stations, near, {
         withinMetres: radiusKm * 1000,
       });
-      const offers = rankFuelOffers(nearby, fuelType, clock.now());
+      const offers = rankFuelOffers(
+        nearby.map(({ item, distanceMetres }) => ({
+          item,
+          distanceMetres,
+          prices: item.prices,
+        })),
+        fuelType,
+        clock.now()
+      );
       return {
-        data: offers.map(offer => offer.station),
+        data: listOfRecords(
+          offers.map(({ station: { item, distanceMetres } }) => [
+            item,
+            { distanceMetres },
+          ])
+        ),
         meta: {
           updatedAt: toIso(snapshot.seenAt),
           source: 'live',

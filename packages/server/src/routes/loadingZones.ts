@@ -24,6 +24,7 @@ import {
 } from '../http/parameters';
 import { PreparedReply } from '../http/preparedReply';
 import { isoTime } from '../http/schemas';
+import { listOfRecords } from '../http/sharedRecords';
 import { polygonSchema } from '../services/zones/formats';
 import type { ZoneData } from '../services/zones/zoneStore';
 
@@ -136,22 +137,28 @@ export function loadingZonesEndpoint(
         });
         if (outcome === 'outsideCbd') meta.outsideCbd = true;
         if (message) meta.notices = [message];
-        const data = usable
-          .slice(0, limit)
-          .map(({ zone, status, distanceMetres }) => ({
-            ...zone,
-            status: statusReply(status),
-            distanceMetres: Math.round(distanceMetres * 10) / 10,
-          }));
+        const data = listOfRecords(
+          usable.slice(0, limit).map(({ zone, status, distanceMetres }) => [
+            zone,
+            {
+              status: statusReply(status),
+              distanceMetres: Math.round(distanceMetres * 10) / 10,
+            },
+          ])
+        );
         return { data, meta };
       }
       for (const name of ['minutes', 'limit'] as const)
         if (query[name] !== undefined) throw badParameter(name, 'needs near');
       if (query.at !== undefined || query.vehicle) {
-        const data = zones.map(zone => ({
-          ...zone,
-          status: statusReply(zoneStatus(zone, vehicle, at)),
-        }));
+        const data = listOfRecords(
+          zones.map(zone => [
+            zone,
+            {
+              status: statusReply(zoneStatus(zone, vehicle, at)),
+            },
+          ])
+        );
         return { data, meta };
       }
       if (plainList?.envelope.data !== zones)

@@ -1,18 +1,32 @@
 // Orders a short list of places by their distance from a point.
 import { distanceMetres, type Point } from '@sydney-transit/shared';
 
-export function nearestFirst<Item extends Point>(
+interface Limits {
+  withinMetres?: number;
+  limit?: number;
+}
+
+/** Nearest first, each beside its distance in whole metres. */
+export function withDistances<Item extends Point>(
   items: readonly Item[],
   near: Point,
-  { withinMetres = Infinity, limit = Infinity } = {}
-): (Item & { distanceMetres: number })[] {
+  { withinMetres = Infinity, limit = Infinity }: Limits = {}
+): { item: Item; distanceMetres: number }[] {
   return items
     .map(item => ({ item, metres: distanceMetres(near, item) }))
     .filter(({ metres }) => metres <= withinMetres)
     .sort((a, b) => a.metres - b.metres)
     .slice(0, limit)
-    .map(({ item, metres }) => ({
-      distanceMetres: Math.round(metres),
-      ...item,
-    }));
+    .map(({ item, metres }) => ({ item, distanceMetres: Math.round(metres) }));
+}
+
+export function nearestFirst<Item extends Point>(
+  items: readonly Item[],
+  near: Point,
+  limits?: Limits
+): (Item & { distanceMetres: number })[] {
+  return withDistances(items, near, limits).map(found => ({
+    distanceMetres: found.distanceMetres,
+    ...found.item,
+  }));
 }

@@ -8,8 +8,10 @@ const SHOWN_FOR_MS = 24 * HOUR;
 const LONG_UNCHANGED_MS = 30 * DAY;
 const ABANDONED_AFTER_MS = 180 * DAY;
 
-export interface FuelOffer {
-  station: FuelStation;
+type Seller = Pick<FuelStation, 'prices' | 'distanceMetres'>;
+
+export interface FuelOffer<Station = FuelStation> {
+  station: Station;
   price: FuelPrice;
   /** True of every station at the list's lowest price. */
   isCheapest: boolean;
@@ -36,12 +38,12 @@ export function isFuelPriceLongUnchanged(
 }
 
 /** Cheapest first, then nearest. Stations with no price to show are left out. */
-export function rankFuelOffers(
-  stations: readonly FuelStation[],
+export function rankFuelOffers<Station extends Seller>(
+  stations: readonly Station[],
   fuelType: FuelType,
   now: number
-): FuelOffer[] {
-  const offers: FuelOffer[] = [];
+): FuelOffer<Station>[] {
+  const offers: FuelOffer<Station>[] = [];
   for (const station of stations) {
     const price = station.prices.find(each => each.fuelType === fuelType);
     if (price && isFuelPriceShown(price, now)) {
