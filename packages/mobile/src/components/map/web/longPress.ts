@@ -7,6 +7,7 @@ import type {
 } from 'maplibre-gl';
 
 const HOLD_MS = 500;
+const SLACK_POINTS = 8;
 
 /** Returns a test of whether the latest press was a long one. */
 export function onLongPress(
@@ -15,15 +16,23 @@ export function onLongPress(
 ): () => boolean {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let held = false;
+  let start: MapMouseEvent['point'] | undefined;
   const cancel = (): void => clearTimeout(timer);
-  const begin = ({ lngLat }: MapMouseEvent | MapTouchEvent): void => {
+  const begin = ({ lngLat, point }: MapMouseEvent | MapTouchEvent): void => {
     cancel();
+    start = point;
     held = false;
     timer = setTimeout(() => {
       held = true;
       handle(lngLat);
     }, HOLD_MS);
   };
+  // The map starts moving only at its next frame, which can come after the hold.
+  const stray = ({ point }: MapMouseEvent | MapTouchEvent): void => {
+    if (start && start.dist(point) > SLACK_POINTS) cancel();
+  };
+  map.on('mousemove', stray);
+  map.on('touchmove', stray);
   map.on('mousedown', begin);
   map.on('touchstart', begin);
   for (const event of [
