@@ -37,6 +37,7 @@ test('alerts missed offline or while closed are caught up, each once', async ({
   context,
 }) => {
   await followLine(app, 'T1');
+  await rows(app, 'alert').waitFor();
   await context.setOffline(true);
   await expect(
     app.getByRole('status').filter({ hasText: 'Offline' })

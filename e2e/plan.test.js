@@ -1,8 +1,8 @@
 import {
   choosePlace,
   expect,
+  longPressMap,
   openTab,
-  pressMap,
   rows,
   shown,
   tap,
@@ -115,7 +115,7 @@ test('a long press replaces Home once confirmed, and places are renamed and dele
 
   await openTab(app, 'Map');
   await rows(app, 'stop').first().waitFor();
-  await pressMap(app, 30, 400, { long: true });
+  await longPressMap(app, 30, 400, shown(app, 'Set as Home'));
   await tap(app, 'Set as Home');
   await expect(shown(app, /Manly Wharf.* will be replaced/)).toBeVisible();
   await tap(app, 'Replace');

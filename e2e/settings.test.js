@@ -34,7 +34,10 @@ async function freshStorage(page) {
 
 async function deleteMyData(page) {
   await openTab(page, 'Plan');
-  await tap(page, 'Settings');
+  // By keyboard, since a notification may be covering it.
+  await page
+    .getByRole('button', { name: 'Settings', exact: true })
+    .press('Enter');
   await tap(page, 'Delete my data');
   await tap(page, 'Delete everything');
   await expect(

@@ -1,5 +1,6 @@
 import {
   expect,
+  longPressMap,
   openTab,
   pressMap,
   restartOffline,
@@ -190,8 +191,7 @@ test('dragging the sheet by a row raises it and opens nothing', async ({
 
 test('a long press finds zones there', async ({ app }) => {
   await openZones(app);
-  await pressMap(app, 195, 150, { long: true });
-  await expect(shown(app, 'Nearest you can use')).toBeVisible();
+  await longPressMap(app, 195, 150, shown(app, 'Nearest you can use'));
   await tap(app, /^Clear/);
   await expect(shown(app, 'Nearest to you')).toBeVisible();
 });
@@ -210,6 +210,7 @@ test('the map is held to the CBD, and says so at its edge', async ({ app }) => {
   await tap(app, 'Show the whole CBD');
   // A drag would stop the camera part way, at a closer zoom.
   await expect.poll(markersInView).toBe(261);
+  await (await markers.first().elementHandle()).waitForElementState('stable');
 
   // Three screens' widths: a free map would leave every zone behind.
   for (let drag = 0; drag < 3; drag++) {

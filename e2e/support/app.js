@@ -68,10 +68,19 @@ export async function openBoard(page, name) {
 }
 
 /** Presses the map, `x` and `y` points from its top left corner. */
-export async function pressMap(page, x, y, { long = false } = {}) {
+export async function pressMap(page, x, y) {
   await rows(page, 'map')
     .locator('canvas')
-    .click({ position: { x, y }, delay: long ? 900 : 0, force: true });
+    .click({ position: { x, y }, force: true });
+}
+
+/** Holds until `result` shows, and again if the camera was still moving. */
+export async function longPressMap(page, x, y, result) {
+  await expect(async () => {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await result.waitFor({ timeout: 5000 }).finally(() => page.mouse.up());
+  }).toPass();
 }
 
 /** The text of each row, from the top down: a recycling list's page order is not its screen order. */
