@@ -212,3 +212,16 @@ test('cuts the shape at the stops used, and lists the calls between', async () =
     polyline.encode([north(2000), ...corners.slice(1)])
   );
 });
+
+test('offers a through service that leaves long after the first on its line', async () => {
+  const { sketches } = await wednesday({
+    trips: {
+      first: { route: 'X', calls: 'A 08:00, B 08:10' },
+      through: { route: 'X', calls: 'A 09:30, B 09:40', block: 'one' },
+      onward: { route: 'Y', calls: 'B 09:40 noPickup, C 09:50', block: 'one' },
+    },
+  });
+  const through = '09:30-09:50 A>B B>C';
+  expect(sketches('A', 'C', '08:00')).toEqual([through]);
+  expect(sketches('A', 'C', '11:30', arriveBy)).toEqual([through]);
+});

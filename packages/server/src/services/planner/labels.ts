@@ -14,20 +14,22 @@ export class Marks {
   count = 0;
 
   constructor(size: number) {
-    this.items = new Int32Array(size);
+    // `add` writes one past the end.
+    this.items = new Int32Array(size + 1);
     this.flags = new Uint8Array(size);
   }
 
+  /** With no branch, because repeats come too irregularly to predict. */
   add(item: number): void {
-    if (this.flags[item] === 1) return;
+    this.items[this.count] = item;
+    this.count += 1 - this.flags[item];
     this.flags[item] = 1;
-    this.items[this.count++] = item;
   }
 
   /** Puts a large set in order, so that going through it reads memory in order. */
   arrange(): void {
     const { items, flags } = this;
-    if (this.count * 32 < flags.length) return;
+    if (this.count * 8 < flags.length) return;
     for (let item = 0, at = 0; at < this.count; item++) {
       items[at] = item;
       at += flags[item];
@@ -36,7 +38,8 @@ export class Marks {
 
   clear(): void {
     const { items, flags } = this;
-    for (let i = 0; i < this.count; i++) flags[items[i]] = 0;
+    if (this.count * 128 > flags.length) flags.fill(0);
+    else for (let i = 0; i < this.count; i++) flags[items[i]] = 0;
     this.count = 0;
   }
 }

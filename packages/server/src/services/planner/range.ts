@@ -6,10 +6,12 @@
 import { DAY, SECOND } from '@sydney-transit/shared';
 import { NONE } from '../timetable/packed';
 import { NEVER } from './labels';
-import { PATIENCE, Raptor, type EndWalk } from './raptor';
+import { Raptor, type EndWalk } from './raptor';
 import type { Ride } from './sheet';
 import type { View } from './view';
 
+/** How much time is worth giving up to save changes, in seconds. */
+export const PATIENCE = 40 * 60;
 /** How many seconds of arrivals are listed at once. */
 const BATCH = 15 * 60;
 

@@ -1,14 +1,16 @@
 // RAPTOR (Delling, Pajor and Werneck, 2012): each round adds one ride. Labels
 // outlast a run, so running it again for an earlier departure is range RAPTOR.
 import { NONE } from '../timetable/packed';
+import { Boardings } from './boardings';
 import { CHANGE } from './changes';
 import { Labels, MAX_RIDES, Marks, NEVER } from './labels';
+import { Ridden } from './ridden';
 import { laneOf, type Ride } from './sheet';
 import { Trail } from './trail';
 import type { View } from './view';
 
-/** How much time is worth giving up to save changes, in seconds. */
-export const PATIENCE = 40 * 60;
+/** How far down a lane to look for runs that carry on, in seconds. */
+const CONTINUATION_WINDOW = 4 * 60 * 60;
 /** How many times a ride may carry on as another trip. */
 const MAX_CONTINUATIONS = 3;
 
@@ -43,13 +45,10 @@ export class Raptor {
   private readonly alightedStep: Int32Array;
   private readonly walkToTarget: Int32Array;
   private targetStep = NONE;
-  private lanes = new Marks(0);
-  /** For each marked lane, its first call at a marked node. */
-  private laneEntry = new Int32Array(0);
+  private boardings = new Boardings(0, 0);
   /** For each run, the best round and continuation in which it was joined. */
   private joined = new Uint8Array(0);
-  /** For each call, the first run ridden to it. Kept only without a guide. */
-  private ridden = new Int32Array(0);
+  private ridden = new Ridden(0);
   /** How the ride being followed began. */
   private boardedStep = NONE;
   private boardedRun = NONE;
@@ -58,7 +57,7 @@ export class Raptor {
   /**
    * Without a `guide`, a search labels all that it can reach and keeps no
    * trail. A guide is such a search from the target, in the other direction:
-   * it shows which nodes can lead there, and in how many rides.
+   * it shows which nodes and runs can lead there, and in how many rides.
    */
   constructor(
     nodeCount: number,
@@ -81,18 +80,14 @@ export class Raptor {
     this.toBeat.fill(NEVER);
     this.walkToTarget.fill(NEVER);
     for (const { node, seconds } of target) this.walkToTarget[node] = seconds;
-    const laneCount = view.sheet.laneKind.length;
-    if (this.laneEntry.length < laneCount) {
-      this.lanes = new Marks(laneCount * 2);
-      this.laneEntry = new Int32Array(laneCount * 2);
-    }
+    this.boardings = this.boardings.fittedTo(view.sheet);
     if (this.joined.length < view.onward.length) {
       this.joined = new Uint8Array(view.onward.length);
     }
     this.joined.fill(0xff);
     const callCount = view.sheet.callNode.length;
-    if (this.ridden.length < callCount) this.ridden = new Int32Array(callCount);
-    this.ridden.fill(NONE);
+    if (this.ridden.size < callCount) this.ridden = new Ridden(callCount);
+    this.ridden.clear();
   }
 
   /** From this round on, only arrivals before `time` are wanted. */
@@ -104,7 +99,8 @@ export class Raptor {
 
   /** Sets out at `time`, and gives each arrival that beats those known. */
   run(time: number, walks: EndWalk[]): Arrival[] {
-    const { lanes, ready, alighted } = this;
+    const { ready, alighted } = this;
+    const { lanes } = this.boardings;
     const arrivals: Arrival[] = [];
     this.trail.clear();
     for (const { node, seconds } of walks) {
@@ -114,7 +110,7 @@ export class Raptor {
     for (let round = 0; round < MAX_RIDES; round++) {
       this.round = round;
       this.targetStep = NONE;
-      this.markLanes();
+      this.markBoardings();
       lanes.arrange();
       for (let i = 0; i < lanes.count; i++) this.scanLane(lanes.items[i]);
       lanes.clear();
@@ -130,67 +126,84 @@ export class Raptor {
     return arrivals;
   }
 
-  private markLanes(): void {
-    const { view, readyNodes, lanes, laneEntry } = this;
+  private markBoardings(): void {
+    const { view, round, readyNodes, boardings, ridden } = this;
     const { start, items } = view.sheet.nodeCalls;
-    const { callLane } = view.sheet;
-    const isForwards = view.sign === 1;
+    const { callLane, callFlags } = view.sheet;
+    const ready = this.ready.rounds[round];
     readyNodes.arrange();
     for (let i = 0; i < readyNodes.count; i++) {
       const node = readyNodes.items[i];
+      const time = ready[node];
       for (let at = start[node]; at < start[node + 1]; at++) {
         const call = items[at];
+        if (this.isDeadEnd(call, time)) continue;
+        if (ridden.isTooLate(call, round, time)) continue;
         const lane = callLane[call];
-        if (lanes.flags[lane] === 0) {
-          if (!view.allows(lane)) continue;
-          lanes.add(lane);
-          laneEntry[lane] = call;
-        } else if (call < laneEntry[lane] === isForwards) {
-          laneEntry[lane] = call;
+        if ((callFlags[call] & view.boardFlag) !== 0 && view.allows(lane)) {
+          boardings.add(lane, call, view.sign);
         }
       }
     }
   }
 
+  /** Whether no run that leaves the call from `time` on leads to the target. */
+  private isDeadEnd(call: number, time: number): boolean {
+    const { guide } = this;
+    return guide !== null && guide.ridden.arrivals[call] > 0 - time;
+  }
+
   private scanLane(lane: number): void {
-    const { view, guide, ridden } = this;
-    const { sheet, sign, boardFlag, alightFlag } = view;
+    const { view, guide, round, ridden, boardings } = this;
+    const { sheet, sign, alightFlag } = view;
     const { laneCalls, laneRuns, callNode, callFlags } = sheet;
-    const isReady = this.readyNodes.flags;
-    const ready = this.ready.rounds[this.round];
-    const alighted = this.alighted.rounds[this.round];
+    const isBoarding = boardings.calls;
+    const ready = this.ready.rounds[round];
+    const alighted = this.alighted.rounds[round];
     const firstCall = laneCalls[lane];
-    const end = view.endOf(laneCalls, lane);
+    const lastCall = view.endOf(laneCalls, lane) - sign;
     const firstRun = view.firstOf(laneRuns, lane);
     let run = NONE;
-    this.effort += Math.abs(end - this.laneEntry[lane]);
-    for (let call = this.laneEntry[lane]; call !== end; call += sign) {
-      const node = callNode[call];
-      const flags = callFlags[call];
+    let waiting = boardings.counts[lane];
+    let call = boardings.entry[lane];
+    for (; call !== lastCall && (waiting > 0 || run !== NONE); call += sign) {
+      if (run === NONE && isBoarding[call] === 0) continue;
       const position = call - firstCall;
-      if (run !== NONE && !guide) {
-        const known = ridden[call];
-        if (known !== NONE && Math.imul(run - known, sign) >= 0) run = NONE;
-        else ridden[call] = run;
-      }
-      if (run !== NONE) {
-        const time = view.arrival(run, position);
-        if (time < alighted[node] && (flags & alightFlag) !== 0) {
-          this.alight(node, time, run, position);
+      const known = ridden.runFrom(call, round);
+      if (known !== NONE && Math.imul(run - known, sign) >= 0) run = NONE;
+      if (isBoarding[call] === 1) {
+        isBoarding[call] = 0;
+        waiting--;
+        const node = callNode[call];
+        const rival = run === NONE ? known : run;
+        const caught =
+          rival === NONE
+            ? view.firstRunFrom(lane, position, ready[node])
+            : view.backFrom(rival, firstRun, position, ready[node]);
+        if (caught !== rival) {
+          run = this.boardedRun = caught;
+          this.boardedPosition = position;
+          this.boardedStep = this.readyStep[node];
         }
       }
-      if (isReady[node] === 0 || (flags & boardFlag) === 0) continue;
-      if (call + sign === end) break;
-      const rival = run === NONE ? ridden[call + sign] : run;
-      const caught =
-        rival === NONE
-          ? view.firstRunFrom(lane, position, ready[node])
-          : view.backFrom(rival, firstRun, position, ready[node]);
-      if (caught === rival) continue;
-      run = this.boardedRun = caught;
-      this.boardedPosition = position;
-      this.boardedStep = this.readyStep[node];
+      if (run === NONE) continue;
+      if (guide && this.isDeadEnd(call, view.departure(run, position))) {
+        run = NONE;
+        continue;
+      }
+      const deadline =
+        run === firstRun ? -NEVER : view.departure(run - sign, position);
+      ridden.note(call, round, run, deadline);
+      const next = call + sign;
+      const time = view.arrival(run, position + sign);
+      if (!guide) ridden.arrive(next, time);
+      const node = callNode[next];
+      if (time < alighted[node] && (callFlags[next] & alightFlag) !== 0) {
+        this.alight(node, time, run, position + sign);
+      }
     }
+    isBoarding[lastCall] = 0;
+    this.effort += Math.abs(call - boardings.entry[lane]);
     if (run !== NONE && view.onward.length > 0) this.stayAboard(lane, run);
   }
 
@@ -198,9 +211,12 @@ export class Raptor {
   private stayAboard(lane: number, caught: number): void {
     const { view, boardedPosition } = this;
     const end = view.endOf(view.sheet.laneRuns, lane);
-    const latest = view.departure(caught, boardedPosition) + PATIENCE;
+    const call = view.sheet.laneCalls[lane] + boardedPosition;
+    const latest =
+      view.departure(caught, boardedPosition) + CONTINUATION_WINDOW;
     for (let run = caught; run !== end; run += view.sign) {
-      if (view.departure(run, boardedPosition) > latest) return;
+      const time = view.departure(run, boardedPosition);
+      if (time > latest || this.isDeadEnd(call, time)) return;
       this.boardedRun = run;
       let next = view.onward[run];
       for (let hop = 0; hop < MAX_CONTINUATIONS && next !== NONE; hop++) {
@@ -221,9 +237,12 @@ export class Raptor {
     const end = view.endOf(laneCalls, lane);
     const second = view.firstOf(laneCalls, lane) + view.sign;
     for (let call = second; call !== end; call += view.sign) {
-      if ((callFlags[call] & view.alightFlag) === 0) continue;
       const position = call - laneCalls[lane];
       const time = view.arrival(run, position);
+      // An earlier run has been this way, and does better from here on.
+      if (time > this.ridden.arrivals[call]) break;
+      if (!this.guide) this.ridden.arrive(call, time);
+      if ((callFlags[call] & view.alightFlag) === 0) continue;
       if (time < this.alighted.rounds[round][callNode[call]]) {
         this.alight(callNode[call], time, run, position);
       }
