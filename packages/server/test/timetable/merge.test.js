@@ -9,6 +9,16 @@ const RIDE = 'A 08:00, B 08:10';
 const merged = async feeds => loadTimetable(await importFeeds(feeds));
 
 describe('several networks', () => {
+  test('keep their times where one has a trip of over 18 hours', async () => {
+    const overnight = 'C 01:00, D 23:00';
+    const timetable = await merged({
+      buses: { trips: { bus: RIDE } },
+      coaches: { trips: { coach: overnight } },
+    });
+    expect(callsOfId(timetable, 'bus')).toBe(RIDE);
+    expect(callsOfId(timetable, 'coach')).toBe(overnight);
+  });
+
   test('keep their own trips, rules and shapes, and share stops by id', async () => {
     const at = [-33.88, 151.2];
     const rule = {

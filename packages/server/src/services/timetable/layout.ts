@@ -6,7 +6,6 @@ import {
   indexTexts,
   NONE,
   packLists,
-  sharedCopy,
   type PackedLists,
   type PackedTexts,
 } from './packed';
@@ -159,9 +158,6 @@ export function indexTimetable(columns: TimetableColumns): TimetableData {
   const { stopParent, callStop } = columns;
   return {
     ...columns,
-    timings: columns.timings.some(seconds => seconds >>> 16 !== 0)
-      ? columns.timings
-      : sharedCopy(Uint16Array, columns.timings),
     stopsById: indexTexts(columns.stopId),
     tripsById: indexTexts(columns.tripId),
     stopChildren: packLists(stopParent.length, add =>

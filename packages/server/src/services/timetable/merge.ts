@@ -17,7 +17,7 @@ type KeyOf<Value> = {
     ? Key
     : never;
 }[keyof CompiledNetwork];
-type ColumnName = KeyOf<Int32Array | Uint16Array>;
+type ColumnName = KeyOf<Int32Array>;
 type ListName = KeyOf<{ length: number }>;
 
 /** Turns a value of one network into the merged timetable's. */
@@ -53,6 +53,21 @@ function joinRanges(networks: CompiledNetwork[], name: ColumnName): Int32Array {
   let end = 0;
   const ends = joinColumn(networks, name, count => (end += count));
   return sharedCopy(Int32Array, [0, ...ends]);
+}
+
+/** Narrow unless some network's are wide. */
+function joinTimings(networks: CompiledNetwork[]): TimetableColumns['timings'] {
+  const parts = networks.map(network => network.timings);
+  const length = parts.reduce((sum, part) => sum + part.length, 0);
+  const joined = parts.every(part => part instanceof Uint16Array)
+    ? sharedArray(Uint16Array, length)
+    : sharedArray(Int32Array, length);
+  let at = 0;
+  for (const part of parts) {
+    joined.set(part, at);
+    at += part.length;
+  }
+  return joined;
 }
 
 function serviceColumns(
@@ -136,7 +151,7 @@ export function mergeNetworks(networks: CompiledNetwork[]): TimetableColumns {
             add(tripOf(trip, network), tripOf(next, network));
       })
     ),
-    timings: join('timings'),
+    timings: joinTimings(networks),
     headsigns: packTexts(networks.flatMap(network => network.headsigns)),
     shapes: packTexts(networks.flatMap(network => network.shapes)),
   };
