@@ -64,19 +64,22 @@ function splitAtHeadings(tokens: Token[]): Draft[] | null {
   return drafts;
 }
 
+/** Between two sets of hours, a phrase may be the start of another panel. */
+function interrupts(type: Token['type'], tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      token.type === type &&
+      tokens.slice(0, index).some(isSchedule) &&
+      tokens.slice(index).some(isSchedule)
+  );
+}
+
 function loadingLimit(tokens: Token[]): number | null {
   const limits = tokens.flatMap(token =>
     token.type === 'limit' ? [token.minutes] : []
   );
   if (limits.length === 0) return USUAL_STAY_MIN;
-  // Between two sets of hours, a limit may start a parking panel.
-  const isBetweenHours = tokens.some(
-    ({ type }, index) =>
-      type === 'limit' &&
-      tokens.slice(0, index).some(isSchedule) &&
-      tokens.slice(index).some(isSchedule)
-  );
-  if (isBetweenHours) return null;
+  if (interrupts('limit', tokens)) return null;
   const minutes = Math.min(...limits);
   return minutes >= 1 && minutes <= LONGEST_LIMIT_MIN ? minutes : null;
 }
@@ -87,6 +90,7 @@ function readPanel({ heading, tokens }: Draft): WordedPanel | null {
   const isOtherTimes = tokens.some(({ type }) => type === 'otherTimes');
   if (!spans || (isOtherTimes && spans.length > 0)) return null;
   if (kind !== 'parking' && mayLackDash(tokens)) return null;
+  if (kind === 'parking' && interrupts('condition', tokens)) return null;
   if (kind !== 'loading')
     return { kind, label, spans, isOtherTimes, minutes: heading.minutes };
   const minutes = loadingLimit(tokens);

@@ -13,15 +13,12 @@ import {
 } from '../model';
 import { MAX_SIGN_LENGTH } from './parseSign';
 import { mayLackDash, mergeSpans, readSchedule } from './schedule';
-import { ALL_DAY, tokenise } from './tokens';
+import { ALL_DAY, isAllDay, tokenise } from './tokens';
 
 export type WeekPart = 'weekday' | 'weekend';
 
 const PART_DAYS = { weekday: WEEKDAYS, weekend: WEEKEND };
 const PART_NAMES = { weekday: 'Weekday', weekend: 'Weekend' };
-
-const isAllDay = ({ from, to }: Hours): boolean =>
-  to - from === MINUTES_PER_DAY;
 
 function spansOf(text: string | null, part: WeekPart): Span[] | null {
   const tokens = text && text.length <= MAX_SIGN_LENGTH && tokenise(text);

@@ -1,42 +1,54 @@
 // Pairs a panel's hours with its days.
 import { EVERY_DAY, HOLIDAYS, WEEKDAYS, type Hours, type Span } from '../model';
-import { ALL_DAY, type Token } from './tokens';
+import { ALL_DAY, isAllDay, type Token } from './tokens';
 
 /** Neighbouring tokens of one type. */
 interface Run {
   type: 'hours' | 'days';
   hours: Hours[];
-  days: number;
+  daySets: number[];
 }
+
+const daysOf = ({ daySets }: Run): number =>
+  daySets.reduce((all, days) => all | days, 0);
 
 function runsOf(tokens: Token[]): Run[] {
   const runs: Run[] = [];
   for (const token of tokens) {
     if (token.type !== 'hours' && token.type !== 'days') continue;
     if (runs[runs.length - 1]?.type !== token.type)
-      runs.push({ type: token.type, hours: [], days: 0 });
+      runs.push({ type: token.type, hours: [], daySets: [] });
     const run = runs[runs.length - 1];
     if (token.type === 'hours') run.hours.push(token.hours);
-    else if (token.isAddition && run.days === 0) run.days = EVERY_DAY;
-    else run.days |= token.days;
+    else if (token.isAddition && !daysOf(run)) run.daySets.push(EVERY_DAY);
+    else run.daySets.push(token.days);
   }
   return runs;
 }
 
+/** In "daily Mon-Fri" or "all day 6am-6pm", one narrows the other or stands apart. */
+function narrowsItself({ hours, daySets }: Run): boolean {
+  return (
+    (hours.some(isAllDay) && !hours.every(isAllDay)) ||
+    (daySets.includes(EVERY_DAY) && daySets.some(days => !(days & HOLIDAYS)))
+  );
+}
+
 /** Hours come before their days throughout, or after them throughout. */
 function pairUp(runs: Run[]): Span[] | null {
+  if (runs.some(narrowsItself)) return null;
   if (runs.length === 1) {
-    const [{ type, hours, days }] = runs;
-    return type === 'days'
-      ? [{ ...ALL_DAY, days }]
-      : hours.map(range => ({ ...range, days: EVERY_DAY }));
+    const [run] = runs;
+    return run.type === 'days'
+      ? [{ ...ALL_DAY, days: daysOf(run) }]
+      : run.hours.map(range => ({ ...range, days: EVERY_DAY }));
   }
   if (runs.length % 2 === 1) return null;
   const spans: Span[] = [];
   for (let index = 0; index < runs.length; index += 2) {
     const [first, second] = runs.slice(index, index + 2);
     for (const range of [...first.hours, ...second.hours])
-      spans.push({ ...range, days: first.days | second.days });
+      spans.push({ ...range, days: daysOf(first) | daysOf(second) });
   }
   return spans;
 }
@@ -66,10 +78,10 @@ export function readSchedule(tokens: Token[]): Span[] | null {
   if (!spans || !(has('notHolidays') || has('holidaysExcepted'))) return spans;
 
   // "Sat, Sun & Public Holidays Excepted" may except the weekend too.
-  const mayExceptDays = ({ type, days }: Run): boolean =>
-    type === 'days' && days !== WEEKDAYS;
+  const mayExceptDays = (token: Token): boolean =>
+    token.type === 'days' && (token.days & WEEKDAYS) !== WEEKDAYS;
   if (runs.length === 0) return null;
-  if (has('holidaysExcepted') && runs.some(mayExceptDays)) return null;
+  if (has('holidaysExcepted') && tokens.some(mayExceptDays)) return null;
   // So may "except Public Holidays and Sundays".
   const after = tokens.slice(
     tokens.findIndex(({ type }) => /holidays/i.test(type))

@@ -61,6 +61,9 @@ export function readTimeRange(first: string, second: string): Hours | null {
   const to = end.minute || MINUTES_PER_DAY;
   const from = start.form === 'bare' ? bareStart(start, end, to) : start.minute;
   if (from === null || from === MINUTES_PER_DAY) return null;
+  // The "pm" of "03:00-06:00pm" may be meant for both.
+  const mayBeAfternoon = end.form === 'pm' && from + NOON < to;
+  if (start.form === 'padded' && mayBeAfternoon) return null;
   const isOnTwentyFourHours = start.form === 'padded' || start.form === 'bare';
   if (end.form === 'bare' && !(isOnTwentyFourHours && end.hasMinutes))
     return null;

@@ -24,6 +24,9 @@ export type Token =
 
 export const ALL_DAY: Hours = { from: 0, to: MINUTES_PER_DAY };
 
+export const isAllDay = ({ from, to }: Hours): boolean =>
+  to - from === MINUTES_PER_DAY;
+
 const DAY_STEMS = ['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'];
 const DAY =
   '(?:(?:mon|tue|tues|wed|weds|wednes|thu|thur|thurs|fri|sat|satur|sun)(?:days?)?|mo|tu|we|th|fr|sa|su)';
@@ -57,6 +60,9 @@ function parking(label: string, minutes?: number): Heading {
   return { type: 'heading', kind: 'parking', label, minutes };
 }
 
+const timedParking = (count: string, unit: string): Heading =>
+  parking('timed parking', minutesOf(count, unit));
+
 type Phrase = [pattern: string, read: (...groups: string[]) => Token | null];
 
 /** Tried in order at each position. */
@@ -88,10 +94,7 @@ const PHRASES: Phrase[] = [
         hours.includes('/') ? 60 / Number(hours[2]) : Number(hours) * 60
       ),
   ],
-  [
-    `p ?${DURATION}`,
-    (count, unit) => parking('timed parking', minutesOf(count, unit)),
-  ],
+  [`p ?${DURATION}`, timedParking],
   // NSW signs give minutes after the P, and hours before it.
   [
     'p ?(5|10|15|20|30)(?![.:]\\d| ?(?:-|to|[ap]m))',
@@ -102,7 +105,7 @@ const PHRASES: Phrase[] = [
     '(1/[24]) ?(?:hour|hr)(?: limit)?',
     part => ({ type: 'limit', minutes: 60 / Number(part[2]) }),
   ],
-  [`${DURATION} parking`, () => parking('timed parking')],
+  [`${DURATION} parking`, timedParking],
   ['\\d\\d ?(?:deg(?:ree)?s?|°) angle parking', () => parking('angle parking')],
   [
     `(?:max(?:imum)? (?:stay )?)?${DURATION}(?: limit| max(?:imum)?| only)?`,
