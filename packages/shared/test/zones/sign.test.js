@@ -44,6 +44,24 @@ test.each([
   'Loading Zone 6am-6pm Mon-Fri 6-10am Sat | No Stopping At All Other Times',
   'Clearway 6-8pm Mon-Fri Tow Away | Loading Zone 6am-8pm Mon-Fri 6-10am Sat',
   'Loading Zone 6am-6pm Mon-Sat | Works Zone 10am-6pm Sat',
+  '‘Loading Zone 6am-6pm Mon-Fri 6-10am Sat’ and ‘No Parking Other Times’',
+  'Loading Zone 6am-6pm Mon--Fri 6-10am Sat →',
+  'Loading Zone (ticket required) 6am-6pm from Monday to Friday, 6-10am Sat',
+  'Loading Zone 6am-6pm Mon-Fri 6-10am Sat, no stopping otherwise',
+  'Loading Zone 6am-6pm Mon-Fri 6-10am Sat | 4P Ticket Parking 8am-1am Sun & P/H',
+  'Loading Zone 6am-6pm Mon-Fri 6-10am Sat | 2P 6-10pm | Permit Holders Excepted Area 18',
+  'Loading Zone 6am-8pm Mon-Fri 6-10am Sat | No Stopping 6-8pm | Tow Away Area',
+  'Loading Zone 6am-6pm Mon-Sat | Taxi Zone 10am-3am Sat',
+  ...[
+    'Mail Zone',
+    'Coach Zone',
+    'Bus Layover',
+    'T2 Transit Lane',
+    'Kiss and Ride',
+    'P Motor Bikes Only',
+    '4P Mobility Parking Only',
+    'No Parking Authorised Car Share Vehicles Excepted Bay 412',
+  ].map(use => `Loading Zone 6am-8pm Mon-Fri 6-10am Sat | ${use} 6-10pm`),
 ])('reads %j', sign => {
   expect(hoursOf(sign)).toEqual([DAYTIME, MORNING, NONE, NONE]);
 });
@@ -76,6 +94,15 @@ test.each([
     [MORNING, MORNING, MORNING, MORNING],
   ],
   [
+    'Loading Zone 6-10am Mon-Fri Public Holidays Included',
+    [MORNING, NONE, NONE, MORNING],
+  ],
+  [
+    'Loading Zone 6-10am seven days (public holidays excluded)',
+    [MORNING, MORNING, MORNING, NONE],
+  ],
+  ['LOADING ZONE 8 30 AM - 6 PM MON - FRI', ['08:30–18:00', NONE, NONE, NONE]],
+  [
     'Loading Zone 10-3pm Wed 8am-12 . 30pm Sat 12-10pm Sun',
     ['10:00–15:00', '08:00–12:30', '12:00–22:00', NONE],
   ],
@@ -104,6 +131,9 @@ test.each([
   ['Loading Zone 6am-6pm', 30],
   ['Loading Zone 15 Minute Limit 6am-6pm', 15],
   ['Loading Zone 6am-6pm Mon-Fri 20 mins', 20],
+  ['Loading Zone 6am-6pm max. 15 min', 15],
+  ['Loading Zone 6am-6pm limit 20 mins', 20],
+  ['Loading Zone 15 minute time limit 6am-6pm', 15],
   ['P 10mins Loading Zone 6am-6pm', 10],
   ['1/4P Loading Zone 6am-6pm', 15],
   ['Loading Zone ½P 6am-6pm', 30],
@@ -171,7 +201,13 @@ test.each([
   'Loading Zone 6am-6pm Mon-Fri | No Stopping 3-12pm Mon-Fri',
   'Loading Zone 6am-6pm, 3pm-6pm No Stopping',
   'Loading Zone 6am-6pm | Special Event Clearway',
-  'Loading Zone 6am-6pm | Mail Zone 2pm-4pm',
+  'Loading Zone 6am-6pm | Truck Zone 2pm-4pm',
+  'Loading Zone 6am-6pm | Permit Holders Excepted',
+  'Loading Zone 6am-6pm | 2P 6-10pm | Vehicles Under 6m Only',
+  'Loading Zone 6am-6pm from Monday',
+  'Loading Zone 8am-6am',
+  'Loading Zone 6am-6pm | 2P 6-10pm | Special Events Excepted',
+  'Loading Zone 6am-6pm | No Parking 3-6pm Permit Holders Excepted Area Mon-Fri',
   'Loading Zone 6am-6pm | No Stopping 3-6pm Trucks Excepted',
   `Loading Zone ${'Ticket '.repeat(200)}`,
 ])('will not guess at %j', sign => {
@@ -188,6 +224,7 @@ test.each([
   ['0600-0000 Mon-Fri', 'weekday', '06:00–00:00 Mon–Fri'],
   ['24 H', 'weekend', 'All day Sat–Sun'],
   ['0600-1000', 'weekend', null],
+  ['0800-0600 Mon-Fri', 'weekday', null],
   ['0000-0000 Sat', 'weekend', null],
   [' ', 'weekday', null],
 ])('recorded %j for a %s is %j', (text, part, tidy) => {

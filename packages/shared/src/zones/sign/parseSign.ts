@@ -3,6 +3,7 @@
 import { EVERY_DAY, type Panel, type Span } from '../model';
 import { USUAL_STAY_MIN } from '../vehicles';
 import { mayLackDash, mergeSpans, readSchedule } from './schedule';
+import { mayEndTooLate } from './timeRange';
 import { ALL_DAY, tokenise, type Heading, type Token } from './tokens';
 
 export const MAX_SIGN_LENGTH = 1000;
@@ -30,6 +31,8 @@ const isSchedule = ({ type }: Token): boolean =>
   type === 'hours' || type === 'days' || type === 'otherTimes';
 const isLoading = (token: Token | undefined): boolean =>
   token?.type === 'heading' && token.kind === 'loading';
+const isPlate = (token: Token): boolean =>
+  token.type === 'condition' && token.isPlate === true;
 
 /** In "P 30mins Loading Zone" the parking heading is the zone's own limit. */
 function withLimits(tokens: Token[]): Token[] | null {
@@ -95,7 +98,7 @@ function readPanel({ heading, tokens }: Draft): WordedPanel | null {
     return { kind, label, spans, isOtherTimes, minutes: heading.minutes };
   const minutes = loadingLimit(tokens);
   const isConditional = tokens.some(({ type }) => type === 'condition');
-  return minutes === null || isConditional
+  return minutes === null || isConditional || spans.some(mayEndTooLate)
     ? null
     : { kind, label, spans, isOtherTimes, minutes };
 }
@@ -104,6 +107,8 @@ function readPanels(wording: string): WordedPanel[] | null {
   const panels: WordedPanel[] = [];
   for (const part of wording.split('|').filter(text => text.trim() !== '')) {
     const tokens = tokenise(part);
+    const above = panels[panels.length - 1];
+    if (above && above.kind !== 'loading' && tokens?.every(isPlate)) continue;
     const limited = tokens && withLimits(tokens);
     const drafts = limited && splitAtHeadings(limited);
     if (!drafts) return null;

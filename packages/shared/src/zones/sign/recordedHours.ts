@@ -13,6 +13,7 @@ import {
 } from '../model';
 import { MAX_SIGN_LENGTH } from './parseSign';
 import { mayLackDash, mergeSpans, readSchedule } from './schedule';
+import { mayEndTooLate } from './timeRange';
 import { ALL_DAY, isAllDay, tokenise } from './tokens';
 
 export type WeekPart = 'weekday' | 'weekend';
@@ -27,6 +28,7 @@ function spansOf(text: string | null, part: WeekPart): Span[] | null {
     return null;
   const spans = readSchedule(tokens);
   if (!spans || !tokens.some(({ type }) => type === 'hours')) return null;
+  if (spans.some(mayEndTooLate)) return null;
   if (tokens.some(({ type }) => type === 'days')) return spans;
   // Weekend hours with no day may be Saturday's alone.
   if (part === 'weekend' && !spans.every(isAllDay)) return null;

@@ -68,6 +68,11 @@ export function readTimeRange(first: string, second: string): Hours | null {
   if (end.form === 'bare' && !(isOnTwentyFourHours && end.hasMinutes))
     return null;
   // Anything else that wraps, such as "6pm-12pm", is likelier a slip.
-  const isOvernight = from > NOON && to < NOON;
+  const isOvernight = from > NOON ? to < NOON : from > to && to <= DAWN;
   return from < to || isOvernight ? { from, to } : null;
+}
+
+/** "8am-6am" may be a slip for 6pm, which only a ban can safely ignore. */
+export function mayEndTooLate({ from, to }: Hours): boolean {
+  return to < from && from <= NOON;
 }

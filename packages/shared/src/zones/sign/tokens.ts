@@ -18,8 +18,8 @@ export type Token =
   | { type: 'days'; days: number; isAddition?: boolean }
   | { type: 'limit'; minutes: number }
   | { type: 'otherTimes' | 'notHolidays' | 'holidaysExcepted' }
-  /** Narrows who or how; harmless on any panel but a loading one. */
-  | { type: 'condition' }
+  /** Narrows who or how. A plate may be typed as a panel of its own. */
+  | { type: 'condition'; isPlate?: boolean }
   | { type: 'joiner' | 'filler' };
 
 export const ALL_DAY: Hours = { from: 0, to: MINUTES_PER_DAY };
@@ -30,19 +30,30 @@ export const isAllDay = ({ from, to }: Hours): boolean =>
 const DAY_STEMS = ['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'];
 const DAY =
   '(?:(?:mon|tue|tues|wed|weds|wednes|thu|thur|thurs|fri|sat|satur|sun)(?:days?)?|mo|tu|we|th|fr|sa|su)';
-const HOLIDAY = '(?:pub(?:lic)?\\.? ?hol(?:iday)?s?|ph)';
+const HOLIDAY = '(?:pub(?:lic)?\\.? ?hol(?:iday)?s?|p/?h)';
 const DURATION = '(\\d{1,3}) ?-?(min(?:ute)?|hour|hr)s?';
+const LIMIT = '(?:max(?:imum)?(?: stay)?|(?:time )?limit)';
+const EXCEPTED = `excepted(?: (?:area|bay) (?!${DAY}\\b)[a-z\\d]{1,3})?`;
 /** An exemption must not swallow a day, another panel, or goods vehicles. */
 const EXEMPT_WORD = `(?!${DAY}\\b|week|school|holiday|load|zone|no |truck|goods|deliver|commercial|clearway|tow)[a-z&']+`;
 
 const PROHIBITIONS = [
   ['no[ -]?(?:stopping|standing)', 'No Stopping'],
   ['no[ -]?parking', 'No Parking'],
-  ['clear ?way', 'Clearway'],
-  ['bus (?:zone|stop)', 'Bus Zone'],
+  ['(?:tow[ -]?away )?clear ?way', 'Clearway'],
+  ['bus (?:zone|stop|layover)', 'Bus Zone'],
   ['bus(?:es)? (?:only )?lane', 'Bus Lane'],
   ['taxi (?:zone|rank)', 'Taxi Zone'],
   ['works? zone', 'Works Zone'],
+  ['mail zone', 'Mail Zone'],
+  ['coach zone', 'Coach Zone'],
+  ['(?:t[23] )?transit lane', 'Transit Lane'],
+  ['kiss (?:and|&) ride', 'No Parking'],
+  [
+    '(?:p )?motor ?(?:bike|cycle)s? (?:parking(?: only)?|only)',
+    'motorbike parking',
+  ],
+  ['(?:\\d?p )?(?:mobility|disabled) parking(?: only)?', 'mobility parking'],
 ];
 
 function dayRange(first: string, last: string): number {
@@ -87,7 +98,7 @@ const PHRASES: Phrase[] = [
     },
   ],
   [
-    '(1/[24]|\\d{1,2}) ?p(?: parking)?',
+    '(1/[24]|\\d{1,2}) ?p(?: ticket| meter| free)?(?: parking)?',
     hours =>
       parking(
         `${hours}P parking`,
@@ -108,18 +119,28 @@ const PHRASES: Phrase[] = [
   [`${DURATION} parking`, timedParking],
   ['\\d\\d ?(?:deg(?:ree)?s?|°) angle parking', () => parking('angle parking')],
   [
-    `(?:max(?:imum)? (?:stay )?)?${DURATION}(?: limit| max(?:imum)?| only)?`,
+    `(?:${LIMIT}[.:]? )?${DURATION}(?: ${LIMIT}| only)?`,
     (count, unit) => ({ type: 'limit', minutes: minutesOf(count, unit) }),
   ],
-  ['(?:at )?(?:all )?other times', () => ({ type: 'otherTimes' })],
+  [
+    '(?:at )?(?:all )?other times|otherwise|outside th[eo]se (?:hours|times)',
+    () => ({ type: 'otherTimes' }),
+  ],
   [
     `(?:except|excluding|excl\\.?|not)(?: on)? ${HOLIDAY}`,
     () => ({ type: 'notHolidays' }),
   ],
-  [`${HOLIDAY} excepted(?! area)`, () => ({ type: 'holidaysExcepted' })],
   [
-    `(including |incl?\\.? )?${HOLIDAY}`,
-    word => ({ type: 'days', days: HOLIDAYS, isAddition: Boolean(word) }),
+    `${HOLIDAY} (?:excepted(?! area)|excluded)`,
+    () => ({ type: 'holidaysExcepted' }),
+  ],
+  [
+    `(including |incl?\\.? )?${HOLIDAY}( included)?`,
+    (before, after) => ({
+      type: 'days',
+      days: HOLIDAYS,
+      isAddition: Boolean(before || after),
+    }),
   ],
   [
     `(${DAY})(?:\\.? ?(?:-|to|thru|through) ?(${DAY}))?(?! ?- ?${DAY})`,
@@ -128,21 +149,25 @@ const PHRASES: Phrase[] = [
   ['week ?days|m ?- ?f', () => ({ type: 'days', days: WEEKDAYS })],
   ['weekends?', () => ({ type: 'days', days: WEEKEND })],
   [
-    'every ?day|daily|all days|7 days(?: a week)?',
+    'every ?day|daily|all days|(?:7|seven) days(?: a week)?',
     () => ({ type: 'days', days: EVERY_DAY }),
   ],
-  ['ticket(?:less|ed)?|meter(?:ed)?|inclusive', () => ({ type: 'filler' })],
+  [
+    '(?:free )?ticket(?:less|ed| required)?|meter(?:ed)?|pay by phone|inclusive',
+    () => ({ type: 'filler' }),
+  ],
   ['and|[,&+;/]', () => ({ type: 'joiner' })],
   [
-    `(?:${EXEMPT_WORD} ){0,8}?excepted(?: area [a-z\\d]{1,3})?`,
-    () => ({ type: 'condition' }),
+    `permit holders ${EXCEPTED}|tow[ -]?away(?: area| zone)?`,
+    () => ({ type: 'condition', isPlate: true }),
   ],
+  [`(?:${EXEMPT_WORD} ){0,8}?${EXCEPTED}`, () => ({ type: 'condition' })],
   [
-    '(?:rear|front) to kerb|vehicles under \\d+ ?m(?:etres)? only|tow[ -]?away(?: area| zone)?',
+    '(?:rear|front) to kerb|vehicles under \\d+ ?m(?:etres)? only',
     () => ({ type: 'condition' }),
   ],
-  [`on(?= (?:${DAY}|week))`, () => ({ type: 'filler' })],
-  ['[-.:()·•"“”]', () => ({ type: 'filler' })],
+  [`on(?= (?:${DAY}|week))|from(?= ${DAY} to )`, () => ({ type: 'filler' })],
+  [`[-.:()·•"“”'‘’←→↔]`, () => ({ type: 'filler' })],
 ];
 
 // A phrase that ends in a letter or digit must not stop inside a word or number.
@@ -154,11 +179,12 @@ const MATCHERS = PHRASES.map(([pattern, read]) => ({
 function normalise(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[-\u2010-\u2015\u2212]+/g, '-')
     .replace(/¼/g, '1/4')
     .replace(/½/g, '1/2')
     .replace(/([ap])\.m\b\.?/g, '$1m')
     .replace(/\s+/g, ' ')
+    .replace(/\b(\d\d?) (?=(?:15|30|45) ?[ap]m)/g, '$1.')
     .replace(/\bbetween ([\d.: apm]+) and /g, '$1-')
     .replace(/(\d{4}|:\d\d) ?(?:hrs|hours)\b/g, '$1')
     .replace(new RegExp(`\\b(${DAY}|weekdays|weekends) only\\b`, 'g'), '$1')
