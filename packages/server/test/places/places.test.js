@@ -43,6 +43,10 @@ describe('on the stand-in', () => {
     'G01/200 George St',
     'L5 200 George',
     'Level 5, 200 George Street Sydney NSW 2000',
+    '200 George St Sydney N.S.W. 2000',
+    '200 George St, Sydney NSW2000, AU',
+    '200 George St Sydney ph 0491 570 156',
+    '(02) 5550 1234, 200 George St',
     '7 Eleven, Suite 3.01, 200 George St., Sydney, New South Wales, Australia',
   ])('"%s" finds 200 George Street', async q => {
     expect(await best(q)).toEqual({
@@ -70,6 +74,7 @@ describe('on the stand-in', () => {
     ['parramatta westfield', 'landmark', 'Westfield Parramatta'],
     ['bondi', 'suburb', 'Bondi'],
     ['2042', 'suburb', 'Newtown'],
+    ['PO Box 60 Bondi', 'suburb', 'Bondi'],
     ['george st', 'street', 'George Street'],
     ['270 george st', 'address', '264-278 George Street'],
     ['264–278 george st', 'address', '264-278 George Street'],
@@ -219,6 +224,8 @@ describe('with nothing imported', () => {
     ['king st/pitt st', PITT_AND_KING],
     ['cnr Pitt and King St', PITT_AND_KING],
     ['cnr pitt king', PITT_AND_KING],
+    ['Cnr Pitt & King Sts', PITT_AND_KING],
+    ['Pitt St between King St and Market St, Sydney', PITT_AND_KING],
     ['corner of George and Market Streets', { lat: -33.8709, lon: 151.207 }],
   ])('"%s" is a corner', async (q, expected) => {
     const place = await suite.best(q);
@@ -259,6 +266,10 @@ describe.skipIf(!hasReferenceData)('on real data', () => {
     ['10 Pitt St 2580', '10 Pitt Street', 'Goulburn 2580'],
     ['Hay NSW 2711', 'Hay', 'Suburb 2711'],
     ['newcastle', 'Newcastle', 'Suburb 2300'],
+    ['CBD', 'Sydney', 'Suburb 2000'],
+    ['GPO Box 119 Sydney NSW 2001', 'Sydney', 'Suburb 2000'],
+    ['sydney uni', 'The University of Sydney', 'Urban Place, Camperdown'],
+    ['botanic gardens', 'The Royal Botanic Garden Sydney', 'Park, Sydney'],
     ['opera house', 'Sydney Opera House', 'Community Facility, Sydney'],
   ])('"%s" finds %s', async (q, name, detail) => {
     expect(await best(q)).toMatchObject({ name, detail });

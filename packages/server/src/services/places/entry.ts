@@ -30,7 +30,10 @@ export const PROMINENCE = {
 
 const LANDMARK_PROMINENCE: [RegExp, number][] = [
   [/airport|tourist attraction/i, 0.85],
-  [/railway station|university|general hospital|beach|shopping/i, 0.65],
+  [
+    /railway station|university|general hospital|beach|shopping|urban place/i,
+    0.65,
+  ],
   [/museum|gallery|theatre|showground|racecourse|stadium|tower/i, 0.55],
   [/community facility|historic|library|monument|interchange|wharf/i, 0.4],
 ];

@@ -175,7 +175,7 @@ export class GazetteerWriter {
     >();
     for (const [street, count] of streets) {
       if (street.suburb === '' || street.postcode === '') continue;
-      const key = `${street.suburb}|${street.postcode}`;
+      const key = `${nameKey(street.suburb)}|${street.postcode}`;
       const suburb = suburbs.get(key) ?? { street, at: street, count: 0 };
       suburb.count += count;
       suburb.at = pointBetween(suburb.at, street, count / suburb.count);

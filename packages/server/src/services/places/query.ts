@@ -25,7 +25,12 @@ export interface Query {
 const MOST_TERMS = 10;
 const LONGEST_STREET_NAME = 3;
 const STATE_AND_COUNTRY =
-  /(?<=[\p{L}\d][ ,]{1,3})(?<!\bof )(nsw|new south wales|act|australia)\b(?=[ ,.]*($|\d|austr))/giu;
+  /(?<=[\p{L}\d][ ,]{1,3})(?<!\bof )(n\.?s\.?w|new south wales|act|australia|(?<=\d{4}[ ,]+)aus?)(?=[ ,.]*($|\d|\bau))/giu;
+/** A docket's phone number or post box would pass for a house number. */
+const CONTACT_DETAILS =
+  /(\b(ph|phone|tel|mob|mobile)\b[.: ]*)?(\+61 ?|\(?\b0)[2-8]\)?([ -]?\d){8}\b|\b(g?p\.? ?o\.? box|locked bag) \w+/gi;
+/** A block is found by its first corner. */
+const BLOCK = / between (.+?) (and|&) [^,]*/i;
 const CORNER_OPENING =
   /^(the )?((cnr|crn|intersection)\b\.?( of\b)?|corner( of\b|(?= .*(&| and ))))/i;
 /** "Sydney N" is on its way to "Sydney NSW". */
@@ -54,6 +59,8 @@ function termsOf(text: string): Term[] {
 export function readQuery(typed: string): Query {
   const text = typed
     .replace(/\s+/g, ' ')
+    .replace(CONTACT_DETAILS, '')
+    .replace(BLOCK, ' & $1')
     .replace(STATE_AND_COUNTRY, '')
     .replace(UNFINISHED_STATE, '')
     .replace(CORNER_OPENING, '');

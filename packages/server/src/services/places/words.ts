@@ -1,8 +1,8 @@
 // Turns names and queries into words, and knows the short forms of those words.
 
 const STREET_TYPE_FORMS = [
-  'street st str',
-  'road rd',
+  'street st str streets sts',
+  'road rd roads rds',
   'avenue ave av',
   'drive dr drv',
   'place pl',
@@ -32,13 +32,15 @@ const OTHER_FORMS = [
   'south sth s',
   'east e',
   'west w',
-  'junction jct jn',
+  'junction jct jnc jn',
   'heights hts',
   'station stn',
   'centre center ctr',
   'harbour harbor',
   'building bldg',
   'university uni',
+  'garden gardens gdns',
+  'sydney cbd',
   'first 1st',
   'second 2nd',
   'third 3rd',
