@@ -1,6 +1,7 @@
 // `import corrections`: adds an operator's corrections to those in force.
 import { isDeepStrictEqual } from 'node:util';
 import { toIso } from '@sydney-transit/shared';
+import { outdatedRows } from '../services/zones/applyCorrections';
 import { describeChanges } from '../services/zones/changes';
 import { readCorrectionsFile } from '../services/zones/correctionsFile';
 import type { Correction } from '../services/zones/formats';
@@ -38,6 +39,10 @@ export async function importCorrections(
       ? null
       : { updatedAt: toIso(job.clock.now()), corrections };
   });
-  for (const line of describeChanges(zones, store.read().zones))
-    job.report(line);
+  const after = store.read();
+  for (const { row, later } of outdatedRows(rows, after.corrections))
+    job.report(
+      `${row.zoneId}: "${row.effect}" of ${row.date} gives way to "${later.effect}" of ${later.date}.`
+    );
+  for (const line of describeChanges(zones, after.zones)) job.report(line);
 }

@@ -46,6 +46,18 @@ test('a sheet sorted newest first gives the newest word on each zone', async () 
   expect(servedZone(job, 178)).toBeUndefined();
 });
 
+test('a row that a mistyped year outranks is reported', async () => {
+  const job = testJob();
+  await correct(job, `loading-1,replaced,${SIGN},2072-01-05`);
+  await correct(job, 'loading-1,removed,,2027-01-06');
+  expect(job.lines.slice(2)).toEqual([
+    'loading-1: "removed" of 2027-01-06 gives way to "replaced" of 2072-01-05.',
+    '261 loading zones: 0 added, 0 changed, 0 removed.',
+  ]);
+  await correct(job, 'loading-1,removed');
+  expect(servedZone(job, 1)).toBeUndefined();
+});
+
 test('a further reading cannot lengthen the stay', async () => {
   const job = testJob();
   await correct(job, 'loading-1,maybe-replaced,Loading Zone 1 hour');

@@ -21,16 +21,35 @@ const IN_DOUBT: Record<Correction['effect'], Correction['effect']> = {
   notice: 'notice',
 };
 
-/** Only a sign seen on the street afterwards brings a removed zone back. */
-export function removedIds(corrections: Correction[]): Set<string> {
+const isDecisive = ({ effect }: Correction): boolean =>
+  effect === 'removed' || effect === 'replaced';
+
+/** The last word on each zone. */
+function decidingRows(corrections: Correction[]): Map<string, Correction> {
   const deciding = new Map<string, Correction>();
-  for (const row of corrections) {
-    if (row.effect !== 'removed' && row.effect !== 'replaced') continue;
+  for (const row of corrections.filter(isDecisive)) {
     const before = deciding.get(row.zoneId);
     if (!before || !isLater(before, row)) deciding.set(row.zoneId, row);
   }
+  return deciding;
+}
+
+/** Each of `rows` that gives way to a later-dated correction, with that one. */
+export function outdatedRows(
+  rows: Correction[],
+  corrections: Correction[]
+): { row: Correction; later: Correction }[] {
+  const deciding = decidingRows(corrections);
+  return rows.filter(isDecisive).flatMap(row => {
+    const later = deciding.get(row.zoneId);
+    return later && isLater(later, row) ? { row, later } : [];
+  });
+}
+
+/** Only a sign seen on the street afterwards brings a removed zone back. */
+export function removedIds(corrections: Correction[]): Set<string> {
   return new Set(
-    [...deciding.values()]
+    [...decidingRows(corrections).values()]
       .filter(({ effect }) => effect === 'removed')
       .map(({ zoneId }) => zoneId)
   );
