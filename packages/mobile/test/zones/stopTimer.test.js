@@ -99,6 +99,20 @@ test('it warns five minutes before and at the end, even in quiet hours, until th
   expect(screen.queryByTestId('stop-timer-bar')).toBeNull();
 });
 
+test("the zone stopped in keeps the stop's end, not that of a fresh stay", async () => {
+  const answer = () => screen.getByTestId('zone-answer');
+  await stopInZone();
+  await tap('Back');
+  await pass(10 * MINUTE);
+  expect(answer()).toHaveTextContent(/leave\sby\s09:30Here since 09:00/);
+  await tap('Close this zone');
+  expect(screen.getByTestId('zone')).toHaveTextContent(/leave by 09:30/);
+
+  await pass(21 * MINUTE);
+  await press(markerOf(heldZones()[0]));
+  expect(answer()).toHaveTextContent(/Time to leaveYour stop ended at 09:30/);
+});
+
 test('leaving while a warning is still being set leaves none behind', async () => {
   let createChannel;
   notifee.createChannel.mockReturnValueOnce(

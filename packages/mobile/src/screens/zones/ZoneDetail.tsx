@@ -4,7 +4,6 @@ import {
   defaultStopEnd,
   describeNotice,
   describeSide,
-  describeStatus,
   zoneCentre,
   zoneStatus,
   type LoadingZone,
@@ -25,8 +24,9 @@ import { setArrivalTime } from '../../stores/zoneSearch';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { StopEndDialog } from './StopEndDialog';
+import { useZoneAnswer } from './useZoneAnswer';
 import { ZoneFacts } from './ZoneFacts';
-import { ZONE_LOOKS, lookOf } from './zoneLook';
+import { ZONE_LOOKS } from './zoneLook';
 import { NoticeFlag, ZoneSymbol } from './ZoneSymbol';
 
 interface Props {
@@ -56,9 +56,8 @@ export function ZoneDetail({
   const isStoppedHere = useStored('stopTimer')?.zoneId === zone.id;
   const [suggestedEnd, setSuggestedEnd] = useState<number | null>(null);
   const status = zoneStatus(zone, vehicle, at);
-  const look = lookOf(status);
+  const { look, headline, detail } = useZoneAnswer({ zone, status }, at, now);
   const { tone } = ZONE_LOOKS[look];
-  const { headline, detail } = describeStatus(status, at, now);
   const place = [zone.street, describeSide(zone)].filter(Boolean).join(' · ');
   const mayStopNow = status.state === 'open' && at === now;
   const notice = zone.notices.at(-1);

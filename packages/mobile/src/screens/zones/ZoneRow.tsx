@@ -2,7 +2,6 @@
 import {
   describeSide,
   describeSpaces,
-  describeStatus,
   formatDistance,
   hasNotice,
   type ZoneMatch,
@@ -12,7 +11,8 @@ import { Row } from '../../components/Row';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { ZONE_LOOKS, lookOf } from './zoneLook';
+import { useZoneAnswer } from './useZoneAnswer';
+import { ZONE_LOOKS } from './zoneLook';
 import { ZoneSymbol } from './ZoneSymbol';
 
 interface Props {
@@ -28,7 +28,7 @@ export function ZoneRow({
   now,
   onPress,
 }: Props): ReactElement {
-  const look = lookOf(status);
+  const { look, short } = useZoneAnswer({ zone, status }, at, now);
   return (
     <Row testID="zone" onPress={onPress}>
       <Inline gap="snug">
@@ -46,7 +46,7 @@ export function ZoneRow({
             </Text>
           </Inline>
           <Text variant="strong" tone={ZONE_LOOKS[look].tone}>
-            {describeStatus(status, at, now).short}
+            {short}
           </Text>
           <Text variant="detail" tone="muted">
             {[describeSide(zone), describeSpaces(zone), zone.crossStreets]
