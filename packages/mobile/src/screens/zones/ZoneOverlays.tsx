@@ -1,6 +1,5 @@
 // The zones on the map: each outline, with a marker that can be seen from any height.
 import {
-  boundsContain,
   formatDuration,
   hasNotice,
   minutesAllowed,
@@ -16,10 +15,10 @@ import { Pill } from '../../components/map/markers';
 import type { MapView } from '../../components/map/types';
 import { useTheme } from '../../theme/useTheme';
 import { ZONE_LOOKS, lookOf, type ZoneLook } from './zoneLook';
+import { SYMBOL_SIZE, zonesWithPills } from './zonePills';
 import { Flagged, ZoneSymbol } from './ZoneSymbol';
 
-/** Closer than this many metres to a point, neighbouring pills have room. */
-const PILL_SCALE = 1.1;
+/** From higher than this many metres to a point, every marker is small. */
 const LARGE_SYMBOL_SCALE = 3.5;
 const SELECTED_LAYER = 850;
 
@@ -66,7 +65,10 @@ const ZoneOverlay = memo(function ZoneOverlay({
               selected={selected}
             />
           ) : (
-            <ZoneSymbol look={look} size={size === 'small' ? 11 : 21} />
+            <ZoneSymbol
+              look={look}
+              size={size === 'small' ? 11 : SYMBOL_SIZE}
+            />
           )}
         </Flagged>
         {isPill && <View style={[styles.stem, { backgroundColor: solid }]} />}
@@ -81,7 +83,7 @@ interface Props {
   at: number;
   view: MapView | null;
   selectedId: string | null;
-  /** Zones that get a pill at any height: the best answers to a search. */
+  /** The best answers to a search, which get their pills first. */
   featuredIds: readonly string[];
   onSelect: (zone: LoadingZone) => void;
 }
@@ -95,19 +97,20 @@ export function ZoneOverlays({
   featuredIds,
   onSelect,
 }: Props): ReactElement[] {
-  const sizeOf = (zone: LoadingZone): OverlayProps['size'] => {
-    if (zone.id === selectedId) return 'selected';
-    if (!view || view.metresPerPoint > LARGE_SYMBOL_SCALE) return 'small';
-    const hasRoom =
-      view.metresPerPoint < PILL_SCALE &&
-      boundsContain(view.bounds, zoneCentre(zone));
-    return hasRoom || featuredIds.includes(zone.id) ? 'pill' : 'large';
+  const pills =
+    view && view.metresPerPoint <= LARGE_SYMBOL_SCALE
+      ? zonesWithPills(zones, view, selectedId, featuredIds)
+      : null;
+  const sizeOf = (id: string, isOpen: boolean): OverlayProps['size'] => {
+    if (id === selectedId) return 'selected';
+    if (!pills) return 'small';
+    return isOpen && pills.has(id) ? 'pill' : 'large';
   };
   return zones.map(zone => {
     const status = zoneStatus(zone, vehicle, at);
-    const size = sizeOf(zone);
-    const hasFigure =
-      status.state === 'open' && (size === 'pill' || size === 'selected');
+    const isOpen = status.state === 'open';
+    const size = sizeOf(zone.id, isOpen);
+    const hasFigure = isOpen && (size === 'pill' || size === 'selected');
     const figure = hasFigure ? formatDuration(minutesAllowed(status, at)) : '';
     return (
       <ZoneOverlay
