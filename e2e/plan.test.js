@@ -78,7 +78,11 @@ test('a journey is read, tracked, saved and planned again', async ({
   await expect(shown(app, '28 days ahead')).toBeVisible();
   await tap(app, 'Now');
   await tap(app, 'Search');
-  await rows(app, 'journey').first().click();
+  const journey = rows(app, 'journey').first();
+  const [, boardAt] = /\d\d:\d\d from ([^,\n]+)/.exec(
+    await journey.innerText()
+  );
+  await journey.click();
   await expect(rows(app, 'timeline')).toContainText(/Wharf 3F1to Manly/);
   await tap(app, 'Save trip');
   await tap(app, 'Expand the sheet');
@@ -87,6 +91,7 @@ test('a journey is read, tracked, saved and planned again', async ({
     .first()
     .click();
   await expect(rows(app, 'vehicle')).toHaveCount(1);
+  await expect(shown(app, `Leaves ${boardAt}`)).toBeVisible();
 
   await openTab(app, 'Plan');
   await setTime(app, /^Time/, '2027-01-13T09:10');

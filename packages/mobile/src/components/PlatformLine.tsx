@@ -1,7 +1,7 @@
 // The platform beneath a stop's name, unless the name already ends with it.
 import type { LegMode } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { formatPlatform } from '../helpers/modes';
+import { platformAfter } from '../helpers/modes';
 import { Text } from './Text';
 
 interface Props {
@@ -18,8 +18,8 @@ export function PlatformLine({
   platform,
   boarding,
 }: Props): ReactElement | null {
-  const text = platform && formatPlatform(mode, platform);
-  if (!text || stopName.endsWith(text)) return null;
+  const text = platformAfter(stopName, { mode, platform });
+  if (!text) return null;
   return (
     <Text
       variant={boarding ? 'tag' : 'detail'}

@@ -30,3 +30,12 @@ export function formatPlatform(mode: LegMode, platform: string): string {
     ? platform
     : `${BOARDING_PLACES[mode] ?? 'Platform'} ${platform}`;
 }
+
+/** The platform to give after a stop's name; null if the name already ends with it. */
+export function platformAfter(
+  stopName: string,
+  { mode, platform }: { mode: LegMode; platform: string | null }
+): string | null {
+  const text = platform && formatPlatform(mode, platform);
+  return text && !stopName.endsWith(text) ? text : null;
+}

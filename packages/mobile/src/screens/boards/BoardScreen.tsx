@@ -94,6 +94,7 @@ export function BoardScreen({
                   : () =>
                       navigation.navigate('Tracking', {
                         tripId: departure.tripId,
+                        stopName: name,
                       })
               }
             />

@@ -20,7 +20,7 @@ import { CallEntry } from '../../components/CallEntry';
 import { DataBanners } from '../../components/DataBanners';
 import { DelayStatus } from '../../components/DelayStatus';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
-import { StopDot } from '../../components/map/markers';
+import { PinMarker, StopDot } from '../../components/map/markers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { Placeholder } from '../../components/Placeholder';
 import { Inline, Stack } from '../../components/Stack';
@@ -73,6 +73,12 @@ export function TrackingScreen({
   const resource = tripId ? progress : nextResource;
   const trip = progress.data;
   const nextCall = trip?.remainingStops[0];
+  const stopName =
+    'favourite' in params ? params.favourite.stopName : params.stopName;
+  const myCall = trip?.remainingStops
+    .slice(0, -1)
+    .find(({ name }) => name === stopName);
+  const boarding = myCall ?? next;
   const frame = useFollowingFrame(trip?.vehicle ?? nextCall);
 
   return (
@@ -93,6 +99,7 @@ export function TrackingScreen({
                 colour={lineColour(trip.mode, trip.colour)}
               />
             ))}
+            {myCall && <PinMarker point={myCall} label={myCall.name} />}
             {trip.vehicle && (
               <VehicleMarker
                 key={trip.tripId}
@@ -118,10 +125,10 @@ export function TrackingScreen({
                 {trip.headsign}
               </Text>
             </Inline>
-            {favourite && next && (
+            {boarding && !boarding.cancelled && (
               <Text>
-                Leaves {favourite.stopName} at{' '}
-                {formatClockFrom(expectedAt(next), now)}
+                Leaves {stopName} at{' '}
+                {formatClockFrom(expectedAt(boarding), now)}
               </Text>
             )}
             <Inline wrap>

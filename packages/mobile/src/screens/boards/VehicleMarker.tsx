@@ -28,10 +28,15 @@ export function VehicleMarker({
       point={vehicle}
       look={`${mode} ${name} ${selected}`}
       label={`${MODE_NAMES[mode]} ${routeName} to ${headsign}`}
-      layer={selected ? 850 : 3}
+      layer={selected ? 950 : 3}
       onPress={onPress}
     >
-      <LinePill mode={mode} name={name} selected={selected} />
+      <LinePill
+        mode={mode}
+        name={name}
+        colour={selected ? vehicle.colour : null}
+        selected={selected}
+      />
     </MapMarker>
   );
 }

@@ -9,8 +9,8 @@ export type BoardsRoutes = {
   Map: undefined;
   Boards: undefined;
   Board: { stopId: string; name: string };
-  /** A favourite is followed on whichever of its trips is next. */
-  Tracking: { tripId: string } | { favourite: FavouriteBus };
+  /** `stopName` is where the user gets on. A favourite is followed on its next trip. */
+  Tracking: { tripId: string; stopName?: string } | { favourite: FavouriteBus };
 };
 
 export const boardsScreens = {

@@ -15,7 +15,7 @@ import { Chip } from '../../components/Chip';
 import { DataBanners } from '../../components/DataBanners';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
-import { LinePill, PinMarker } from '../../components/map/markers';
+import { LinePill, PinMarker, StopDot } from '../../components/map/markers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { Stack } from '../../components/Stack';
 import { newId } from '../../helpers/newId';
@@ -91,20 +91,23 @@ export function JourneyDetailScreen({
               dotted={leg.mode === 'walk'}
             />
           ))}
-          {legs.map((leg, index) => (
-            <MapMarker
-              key={index}
-              point={leg.fromStop}
-              look={leg.routeName}
-              layer={leg.mode === 'walk' ? 0 : 1}
-            >
-              <LinePill
-                mode={leg.mode}
-                name={leg.routeName}
-                colour={leg.colour}
-              />
-            </MapMarker>
-          ))}
+          <StopDot point={query.from} colour={lineColour('walk')} />
+          {legs
+            .filter(leg => leg.mode !== 'walk')
+            .map((leg, index) => (
+              <MapMarker
+                key={index}
+                point={leg.fromStop}
+                look={leg.routeName}
+                layer={1}
+              >
+                <LinePill
+                  mode={leg.mode}
+                  name={leg.routeName}
+                  colour={leg.colour}
+                />
+              </MapMarker>
+            ))}
           <PinMarker point={query.to} label={query.to.name} />
         </>
       }
@@ -140,7 +143,11 @@ export function JourneyDetailScreen({
                 isLast={isLast}
                 onTrack={
                   tripId && !offline
-                    ? () => navigation.navigate('Tracking', { tripId })
+                    ? () =>
+                        navigation.navigate('Tracking', {
+                          tripId,
+                          stopName: leg.fromStop.name,
+                        })
                     : undefined
                 }
                 onOpenAlert={alert =>

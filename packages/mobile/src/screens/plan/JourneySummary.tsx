@@ -8,6 +8,7 @@ import {
   isJourneyCancelled,
   journeyBadge,
   type Journey,
+  type Leg,
 } from '@sydney-transit/shared';
 import { Fragment, type ReactElement } from 'react';
 import { DelayStatus } from '../../components/DelayStatus';
@@ -15,14 +16,27 @@ import { Icon } from '../../components/Icon';
 import { Inline, Stack } from '../../components/Stack';
 import { LineTag, Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { platformAfter } from '../../helpers/modes';
 import { useTheme } from '../../theme/useTheme';
+
+/** "10:01 from Martin Place Station, Platform 2". */
+function describeBoarding(ride: Leg): string {
+  const { name } = ride.fromStop;
+  const clock = formatClock(Date.parse(ride.estimatedDep ?? ride.plannedDep));
+  return [`${clock} from ${name}`, platformAfter(name, ride)]
+    .filter(Boolean)
+    .join(', ');
+}
 
 export function JourneySummary({
   journey,
   now,
+  showsBoarding,
 }: {
   journey: Journey;
   now: number;
+  /** Says where the first ride starts, where no timeline does. */
+  showsBoarding?: boolean;
 }): ReactElement {
   const { colours } = useTheme();
   const { departAt, arriveAt, durationMin, changes, walkMetres, legs } =
@@ -68,12 +82,17 @@ export function JourneySummary({
           <Tag tone="caution" icon="warning" label="Alert" />
         )}
       </Inline>
-      <Inline wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="detail" tone="muted">
-          {facts.join(' · ')}
-        </Text>
-        {badge && <DelayStatus punctuality={badge} />}
-      </Inline>
+      <Stack gap="hair">
+        {showsBoarding && firstRide && (
+          <Text variant="detail">{describeBoarding(firstRide)}</Text>
+        )}
+        <Inline wrap style={{ justifyContent: 'space-between' }}>
+          <Text variant="detail" tone="muted">
+            {facts.join(' · ')}
+          </Text>
+          {badge && <DelayStatus punctuality={badge} />}
+        </Inline>
+      </Stack>
     </Stack>
   );
 }

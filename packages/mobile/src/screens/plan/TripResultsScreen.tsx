@@ -87,7 +87,7 @@ export function TripResultsScreen({
               })
             }
           >
-            <JourneySummary journey={journey} now={now} />
+            <JourneySummary showsBoarding journey={journey} now={now} />
           </Row>
         )}
         placeholder={
