@@ -10,7 +10,7 @@ import {
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { DataBanners } from '../../components/DataBanners';
+import { DataBanners, Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
 import { MapMarker } from '../../components/map/MapCanvas';
@@ -181,6 +181,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
               {lacksVehicles && (
                 <Banner tone="caution" icon="warning" text={LIVE_UNAVAILABLE} />
               )}
+              <Notices resource={vehicles} />
               <LocationBanner />
               <Section title="Nearby stops" />
             </>
