@@ -43,13 +43,15 @@ export function Banner({
           {text}
         </Text>
       </Inline>
-      {actions.map(({ label, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={styles.action}>
-          <Text variant="tag" tone={tone} style={styles.link} centred>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+      <Inline wrap gap="none" style={styles.actions}>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} onPress={onPress} style={styles.action}>
+            <Text variant="tag" tone={tone} style={styles.link} centred>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </Inline>
     </View>
   );
 }
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     flexBasis: 150,
     paddingVertical: space.tight,
   },
+  actions: { columnGap: space.base, maxWidth: '100%' },
   action: { maxWidth: '100%' },
   link: { textDecorationLine: 'underline' },
 });

@@ -30,7 +30,11 @@ export function TimelineEntry({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.entry}>
-      <View style={{ width: TIME_WIDTH * Math.min(fontScale, 2) }}>{time}</View>
+      <View
+        style={[styles.content, { width: TIME_WIDTH * Math.min(fontScale, 2) }]}
+      >
+        {time}
+      </View>
       <View style={styles.rail}>
         {onward !== 'none' && (
           <View style={styles.line}>

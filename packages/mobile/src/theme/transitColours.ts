@@ -12,8 +12,8 @@ const MODE_COLOURS: Record<LegMode, string> = {
   walk: '#76767E',
 };
 
-/** Above this, black has more contrast than white; either way it is over 4.5:1. */
-const BLACK_TEXT_LUMINANCE = 0.179;
+/** Up to this, white reaches 4.5:1, as on the network's signs; above it, black does. */
+const BLACK_TEXT_LUMINANCE = 0.183;
 
 /** The line's own colour where it has one, else its mode's. */
 export function lineColour(mode: LegMode, colour?: string | null): string {

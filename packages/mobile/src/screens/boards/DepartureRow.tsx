@@ -27,6 +27,8 @@ interface Props {
 }
 
 const COUNTDOWN_MINUTES = 90;
+/** A headsign wraps beside its line's tag, unless that leaves it too narrow. */
+const BESIDE_THE_LINE = { flexGrow: 1, flexBasis: 130 };
 
 /** "now", "12 min", or the day when it is far off. */
 function formatWait(leavesAt: number, now: number): string {
@@ -69,14 +71,14 @@ export function DepartureRow({
     >
       <Inline>
         <Stack grow gap="hair">
-          <Inline wrap gap="hair">
+          <Inline wrap style={{ rowGap: 0 }}>
             <LineTag
               mode={mode}
               name={routeName}
               colour={departure.colour}
               struck={cancelled}
             />
-            <Text variant="strong" struck={cancelled}>
+            <Text variant="strong" struck={cancelled} style={BESIDE_THE_LINE}>
               {headsign}
             </Text>
           </Inline>

@@ -55,7 +55,7 @@ function OccupancyBar({
 function spotsOf({ freeSpots, totalSpots }: CarPark): string {
   if (totalSpots === null) return 'Capacity not published';
   return freeSpots === null
-    ? `${totalSpots} spots`
+    ? `Capacity ${totalSpots}`
     : `${freeSpots} free of ${totalSpots}`;
 }
 
