@@ -1,6 +1,5 @@
 // GET /vehicles: the vehicles in a box, or the one on a trip.
 import {
-  MAX_MAP_VEHICLES,
   MAX_VEHICLE_BOX_DEGREES,
   fitsVehicleBox,
   type VehiclePosition,
@@ -8,7 +7,11 @@ import {
 import { z } from 'zod';
 import { badParameter, notConfigured } from '../errors';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { boundsParameter, idParameter } from '../http/parameters';
+import {
+  boundsParameter,
+  idParameter,
+  integerParameter,
+} from '../http/parameters';
 import {
   isoTime,
   pointFields,
@@ -17,6 +20,11 @@ import {
 } from '../http/schemas';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';
 import type { LiveTransit } from '../services/realtime/liveTransit';
+
+/** Suits a phone's map. */
+const DEFAULT_LIMIT = 300;
+/** About twice the buses of a morning peak. */
+const MAX_LIMIT = 10_000;
 
 export const vehicleSchema = z.object({
   vehicleId: z.string(),
@@ -43,19 +51,21 @@ export function vehiclesEndpoint(
   return defineEndpoint({
     method: 'get',
     path: '/vehicles',
-    summary: `Up to ${MAX_MAP_VEHICLES} vehicles in a box, or the one on a trip with its remaining stops`,
+    summary:
+      'The vehicles in a box, or the one on a trip with its remaining stops',
     query: z.object({
       bbox: boxParameter.optional(),
       tripId: idParameter.optional(),
+      limit: integerParameter(1, MAX_LIMIT).default(DEFAULT_LIMIT),
     }),
     data: z.array(vehicleSchema),
-    async handle({ query: { bbox, tripId } }) {
+    async handle({ query: { bbox, tripId, limit } }) {
       const wanted = bbox ?? tripId;
       if (!wanted || (bbox && tripId)) {
         throw badParameter('bbox', 'give either bbox or tripId');
       }
       if (!hasKey) throw notConfigured(TFNSW_KEY_FIX);
-      if (typeof wanted !== 'string') return transit.vehiclesIn(wanted);
+      if (typeof wanted !== 'string') return transit.vehiclesIn(wanted, limit);
       const { data, meta } = await transit.progress(wanted);
       const { vehicle, remainingStops } = data;
       return { data: vehicle ? [{ ...vehicle, remainingStops }] : [], meta };

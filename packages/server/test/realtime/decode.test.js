@@ -87,7 +87,7 @@ test('damaged feeds are refused or served, and never crash a request', async () 
       [kind]: damaged(feeds[kind]),
     });
     const box = { south: -34, west: 151, north: -33, east: 152 };
-    const { data, meta } = await transit.vehiclesIn(box);
+    const { data, meta } = await transit.vehiclesIn(box, 300);
     outcomes.add(meta.liveUnavailable);
     for (const { tripId } of [...data, (await rows('A'))[0]]) {
       await transit.progress(tripId);

@@ -27,17 +27,10 @@ describe.skipIf(!hasReferenceData)('the replay', () => {
   const get = async (url, query) =>
     (await api.get(url, query).expect(200)).body;
 
-  /** Tiles of about 5 km over Sydney, each small enough to hold all its buses. */
   async function allBuses() {
-    const buses = new Map();
-    for (let south = -34.1; south < -33.65; south += 0.05) {
-      for (let west = 150.7; west < 151.3; west += 0.05) {
-        const bbox = [south, west, south + 0.05, west + 0.05].join();
-        const { data } = await get('/vehicles', { bbox });
-        for (const bus of data) buses.set(bus.vehicleId, bus);
-      }
-    }
-    return buses;
+    const bbox = '-35.2,149.5,-32.3,152.4';
+    const { data } = await get('/vehicles', { bbox, limit: 10_000 });
+    return new Map(data.map(bus => [bus.vehicleId, bus]));
   }
 
   async function play(minute, madeAt) {
@@ -71,7 +64,7 @@ describe.skipIf(!hasReferenceData)('the replay', () => {
     const moved = [...(await allBuses()).values()].filter(
       bus => distanceMetres(bus, before.get(bus.vehicleId) ?? bus) > 50
     );
-    expect(before.size).toBeGreaterThan(2500);
+    expect(before.size).toBe(3531);
     expect(moved.length).toBeGreaterThan(2000);
   });
 

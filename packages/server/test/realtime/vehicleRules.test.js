@@ -39,7 +39,10 @@ const on = (tripId, rest) => ({
 });
 
 const mapOf = (timetable, vehicles, updates) =>
-  transitOver(timetable, NOW, { vehicles, updates }).transit.vehiclesIn(BOX);
+  transitOver(timetable, NOW, { vehicles, updates }).transit.vehiclesIn(
+    BOX,
+    300
+  );
 const idsOn = async (...given) =>
   (await mapOf(...given)).data.map(vehicle => vehicle.vehicleId);
 

@@ -1,6 +1,6 @@
 // GET /vehicles, by box and by trip.
 import { expect, test } from 'vitest';
-import { MINUTE, toIso } from '@sydney-transit/shared';
+import { MINUTE, formatMinuteOfDay, toIso } from '@sydney-transit/shared';
 import { at, openLiveApi, reading } from '../support/liveNetwork';
 
 const NOW = at('09:05');
@@ -37,6 +37,34 @@ test('a box calls only on the feeds within it, and its vehicles can be tracked',
   const [{ remainingStops, ...vehicle }] = tracked.body.data;
   expect(vehicle).toEqual(body.data[0]);
   expect(remainingStops.map(reading)).toEqual(['09:10 +2 min', '09:20 +2 min']);
+});
+
+test('a box gives 300 vehicles unless another limit is asked for', async () => {
+  const trips = Object.fromEntries(
+    Array.from({ length: 400 }, (_, i) => [
+      `t${i}`,
+      `A ${formatMinuteOfDay(i)}, C 09:20`,
+    ])
+  );
+  const vehicles = Object.keys(trips).map(tripId => ({
+    ...position,
+    tripId,
+    vehicleId: tripId,
+  }));
+  const { api } = await openLiveApi(
+    { buses: { ...networks.buses, trips } },
+    NOW,
+    { vehicles }
+  );
+  const shown = async query => {
+    const { body } = await api.get('/vehicles', { ...CITY, ...query });
+    return [body.data.length, body.meta.notices];
+  };
+  await expect
+    .poll(shown)
+    .toEqual([300, ['Showing 300 vehicles. Zoom in to see them all.']]);
+  expect(await shown({ limit: 400 })).toEqual([400, undefined]);
+  await api.get('/vehicles', { ...CITY, limit: 10_001 }).expect(400);
 });
 
 test('when the feed fails, the last positions stay with their true age', async () => {

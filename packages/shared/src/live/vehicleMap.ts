@@ -1,8 +1,6 @@
 // How much of the live map one request covers.
 import type { Bounds } from '../model/places';
 
-export const MAX_MAP_VEHICLES = 300;
-
 /** Newcastle to Wollongong fits. A wider box would call on every feed. */
 export const MAX_VEHICLE_BOX_DEGREES = 3;
 

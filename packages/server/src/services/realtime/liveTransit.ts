@@ -1,6 +1,6 @@
 // Answers for boards, maps and tracking, each saying how live it really is.
 import {
-  MAX_MAP_VEHICLES,
+  formatCount,
   toIso,
   type Bounds,
   type Departure,
@@ -27,7 +27,8 @@ import type { Freshness, LiveFeeds } from './liveFeeds';
 import { nextPosition, remainingStops, signOfRun } from './progress';
 import { vehicleOn, vehiclesIn, type Scene } from './vehicles';
 
-const THINNED_NOTICE = `Showing ${MAX_MAP_VEHICLES} vehicles. Zoom in to see them all.`;
+const thinnedNotice = (limit: number): string =>
+  `Showing ${formatCount(limit, 'vehicle')}. Zoom in to see them all.`;
 
 const unknownTrip = (): Error => notFound('That trip is not in the timetable');
 
@@ -65,17 +66,20 @@ export class LiveTransit {
     return { data, meta: metaOf([times], usesLive, now) };
   }
 
-  async vehiclesIn(box: Bounds): Promise<Envelope<VehiclePosition[]>> {
+  async vehiclesIn(
+    box: Bounds,
+    limit: number
+  ): Promise<Envelope<VehiclePosition[]>> {
     const timetable = this.currentTimetable();
     const { scene, readings } = await this.read(
       timetable,
       networksIn(timetable, box)
     );
-    const { vehicles, isThinned } = vehiclesIn(scene, box);
+    const { vehicles, isThinned } = vehiclesIn(scene, box, limit);
     const meta = metaOf(readings, scene.vehicles.length > 0, scene.now);
     return {
       data: vehicles,
-      meta: isThinned ? { ...meta, notices: [THINNED_NOTICE] } : meta,
+      meta: isThinned ? { ...meta, notices: [thinnedNotice(limit)] } : meta,
     };
   }
 

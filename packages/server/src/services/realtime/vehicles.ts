@@ -1,6 +1,5 @@
 // Vehicles as the API gives them: those in a box, and the one on a run.
 import {
-  MAX_MAP_VEHICLES,
   MINUTE,
   boundsContain,
   toIso,
@@ -99,7 +98,8 @@ function listingsIn(
 /** `isThinned` says that the box holds more vehicles than are given. */
 export function vehiclesIn(
   scene: Scene,
-  box: Bounds
+  box: Bounds,
+  limit: number
 ): { vehicles: VehiclePosition[]; isThinned: boolean } {
   const listings = scene.vehicles
     .map(feed => listingsIn(feed, box, scene.now))
@@ -109,9 +109,7 @@ export function vehiclesIn(
   for (const listing of listings) {
     const run = runOf(scene, listing);
     if (!run || run.cancelled) continue;
-    if (vehicles.length === MAX_MAP_VEHICLES) {
-      return { vehicles, isThinned: true };
-    }
+    if (vehicles.length === limit) return { vehicles, isThinned: true };
     vehicles.push(describe(scene, listing, run));
   }
   return { vehicles, isThinned: false };
