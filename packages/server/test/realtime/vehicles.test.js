@@ -78,6 +78,39 @@ test('when the feed fails, the last positions stay with their true age', async (
   });
 });
 
+const never = () => new Promise(() => {});
+
+test('a feed still loading beside a live one is no failure, until it fails', async () => {
+  const { buses } = networks;
+  const { api, provider } = await openLiveApi(
+    { buses, metro: buses },
+    NOW,
+    feeds
+  );
+  let answer;
+  const awaited = new Promise(resolve => (answer = resolve));
+  provider.answer('/v2/gtfs/vehiclepos/metro', () => awaited);
+  provider.answer('/v2/gtfs/realtime/metro', () => awaited);
+  const shown = async () => {
+    const { data, meta } = (await api.get('/vehicles', CITY)).body;
+    return [data.length, meta.liveUnavailable, meta.notices];
+  };
+  await expect
+    .poll(shown)
+    .toEqual([1, false, ['Some live data is still loading.']]);
+  answer({ status: 503 });
+  await expect.poll(shown).toEqual([1, true, undefined]);
+});
+
+test('with no positions in time, live data is unavailable', async () => {
+  const { api, provider } = await openLiveApi(networks, NOW, feeds);
+  provider.answer('/v1/gtfs/vehiclepos/buses', never);
+  expect((await api.get('/vehicles', CITY)).body).toMatchObject({
+    data: [],
+    meta: { source: 'scheduled', liveUnavailable: true },
+  });
+});
+
 test('a bad request is refused before any feed is fetched', async () => {
   const { api, provider } = await openLiveApi(networks, NOW, feeds);
   const state = await api.get('/vehicles', { bbox: '-37,141,-28,154' });

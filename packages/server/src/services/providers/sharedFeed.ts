@@ -48,6 +48,8 @@ export interface Feed<Value> {
   read(): Promise<FeedCopy<Value> | null>;
   /** The copy at hand. It starts no fetch and does not count as use. */
   peek(): FeedCopy<Value> | null;
+  /** A fetch is queued or under way, and the one before it did not fail. */
+  readonly isLoading: boolean;
 }
 
 export interface FeedHealth {
@@ -95,6 +97,10 @@ export class SharedFeed<Value> implements Feed<Value> {
 
   get isInUse(): boolean {
     return this.context.clock.now() - this.lastReadAt <= IN_USE_FOR_MS;
+  }
+
+  get isLoading(): boolean {
+    return this.worthWaitingFor !== null && this.failures === 0;
   }
 
   async read(): Promise<FeedCopy<Value> | null> {

@@ -26,8 +26,10 @@ export const FEED_TIMINGS: Record<
 };
 
 export interface Freshness {
-  /** A feed that was needed is failing, frozen or too old. */
+  /** A feed that was needed has no live copy. */
   liveUnavailable: boolean;
+  /** Such a feed is failing, frozen or out of quota, and not just loading. */
+  isFailing: boolean;
   /** When the oldest copy used was made; null when none was used. */
   producedAt: number | null;
 }
@@ -38,6 +40,7 @@ export interface LiveReading extends Freshness {
 
 export interface VehicleReading extends Freshness {
   vehicles: VehicleFeedData[];
+  hasLiveFeed: boolean;
 }
 
 /** The bytes are kept so that a new timetable needs no new fetch. */
@@ -52,10 +55,20 @@ interface Fitted<Kind extends FeedKind> {
   isLive: boolean;
 }
 
-function freshnessOf(used: Fitted<FeedKind>[], needed: number): Freshness {
+interface Outcome<Kind extends FeedKind> {
+  copy: Fitted<Kind> | null;
+  isLoading: boolean;
+}
+
+function freshnessOf(
+  used: Fitted<FeedKind>[],
+  outcomes: Outcome<FeedKind>[]
+): Freshness {
   const times = used.map(({ producedAt }) => producedAt);
+  const lacking = outcomes.filter(({ copy }) => !copy?.isLive);
   return {
-    liveUnavailable: used.filter(({ isLive }) => isLive).length < needed,
+    liveUnavailable: lacking.length > 0,
+    isFailing: lacking.some(({ isLoading }) => !isLoading),
     producedAt: times.length > 0 ? Math.min(...times) : null,
   };
 }
@@ -79,10 +92,10 @@ export class LiveFeeds {
     networks: Iterable<string>
   ): Promise<LiveReading> {
     const read = await this.readAll('tripUpdates', timetable, networks);
-    const used = read.filter(copy => copy !== null).filter(copy => copy.isLive);
+    const used = read.flatMap(({ copy }) => (copy?.isLive ? copy : []));
     return {
       live: new LiveTimes(used.map(({ snapshot }) => snapshot)),
-      ...freshnessOf(used, read.length),
+      ...freshnessOf(used, read),
     };
   }
 
@@ -103,10 +116,11 @@ export class LiveFeeds {
     networks: Iterable<string>
   ): Promise<VehicleReading> {
     const read = await this.readAll('vehicles', timetable, networks);
-    const used = read.filter(copy => copy !== null);
+    const used = read.flatMap(({ copy }) => copy ?? []);
     return {
       vehicles: used.map(({ snapshot }) => snapshot),
-      ...freshnessOf(used, read.length),
+      hasLiveFeed: used.some(({ isLive }) => isLive),
+      ...freshnessOf(used, read),
     };
   }
 
@@ -118,7 +132,7 @@ export class LiveFeeds {
     kind: Kind,
     timetable: Timetable,
     networks: Iterable<string>
-  ): Promise<(Fitted<Kind> | null)[]> {
+  ): Promise<Outcome<Kind>[]> {
     const { source } = this;
     if (!source) return [];
     const pairs = new Set(Array.from(networks, realtimeFeedsOf));
@@ -132,12 +146,14 @@ export class LiveFeeds {
   private async read<Kind extends FeedKind>(
     feed: Feed<Copy<Kind>>,
     timetable: Timetable
-  ): Promise<Fitted<Kind> | null> {
-    const copy = await feed.read();
-    if (!copy) return null;
-    const { value, isLive } = copy;
+  ): Promise<Outcome<Kind>> {
+    const held = await feed.read();
+    const { isLoading } = feed;
+    if (!held) return { copy: null, isLoading };
+    const { value, isLive } = held;
+    const { producedAt } = value.raw;
     const snapshot = await this.fit(value, timetable).catch(() => null);
-    return snapshot && { snapshot, isLive, producedAt: value.raw.producedAt };
+    return { copy: snapshot && { snapshot, isLive, producedAt }, isLoading };
   }
 
   private async fit<Kind extends FeedKind>(

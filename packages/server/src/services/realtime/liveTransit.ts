@@ -23,9 +23,16 @@ import {
 import { shapeBetween } from '../timetable/shapes';
 import type { Timetable } from '../timetable/timetable';
 import { networksIn } from './coverage';
-import type { Freshness, LiveFeeds } from './liveFeeds';
+import type {
+  Freshness,
+  LiveFeeds,
+  LiveReading,
+  VehicleReading,
+} from './liveFeeds';
 import { nextPosition, remainingStops, signOfRun } from './progress';
 import { vehicleOn, vehiclesIn, type Scene } from './vehicles';
+
+const LOADING_NOTICE = 'Some live data is still loading.';
 
 const thinnedNotice = (limit: number): string =>
   `Showing ${formatCount(limit, 'vehicle')}. Zoom in to see them all.`;
@@ -77,9 +84,19 @@ export class LiveTransit {
     );
     const { vehicles, isThinned } = vehiclesIn(scene, box, limit);
     const meta = metaOf(readings, scene.vehicles.length > 0, scene.now);
+    const notices = isThinned ? [thinnedNotice(limit)] : [];
+    // A city has more feeds than the rate limit lets through in one wait.
+    const isWarmingUp =
+      meta.liveUnavailable &&
+      readings[0].hasLiveFeed &&
+      !readings.some(({ isFailing }) => isFailing);
+    if (isWarmingUp) {
+      meta.liveUnavailable = false;
+      notices.push(LOADING_NOTICE);
+    }
     return {
       data: vehicles,
-      meta: isThinned ? { ...meta, notices: [thinnedNotice(limit)] } : meta,
+      meta: notices.length > 0 ? { ...meta, notices } : meta,
     };
   }
 
@@ -120,7 +137,7 @@ export class LiveTransit {
   private async read(
     timetable: Timetable,
     networks: Set<string> | string[]
-  ): Promise<{ scene: Scene; readings: Freshness[] }> {
+  ): Promise<{ scene: Scene; readings: [VehicleReading, LiveReading] }> {
     const readings = await Promise.all([
       this.feeds.vehicles(timetable, networks),
       this.feeds.liveTimes(timetable, networks),
