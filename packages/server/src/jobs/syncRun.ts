@@ -21,6 +21,8 @@ import type { SyncSource } from './syncSources';
 /** The gateway answers 503 now and then, even well under its limits. */
 const RETRY_PAUSES_MS = [3 * SECOND, 10 * SECOND];
 const WORTH_RETRYING: FailureKind[] = ['failed', 'rateLimited'];
+/** After so many in a row it is an outage, which retries would only drag out. */
+const MOST_RETRIED_IN_VAIN = 2;
 
 /** So many of these in a row mean a bad key or no connection, not a bad source. */
 const HOPELESS: FailureKind[] = ['refused', 'unreachable', 'quotaSpent'];
@@ -50,6 +52,7 @@ class SyncRun {
   private readonly state: SyncState;
   private readonly outcomes = new Map<string, Outcome>();
   private hopelessInARow = 0;
+  private retriedInVain = 0;
 
   constructor(
     private readonly client: TfnswClient,
@@ -107,13 +110,14 @@ class SyncRun {
     );
     try {
       const outcome = await this.update(source, file, label);
-      this.hopelessInARow = 0;
+      this.hopelessInARow = this.retriedInVain = 0;
       this.job.report(`${label}: ${outcome}`);
       return outcome;
     } catch (error) {
       this.hopelessInARow = isOfKind(error, HOPELESS)
         ? this.hopelessInARow + 1
         : 0;
+      if (isOfKind(error, WORTH_RETRYING)) this.retriedInVain += 1;
       // Bus contracts end, and their bundles go with them.
       const outcome = isOfKind(error, ['missing']) ? 'not published' : 'failed';
       const cause = messageOf(error).replaceAll(file, path.basename(file));
@@ -157,7 +161,9 @@ class SyncRun {
     file: string,
     label: string
   ): Promise<string | null> {
-    const pauses = [...(this.plan.retryPausesMs ?? RETRY_PAUSES_MS)];
+    const { retryPausesMs = RETRY_PAUSES_MS } = this.plan;
+    const isOutage = this.retriedInVain >= MOST_RETRIED_IN_VAIN;
+    const pauses = isOutage ? [] : [...retryPausesMs];
     for (;;) {
       const progress = this.job.startProgress(label);
       try {

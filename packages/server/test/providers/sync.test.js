@@ -134,6 +134,16 @@ test('a 503 is tried again, and a 404 is no failure', async () => {
   );
 });
 
+test('in an outage each source is tried only once, until one succeeds', async () => {
+  const paths = SYNC_SOURCES.slice(0, 5).map(({ path }) => path);
+  const { sync } = await open({
+    ...Object.fromEntries(paths.map(path => [path, { status: 503 }])),
+    [paths[3]]: bundle('LR', 'Monday'),
+  });
+  expect(await sync()).toMatch(/1 imported.* 4 failed/);
+  expect(paths.map(path => fake.callsTo(path).length)).toEqual([2, 2, 1, 1, 2]);
+});
+
 test('a refused key ends the run early, and is never printed', async () => {
   const refusals = SYNC_SOURCES.map(({ path }) => [
     path,
