@@ -122,6 +122,18 @@ test('counts and garages share a list, which outlives a provider failure', async
   expect(carParkStatus(data[0], api.clock.now()).labels).toEqual(['Not live']);
 });
 
+test("a garage's address reads as it would on an envelope", async () => {
+  const file = path.join(scratchDir(), 'garages.csv');
+  writeFileSync(
+    file,
+    `${HEADER},Street_Number_GPS,Street_Name_GPS,Suburb_GPS\n${GARAGE},12.0,Wattle  St,Ultimo`
+  );
+  const { api } = await open();
+  await importCarParks(file, testJob(api));
+  const [garage] = (await api.get('/parking')).body.data;
+  expect(garage.address).toBe('12 Wattle St, Ultimo');
+});
+
 test('with no key, garages give capacity, height and the survey date', async () => {
   const { api } = await open();
   expect((await api.get('/parking').expect(503)).body.error.message).toContain(

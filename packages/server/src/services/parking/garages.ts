@@ -83,13 +83,19 @@ function nameOf(row: Row): string {
   return building.includes(owner) ? building : `${building} (${owner})`;
 }
 
+function addressOf(row: Row): string {
+  // Data tools write a column of whole numbers as 12.0.
+  const number = row.text('number').replace(/\.0+$/, '');
+  const street = `${number} ${row.text('street')}`.replace(/\s+/g, ' ').trim();
+  return [street, row.text('suburb')].filter(Boolean).join(', ');
+}
+
 function garageOf(row: Row): CarPark {
-  const street = `${row.text('number')} ${row.text('street')}`.trim();
   return {
     id: row.text('id'),
     kind: 'garage',
     name: nameOf(row),
-    address: [street, row.text('suburb')].filter(Boolean).join(', '),
+    address: addressOf(row),
     ...row.point('lat', 'lon'),
     totalSpots: baysOf(row),
     freeSpots: null,
@@ -106,7 +112,6 @@ export async function readGarages(file: string): Promise<CarPark[]> {
     {
       columns: COLUMNS,
       required: ['id', 'building', 'bays', 'lat', 'lon', 'surveyed'],
-      // As TfNSW publishes it.
       maxMegabytes: 5,
     },
     garageOf
