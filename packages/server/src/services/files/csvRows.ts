@@ -1,4 +1,5 @@
 // Splits streamed CSV text into the filled rows below its header.
+import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { findHeader, type TableColumns, type TableHeader } from './tableHeader';
 import { TableRow, UNDECODED } from './tableRow';
@@ -22,30 +23,42 @@ const MAX_ROW_LENGTH = 256 * 1024;
 
 export const isFilled = (cell: string): boolean => cell.trim() !== '';
 
-/** The result hands on each whole row, and returns the unfinished last one. */
-function rowParser<Column extends string>(
+/** Ends every line with \n, and makes the first piece long enough to hold the header. */
+async function* evenedOut(
+  chunks: AsyncIterable<string>
+): AsyncGenerator<string, undefined> {
+  let pending = '';
+  let leastLength = MAX_ROW_LENGTH;
+  let endedInReturn = false;
+  for await (const text of chunks) {
+    const from = endedInReturn && text.startsWith('\n') ? 1 : 0;
+    endedInReturn = text.endsWith('\r');
+    pending += text.slice(from).replace(/\r\n?/g, '\n');
+    if (pending.length < leastLength) continue;
+    yield pending;
+    [pending, leastLength] = ['', 1];
+  }
+  if (pending !== '') yield pending;
+}
+
+function parseRows<Column extends string>(
   { file, isLossy }: CsvText,
+  stream: Readable,
   header: TableHeader<Column>,
   onCells: OnCells<Column>
-): (text: string, moreFollows: boolean) => string {
-  const parser = new Papa.Parser({
-    delimiter: header.delimiter,
-    newline: '\n',
-    // Despite its name, that mode takes twice as long.
-    fastMode: false,
-  });
+): Promise<unknown> {
   let rowNumber = 0;
-  return (text, moreFollows) => {
-    const { data, errors, meta } = parser.parse(
-      text,
-      0,
-      moreFollows
-    ) as Papa.ParseResult<string[]>;
+  let lengthRead = 0;
+  let isSuspect = false;
+  stream.on('data', (text: string) => {
+    lengthRead += text.length;
+    isSuspect ||= isLossy && text.includes(UNDECODED);
+  });
+  const chunk = ({ data, errors, meta }: Papa.ParseResult<string[]>): void => {
     const firstRow = rowNumber + 1;
     const misquoted = errors
       .map(({ row = 0 }) => firstRow + row)
       .find(number => number > header.rowNumber);
-    const isSuspect = isLossy && text.includes(UNDECODED);
     for (const cells of data) {
       if (++rowNumber <= header.rowNumber) continue;
       const row = new TableRow(file, header, rowNumber, cells, isSuspect);
@@ -53,13 +66,22 @@ function rowParser<Column extends string>(
         throw row.error('a quote is misplaced or never closed');
       if (cells.some(isFilled)) onCells(row, cells, header);
     }
-    const rest = text.slice(meta.cursor);
-    if (rest.length > MAX_ROW_LENGTH)
+    if (lengthRead - meta.cursor > MAX_ROW_LENGTH)
       throw new TableRow(file, header, rowNumber + 1, [], false).error(
         'the row is too long; is a closing quote missing?'
       );
-    return rest;
   };
+  return new Promise((complete, error) =>
+    Papa.parse<string[]>(stream, {
+      delimiter: header.delimiter,
+      newline: '\n',
+      // Despite its name, that mode takes twice as long.
+      fastMode: false,
+      chunk,
+      complete,
+      error,
+    })
+  );
 }
 
 export async function readCsvRows<Column extends string>(
@@ -67,19 +89,14 @@ export async function readCsvRows<Column extends string>(
   columns: TableColumns<Column>,
   onCells: OnCells<Column>
 ): Promise<void> {
-  let pending = '';
-  let endedInReturn = false;
-  let consume: ReturnType<typeof rowParser> | undefined;
-  const start = (): ReturnType<typeof rowParser> =>
-    rowParser(csv, findHeader(csv.file, pending, columns), onCells);
-
-  for await (const text of csv.chunks) {
-    const from = endedInReturn && text.startsWith('\n') ? 1 : 0;
-    endedInReturn = text.endsWith('\r');
-    pending += text.slice(from).replace(/\r\n?/g, '\n');
-    if (!consume && pending.length < MAX_ROW_LENGTH) continue;
-    consume ??= start();
-    pending = consume(pending, true);
+  const pieces = evenedOut(csv.chunks);
+  const { value: opening = '' } = await pieces.next();
+  const stream = Readable.from(pieces);
+  try {
+    const header = findHeader(csv.file, opening, columns);
+    stream.unshift(opening);
+    await parseRows(csv, stream, header, onCells);
+  } finally {
+    stream.destroy();
   }
-  (consume ?? start())(pending, false);
 }
