@@ -87,6 +87,7 @@ export function ZoneDetail({
             variant="title"
             role="heading"
             accessibilityLiveRegion="polite"
+            maxFontSizeMultiplier={1.3}
             style={styles.headline}
           >
             {unbroken(headline)}
