@@ -9,7 +9,13 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { modeBits, type StopIndex } from './layout';
 import type { StopIndexData } from './stopIndex';
-import { fitsOf, respacingsOf, typedWords, type WordFits } from './stopWords';
+import {
+  fitsOf,
+  respacingsOf,
+  slipsAllowedIn,
+  typedWords,
+  type WordFits,
+} from './stopWords';
 import type { Timetable } from './timetable';
 
 const MAX_MATCHES = 20;
@@ -85,7 +91,9 @@ export class StopFinder {
     this.score(typed, false, 0, matches);
     for (const reading of respacingsOf(this.index.words, typed))
       this.score(reading, false, WEIGHT.respaced, matches);
-    if (matches.best.length < MAX_MATCHES) this.score(typed, true, 0, matches);
+    const maySlip = typed.some(word => slipsAllowedIn(word) > 0);
+    if (maySlip && matches.best.length < MAX_MATCHES)
+      this.score(typed, true, 0, matches);
   }
 
   private offer(
@@ -123,10 +131,10 @@ export class StopFinder {
     const { start, items } = this.index.entriesByWord;
     const fits = typed.map(word => this.fitsOf(word, forgiving));
     const reachOf = (fit: WordFits): number =>
-      [...fit.keys()].reduce((sum, w) => sum + start[w + 1] - start[w], 0);
+      fit.words.reduce((sum, w) => sum + start[w + 1] - start[w], 0);
     const reaches = fits.map(reachOf);
     const rarest = fits[reaches.indexOf(Math.min(...reaches))];
-    for (const word of rarest.keys()) {
+    for (const word of rarest.words) {
       for (let at = start[word]; at < start[word + 1]; at++) {
         const score = this.nameScore(items[at], fits);
         if (score > -Infinity) this.offer(items[at], score + bonus, matches);
@@ -148,7 +156,7 @@ export class StopFinder {
       let bestAt = 0;
       for (let at = 0; at < length; at++) {
         if (taken & (1 << at)) continue;
-        const fit = fits[i].get(items[start[entry] + at]) ?? 0;
+        const fit = fits[i].byWord[items[start[entry] + at]];
         if (fit <= bestFit) continue;
         bestFit = fit;
         bestAt = at;

@@ -1,8 +1,12 @@
 // Matches typed words to the words of stop names, forgiving slips and spacing.
 import { synonymsOf, wordsOf } from '../places/words';
 
-/** How well a typed word fits a name's word; a perfect fit is 1. */
-export type WordFits = Map<number, number>;
+/** The words of names that one typed word fits. */
+export interface WordFits {
+  words: number[];
+  /** For every word, how well: from 0 for not at all to 1 for perfectly. */
+  byWord: Float64Array;
+}
 
 const MAX_TYPED_WORDS = 10;
 const MAX_WORD_LENGTH = 40;
@@ -69,26 +73,32 @@ function wordsWithin(words: string[], typed: string, slips: number): number[] {
   return found;
 }
 
-/** With `forgiving`, a word of four letters may have a slip; of eight, two. */
+/** A word of four letters may have a slip; of eight, two. */
+export function slipsAllowedIn(typed: string): number {
+  return /\d/.test(typed) ? 0 : Math.min(2, typed.length >> 2);
+}
+
 export function fitsOf(
   words: string[],
   typed: string,
   forgiving: boolean
 ): WordFits {
-  const fits: WordFits = new Map();
-  const allowed =
-    forgiving && !/\d/.test(typed) ? Math.min(2, typed.length >> 2) : 0;
-  for (let slips = allowed; slips > 0; slips--) {
+  const fits: WordFits = { words: [], byWord: new Float64Array(words.length) };
+  const note = (word: number, fit: number): void => {
+    if (fits.byWord[word] === 0) fits.words.push(word);
+    fits.byWord[word] = fit;
+  };
+  for (let slips = forgiving ? slipsAllowedIn(typed) : 0; slips > 0; slips--) {
     for (const i of wordsWithin(words, typed, slips)) {
       const isWhole = words[i].length <= typed.length + slips;
-      fits.set(i, (isWhole ? 1 : PREFIX_FIT) - slips * FIT_LOST_PER_SLIP);
+      note(i, (isWhole ? 1 : PREFIX_FIT) - slips * FIT_LOST_PER_SLIP);
     }
   }
   for (let i = firstFrom(words, typed); words[i]?.startsWith(typed); i++) {
-    fits.set(i, words[i] === typed ? 1 : PREFIX_FIT);
+    note(i, words[i] === typed ? 1 : PREFIX_FIT);
   }
   for (const form of synonymsOf(typed)) {
-    if (isWord(words, form)) fits.set(firstFrom(words, form), 1);
+    if (isWord(words, form)) note(firstFrom(words, form), 1);
   }
   return fits;
 }
