@@ -77,6 +77,15 @@ test.each([
   expect(sketches(N, S, '07:55', far)).toEqual([]);
 });
 
+test('walks along the shore at Sans Souci', async () => {
+  const { sketches } = await wednesday({ trips: { t: 'A 08:00, B 08:10' } });
+  const [park, corner] = [
+    [-34.0036, 151.1347],
+    [-34.0021, 151.1348],
+  ];
+  expect(sketches(park, corner, '08:00')).toEqual(['08:00-08:03 walk']);
+});
+
 test('limits each walk, and never joins two', async () => {
   const { sketches } = await wednesday({
     stops: { B: north(0), C: north(500), D: north(1000) },

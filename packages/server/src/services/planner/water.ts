@@ -1,5 +1,5 @@
 // Coarse lines down the middle of the harbour, its bays and the wide rivers,
-// which no estimated walk may cross. They were drawn by hand for this project.
+// which no estimated walk may cross. A model drew them for this project.
 import type { LatLon, Point } from '@sydney-transit/shared';
 import waterways from '../../../assets/waterways.json';
 
