@@ -205,6 +205,17 @@ test('names the nearest stop, and a timetable that has ended', async () => {
   );
 });
 
+test("counts a timetable's days in its own time zone", async () => {
+  const { plan } = await wednesday({
+    timeZone: 'America/Los_Angeles',
+    trips: { t: 'A 09:00, B 09:30' },
+  });
+  const noticeAt = time => plan('A', 'B', `2027-01-${time}-08:00`).notices[0];
+  expect(noticeAt('12T23:00')).toContain('starts on 13 Jan 2027');
+  expect(noticeAt('13T08:00')).toBeUndefined();
+  expect(noticeAt('14T00:00')).toContain('ends on 13 Jan 2027');
+});
+
 test('cuts the shape at the stops used, and lists the calls between', async () => {
   const corners = [north(0), north(4000), [-33.85, 150.99], north(8000)];
   const rows = corners.map((corner, i) => `s,${corner},${i}`);

@@ -60,24 +60,28 @@ export function coverageNotices(
   timetable: Timetable,
   { time, modes }: PlanRequest
 ): string[] {
-  const { day } = toWallTime(time);
+  // A network's days are those of its own time zone.
+  const hasStarted = (network: Network): boolean =>
+    time >= timetable.dayStart(network, network.firstDay);
+  const hasEnded = (network: Network): boolean =>
+    time >= timetable.dayStart(network, network.lastDay + 1);
   const missing = timetable.networks.filter(
-    ({ firstDay, lastDay }, network) =>
-      (day < firstDay || day > lastDay) &&
+    (network, i) =>
+      (!hasStarted(network) || hasEnded(network)) &&
       timetable.routes.some(
-        route => route.network === network && modes.includes(route.mode)
+        route => route.network === i && modes.includes(route.mode)
       )
   );
   if (missing.length > MAX_NAMED) {
     return [
-      `${missing.length} timetables do not cover ${formatDate(day)}, so some services are missing.`,
+      `${missing.length} timetables do not cover ${formatDate(toWallTime(time).day)}, so some services are missing.`,
     ];
   }
-  return missing.map(({ name, firstDay, lastDay }) => {
-    const limit =
-      day > lastDay
-        ? `ends on ${formatDate(lastDay)}`
-        : `starts on ${formatDate(firstDay)}`;
+  return missing.map(network => {
+    const { name, firstDay, lastDay } = network;
+    const limit = hasEnded(network)
+      ? `ends on ${formatDate(lastDay)}`
+      : `starts on ${formatDate(firstDay)}`;
     return `The ${name} timetable ${limit}, so its services are missing.`;
   });
 }
