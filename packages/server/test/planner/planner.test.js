@@ -135,6 +135,27 @@ test.each([
   }
 });
 
+test('leaves out a journey that is beaten in the minutes shown', async () => {
+  const { sketches } = await wednesday({
+    trips: {
+      first: 'A 08:00, B 08:20',
+      quick: 'A 08:10:00, B 08:30',
+      slow: 'A 08:10:30, B 08:40',
+      early: 'A 08:25, B 08:50:00',
+      late: 'A 08:30, B 08:50:30',
+      last: 'A 08:40, B 09:00',
+    },
+  });
+  const expected = [
+    '08:00-08:20',
+    '08:10-08:30',
+    '08:30-08:50',
+    '08:40-09:00',
+  ].map(times => `${times} A>B`);
+  expect(sketches('A', 'B', '07:55')).toEqual(expected);
+  expect(sketches('A', 'B', '09:00', arriveBy)).toEqual(expected.reverse());
+});
+
 test('takes the first service between two changes', async () => {
   const { plan } = await wednesday({
     trips: {
@@ -148,15 +169,15 @@ test('takes the first service between two changes', async () => {
   expect(legs[1].plannedDep).toBe('2027-01-12T21:15:00.000Z');
 });
 
-test('offers a plain walk, and only the rides that are quicker', async () => {
+test('offers an unbeaten walk, and only the rides that are quicker', async () => {
   const { sketches } = await wednesday({
     stops: { A: north(0), B: north(600) },
     trips: { quick: 'A 08:05, B 08:07', slow: 'A 08:20, B 08:35' },
   });
-  expect(sketches('A', 'B', '08:00')).toEqual([
-    '08:00-08:10 walk',
-    '08:05-08:07 A>B',
-  ]);
+  const quick = '08:05-08:07 A>B';
+  expect(sketches('A', 'B', '07:56')).toEqual(['07:56-08:06 walk', quick]);
+  expect(sketches('A', 'B', '07:57')).toEqual([quick]);
+  expect(sketches('A', 'B', '08:15', arriveBy)).toEqual([quick]);
   expect(sketches('A', 'B', '08:00', arriveBy)).toEqual(['07:50-08:00 walk']);
 });
 

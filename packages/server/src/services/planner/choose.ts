@@ -1,5 +1,5 @@
 // Picks, from the journeys that the search finds, those worth offering.
-import { MAX_JOURNEYS } from '@sydney-transit/shared';
+import { MAX_JOURNEYS, type Journey } from '@sydney-transit/shared';
 import type { Itinerary } from './tidy';
 
 /** A change is as unwelcome as this many more seconds of travel. */
@@ -12,10 +12,13 @@ const MAX_CONSIDERED = 4 * MAX_JOURNEYS;
 const durationOf = ({ departure, arrival }: Itinerary): number =>
   arrival - departure;
 
-function beats(a: Itinerary, b: Itinerary): boolean {
+const toTheSecond = (time: number): number => time;
+const asShown = (time: number): number => Math.floor(time / 60);
+
+function beats(a: Itinerary, b: Itinerary, read = asShown): boolean {
   return (
-    a.departure >= b.departure &&
-    a.arrival <= b.arrival &&
+    read(a.departure) >= read(b.departure) &&
+    read(a.arrival) <= read(b.arrival) &&
     a.rides.length <= b.rides.length
   );
 }
@@ -30,14 +33,13 @@ function outclasses(a: Itinerary, b: Itinerary): boolean {
 }
 
 /**
- * `candidates` come best first, and the first is kept unless it is beaten
- * outright. A ride that is no quicker than walking the whole way is left out.
+ * `candidates` come best first, and the first is kept unless it is beaten to
+ * the second. A ride that is no quicker than walking the whole way is left out.
  */
 export function chooseItineraries(
   candidates: Iterable<Itinerary>,
   walkSeconds: number | undefined
 ): Itinerary[] {
-  const wanted = MAX_JOURNEYS - (walkSeconds === undefined ? 0 : 1);
   let chosen: Itinerary[] = [];
   let considered = 0;
   for (const next of candidates) {
@@ -45,12 +47,26 @@ export function chooseItineraries(
       durationOf(next) < (walkSeconds ?? Infinity) &&
       !chosen.some(kept => beats(kept, next) || outclasses(kept, next));
     if (isWorthwhile) {
-      chosen = chosen.filter(
-        (kept, i) => !beats(next, kept) && (i === 0 || !outclasses(next, kept))
+      chosen = chosen.filter((kept, i) =>
+        i === 0
+          ? !beats(next, kept, toTheSecond)
+          : !beats(next, kept) && !outclasses(next, kept)
       );
       chosen.push(next);
     }
-    if (chosen.length === wanted || ++considered === MAX_CONSIDERED) break;
+    if (chosen.length === MAX_JOURNEYS || ++considered === MAX_CONSIDERED)
+      break;
   }
   return chosen;
+}
+
+/** The plain walk comes first, unless a direct ride starts and ends within it. */
+export function withWalk(walk: Journey, journeys: Journey[]): Journey[] {
+  const isBeaten = journeys.some(
+    ({ departAt, arriveAt, changes }) =>
+      changes === 0 &&
+      Date.parse(departAt) >= Date.parse(walk.departAt) &&
+      Date.parse(arriveAt) <= Date.parse(walk.arriveAt)
+  );
+  return isBeaten ? journeys : [walk, ...journeys];
 }

@@ -13,7 +13,7 @@ import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import { Sheets } from './sheets';
 import { findChanges, type Changes } from './changes';
-import { chooseItineraries } from './choose';
+import { chooseItineraries, withWalk } from './choose';
 import { describeItinerary, describeWalk } from './describe';
 import { endWalksOf, findEnd, type End } from './ends';
 import { Nodes } from './nodes';
@@ -106,10 +106,11 @@ export class Planner {
     const modes = modeBits(request.modes);
     const hoped = find(modes | DISRUPTED);
     const lost = hoped.filter(isJourneyCancelled).slice(0, MAX_CANCELLED);
-    const usable = lost.length > 0 ? find(modes) : hoped;
+    let usable = lost.length > 0 ? find(modes) : hoped;
     if (plainWalk && seconds) {
       const early = request.timeMode === 'arrive' ? seconds * SECOND : 0;
-      usable.unshift(describeWalk(places, plainWalk, request.time - early));
+      const walk = describeWalk(places, plainWalk, request.time - early);
+      usable = withWalk(walk, usable);
     }
     return [...usable.slice(0, MAX_JOURNEYS - lost.length), ...lost];
   }
