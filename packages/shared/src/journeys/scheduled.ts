@@ -1,7 +1,7 @@
 // A journey as it is shown once its live times can no longer be vouched for.
 import { withoutEstimate } from '../live/delay';
 import type { Journey } from '../model/transit';
-import { MINUTE } from '../time/sydney';
+import { journeyMinutes } from './duration';
 
 export function journeyAsScheduled(journey: Journey): Journey {
   const legs = journey.legs.map(leg => ({
@@ -12,8 +12,9 @@ export function journeyAsScheduled(journey: Journey): Journey {
   }));
   const departAt = legs[0].plannedDep;
   const arriveAt = legs[legs.length - 1].plannedArr;
-  const durationMin = Math.round(
-    (Date.parse(arriveAt) - Date.parse(departAt)) / MINUTE
+  const durationMin = journeyMinutes(
+    Date.parse(departAt),
+    Date.parse(arriveAt)
   );
   return { ...journey, departAt, arriveAt, durationMin, legs };
 }

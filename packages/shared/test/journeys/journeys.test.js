@@ -1,6 +1,11 @@
 // The order, badge and time window of trip results.
 import { expect, test } from 'vitest';
-import { journeyBadge, orderJourneys, planTimeProblem } from '../../src';
+import {
+  journeyAsScheduled,
+  journeyBadge,
+  orderJourneys,
+  planTimeProblem,
+} from '../../src';
 
 const at = clock => `2027-01-13T${clock}+11:00`;
 
@@ -60,4 +65,13 @@ test.each([
 ])('at 09:00:30, a plan for %s is allowed: %s', (time, isAllowed) => {
   const problem = planTimeProblem(Date.parse(time), Date.parse(at('09:00:30')));
   expect(problem === null).toBe(isAllowed);
+});
+
+test('a journey at its planned times lasts as long as they read', () => {
+  const leg = { ...ride('08:05:00'), plannedDep: at('08:00:50'), stops: [] };
+  expect(journeyAsScheduled({ legs: [leg] })).toMatchObject({
+    departAt: at('08:00:50'),
+    arriveAt: at('08:30:00'),
+    durationMin: 30,
+  });
 });

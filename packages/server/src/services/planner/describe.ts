@@ -2,9 +2,8 @@
 import { createHash } from 'node:crypto';
 import polyline from '@mapbox/polyline';
 import {
-  MINUTE,
   SECOND,
-  floorToMinute,
+  journeyMinutes,
   toIso,
   type IsoTime,
   type Journey,
@@ -137,7 +136,7 @@ function journeyOf(legs: Leg[], departure: number, arrival: number): Journey {
     id: createHash('sha256').update(identity).digest('base64url').slice(0, 16),
     departAt: toIso(departure),
     arriveAt: toIso(arrival),
-    durationMin: (floorToMinute(arrival) - floorToMinute(departure)) / MINUTE,
+    durationMin: journeyMinutes(departure, arrival),
     changes: Math.max(0, boardings.length - 1),
     walkMetres: legs.reduce((sum, leg) => sum + leg.walkMetres, 0),
     legs,
