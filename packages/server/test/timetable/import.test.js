@@ -256,6 +256,23 @@ test('skips and names one bad trip among many', async () => {
   );
 });
 
+test.each([
+  [
+    'stops.txt',
+    ',0,,',
+    ',0,Gone,',
+    'parent_station "Gone" is not a station in the file; row kept',
+  ],
+  ['calendar.txt', 'daily,1,', 'daily,,', 'monday is blank; taken as 0'],
+])('names a gap in %s that it forgives', async (name, from, to, warning) => {
+  const feed = edited(name, from, to);
+  const job = testJob({ dataDir: scratchDir() });
+  expect(await importGtfs(feed, 'test', job)).toMatchObject({
+    trips: 2,
+    warnings: [`${feed}: ${name}, row 2: ${warning}`],
+  });
+});
+
 test('a refusal keeps the last good feed, and a good one replaces it', async () => {
   const name = 'buses/../GSBC001';
   const dataDir = await importFeeds({ [name]: { trips } });

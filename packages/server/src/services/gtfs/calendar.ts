@@ -86,6 +86,8 @@ export async function readServices(feed: FeedReader): Promise<FeedServices> {
         );
       const service = serviceWith(id);
       WEEKDAYS.forEach((weekday, bit) => {
+        if (row.text(weekday) === '')
+          feed.warn(row.error(`${weekday} is blank`), 'taken as 0');
         const flag = wholeNumberIn(row, weekday, 0);
         if (flag > 1) throw badCell(row, weekday, 'is not 0 or 1');
         service.weekdays |= flag << bit;

@@ -1,6 +1,6 @@
 // stops.txt: stations and the places where vehicles stop.
 import type { Point } from '@sydney-transit/shared';
-import { badCell, idIn, pointIn, wholeNumberIn } from './cells';
+import { badCell, idIn, pointIn, quoted, wholeNumberIn } from './cells';
 import type { FeedReader } from './feedReader';
 import { isWrapperStation } from './tfnsw';
 
@@ -31,6 +31,8 @@ function platformOf(code: string, name: string): string {
 export async function readStops(feed: FeedReader): Promise<FeedStops> {
   const stops = new Map<string, FeedStop>();
   const wrappers: string[] = [];
+  /** A row that names each parent. */
+  const parentRows = new Map<string, number>();
   await feed.read(
     'stops.txt',
     {
@@ -45,6 +47,7 @@ export async function readStops(feed: FeedReader): Promise<FeedStops> {
       const name = row.text('stop_name') || id;
       const parentId = row.text('parent_station');
       if (isWrapperStation(parentId, id)) wrappers.push(parentId);
+      else if (parentId !== '') parentRows.set(parentId, row.rowNumber);
       stops.set(id, {
         id,
         name,
@@ -54,6 +57,11 @@ export async function readStops(feed: FeedReader): Promise<FeedStops> {
       });
     }
   );
+  for (const [id, rowNumber] of parentRows) {
+    if (stops.has(id)) continue;
+    const cause = `parent_station ${quoted(id)} is not a station in the file`;
+    feed.warn(feed.error('stops.txt', cause, rowNumber), 'row kept');
+  }
   for (const id of wrappers) stops.delete(id);
   const list = [...stops.values()];
   for (const stop of list) if (!stops.has(stop.parentId)) stop.parentId = '';
