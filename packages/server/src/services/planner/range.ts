@@ -14,6 +14,8 @@ import type { View } from './view';
 export const PATIENCE = 40 * 60;
 /** How many seconds of arrivals are listed at once. */
 const BATCH = 15 * 60;
+/** This many seconds of arrivals with no journey are taken as a lull. */
+const LULL = 2 * 60 * 60;
 
 interface RangeQuery {
   /** In the query's direction, and against it. */
@@ -50,6 +52,7 @@ export class RangeSearch {
     let scoutedFrom = query.earliest;
     let from = this.scoutFrom(query, scoutedFrom);
     let floor = query.earliest;
+    let idleSince = from;
     while (from < NEVER && floor <= query.latest) {
       for (const [arrival, walks] of this.arrivalsFrom(query, from)) {
         floor = floorAt(found, arrival, floor);
@@ -57,16 +60,18 @@ export class RangeSearch {
         for (const { time, rides } of tracer.run(0 - arrival, walks)) {
           const journey = { departure: 0 - time, arrival, rides };
           found.push(journey);
+          idleSince = arrival;
           if (journey.departure <= query.latest) yield journey;
         }
       }
       from += BATCH;
       floor = floorAt(found, from, floor);
       // Scouting again from the floor skips a lull, and prunes harder.
-      const isIdle = found.every(({ departure }) => departure < floor);
+      const isIdle = from > idleSince + LULL;
       if (isIdle || tracer.effort > 2 * scout.effort) {
         if (floor > scoutedFrom) {
           from = Math.max(from, this.scoutFrom(query, (scoutedFrom = floor)));
+          idleSince = from;
           tracer.effort = 0;
         } else if (isIdle && from > query.latest + DAY / SECOND) return;
       }

@@ -1,9 +1,9 @@
 // RAPTOR (Delling, Pajor and Werneck, 2012): each round adds one ride. Labels
 // outlast a run, so running it again for an earlier departure is range RAPTOR.
 import { NONE } from '../timetable/packed';
-import { Boardings } from './boardings';
 import { CHANGE } from './changes';
-import { Labels, MAX_RIDES, Marks, NEVER } from './labels';
+import { Labels, MAX_RIDES, NEVER } from './labels';
+import { Marks } from './marks';
 import { Ridden } from './ridden';
 import { laneOf, type Ride } from './sheet';
 import { Trail } from './trail';
@@ -38,14 +38,12 @@ export class Raptor {
   private view!: View;
   private round = 0;
   private readonly trail = new Trail();
-  private readonly readyNodes: Marks;
-  private readonly alightedNodes: Marks;
   /** For each marked node, the step of the trail that reached it. */
   private readonly readyStep: Int32Array;
   private readonly alightedStep: Int32Array;
-  private readonly walkToTarget: Int32Array;
-  private targetStep = NONE;
-  private boardings = new Boardings(0, 0);
+  private target: EndWalk[] = [];
+  /** The calls at which this round may board. */
+  private boardings = new Marks(0);
   /** For each run, the best round and continuation in which it was joined. */
   private joined = new Uint8Array(0);
   private ridden = new Ridden(0);
@@ -63,13 +61,10 @@ export class Raptor {
     nodeCount: number,
     private readonly guide: Raptor | null
   ) {
-    this.ready = new Labels(nodeCount);
-    this.alighted = new Labels(nodeCount);
-    this.readyNodes = new Marks(nodeCount);
-    this.alightedNodes = new Marks(nodeCount);
+    this.ready = new Labels(nodeCount, guide !== null);
+    this.alighted = new Labels(nodeCount, guide !== null);
     this.readyStep = new Int32Array(nodeCount);
     this.alightedStep = new Int32Array(nodeCount);
-    this.walkToTarget = new Int32Array(nodeCount);
   }
 
   reset(view: View, target: EndWalk[]): void {
@@ -78,15 +73,16 @@ export class Raptor {
     this.ready.clear();
     this.alighted.clear();
     this.toBeat.fill(NEVER);
-    this.walkToTarget.fill(NEVER);
-    for (const { node, seconds } of target) this.walkToTarget[node] = seconds;
-    this.boardings = this.boardings.fittedTo(view.sheet);
+    this.target = target;
     if (this.joined.length < view.onward.length) {
       this.joined = new Uint8Array(view.onward.length);
     }
     this.joined.fill(0xff);
     const callCount = view.sheet.callNode.length;
-    if (this.ridden.size < callCount) this.ridden = new Ridden(callCount);
+    if (this.ridden.size < callCount) {
+      this.ridden = new Ridden(callCount);
+      this.boardings = new Marks(callCount);
+    }
     this.ridden.clear();
   }
 
@@ -100,49 +96,42 @@ export class Raptor {
   /** Sets out at `time`, and gives each arrival that beats those known. */
   run(time: number, walks: EndWalk[]): Arrival[] {
     const { ready, alighted } = this;
-    const { lanes } = this.boardings;
     const arrivals: Arrival[] = [];
     this.trail.clear();
     for (const { node, seconds } of walks) {
       if (time + seconds >= ready.rounds[0][node]) continue;
-      this.getReady(node, 0, time + seconds, NONE);
+      ready.rounds[0][node] = time + seconds;
+      ready.marks.add(node);
+      this.readyStep[node] = NONE;
     }
     for (let round = 0; round < MAX_RIDES; round++) {
       this.round = round;
-      this.targetStep = NONE;
-      this.markBoardings();
-      lanes.arrange();
-      for (let i = 0; i < lanes.count; i++) this.scanLane(lanes.items[i]);
-      lanes.clear();
-      this.readyNodes.clear();
-      ready.carryInto(round + 1);
-      alighted.carryInto(round + 1);
-      if (round + 1 < MAX_RIDES) this.makeChanges();
-      this.alightedNodes.clear();
-      if (this.targetStep === NONE) continue;
-      const rides = this.trail.ridesTo(this.view, this.targetStep);
-      arrivals.push({ time: this.toBeat[round], rides });
+      const readyCount = ready.endRound(round);
+      if (readyCount === 0) break;
+      this.markBoardings(readyCount);
+      this.rideFromBoardings();
+      const arrival = this.reachTarget();
+      if (arrival) arrivals.push(arrival);
+      const alightedCount = alighted.endRound(round);
+      if (round + 1 < MAX_RIDES) this.makeChanges(alightedCount);
     }
     return arrivals;
   }
 
-  private markBoardings(): void {
-    const { view, round, readyNodes, boardings, ridden } = this;
-    const { start, items } = view.sheet.nodeCalls;
-    const { callLane, callFlags } = view.sheet;
+  private markBoardings(nodeCount: number): void {
+    const { guide, round, boardings, ridden } = this;
+    const { start, items } = this.view.sheet.nodeCalls;
+    const nodes = this.ready.marks.items;
     const ready = this.ready.rounds[round];
-    readyNodes.arrange();
-    for (let i = 0; i < readyNodes.count; i++) {
-      const node = readyNodes.items[i];
+    for (let i = 0; i < nodeCount; i++) {
+      const node = nodes[i];
       const time = ready[node];
-      for (let at = start[node]; at < start[node + 1]; at++) {
+      if (guide && !this.isPromising(guide.alighted, node, time)) continue;
+      const end = start[node + 1];
+      for (let at = start[node]; at < end; at++) {
         const call = items[at];
         if (this.isDeadEnd(call, time)) continue;
-        if (ridden.isTooLate(call, round, time)) continue;
-        const lane = callLane[call];
-        if ((callFlags[call] & view.boardFlag) !== 0 && view.allows(lane)) {
-          boardings.add(lane, call, view.sign);
-        }
+        if (!ridden.isTooLate(call, round, time)) boardings.add(call);
       }
     }
   }
@@ -153,58 +142,83 @@ export class Raptor {
     return guide !== null && guide.ridden.arrivals[call] > 0 - time;
   }
 
-  private scanLane(lane: number): void {
-    const { view, guide, round, ridden, boardings } = this;
-    const { sheet, sign, alightFlag } = view;
+  private rideFromBoardings(): void {
+    const { boardings } = this;
+    const { sign } = this.view;
+    const count = boardings.list();
+    let passed = -sign * NEVER;
+    for (let i = 0; i < count; i++) {
+      const call = boardings.items[sign === 1 ? i : count - 1 - i];
+      if (Math.imul(call - passed, sign) <= 0) continue;
+      passed = this.rideFrom(call);
+      this.effort += 1 + Math.abs(passed - call);
+    }
+    boardings.clear();
+  }
+
+  /**
+   * Boards, and takes an earlier run wherever one can be caught, for as long as
+   * that beats what has been ridden. Returns the last call that it dealt with.
+   */
+  private rideFrom(call: number): number {
+    const { view, guide, round, ridden } = this;
+    const { sheet, sign, boardFlag, alightFlag } = view;
     const { laneCalls, laneRuns, callNode, callFlags } = sheet;
-    const isBoarding = boardings.calls;
+    const lane = sheet.callLane[call];
+    const lastCall = view.endOf(laneCalls, lane) - sign;
+    if (call === lastCall || !view.allows(lane)) return lastCall;
+    if ((callFlags[call] & boardFlag) === 0) return call;
+    const rival = ridden.runFrom(call, round);
+    let run = this.board(lane, call, rival);
+    if (run === rival) return call;
+
     const ready = this.ready.rounds[round];
     const alighted = this.alighted.rounds[round];
-    const firstCall = laneCalls[lane];
-    const lastCall = view.endOf(laneCalls, lane) - sign;
     const firstRun = view.firstOf(laneRuns, lane);
-    let run = NONE;
-    let waiting = boardings.counts[lane];
-    let call = boardings.entry[lane];
-    for (; call !== lastCall && (waiting > 0 || run !== NONE); call += sign) {
-      if (run === NONE && isBoarding[call] === 0) continue;
-      const position = call - firstCall;
-      const known = ridden.runFrom(call, round);
-      if (known !== NONE && Math.imul(run - known, sign) >= 0) run = NONE;
-      if (isBoarding[call] === 1) {
-        isBoarding[call] = 0;
-        waiting--;
-        const node = callNode[call];
-        const rival = run === NONE ? known : run;
-        const caught =
-          rival === NONE
-            ? view.firstRunFrom(lane, position, ready[node])
-            : view.backFrom(rival, firstRun, position, ready[node]);
-        if (caught !== rival) {
-          run = this.boardedRun = caught;
-          this.boardedPosition = position;
-          this.boardedStep = this.readyStep[node];
-        }
-      }
-      if (run === NONE) continue;
-      if (guide && this.isDeadEnd(call, view.departure(run, position))) {
-        run = NONE;
-        continue;
-      }
+    for (let position = call - laneCalls[lane]; ;) {
       const deadline =
         run === firstRun ? -NEVER : view.departure(run - sign, position);
-      ridden.note(call, round, run, deadline);
-      const next = call + sign;
-      const time = view.arrival(run, position + sign);
-      if (!guide) ridden.arrive(next, time);
-      const node = callNode[next];
-      if (time < alighted[node] && (callFlags[next] & alightFlag) !== 0) {
-        this.alight(node, time, run, position + sign);
+      if (
+        ready[callNode[call]] <= deadline &&
+        this.boardings.has(call) &&
+        (callFlags[call] & boardFlag) !== 0
+      ) {
+        run = this.board(lane, call, run);
+        continue;
       }
+      if (guide && this.isDeadEnd(call, view.departure(run, position)))
+        return call;
+      ridden.note(call, round, run, deadline);
+      call += sign;
+      position += sign;
+      const time = view.arrival(run, position);
+      if (!guide) ridden.arrive(call, time);
+      const node = callNode[call];
+      if (time < alighted[node] && (callFlags[call] & alightFlag) !== 0) {
+        this.alight(node, time, run, position);
+      }
+      if (call === lastCall) break;
+      const known = ridden.runFrom(call, round);
+      if (known !== NONE && Math.imul(run - known, sign) >= 0)
+        return call - sign;
     }
-    isBoarding[lastCall] = 0;
-    this.effort += Math.abs(call - boardings.entry[lane]);
-    if (run !== NONE && view.onward.length > 0) this.stayAboard(lane, run);
+    if (view.onward.length > 0) this.stayAboard(lane, run);
+    return lastCall;
+  }
+
+  /** Gets on the first run that can be caught before `rival`, or else on that. */
+  private board(lane: number, call: number, rival: number): number {
+    const { view } = this;
+    const { callNode, laneCalls, laneRuns } = view.sheet;
+    const node = callNode[call];
+    const time = this.ready.rounds[this.round][node];
+    const position = call - laneCalls[lane];
+    this.boardedPosition = position;
+    this.boardedStep = this.readyStep[node];
+    return (this.boardedRun =
+      rival === NONE
+        ? view.firstRunFrom(lane, position, time)
+        : view.backFrom(rival, view.firstOf(laneRuns, lane), position, time));
   }
 
   /** A later run of the lane may carry on where the first does not. */
@@ -251,67 +265,62 @@ export class Raptor {
   }
 
   /** Whether the target might be reached sooner than is known, from here. */
-  private isPromising(
-    guide: Labels,
-    node: number,
-    round: number,
-    time: number
-  ): boolean {
-    const lastRound = round + guide.firstRoundBy(node, 0 - time);
+  private isPromising(guide: Labels, node: number, time: number): boolean {
+    const lastRound = this.round + guide.firstRoundBy(node, 0 - time);
     return lastRound < MAX_RIDES && time < this.toBeat[lastRound];
   }
 
   private alight(node: number, time: number, run: number, at: number): void {
-    const { round, guide } = this;
-    this.alighted.improve(round, node, time);
-    if (guide && !this.isPromising(guide.ready, node, round, time)) return;
-    this.alightedNodes.add(node);
-    if (!guide) return;
-    const step = this.trail.add(
+    this.alighted.rounds[this.round][node] = time;
+    this.alighted.marks.add(node);
+    if (!this.guide) return;
+    this.alightedStep[node] = this.trail.add(
       this.boardedStep,
       this.boardedRun,
       this.boardedPosition,
       run,
       at
     );
-    this.alightedStep[node] = step;
-    const walk = this.walkToTarget[node];
-    if (walk === NEVER || time + walk >= this.toBeat[round]) return;
-    this.wantBefore(time + walk, round);
-    this.targetStep = step;
   }
 
-  private makeChanges(): void {
-    const { alightedNodes, round } = this;
+  private reachTarget(): Arrival | null {
+    const { round, toBeat, alighted } = this;
+    let step = NONE;
+    for (const { node, seconds } of this.target) {
+      if (!alighted.marks.has(node)) continue;
+      const time = alighted.rounds[round][node] + seconds;
+      if (time >= toBeat[round]) continue;
+      this.wantBefore(time, round);
+      step = this.alightedStep[node];
+    }
+    return step === NONE
+      ? null
+      : { time: toBeat[round], rides: this.trail.ridesTo(this.view, step) };
+  }
+
+  private makeChanges(nodeCount: number): void {
+    const { guide, round, readyStep } = this;
     const { maxWalk } = this.view;
     const { start, items } = this.view.changes;
+    const { marks } = this.ready;
+    const nodes = this.alighted.marks.items;
     const alighted = this.alighted.rounds[round];
     const ready = this.ready.rounds[round + 1];
-    alightedNodes.arrange();
-    for (let i = 0; i < alightedNodes.count; i++) {
-      const from = alightedNodes.items[i];
+    for (let i = 0; i < nodeCount; i++) {
+      const from = nodes[i];
       const alightedAt = alighted[from];
+      if (guide && !this.isPromising(guide.ready, from, alightedAt)) continue;
+      const step = this.alightedStep[from];
       const end = start[from + 1];
       for (let at = start[from]; at < end; at += CHANGE.size) {
         const node = items[at + CHANGE.node];
         const time = alightedAt + items[at + CHANGE.seconds];
         if (time < ready[node] && items[at + CHANGE.metres] <= maxWalk) {
-          this.getReady(node, round + 1, time, this.alightedStep[from]);
+          ready[node] = time;
+          readyStep[node] = step;
+          marks.add(node);
         }
       }
     }
-  }
-
-  private getReady(
-    node: number,
-    round: number,
-    time: number,
-    step: number
-  ): void {
-    const { guide } = this;
-    this.ready.improve(round, node, time);
-    if (guide && !this.isPromising(guide.alighted, node, round, time)) return;
-    this.readyNodes.add(node);
-    this.readyStep[node] = step;
   }
 }
