@@ -14,8 +14,6 @@ import type { Timetable } from '../services/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 
 const CHECK_INTERVAL = SECOND;
-const FIX =
-  'No timetable is loaded. Set TFNSW_API_KEY and run `sync`, or run `import gtfs FILE --network NAME`.';
 
 export interface TimetableFeature extends Feature {
   /** Hold the result for a whole request: indexes fit only their timetable. */
@@ -40,12 +38,17 @@ export async function openTimetable({
   dataDir,
   clock,
   log,
+  settings,
 }: ServerContext): Promise<TimetableFeature> {
   const store = new TimetableStore(dataDir, log);
   await store.refresh();
   const timer = setInterval(() => void store.refresh(), CHECK_INTERVAL).unref();
+  const bySync = settings.TFNSW_API_KEY
+    ? 'Run `sync` or wait for one under way'
+    : 'Set TFNSW_API_KEY and run `sync`';
+  const fix = `No timetable is loaded. ${bySync}, or run \`import gtfs FILE --network NAME\`.`;
   const missingSetup = (): string[] =>
-    store.edition || store.problems.length > 0 ? store.problems : [FIX];
+    store.edition || store.problems.length > 0 ? store.problems : [fix];
   const edition = (): Edition => {
     if (!store.edition) throw notConfigured(missingSetup()[0]);
     return store.edition;

@@ -84,3 +84,12 @@ test.each([
   expect(tripIdsOf(feature.required())).toEqual(['kept']);
   expect(feature.missingSetup()).toEqual([expect.stringContaining(reason)]);
 });
+
+test('does not ask for a key that is already set', async () => {
+  const env = { TFNSW_API_KEY: 'key' };
+  const feature = await openTimetable(testContext({ env }));
+  await feature.close();
+  expect(feature.missingSetup()).toEqual([
+    'No timetable is loaded. Run `sync` or wait for one under way, or run `import gtfs FILE --network NAME`.',
+  ]);
+});
