@@ -5,7 +5,10 @@ import type { Result } from './ranking';
 import { FIT, WordClaims } from './wordClaims';
 import { nameKey, wordsOf } from './words';
 
-export type Find = (query: Query) => Result[];
+export interface Find {
+  places(query: Query): Result[];
+  streets(terms: Term[]): Result[];
+}
 
 /** A part of the query ranks below a typo in the whole. */
 const PART_POINTS = -30;
@@ -36,11 +39,7 @@ function asPart({ place, score }: Result, missing: string): Result {
 
 function streetsOfCorner(sides: Term[][], find: Find): Result[] {
   const streets = sides.map(terms =>
-    bestOf(
-      find({ terms, address: null, corner: null }).filter(
-        ({ place, unmatched }) => place.kind === 'street' && !unmatched
-      )
-    )
+    bestOf(find.streets(terms).filter(({ unmatched }) => !unmatched))
   );
   return streets.every(street => street !== undefined)
     ? streets.map(street => asPart(street, 'Corner'))
@@ -50,10 +49,12 @@ function streetsOfCorner(sides: Term[][], find: Find): Result[] {
 /** Shops are not in the data, but the street in "Woolworths George St" is. */
 function streetsOfBusiness(text: string, find: Find): Result[] {
   for (const { business, rest } of businessReadings(text)) {
-    const results = find(readQuery(rest)).filter(
-      ({ place, unmatched }) =>
-        place.kind === 'corner' || (place.kind === 'street' && !unmatched)
-    );
+    const results = find
+      .places(readQuery(rest))
+      .filter(
+        ({ place, unmatched }) =>
+          place.kind === 'corner' || (place.kind === 'street' && !unmatched)
+      );
     if (results.length > 0) return results.map(one => asPart(one, business));
   }
   return [];
@@ -61,7 +62,8 @@ function streetsOfBusiness(text: string, find: Find): Result[] {
 
 function placesNamed(words: string, find: Find): Place[] {
   const query = readQuery(words);
-  return find(query)
+  return find
+    .places(query)
     .map(({ place }) => place)
     .filter(
       place => place.kind !== 'street' && hasEveryWord(place, query.terms)

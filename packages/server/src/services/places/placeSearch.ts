@@ -12,7 +12,7 @@ import { namePoint } from './namePoint';
 import { withPartialAnswers, type Find } from './partialAnswers';
 import { readQuery } from './query';
 import { bestPlaces, Viewpoint } from './ranking';
-import { searchGazetteer } from './searchGazetteer';
+import { searchGazetteer, searchStreets, type Search } from './searchGazetteer';
 import { stopResults } from './stopResults';
 import { zoneGazetteer } from './zoneGazetteer';
 
@@ -54,13 +54,10 @@ export class PlaceSearch {
     if (query.terms.length === 0) return [];
     const viewpoint = new Viewpoint(near);
     const stops = this.sources.searchStops(text, viewpoint.point);
-    const find: Find = asked =>
-      this.gazetteers().flatMap(gazetteer =>
-        searchGazetteer(asked, { gazetteer, viewpoint })
-      );
+    const find = this.finder(viewpoint);
     const results = [
       ...stopResults(stops, query.terms, viewpoint),
-      ...find(query),
+      ...find.places(query),
     ];
     return bestPlaces(withPartialAnswers(results, { text, query }, find)).map(
       withArea
@@ -74,6 +71,18 @@ export class PlaceSearch {
   close(): void {
     this.onDisk?.close();
     this.fromZones?.gazetteer.close();
+  }
+
+  private finder(viewpoint: Viewpoint): Find {
+    const searches = this.gazetteers().map((gazetteer): Search => ({
+      gazetteer,
+      viewpoint,
+      streetsFound: new Map(),
+    }));
+    return {
+      places: query => searches.flatMap(one => searchGazetteer(query, one)),
+      streets: terms => searches.flatMap(one => searchStreets(terms, one)),
+    };
   }
 
   private gazetteers(): Gazetteer[] {

@@ -12,9 +12,17 @@ import { isStreetType } from './words';
 const STREETS_TRIED = 16;
 const POINTS = { exact: 14, estimated: 8, streetOnly: -4, corner: 10 };
 
-interface Search {
+interface ScoredEntry {
+  entry: Entry;
+  score: number;
+}
+
+/** One search of one gazetteer. */
+export interface Search {
   gazetteer: Gazetteer;
   viewpoint: Viewpoint;
+  /** A corner's streets are wanted again when they prove not to meet. */
+  streetsFound: Map<Term[], ScoredEntry[]>;
 }
 
 /** Best first. */
@@ -22,7 +30,7 @@ function scoredEntries(
   terms: Term[],
   { gazetteer, viewpoint }: Search,
   scope: Omit<Scope, 'near'>
-): { entry: Entry; score: number }[] {
+): ScoredEntry[] {
   return findCandidates(terms, gazetteer, { ...scope, near: viewpoint.point })
     .flatMap(entry => {
       const score = textScore(terms, entry);
@@ -33,14 +41,24 @@ function scoredEntries(
     .sort((a, b) => b.score - a.score);
 }
 
-function likelyStreets(
-  terms: Term[],
-  search: Search
-): ReturnType<typeof scoredEntries> {
-  return scoredEntries(terms, search, { kind: 'street' }).slice(
-    0,
-    STREETS_TRIED
-  );
+function likelyStreets(terms: Term[], search: Search): ScoredEntry[] {
+  const streets =
+    search.streetsFound.get(terms) ??
+    scoredEntries(terms, search, { kind: 'street' }).slice(0, STREETS_TRIED);
+  search.streetsFound.set(terms, streets);
+  return streets;
+}
+
+function resultsOf(entries: ScoredEntry[], terms: Term[]): Result[] {
+  return entries.map(({ entry, score }) => ({
+    score,
+    place: placeOf(entry),
+    unmatched: entry.kind === 'street' ? unmatchedWords(terms, entry) : '',
+  }));
+}
+
+export function searchStreets(terms: Term[], search: Search): Result[] {
+  return resultsOf(likelyStreets(terms, search), terms);
 }
 
 function addressResults({ address }: Query, search: Search): Result[] {
@@ -76,14 +94,8 @@ function cornerResults({ corner }: Query, search: Search): Result[] {
 
 function nameResults(query: Query, search: Search): Result[] {
   const needsEveryWord = query.address !== null || query.corner !== null;
-  return scoredEntries(query.terms, search, { needsEveryWord }).map(
-    ({ entry, score }) => ({
-      score,
-      place: placeOf(entry),
-      unmatched:
-        entry.kind === 'street' ? unmatchedWords(query.terms, entry) : '',
-    })
-  );
+  const entries = scoredEntries(query.terms, search, { needsEveryWord });
+  return resultsOf(entries, query.terms);
 }
 
 /** "7 Eleven" and "Oak & Vine" are names only if no such address or corner exists. */
