@@ -189,6 +189,24 @@ test('dragging the sheet by a row raises it and opens nothing', async ({
   await expect(answer(app)).toHaveCount(0);
 });
 
+test('the list draws only the rows in reach, and scrolls to the farthest zone', async ({
+  app,
+}) => {
+  await openZones(app);
+  // On a second visit the list opens with the sheet, before that is measured.
+  await tap(app, 'Back');
+  await openZones(app, null);
+  await tap(app, 'Expand the sheet');
+  await expect(app.getByRole('button', { name: 'Show the map' })).toBeVisible();
+  expect(await rows(app, 'zone').count()).toBeLessThan(50);
+
+  await rows(app, 'zone').first().hover();
+  await app.mouse.wheel(0, 40_000);
+  await expect(
+    rows(app, 'zone').filter({ hasText: /Quay Street.*1\.5 km/ })
+  ).toBeVisible();
+});
+
 test('a long press finds zones there', async ({ app }) => {
   await openZones(app);
   await longPressMap(app, 195, 150, shown(app, 'Nearest you can use'));

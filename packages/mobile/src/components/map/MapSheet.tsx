@@ -145,7 +145,10 @@ export function MapSheet({
             backgroundComponent={SheetGround}
             onChange={index => setIsRaised(index === RAISED)}
           >
-            {children}
+            {/* Until measured, the sheet has no height, and a list would draw every row. */}
+            <View style={[styles.content, { maxHeight: height }]}>
+              {children}
+            </View>
           </BottomSheet>
         </>
       )}
@@ -188,6 +191,7 @@ const styles = StyleSheet.create({
   covered: { display: 'none' },
   column: { gap: space.tight, pointerEvents: 'box-none' },
   middle: { flex: 1 },
+  content: { flex: 1 },
   ground: {
     ...floatingShadow,
     position: 'absolute',
