@@ -308,4 +308,16 @@ describe.skipIf(!hasReferenceData)('on real data', () => {
         .map(name => `${name} Street: Corner not found; showing the street`)
     );
   });
+
+  test.each([
+    ['Davis & Day', ['Davis Road', 'Day Street']],
+    ['Nello & Haw', ['Hawkins Street', 'Nello Place']],
+    ['College & Hoddle', ['College Street', 'Hoddle Avenue']],
+    ['York & Clarense', ['Clarence Street', 'York Street']],
+  ])('"%s" is no corner, and gives %j', async (q, names) => {
+    const streets = (await search(q, CBD)).filter(
+      place => place.kind === 'street'
+    );
+    expect(streets.map(street => street.name).sort()).toEqual(names);
+  });
 });

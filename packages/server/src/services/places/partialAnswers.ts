@@ -37,10 +37,15 @@ function asPart({ place, score }: Result, missing: string): Result {
   };
 }
 
+/** With no corner to bear out a typo, a street spelt as typed comes first. */
+function streetNamed(terms: Term[], find: Find): Result | undefined {
+  const streets = find.streets(terms).filter(({ unmatched }) => !unmatched);
+  const asTyped = streets.filter(({ place }) => hasEveryWord(place, terms));
+  return bestOf(asTyped) ?? bestOf(streets);
+}
+
 function streetsOfCorner(sides: Term[][], find: Find): Result[] {
-  const streets = sides.map(terms =>
-    bestOf(find.streets(terms).filter(({ unmatched }) => !unmatched))
-  );
+  const streets = sides.map(terms => streetNamed(terms, find));
   return streets.every(street => street !== undefined)
     ? streets.map(street => asPart(street, 'Corner'))
     : [];
