@@ -1,9 +1,9 @@
-// Unit and API tests of the shared rules and the server.
+// Unit and API tests of the shared rules, the transit engine and the server.
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/{shared,server}/test/**/*.test.js'],
+    include: ['packages/{shared,transit,server}/test/**/*.test.js'],
     setupFiles: ['packages/server/test/support/setup.js'],
     // The default leaves a core spare, which on two cores is half of them.
     maxWorkers: '100%',

@@ -2,17 +2,17 @@
 import express, { type Express, type RequestHandler } from 'express';
 import type { Backend } from './backend';
 import { ApiError, notFound } from './errors';
-import type { Endpoint } from './http/endpoint';
-import { errorReplies } from './http/errorReplies';
+import type { Endpoint } from './middleware/endpoint';
+import { errorReplies } from './middleware/errorReplies';
 import {
   commonHeaders,
   securityHeaders,
   sizeLimits,
-} from './http/everyRequest';
-import { handlerFor } from './http/handler';
-import { describeApi } from './http/openApi';
-import { RateLimits } from './http/rateLimits';
-import { SharedBody } from './http/sharedBody';
+} from './middleware/everyRequest';
+import { handlerFor } from './middleware/handler';
+import { describeApi } from './middleware/openApi';
+import { RateLimits } from './middleware/rateLimits';
+import { SharedBody } from './middleware/sharedBody';
 import { previewRoutes } from './routes/preview';
 
 const DESCRIPTION = { method: 'get', path: '/openapi.json' } as const;

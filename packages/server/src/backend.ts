@@ -8,7 +8,7 @@ import { openRealtime } from './features/realtime';
 import { openTimetable } from './features/timetable';
 import { openTrips } from './features/trips';
 import { openZones } from './features/zones';
-import type { Endpoint } from './http/endpoint';
+import type { Endpoint } from './middleware/endpoint';
 import { healthEndpoint } from './routes/health';
 import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';

@@ -8,7 +8,7 @@ import type { Express } from 'express';
 import { createApp } from './app';
 import type { Backend } from './backend';
 import { InputError, messageOf } from './errors';
-import { SERVER_LIMITS, refuseUnreadable } from './http/requestLimits';
+import { SERVER_LIMITS, refuseUnreadable } from './middleware/requestLimits';
 
 export interface RunningServer {
   url: string;

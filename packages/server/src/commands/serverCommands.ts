@@ -5,7 +5,7 @@ import { openBackend, type Backend } from '../backend';
 import { portParameter } from '../config/settings';
 import type { ServerContext } from '../features/feature';
 import { hasTimetable } from '../features/timetable';
-import { timeParameter } from '../http/parameters';
+import { timeParameter } from '../middleware/parameters';
 import { syncDaily } from '../jobs/sync';
 import { listen } from '../server';
 import { openProviders } from '../services/providers/providers';

@@ -1,7 +1,7 @@
 // The server's settings, read from the environment.
 import { z } from 'zod';
 import { InputError } from '../errors';
-import { integerParameter } from '../http/parameters';
+import { integerParameter } from '../middleware/parameters';
 
 const text = z.string().optional();
 const httpUrl = z.url({

@@ -10,10 +10,10 @@ import { AlertBoard } from '../services/alerts/alertBoard';
 import { AlertIndex } from '../services/alerts/alertIndex';
 import { linesOf, type Lines } from '../services/alerts/lines';
 import type { Providers } from '../services/providers/providers';
-import { openAlertLog } from '../services/push/alertLog';
-import { openRegistrations } from '../services/push/registrations';
-import { Relay } from '../services/push/relay';
-import { openRelayDatabase } from '../services/push/relayDatabase';
+import { openAlertLog } from '../services/alerts/alertLog';
+import { openRegistrations } from '../services/alerts/registrations';
+import { Relay } from '../services/alerts/relay';
+import { openRelayDatabase } from '../services/alerts/relayDatabase';
 import type { Feature, ServerContext } from './feature';
 import type { TimetableFeature } from './timetable';
 

@@ -4,11 +4,11 @@ import { FUEL_KEY_FIX, fuelEndpoint } from '../routes/fuel';
 import { parkingEndpoint } from '../routes/parking';
 import { REST_AREAS_FIX, restAreasEndpoint } from '../routes/restAreas';
 import { StoredJson, type JsonFormat } from '../services/files/storedJson';
-import { FuelPrices } from '../services/fuel/fuelPrices';
-import { carParkFeedSpec } from '../services/parking/carParkCounts';
-import { GARAGES } from '../services/parking/garages';
+import { FuelPrices } from '../services/drive/fuelPrices';
+import { carParkFeedSpec } from '../services/drive/carParkCounts';
+import { GARAGES } from '../services/drive/garages';
 import type { Providers } from '../services/providers/providers';
-import { REST_AREAS } from '../services/restAreas/restAreaStore';
+import { REST_AREAS } from '../services/drive/restAreaStore';
 import type { Feature, ServerContext } from './feature';
 
 /** A file that cannot be read stops the start, or later only its own endpoint. */

@@ -2,7 +2,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../config/clock';
 import type { Settings } from '../config/settings';
-import type { Endpoint } from '../http/endpoint';
+import type { Endpoint } from '../middleware/endpoint';
 
 export interface ServerContext {
   /** Exists by the time a feature opens. */

@@ -1,7 +1,7 @@
 // Place search, which knows the zones' streets even with nothing imported.
 import { toIso } from '@sydney-transit/shared';
 import { placesEndpoint } from '../routes/places';
-import { PlaceSearch } from '../services/places/placeSearch';
+import { PlaceSearch } from '../services/search/placeSearch';
 import type { Feature, ServerContext } from './feature';
 import type { TimetableFeature } from './timetable';
 import type { ZonesFeature } from './zones';

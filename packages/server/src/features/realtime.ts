@@ -3,10 +3,10 @@ import { departuresEndpoint } from '../routes/departures';
 import { tripProgressEndpoint } from '../routes/tripProgress';
 import { vehiclesEndpoint } from '../routes/vehicles';
 import type { Providers } from '../services/providers/providers';
-import { LiveFeeds, type LiveReading } from '../services/realtime/liveFeeds';
-import { LiveTransit } from '../services/realtime/liveTransit';
-import type { LiveTimes } from '../services/timetable/liveTimes';
-import type { Timetable } from '../services/timetable/timetable';
+import { LiveFeeds, type LiveReading } from '../services/transit/liveFeeds';
+import { LiveTransit } from '../services/transit/liveTransit';
+import type { LiveTimes } from '../../../transit/src/timetable/liveTimes';
+import type { Timetable } from '../../../transit/src/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 import type { TimetableFeature } from './timetable';
 

@@ -8,9 +8,9 @@ import {
 } from '@sydney-transit/shared';
 import { notConfigured } from '../errors';
 import { stopsEndpoint } from '../routes/stops';
-import { listNetworkFiles } from '../services/timetable/networkFiles';
-import { TimetableStore, type Edition } from '../services/timetable/store';
-import type { Timetable } from '../services/timetable/timetable';
+import { listNetworkFiles } from '../services/transit/networkFiles';
+import { TimetableStore, type Edition } from '../services/transit/store';
+import type { Timetable } from '../../../transit/src/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 
 const CHECK_INTERVAL = SECOND;

@@ -1,7 +1,7 @@
 // `import car-parks`: replaces the off-street garages with those in a file.
 import { formatCount } from '@sydney-transit/shared';
 import { StoredJson } from '../services/files/storedJson';
-import { GARAGES, readGarages } from '../services/parking/garages';
+import { GARAGES, readGarages } from '../services/drive/garages';
 import type { JobContext } from './job';
 
 export async function importCarParks(

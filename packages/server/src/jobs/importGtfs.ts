@@ -1,16 +1,16 @@
 // `import gtfs`: compiles a feed and stores it as one network's timetable.
 import { formatCount, formatDate, toWallTime } from '@sydney-transit/shared';
-import { runsOn } from '../services/gtfs/calendar';
-import { compileFeed, type CompiledNetwork } from '../services/gtfs/compile';
-import { FeedReader } from '../services/gtfs/feedReader';
-import { routesMissingFrom } from '../services/gtfs/otherNetworks';
-import { withFeed, type FeedSource } from '../services/gtfs/source';
+import { runsOn } from '../../../transit/src/gtfs/calendar';
+import { compileFeed, type CompiledNetwork } from '../../../transit/src/gtfs/compile';
+import { FeedReader } from '../services/transit/feedReader';
+import { routesMissingFrom } from '../../../transit/src/gtfs/otherNetworks';
+import { withFeed, type FeedSource } from '../services/transit/source';
 import {
   listNetworkFiles,
   networkPath,
   readNetworks,
   writeNetwork,
-} from '../services/timetable/networkFiles';
+} from '../services/transit/networkFiles';
 import type { JobContext } from './job';
 
 export interface ImportOptions {

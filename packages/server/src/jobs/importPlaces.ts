@@ -1,12 +1,12 @@
 // `import places`: adds a file's addresses, suburbs or landmarks to the gazetteer.
 import { InputError } from '../errors';
 import { readTable } from '../services/files/table';
-import { updateGazetteer } from '../services/places/gazetteerFile';
+import { updateGazetteer } from '../services/search/gazetteerFile';
 import {
   addPlaceRow,
   PLACE_TABLE,
   type RowOutcome,
-} from '../services/places/placeRows';
+} from '../services/search/placeRows';
 import type { JobContext } from './job';
 
 /** G-NAF Core, for all of Australia, is under half of this. */

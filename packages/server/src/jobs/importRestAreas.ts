@@ -1,8 +1,8 @@
 // `import rest-areas`: replaces the rest areas with those in a file.
 import { formatCount, toIso } from '@sydney-transit/shared';
 import { StoredJson } from '../services/files/storedJson';
-import { readRestAreas } from '../services/restAreas/restAreaFile';
-import { REST_AREAS } from '../services/restAreas/restAreaStore';
+import { readRestAreas } from '../services/drive/restAreaFile';
+import { REST_AREAS } from '../services/drive/restAreaStore';
 import type { JobContext } from './job';
 
 export async function importRestAreas(

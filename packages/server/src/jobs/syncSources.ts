@@ -1,13 +1,13 @@
 // What `sync` downloads, in order, and how each download is imported.
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { NoWantedRoutes } from '../services/gtfs/compile';
+import { NoWantedRoutes } from '../../../transit/src/gtfs/compile';
 import {
   COMPLETE_BUNDLE,
   NETWORKS,
   type Network,
 } from '../services/providers/networks';
-import { networkPath } from '../services/timetable/networkFiles';
+import { networkPath } from '../services/transit/networkFiles';
 import { importGtfs } from './importGtfs';
 import { importZones } from './importZones';
 import type { JobContext } from './job';

@@ -8,9 +8,9 @@ import {
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { liveDataUnavailable, notConfigured } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { idParameter, listParameter } from '../http/parameters';
-import { alertSchema } from '../http/schemas';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { idParameter, listParameter } from '../middleware/parameters';
+import { alertSchema } from '../middleware/schemas';
 import type { AlertBoard } from '../services/alerts/alertBoard';
 import { alertAt } from '../services/alerts/notice';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';

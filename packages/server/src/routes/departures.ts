@@ -1,10 +1,10 @@
 // GET /departures: the board of a station or platform.
 import { BOARD_ROWS, type Departure } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { idParameter } from '../http/parameters';
-import { isoTime, lineLabelFields, transitMode } from '../http/schemas';
-import type { LiveTransit } from '../services/realtime/liveTransit';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { idParameter } from '../middleware/parameters';
+import { isoTime, lineLabelFields, transitMode } from '../middleware/schemas';
+import type { LiveTransit } from '../services/transit/liveTransit';
 
 const departureSchema = z.object({
   stopId: z.string(),

@@ -11,12 +11,12 @@ import {
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { liveDataUnavailable, notConfigured } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { numberParameter, pointParameter } from '../http/parameters';
-import { listOfRecords } from '../http/sharedRecords';
-import type { FuelPrices } from '../services/fuel/fuelPrices';
-import { stationRecordSchema } from '../services/fuel/fuelStore';
-import { withDistances } from '../services/nearestFirst';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { numberParameter, pointParameter } from '../middleware/parameters';
+import { listOfRecords } from '../middleware/sharedRecords';
+import type { FuelPrices } from '../services/drive/fuelPrices';
+import { stationRecordSchema } from '../services/drive/fuelStore';
+import { withDistances } from '../services/drive/nearestFirst';
 
 export const FUEL_KEY_FIX =
   'Set FUELCHECK_API_KEY and FUELCHECK_API_SECRET for fuel prices (free at api.nsw.gov.au)';

@@ -3,7 +3,7 @@ import { toIso } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import type { Feature } from '../features/feature';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 
 export function healthEndpoint(features: Feature[], clock: Clock): Endpoint {
   return defineEndpoint({

@@ -2,9 +2,9 @@
 import { toIso, type Line } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { searchParameter } from '../http/parameters';
-import { transitMode } from '../http/schemas';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { searchParameter } from '../middleware/parameters';
+import { transitMode } from '../middleware/schemas';
 import type { Lines } from '../services/alerts/lines';
 
 const lineSchema = z.object({

@@ -16,15 +16,15 @@ import {
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { badParameter } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   integerParameter,
   pointParameter,
   timeParameter,
-} from '../http/parameters';
-import { PreparedReply } from '../http/preparedReply';
-import { isoTime } from '../http/schemas';
-import { listOfRecords } from '../http/sharedRecords';
+} from '../middleware/parameters';
+import { PreparedReply } from '../middleware/preparedReply';
+import { isoTime } from '../middleware/schemas';
+import { listOfRecords } from '../middleware/sharedRecords';
 import { polygonSchema } from '../services/zones/formats';
 import type { ZoneData } from '../services/zones/zoneStore';
 

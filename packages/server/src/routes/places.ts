@@ -3,10 +3,10 @@ import { PLACE_KINDS, toIso, type Place } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { badParameter } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { pointParameter, searchParameter } from '../http/parameters';
-import { placeRefSchema } from '../http/schemas';
-import type { PlaceSearch } from '../services/places/placeSearch';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { pointParameter, searchParameter } from '../middleware/parameters';
+import { placeRefSchema } from '../middleware/schemas';
+import type { PlaceSearch } from '../services/search/placeSearch';
 
 const placeSchema = placeRefSchema.extend({
   kind: z.enum(PLACE_KINDS),

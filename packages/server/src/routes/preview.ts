@@ -5,7 +5,7 @@ import compression from 'compression';
 import express, { type RequestHandler, type Router } from 'express';
 import { previewDir } from '../config/paths';
 import { notConfigured } from '../errors';
-import { SharedBody } from '../http/sharedBody';
+import { SharedBody } from '../middleware/sharedBody';
 
 const NO_BASEMAP = { type: 'FeatureCollection', features: [] };
 

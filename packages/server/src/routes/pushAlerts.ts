@@ -2,10 +2,10 @@
 import { toIso, type AlertBatch } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { installIdParameter } from '../http/parameters';
-import { alertSchema } from '../http/schemas';
-import type { Relay } from '../services/push/relay';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { installIdParameter } from '../middleware/parameters';
+import { alertSchema } from '../middleware/schemas';
+import type { Relay } from '../services/alerts/relay';
 
 export function pushAlertsEndpoint(relay: Relay, clock: Clock): Endpoint {
   return defineEndpoint({

@@ -1,8 +1,8 @@
 // DELETE /push/{installId}: erases all that the relay holds about an install.
 import { z } from 'zod';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { installIdParameter } from '../http/parameters';
-import type { Relay } from '../services/push/relay';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { installIdParameter } from '../middleware/parameters';
+import type { Relay } from '../services/alerts/relay';
 
 export function pushDeleteEndpoint(relay: Relay): Endpoint {
   return defineEndpoint({

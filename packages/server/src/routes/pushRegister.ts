@@ -2,10 +2,10 @@
 import { MAX_FOLLOWED_LINES, toIso } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { idParameter } from '../http/parameters';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { idParameter } from '../middleware/parameters';
 import type { AlertBoard } from '../services/alerts/alertBoard';
-import type { Registrations } from '../services/push/registrations';
+import type { Registrations } from '../services/alerts/registrations';
 
 /** A line's id, or the line as `/lines` gives it. */
 const lineSchema = z.union(

@@ -8,18 +8,18 @@ import {
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { notConfigured } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   integerParameter,
   listParameter,
   pointParameter,
-} from '../http/parameters';
-import { nearestFirst } from '../services/nearestFirst';
+} from '../middleware/parameters';
+import { nearestFirst } from '../services/drive/nearestFirst';
 import {
   restAreaRecordSchema,
   type RestAreaList,
   type RestAreaRecord,
-} from '../services/restAreas/restAreaStore';
+} from '../services/drive/restAreaStore';
 
 export const REST_AREAS_FIX =
   'Run "sydney-transit import rest-areas FILE" for rest areas (the CSV is at opendata.transport.nsw.gov.au)';

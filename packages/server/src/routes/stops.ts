@@ -3,10 +3,10 @@ import { toIso, type Stop } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { badParameter } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { pointParameter, searchParameter } from '../http/parameters';
-import { pointFields, transitMode } from '../http/schemas';
-import type { StopFinder } from '../services/timetable/stopFinder';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { pointParameter, searchParameter } from '../middleware/parameters';
+import { pointFields, transitMode } from '../middleware/schemas';
+import type { StopFinder } from '../services/search/stopFinder';
 
 const MAX_NEARBY = 40;
 

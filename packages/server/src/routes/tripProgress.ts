@@ -1,10 +1,10 @@
 // GET /trips/:tripId: a trip as it stands now, with or without its vehicle.
 import type { TripProgress } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { idParameter } from '../http/parameters';
-import { lineLabelFields, stopCallSchema, transitMode } from '../http/schemas';
-import type { LiveTransit } from '../services/realtime/liveTransit';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import { idParameter } from '../middleware/parameters';
+import { lineLabelFields, stopCallSchema, transitMode } from '../middleware/schemas';
+import type { LiveTransit } from '../services/transit/liveTransit';
 import { vehicleSchema } from './vehicles';
 
 const progressSchema = z.object({

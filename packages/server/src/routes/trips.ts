@@ -11,25 +11,25 @@ import {
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { ApiError, badParameter, notFound } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   idParameter,
   integerParameter,
   listParameter,
   pointParameter,
   timeParameter,
-} from '../http/parameters';
+} from '../middleware/parameters';
 import {
   alertSchema,
   isoTime,
   placeRefSchema,
   stopCallSchema,
   transitMode,
-} from '../http/schemas';
-import { planTrip, type LiveSources } from '../services/planner/liveTrips';
-import type { PlannerPool } from '../services/planner/pool';
-import type { TripEnd } from '../services/planner/request';
-import type { Timetable } from '../services/timetable/timetable';
+} from '../middleware/schemas';
+import { planTrip, type LiveSources } from '../services/transit/liveTrips';
+import type { PlannerPool } from '../services/transit/pool';
+import type { TripEnd } from '../../../transit/src/routing/request';
+import type { Timetable } from '../../../transit/src/timetable/timetable';
 
 const MAX_WALK_METRES = 3000;
 

@@ -6,20 +6,20 @@ import {
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { badParameter, notConfigured } from '../errors';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   boundsParameter,
   idParameter,
   integerParameter,
-} from '../http/parameters';
+} from '../middleware/parameters';
 import {
   isoTime,
   pointFields,
   stopCallSchema,
   transitMode,
-} from '../http/schemas';
+} from '../middleware/schemas';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';
-import type { LiveTransit } from '../services/realtime/liveTransit';
+import type { LiveTransit } from '../services/transit/liveTransit';
 
 /** Suits a phone's map. */
 const DEFAULT_LIMIT = 300;

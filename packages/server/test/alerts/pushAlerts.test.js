@@ -1,10 +1,10 @@
 // GET /push/{installId}/alerts. A last alert shows that nothing came before it.
 import { DAY, HOUR, MINUTE, RELAY_HOLD_MS } from '@sydney-transit/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { openAlertLog } from '../../src/services/push/alertLog';
-import { openRegistrations } from '../../src/services/push/registrations';
-import { Relay } from '../../src/services/push/relay';
-import { openRelayDatabase } from '../../src/services/push/relayDatabase';
+import { openAlertLog } from '../../src/services/alerts/alertLog';
+import { openRegistrations } from '../../src/services/alerts/registrations';
+import { Relay } from '../../src/services/alerts/relay';
+import { openRelayDatabase } from '../../src/services/alerts/relayDatabase';
 import { testContext } from '../support/testApi';
 import { NINE, T1, T4, notice, openAlertsApi, phoneOn } from './alertsApi';
 

@@ -4,7 +4,7 @@ import { cpSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
-import { openRelayDatabase } from '../../src/services/push/relayDatabase';
+import { openRelayDatabase } from '../../src/services/alerts/relayDatabase';
 import { scratchDir } from '../support/scratch';
 import { openApi } from '../support/testApi';
 import { T1, phoneOn } from './alertsApi';

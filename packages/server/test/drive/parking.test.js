@@ -8,7 +8,7 @@ import { readTable } from '../../src/services/files/table';
 import {
   CAR_PARKS_PATH,
   readCarParkCounts,
-} from '../../src/services/parking/carParkCounts';
+} from '../../src/services/drive/carParkCounts';
 import { openFakeProvider } from '../support/fakeProvider';
 import { scratchDir } from '../support/scratch';
 import {

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import { expect, onTestFinished, test } from 'vitest';
-import { RateLimits } from '../../src/http/rateLimits';
+import { RateLimits } from '../../src/middleware/rateLimits';
 import { openApi, testClock } from '../support/testApi';
 
 const CARRIER = '203.0.113.7';

@@ -2,16 +2,16 @@
 import { readFileSync } from 'node:fs';
 import { TRANSIT_MODES } from '@sydney-transit/shared';
 import { expect, test } from 'vitest';
-import { findChanges } from '../../src/services/planner/changes';
-import { modeBits } from '../../src/services/timetable/layout';
-import { Nodes } from '../../src/services/planner/nodes';
-import { PATIENCE, RangeSearch } from '../../src/services/planner/range';
-import { Sheets } from '../../src/services/planner/sheets';
-import { View } from '../../src/services/planner/view';
-import { Walking } from '../../src/services/planner/walking';
-import { LiveTimes, SKIPPED } from '../../src/services/timetable/liveTimes';
-import { listAt } from '../../src/services/timetable/packed';
-import { currentRun } from '../../src/services/timetable/runs';
+import { findChanges } from '../../../transit/src/routing/changes';
+import { modeBits } from '../../../transit/src/timetable/layout';
+import { Nodes } from '../../../transit/src/routing/nodes';
+import { PATIENCE, RangeSearch } from '../../../transit/src/routing/range';
+import { Sheets } from '../../../transit/src/routing/sheets';
+import { View } from '../../../transit/src/routing/view';
+import { Walking } from '../../../transit/src/routing/walking';
+import { LiveTimes, SKIPPED } from '../../../transit/src/timetable/liveTimes';
+import { listAt } from '../../../transit/src/collections/packed';
+import { currentRun } from '../../../transit/src/timetable/runs';
 import { hasReferenceData, referenceFile } from '../support/testApi';
 import { connectionsOf, earliestArrivals, unbeatenJourneys } from './oracle';
 import {

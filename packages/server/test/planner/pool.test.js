@@ -1,7 +1,7 @@
 // The planner's threads and their queue.
 import { TRANSIT_MODES } from '@sydney-transit/shared';
 import { expect, test } from 'vitest';
-import { PlannerPool } from '../../src/services/planner/pool';
+import { PlannerPool } from '../../src/services/transit/pool';
 import { timetableOf } from '../support/gtfs';
 import { WEDNESDAY_NINE } from '../support/testApi';
 

@@ -1,7 +1,7 @@
 // Answers that others have published or worked out for small feeds.
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { layFeed } from '../../src/services/realtime/layFeed';
+import { layFeed } from '../../../transit/src/realtime/layFeed';
 import { hasReferenceData, referenceFile } from '../support/testApi';
 import { plannerFor } from './support';
 

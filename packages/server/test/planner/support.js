@@ -1,8 +1,8 @@
 // Plans on a small feed, and prints journeys tersely enough to compare.
 import { TRANSIT_MODES, formatClock } from '@sydney-transit/shared';
-import { Planner } from '../../src/services/planner/planner';
-import { LiveFeedBuilder } from '../../src/services/timetable/liveTimes';
-import { plannedRun } from '../../src/services/timetable/runs';
+import { Planner } from '../../../transit/src/routing/planner';
+import { LiveFeedBuilder } from '../../../transit/src/timetable/liveTimes';
+import { plannedRun } from '../../../transit/src/timetable/runs';
 import { timetableOf } from '../support/gtfs';
 
 /** Wednesday 13 January 2027. */

@@ -7,7 +7,7 @@ import { paceFor } from '../../src/services/providers/pacing';
 import { openProviders } from '../../src/services/providers/providers';
 import { openQuota } from '../../src/services/providers/quota';
 import { TfnswClient } from '../../src/services/providers/tfnswClient';
-import { FEED_TIMINGS } from '../../src/services/realtime/liveFeeds';
+import { FEED_TIMINGS } from '../../src/services/transit/liveFeeds';
 import { testClock, testContext } from '../support/testApi';
 
 const sent = vi.hoisted(() => []);

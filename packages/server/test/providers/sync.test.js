@@ -6,7 +6,7 @@ import { syncDaily, syncOnce } from '../../src/jobs/sync';
 import { runSync } from '../../src/jobs/syncRun';
 import { SYNC_SOURCES } from '../../src/jobs/syncSources';
 import { isSyncDue } from '../../src/services/providers/syncState';
-import { networkPath } from '../../src/services/timetable/networkFiles';
+import { networkPath } from '../../src/services/transit/networkFiles';
 import { TEST_KEY, openFakeProvider } from '../support/fakeProvider';
 import { feedFiles, loadTimetable } from '../support/gtfs';
 import { scratchDir } from '../support/scratch';

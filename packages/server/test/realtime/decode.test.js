@@ -2,11 +2,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
-import { forEachTripUpdate } from '../../src/services/realtime/decodeTripUpdates';
-import { forEachVehicleReport } from '../../src/services/realtime/decodeVehicles';
-import { readFeedTimestamp } from '../../src/services/realtime/feedMessage';
-import { layFeed } from '../../src/services/realtime/layFeed';
-import { LayingThread } from '../../src/services/realtime/layingThread';
+import { forEachTripUpdate } from '../../../transit/src/realtime/decodeTripUpdates';
+import { forEachVehicleReport } from '../../../transit/src/realtime/decodeVehicles';
+import { readFeedTimestamp } from '../../../transit/src/realtime/feedMessage';
+import { layFeed } from '../../../transit/src/realtime/layFeed';
+import { LayingThread } from '../../src/services/transit/layingThread';
 import {
   fields,
   writeFeed,

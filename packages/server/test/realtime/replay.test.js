@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { delaySecondsOf, distanceMetres } from '@sydney-transit/shared';
-import { forEachTripUpdate } from '../../src/services/realtime/decodeTripUpdates';
+import { forEachTripUpdate } from '../../../transit/src/realtime/decodeTripUpdates';
 import { openFakeProvider } from '../support/fakeProvider';
 import { importFeeds } from '../support/gtfs';
 import {

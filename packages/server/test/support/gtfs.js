@@ -13,9 +13,9 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
 import { importGtfs } from '../../src/jobs/importGtfs';
-import { loadNetworks } from '../../src/services/timetable/load';
-import { listNetworkFiles } from '../../src/services/timetable/networkFiles';
-import { Timetable } from '../../src/services/timetable/timetable';
+import { loadNetworks } from '../../src/services/transit/load';
+import { listNetworkFiles } from '../../src/services/transit/networkFiles';
+import { Timetable } from '../../../transit/src/timetable/timetable';
 import { scratchDir } from './scratch';
 import { testJob } from './testApi';
 

@@ -1,6 +1,6 @@
 // What a feed means: times, days, modes, blocks, transfers and TfNSW's quirks.
 import { describe, expect, test } from 'vitest';
-import { CAN_ALIGHT, CAN_BOARD } from '../../src/services/timetable/layout';
+import { CAN_ALIGHT, CAN_BOARD } from '../../../transit/src/timetable/layout';
 import { timetableOf } from '../support/gtfs';
 import { callsOf, callsOfId, dayOn, successorOf, tripIdsOf } from './support';
 

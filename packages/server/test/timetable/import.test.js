@@ -11,7 +11,7 @@ import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { InputError } from '../../src/errors';
 import { importFeed, importGtfs } from '../../src/jobs/importGtfs';
-import { feedOfTexts } from '../../src/services/gtfs/source';
+import { feedOfTexts } from '../../src/services/transit/source';
 import {
   feedFiles,
   importFeeds,

@@ -1,7 +1,7 @@
 // Several networks as one timetable.
 import polyline from '@mapbox/polyline';
 import { describe, expect, test } from 'vitest';
-import { textAt } from '../../src/services/timetable/packed';
+import { textAt } from '../../../transit/src/collections/packed';
 import { importFeeds, loadTimetable, timetableOf } from '../support/gtfs';
 import { callsOf, callsOfId, dayOn, successorOf, tripIdsOf } from './support';
 

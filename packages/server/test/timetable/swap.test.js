@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { hasTimetable, openTimetable } from '../../src/features/timetable';
-import { networkPath } from '../../src/services/timetable/networkFiles';
+import { networkPath } from '../../src/services/transit/networkFiles';
 import { importFeeds } from '../support/gtfs';
 import { testContext } from '../support/testApi';
 import { tripIdsOf } from './support';

@@ -2,8 +2,8 @@
 import type { FavouriteBus } from '@sydney-transit/shared';
 import { BoardScreen } from './BoardScreen';
 import { BoardsScreen } from './BoardsScreen';
-import { MapScreen } from './MapScreen';
-import { TrackingScreen } from './TrackingScreen';
+import { MapScreen } from '../map/MapScreen';
+import { TrackingScreen } from '../map/TrackingScreen';
 
 export type BoardsRoutes = {
   Map: undefined;

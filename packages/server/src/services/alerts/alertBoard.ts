@@ -5,7 +5,7 @@ import type { Clock } from '../../config/clock';
 import type { FeedSource } from '../providers/feedSource';
 import { ALL_ALERTS_PATH } from '../providers/networks';
 import type { Feed, FeedCopy } from '../providers/sharedFeed';
-import type { AlertLog } from '../push/alertLog';
+import type { AlertLog } from './alertLog';
 import { AlertIndex } from './alertIndex';
 import { decodeAlerts, type FeedAlert } from './decodeAlerts';
 import { draftsOf, type Draft } from './drafts';

@@ -7,7 +7,7 @@ import {
   readFeedTimestamp,
   readNested,
   readTripDescriptor,
-} from '../realtime/feedMessage';
+} from '../../../../transit/src/realtime/feedMessage';
 import { classify } from './classify';
 import type { Period } from './notice';
 import { plainText } from './plainText';

@@ -1,0 +1,45 @@
+// What the data folder keeps of FuelCheck: the last good prices, and when it
+// was last asked.
+import { FUEL_TYPES, type FuelStation } from '@sydney-transit/shared';
+import { z } from 'zod';
+import { isoTime, pointFields } from '../../middleware/schemas';
+import type { JsonFormat } from '../files/storedJson';
+
+export type StationRecord = Omit<FuelStation, 'distanceMetres'>;
+
+export const stationRecordSchema = z.object({
+  code: z.string(),
+  brand: z.string(),
+  name: z.string(),
+  address: z.string(),
+  ...pointFields,
+  prices: z.array(
+    z.object({
+      fuelType: z.enum(FUEL_TYPES),
+      centsPerLitre: z.number(),
+      lastUpdated: isoTime,
+      lastChanged: isoTime,
+      premium: z.boolean().optional(),
+    })
+  ),
+}) satisfies z.ZodType<StationRecord>;
+
+export interface FuelSnapshot {
+  seenAt: number;
+  stations: StationRecord[];
+}
+
+export const FUEL_PRICES: JsonFormat<FuelSnapshot> = {
+  fileName: 'fuel-prices.json',
+  version: 1,
+  schema: z.object({
+    seenAt: z.number(),
+    stations: z.array(stationRecordSchema),
+  }),
+};
+
+export const FUEL_LAST_CALL: JsonFormat<{ calledAt: number }> = {
+  fileName: 'fuel-last-call.json',
+  version: 1,
+  schema: z.object({ calledAt: z.number() }),
+};

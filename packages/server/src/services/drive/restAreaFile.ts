@@ -1,0 +1,82 @@
+// Reads TfNSW's rest areas CSV, in its current edition or that of 2019.
+import { FACILITIES, type Facility } from '@sydney-transit/shared';
+import { readList } from '../files/importedList';
+import type { TableRow } from '../files/table';
+import { displayName, streetName } from '../search/words';
+import type { RestAreaRecord } from './restAreaStore';
+
+const COLUMNS = {
+  id: ['rest_area_number'],
+  name: ['rest_area_name'],
+  road: ['road_name'],
+  lat: ['latitude'],
+  lon: ['longitude'],
+  toilets: ['toilets'],
+  disabled_toilet: ['disabled_toilet'],
+  bbq: ['bbq'],
+  shelter: ['shelter'],
+  overnight: ['overnight'],
+  water: ['water_supply_type'],
+  vehicles: ['vehicle_type'],
+  status: ['site_status'],
+  direction: ['access_direction_cardinal'],
+};
+type Column = keyof typeof COLUMNS;
+type Row = TableRow<Column>;
+
+const YES = /^(true|t|yes|y|x)$/i;
+const NO = /^(false|f|no|n|none|n\/?a|null|-)?$/i;
+
+/** A flag, or a count such as that of toilets. */
+function isStated(row: Row, column: Column): boolean {
+  const text = row.text(column);
+  if (YES.test(text)) return true;
+  if (NO.test(text)) return false;
+  if (/^\d+([.,]0+)?$/.test(text)) return parseInt(text, 10) > 0;
+  throw row.error(`${column} is not TRUE, FALSE, a count or blank`);
+}
+
+function facilitiesOf(row: Row): Facility[] {
+  const stated: Record<Facility, boolean> = {
+    toilets: isStated(row, 'toilets') || isStated(row, 'disabled_toilet'),
+    water: !NO.test(row.text('water')),
+    bbq: isStated(row, 'bbq'),
+    shelter: isStated(row, 'shelter'),
+    // An inspection bay is no place to park.
+    truckParking: /heavy(?!.*inspection)/i.test(row.text('vehicles')),
+    overnight: isStated(row, 'overnight'),
+  };
+  return FACILITIES.filter(facility => stated[facility]);
+}
+
+function directionOf(row: Row): string | null {
+  const text = row.text('direction').toLowerCase();
+  if (text.startsWith('both')) return 'Both directions';
+  return /^(north|south|east|west)bound$/.test(text) ? displayName(text) : null;
+}
+
+function restAreaOf(row: Row): RestAreaRecord {
+  const roadName = streetName(row.text('road'));
+  return {
+    id: row.text('id'),
+    name: row.text('name') || `${roadName} rest area`.trim(),
+    roadName,
+    ...row.point('lat', 'lon'),
+    facilities: facilitiesOf(row),
+    direction: directionOf(row),
+    heavyVehiclesOnly: /^heavy(?!.*light)/i.test(row.text('vehicles')),
+    closed: /closed/i.test(row.text('status')),
+  };
+}
+
+export function readRestAreas(file: string): Promise<RestAreaRecord[]> {
+  return readList(
+    file,
+    {
+      columns: COLUMNS,
+      required: ['id', 'name', 'road', 'lat', 'lon'],
+      maxMegabytes: 20,
+    },
+    restAreaOf
+  );
+}

@@ -1,0 +1,36 @@
+// The imported rest areas, as the data folder keeps them.
+import {
+  FACILITIES,
+  type IsoTime,
+  type RestArea,
+} from '@sydney-transit/shared';
+import { z } from 'zod';
+import { isoTime, pointFields } from '../../middleware/schemas';
+import type { JsonFormat } from '../files/storedJson';
+
+export type RestAreaRecord = Omit<RestArea, 'distanceMetres'>;
+
+export const restAreaRecordSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  roadName: z.string(),
+  ...pointFields,
+  facilities: z.array(z.enum(FACILITIES)),
+  direction: z.string().nullable(),
+  heavyVehiclesOnly: z.boolean(),
+  closed: z.boolean(),
+}) satisfies z.ZodType<RestAreaRecord>;
+
+export interface RestAreaList {
+  importedAt: IsoTime;
+  areas: RestAreaRecord[];
+}
+
+export const REST_AREAS: JsonFormat<RestAreaList> = {
+  fileName: 'rest-areas.json',
+  version: 1,
+  schema: z.object({
+    importedAt: isoTime,
+    areas: z.array(restAreaRecordSchema),
+  }),
+};

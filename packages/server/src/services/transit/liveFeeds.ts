@@ -1,0 +1,207 @@
+// The shared copies of the realtime feeds, each fitted to the timetable in use.
+import { MINUTE, SECOND } from '@sydney-transit/shared';
+import type { Clock } from '../../config/clock';
+import type { FeedSource } from '../providers/feedSource';
+import { realtimeFeedsOf, type RealtimeFeeds } from '../providers/networks';
+import type { Feed, FeedTiming } from '../providers/sharedFeed';
+import { LiveTimes } from '../../../../transit/src/timetable/liveTimes';
+import type { Timetable } from '../../../../transit/src/timetable/timetable';
+import { readFeedTimestamp } from '../../../../transit/src/realtime/feedMessage';
+import type { FeedKind, RawFeed, Snapshots } from '../../../../transit/src/realtime/layFeed';
+import { LayingThread } from './layingThread';
+import type { VehicleFeedData } from '../../../../transit/src/realtime/layVehicles';
+
+export const FEED_TIMINGS: Record<
+  FeedKind,
+  Record<'major' | 'minor', FeedTiming>
+> = {
+  vehicles: {
+    major: { refreshMs: 10 * SECOND, maxAgeMs: 2 * MINUTE, priority: 'high' },
+    minor: { refreshMs: 15 * SECOND, maxAgeMs: 2 * MINUTE, priority: 'low' },
+  },
+  tripUpdates: {
+    major: { refreshMs: 20 * SECOND, maxAgeMs: 3 * MINUTE, priority: 'normal' },
+    minor: { refreshMs: 60 * SECOND, maxAgeMs: 5 * MINUTE, priority: 'low' },
+  },
+};
+
+export interface Freshness {
+  /** A feed that was needed has no live copy. */
+  liveUnavailable: boolean;
+  /** Such a feed is failing, frozen or out of quota, and not just loading. */
+  isFailing: boolean;
+  /** When the oldest copy used was made; null when none was used. */
+  producedAt: number | null;
+}
+
+export interface LiveReading extends Freshness {
+  live: LiveTimes;
+}
+
+export interface VehicleReading extends Freshness {
+  vehicles: VehicleFeedData[];
+  hasLiveFeed: boolean;
+}
+
+/** The bytes are kept so that a new timetable needs no new fetch. */
+interface Copy<Kind extends FeedKind> {
+  raw: RawFeed<Kind>;
+  snapshots: WeakMap<Timetable, Snapshots[Kind] | Promise<Snapshots[Kind]>>;
+}
+
+interface Fitted<Kind extends FeedKind> {
+  snapshot: Snapshots[Kind];
+  producedAt: number;
+  isLive: boolean;
+}
+
+interface Outcome<Kind extends FeedKind> {
+  copy: Fitted<Kind> | null;
+  isLoading: boolean;
+}
+
+function freshnessOf(
+  used: Fitted<FeedKind>[],
+  outcomes: Outcome<FeedKind>[]
+): Freshness {
+  const times = used.map(({ producedAt }) => producedAt);
+  const lacking = outcomes.filter(({ copy }) => !copy?.isLive);
+  return {
+    liveUnavailable: lacking.length > 0,
+    isFailing: lacking.some(({ isLoading }) => !isLoading),
+    producedAt: times.length > 0 ? Math.min(...times) : null,
+  };
+}
+
+export class LiveFeeds {
+  private readonly thread = new LayingThread();
+  private readonly feeds: {
+    [Kind in FeedKind]: Map<RealtimeFeeds, Feed<Copy<Kind>>>;
+  } = { tripUpdates: new Map(), vehicles: new Map() };
+
+  /** `source` is null without a key, and then no feed is needed. */
+  constructor(
+    private readonly source: FeedSource | null,
+    private readonly currentTimetable: () => Timetable,
+    private readonly clock: Clock
+  ) {}
+
+  /** An old copy's predictions are dropped: the timetable is safer. */
+  async liveTimes(
+    timetable: Timetable,
+    networks: Iterable<string>
+  ): Promise<LiveReading> {
+    const read = await this.readAll('tripUpdates', timetable, networks);
+    const used = read.flatMap(({ copy }) => (copy?.isLive ? copy : []));
+    return {
+      live: new LiveTimes(used.map(({ snapshot }) => snapshot)),
+      ...freshnessOf(used, read),
+    };
+  }
+
+  /** Every live snapshot that is ready. Fetches nothing, keeps nothing warm. */
+  liveTimesAtHand(timetable: Timetable): LiveTimes {
+    return new LiveTimes(
+      [...this.feeds.tripUpdates.values()].flatMap(feed => {
+        const copy = feed.peek();
+        const snapshot = copy?.isLive && copy.value.snapshots.get(timetable);
+        return !snapshot || snapshot instanceof Promise ? [] : [snapshot];
+      })
+    );
+  }
+
+  /** An old copy's positions are kept: each says how old it is. */
+  async vehicles(
+    timetable: Timetable,
+    networks: Iterable<string>
+  ): Promise<VehicleReading> {
+    const read = await this.readAll('vehicles', timetable, networks);
+    const used = read.flatMap(({ copy }) => copy ?? []);
+    return {
+      vehicles: used.map(({ snapshot }) => snapshot),
+      hasLiveFeed: used.some(({ isLive }) => isLive),
+      ...freshnessOf(used, read),
+    };
+  }
+
+  releaseTimetable(): void {
+    this.thread.retire();
+  }
+
+  private async readAll<Kind extends FeedKind>(
+    kind: Kind,
+    timetable: Timetable,
+    networks: Iterable<string>
+  ): Promise<Outcome<Kind>[]> {
+    const { source } = this;
+    if (!source) return [];
+    const pairs = new Set(Array.from(networks, realtimeFeedsOf));
+    return Promise.all(
+      [...pairs]
+        .filter(pair => pair !== null)
+        .map(pair => this.read(this.feedOf(source, kind, pair), timetable))
+    );
+  }
+
+  private async read<Kind extends FeedKind>(
+    feed: Feed<Copy<Kind>>,
+    timetable: Timetable
+  ): Promise<Outcome<Kind>> {
+    const held = await feed.read();
+    const { isLoading } = feed;
+    if (!held) return { copy: null, isLoading };
+    const { value, isLive } = held;
+    const { producedAt } = value.raw;
+    const snapshot = await this.fit(value, timetable).catch(() => null);
+    return { copy: snapshot && { snapshot, isLive, producedAt }, isLoading };
+  }
+
+  private async fit<Kind extends FeedKind>(
+    { raw, snapshots }: Copy<Kind>,
+    timetable: Timetable
+  ): Promise<Snapshots[Kind]> {
+    const laying = snapshots.get(timetable) ?? this.thread.lay(timetable, raw);
+    snapshots.set(timetable, laying);
+    const snapshot = await laying;
+    snapshots.set(timetable, snapshot);
+    return snapshot;
+  }
+
+  private feedOf<Kind extends FeedKind>(
+    source: FeedSource,
+    kind: Kind,
+    pair: RealtimeFeeds
+  ): Feed<Copy<Kind>> {
+    const feed =
+      this.feeds[kind].get(pair) ??
+      source.feed({
+        name: `${pair.name} ${kind === 'vehicles' ? kind : 'trip updates'}`,
+        path: pair[`${kind}Path`],
+        ...FEED_TIMINGS[kind][pair.isMinor ? 'minor' : 'major'],
+        decode: bytes => this.decode(kind, pair, bytes),
+        producedAt: copy => copy.raw.producedAt,
+      });
+    this.feeds[kind].set(pair, feed);
+    return feed;
+  }
+
+  private async decode<Kind extends FeedKind>(
+    kind: Kind,
+    pair: RealtimeFeeds,
+    bytes: Uint8Array
+  ): Promise<Copy<Kind>> {
+    const now = this.clock.now();
+    const producedAt = Math.min(readFeedTimestamp(bytes) ?? now, now);
+    const held = this.feeds[kind].get(pair)?.peek()?.value;
+    const isUnchanged =
+      held?.raw.producedAt === producedAt &&
+      Buffer.compare(held.raw.bytes, bytes) === 0;
+    if (isUnchanged) return held;
+    const copy: Copy<Kind> = {
+      raw: { kind, feedName: pair.name, bytes, producedAt },
+      snapshots: new WeakMap(),
+    };
+    await this.fit(copy, this.currentTimetable());
+    return copy;
+  }
+}

@@ -1,0 +1,92 @@
+// Cuts the part of a trip's shape that lies between two of its calls.
+import polyline from '@mapbox/polyline';
+import {
+  METRES_PER_DEGREE,
+  metresPerDegreeOfLongitude,
+  type LatLon,
+  type Point,
+} from '@sydney-transit/shared';
+import type { Run } from './liveTimes';
+import { NONE, textAt } from '../collections/packed';
+import type { Timetable } from './timetable';
+
+/** A shape that passes this near a stop is taken to be calling there. */
+const AT_STOP_METRES = 60;
+/** Further than this, the shape does not describe the run. */
+const OFF_SHAPE_METRES = 500;
+
+/** Where a stop falls on a shape: `along` counts segments, with a fraction. */
+interface Placing {
+  along: number;
+  metres: number;
+}
+
+/** The first close pass after `after`, so that a loop is cut in order. */
+function place(shape: LatLon[], { lat, lon }: Point, after: number): Placing {
+  const lonScale = metresPerDegreeOfLongitude(lat);
+  const best = { along: after, metres: Infinity };
+  for (let i = Math.floor(after); i + 1 < shape.length; i++) {
+    const x = (shape[i][1] - lon) * lonScale;
+    const y = (shape[i][0] - lat) * METRES_PER_DEGREE;
+    const dx = (shape[i + 1][1] - lon) * lonScale - x;
+    const dy = (shape[i + 1][0] - lat) * METRES_PER_DEGREE - y;
+    const nearest = -(x * dx + y * dy) / (dx * dx + dy * dy) || 0;
+    const share = Math.min(1, Math.max(nearest, after - i, 0));
+    const metres = Math.sqrt((x + share * dx) ** 2 + (y + share * dy) ** 2);
+    if (metres < best.metres) {
+      best.along = i + share;
+      best.metres = metres;
+    } else if (best.metres < AT_STOP_METRES && metres > 2 * AT_STOP_METRES) {
+      break;
+    }
+  }
+  return best;
+}
+
+function pointAlong(shape: LatLon[], along: number): LatLon {
+  const i = Math.min(Math.floor(along), shape.length - 2);
+  const [[lat, lon], [nextLat, nextLon]] = [shape[i], shape[i + 1]];
+  const share = along - i;
+  return [lat + (nextLat - lat) * share, lon + (nextLon - lon) * share];
+}
+
+/** `stops` runs from the trip's first stop to the last one wanted. */
+function cut(shape: LatLon[], stops: Point[], from: number): LatLon[] | null {
+  const alongs: number[] = [];
+  let reached = 0;
+  for (const [position, stop] of stops.entries()) {
+    const { along, metres } = place(shape, stop, reached);
+    if (metres <= OFF_SHAPE_METRES) reached = along;
+    else if (position === from || position === stops.length - 1) return null;
+    alongs.push(reached);
+  }
+  return [
+    pointAlong(shape, alongs[from]),
+    ...shape.slice(Math.floor(alongs[from]) + 1, Math.ceil(reached)),
+    pointAlong(shape, reached),
+  ];
+}
+
+/**
+ * An encoded polyline from one of `run.calls` to a later one. Without a shape
+ * that fits, it joins the stops with straight lines.
+ */
+export function shapeBetween(
+  timetable: Timetable,
+  { trip, calls }: Run,
+  from: number,
+  to: number
+): string {
+  const { tripShape, shapes } = timetable.data;
+  const stops = calls
+    .slice(0, to + 1)
+    .map(call => timetable.stopPoint(call.stop));
+  const shape = typeof trip === 'number' ? tripShape[trip] : NONE;
+  const followed =
+    shape === NONE
+      ? null
+      : cut(polyline.decode(textAt(shapes, shape)), stops, from);
+  return polyline.encode(
+    followed ?? stops.slice(from).map(({ lat, lon }) => [lat, lon])
+  );
+}

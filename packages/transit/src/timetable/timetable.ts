@@ -1,0 +1,194 @@
+// Reads the merged timetable (see layout.ts) by name rather than by offset.
+// A position counts a trip's calls from 0.
+import { weekdayOf, type Point } from '@sydney-transit/shared';
+import type {
+  Network,
+  PatternIndex,
+  Route,
+  RouteIndex,
+  StopIndex,
+  TimetableData,
+  TripIndex,
+} from './layout';
+import { findTexts, listAt, NONE, textAt } from '../collections/packed';
+import { serviceDayStart } from './serviceDays';
+
+export class Timetable {
+  /** A worker makes its own `Timetable` from `data`. */
+  constructor(readonly data: TimetableData) {}
+
+  get networks(): readonly Network[] {
+    return this.data.networks;
+  }
+
+  get routes(): readonly Route[] {
+    return this.data.routes;
+  }
+
+  get stopCount(): number {
+    return this.data.stopLat.length;
+  }
+
+  get patternCount(): number {
+    return this.data.patternRoute.length;
+  }
+
+  get tripCount(): number {
+    return this.data.tripStart.length;
+  }
+
+  findStop(id: string): StopIndex | undefined {
+    return findTexts<StopIndex>(this.data.stopId, this.data.stopsById, id)[0];
+  }
+
+  stopId(stop: StopIndex): string {
+    return textAt(this.data.stopId, stop);
+  }
+
+  stopName(stop: StopIndex): string {
+    return textAt(this.data.stopName, stop);
+  }
+
+  stopPlatform(stop: StopIndex): string | null {
+    return textAt(this.data.stopPlatform, stop) || null;
+  }
+
+  stopPoint(stop: StopIndex): Point {
+    return { lat: this.data.stopLat[stop], lon: this.data.stopLon[stop] };
+  }
+
+  /** The stop's parent, or itself where it has none. */
+  stationOf(stop: StopIndex): StopIndex {
+    const parent = this.data.stopParent[stop];
+    return parent === NONE ? stop : (parent as StopIndex);
+  }
+
+  /** The stop itself and, for a station, its platforms. */
+  stopsWithin(stop: StopIndex): StopIndex[] {
+    return [stop, ...listAt<StopIndex>(this.data.stopChildren, stop)];
+  }
+
+  /** The patterns that call at this very stop; a loop appears twice. */
+  patternsAt(stop: StopIndex): { pattern: PatternIndex; position: number }[] {
+    const { stopCalls, callPattern, patternCalls } = this.data;
+    return listAt(stopCalls, stop).map(call => {
+      const pattern = callPattern[call] as PatternIndex;
+      return { pattern, position: call - patternCalls[pattern] };
+    });
+  }
+
+  patternRoute(pattern: PatternIndex): RouteIndex {
+    return this.data.patternRoute[pattern] as RouteIndex;
+  }
+
+  /** From `first` up to, but without, `end`, in order of departure. */
+  patternTrips(pattern: PatternIndex): { first: TripIndex; end: TripIndex } {
+    const { patternTrips } = this.data;
+    return {
+      first: patternTrips[pattern] as TripIndex,
+      end: patternTrips[pattern + 1] as TripIndex,
+    };
+  }
+
+  callCount(pattern: PatternIndex): number {
+    const { patternCalls } = this.data;
+    return patternCalls[pattern + 1] - patternCalls[pattern];
+  }
+
+  callStop(pattern: PatternIndex, position: number): StopIndex {
+    return this.data.callStop[this.call(pattern, position)] as StopIndex;
+  }
+
+  /** CAN_BOARD and CAN_ALIGHT. */
+  callFlags(pattern: PatternIndex, position: number): number {
+    return this.data.callFlags[this.call(pattern, position)];
+  }
+
+  callSequence(pattern: PatternIndex, position: number): number {
+    return this.data.callSequence[this.call(pattern, position)];
+  }
+
+  /** Several where networks share the id, or frequencies.txt repeats it. */
+  tripsWithId(gtfsId: string): TripIndex[] {
+    return findTexts<TripIndex>(this.data.tripId, this.data.tripsById, gtfsId);
+  }
+
+  findTrips(network: string, gtfsId: string): TripIndex[] {
+    return this.tripsWithId(gtfsId).filter(
+      trip => this.tripNetwork(trip).name === network
+    );
+  }
+
+  tripGtfsId(trip: TripIndex): string {
+    return textAt(this.data.tripId, trip);
+  }
+
+  tripPattern(trip: TripIndex): PatternIndex {
+    return this.data.tripPattern[trip] as PatternIndex;
+  }
+
+  tripRoute(trip: TripIndex): Route {
+    return this.routes[this.patternRoute(this.tripPattern(trip))];
+  }
+
+  tripNetwork(trip: TripIndex): Network {
+    return this.networks[this.tripRoute(trip).network];
+  }
+
+  /** What the vehicle shows at that call. */
+  headsign(trip: TripIndex, position: number): string {
+    const { callHeadsign, tripHeadsign, headsigns } = this.data;
+    const own = callHeadsign[this.call(this.tripPattern(trip), position)];
+    return textAt(headsigns, own === NONE ? tripHeadsign[trip] : own);
+  }
+
+  /** Seconds from the service day's start, like `departure`. */
+  arrival(trip: TripIndex, position: number): number {
+    const { tripStart, tripTiming, timings } = this.data;
+    return tripStart[trip] + timings[tripTiming[trip] + position * 2];
+  }
+
+  departure(trip: TripIndex, position: number): number {
+    const { tripStart, tripTiming, timings } = this.data;
+    return tripStart[trip] + timings[tripTiming[trip] + position * 2 + 1];
+  }
+
+  /** The instant from which a network's times on that day are counted. */
+  dayStart(network: Network, day: number): number {
+    return serviceDayStart(network.timeZone, day);
+  }
+
+  runsOn(trip: TripIndex, day: number): boolean {
+    return this.serviceRunsOn(this.data.tripService[trip], day);
+  }
+
+  serviceRunsOn(service: number, day: number): boolean {
+    const { data } = this;
+    const { start, items } = data.serviceExceptions;
+    let low = start[service];
+    let high = start[service + 1];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      const listed = items[middle] >> 1;
+      if (listed === day) return (items[middle] & 1) === 1;
+      if (listed < day) low = middle + 1;
+      else high = middle;
+    }
+    return (
+      day >= data.serviceFirstDay[service] &&
+      day <= data.serviceLastDay[service] &&
+      ((data.serviceWeekdays[service] >> weekdayOf(day)) & 1) === 1
+    );
+  }
+
+  /** The trip that this one carries on as that day, with passengers aboard. */
+  successor(trip: TripIndex, day: number): TripIndex | undefined {
+    return listAt<TripIndex>(this.data.tripSuccessors, trip).find(next =>
+      this.runsOn(next, day)
+    );
+  }
+
+  private call(pattern: PatternIndex, position: number): number {
+    return this.data.patternCalls[pattern] + position;
+  }
+}
