@@ -1,12 +1,11 @@
 // Live times for the planner, and the endpoints of boards, maps and tracking.
+import type { LiveTimes, Timetable } from '@sydney-transit/transit';
 import { departuresEndpoint } from '../routes/departures';
 import { tripProgressEndpoint } from '../routes/tripProgress';
 import { vehiclesEndpoint } from '../routes/vehicles';
 import type { Providers } from '../services/providers/providers';
 import { LiveFeeds, type LiveReading } from '../services/transit/liveFeeds';
 import { LiveTransit } from '../services/transit/liveTransit';
-import type { LiveTimes } from '../../../transit/src/timetable/liveTimes';
-import type { Timetable } from '../../../transit/src/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 import type { TimetableFeature } from './timetable';
 

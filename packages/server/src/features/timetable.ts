@@ -6,11 +6,11 @@ import {
   type Point,
   type Stop,
 } from '@sydney-transit/shared';
+import type { Timetable } from '@sydney-transit/transit';
 import { notConfigured } from '../errors';
 import { stopsEndpoint } from '../routes/stops';
 import { listNetworkFiles } from '../services/transit/networkFiles';
 import { TimetableStore, type Edition } from '../services/transit/store';
-import type { Timetable } from '../../../transit/src/timetable/timetable';
 import type { Feature, ServerContext } from './feature';
 
 const CHECK_INTERVAL = SECOND;

@@ -1,8 +1,8 @@
 // Wires the trip planner to the timetable in use, live times and alerts.
+import type { Timetable } from '@sydney-transit/transit';
 import { tripsEndpoint } from '../routes/trips';
 import type { LiveSources } from '../services/transit/liveTrips';
 import { PlannerPool } from '../services/transit/pool';
-import type { Timetable } from '../../../transit/src/timetable/timetable';
 import type { AlertsFeature } from './alerts';
 import type { Feature, ServerContext } from './feature';
 import type { RealtimeFeature } from './realtime';

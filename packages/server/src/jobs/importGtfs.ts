@@ -1,9 +1,12 @@
 // `import gtfs`: compiles a feed and stores it as one network's timetable.
 import { formatCount, formatDate, toWallTime } from '@sydney-transit/shared';
-import { runsOn } from '../../../transit/src/gtfs/calendar';
-import { compileFeed, type CompiledNetwork } from '../../../transit/src/gtfs/compile';
+import {
+  compileFeed,
+  routesMissingFrom,
+  runsOn,
+  type CompiledNetwork,
+} from '@sydney-transit/transit';
 import { FeedReader } from '../services/transit/feedReader';
-import { routesMissingFrom } from '../../../transit/src/gtfs/otherNetworks';
 import { withFeed, type FeedSource } from '../services/transit/source';
 import {
   listNetworkFiles,

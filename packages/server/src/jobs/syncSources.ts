@@ -1,7 +1,7 @@
 // What `sync` downloads, in order, and how each download is imported.
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { NoWantedRoutes } from '../../../transit/src/gtfs/compile';
+import { NoWantedRoutes } from '@sydney-transit/transit';
 import {
   COMPLETE_BUNDLE,
   NETWORKS,

@@ -3,7 +3,11 @@ import type { TripProgress } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { idParameter } from '../middleware/parameters';
-import { lineLabelFields, stopCallSchema, transitMode } from '../middleware/schemas';
+import {
+  lineLabelFields,
+  stopCallSchema,
+  transitMode,
+} from '../middleware/schemas';
 import type { LiveTransit } from '../services/transit/liveTransit';
 import { vehicleSchema } from './vehicles';
 

@@ -8,6 +8,7 @@ import {
   type Leg,
   type Point,
 } from '@sydney-transit/shared';
+import type { Timetable, TripEnd } from '@sydney-transit/transit';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { ApiError, badParameter, notFound } from '../errors';
@@ -28,8 +29,6 @@ import {
 } from '../middleware/schemas';
 import { planTrip, type LiveSources } from '../services/transit/liveTrips';
 import type { PlannerPool } from '../services/transit/pool';
-import type { TripEnd } from '../../../transit/src/routing/request';
-import type { Timetable } from '../../../transit/src/timetable/timetable';
 
 const MAX_WALK_METRES = 3000;
 

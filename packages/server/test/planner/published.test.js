@@ -19,7 +19,13 @@ function mmriUpdates(timetable, folder) {
   if (!existsSync(file)) return [];
   const producedAt = Date.parse('2014-01-01T00:00:00+01:00');
   const bytes = readFileSync(file);
-  const raw = { kind: 'tripUpdates', feedName: 'buses', bytes, producedAt };
+  const raw = {
+    kind: 'tripUpdates',
+    feedName: 'buses',
+    networks: ['buses'],
+    bytes,
+    producedAt,
+  };
   return [layFeed(timetable, raw)];
 }
 

@@ -1,7 +1,7 @@
 // calendar.txt and calendar_dates.txt: the days on which each service runs.
 import { weekdayOf } from '@sydney-transit/shared';
 import { badCell, dayIn, idIn, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 
 export interface DayRange {
   firstDay: number;
@@ -59,7 +59,7 @@ export function runningDays(services: Iterable<Service>): DayRange | null {
   return range.firstDay <= range.lastDay ? range : null;
 }
 
-export async function readServices(feed: FeedReader): Promise<FeedServices> {
+export async function readServices(feed: Feed): Promise<FeedServices> {
   if (!feed.has('calendar.txt') && !feed.has('calendar_dates.txt'))
     throw feed.error('calendar.txt', 'missing, and so is calendar_dates.txt');
   const list: Service[] = [];

@@ -1,7 +1,6 @@
 // Reads GTFS's kinds of value from a row, refusing what is malformed.
 import { dateOf, dayOf, type Point } from '@sydney-transit/shared';
-import type { InputError } from '../../../server/src/errors';
-import type { TableRow } from '../../../server/src/services/files/tableRow';
+import type { FeedRow } from './feed';
 
 /** A time that the feed leaves blank. */
 export const NO_TIME = -0x8000_0000;
@@ -16,10 +15,10 @@ export const quoted = (text: string): string =>
   JSON.stringify(text.slice(0, QUOTED_LENGTH));
 
 export function badCell<Column extends string>(
-  row: TableRow<Column>,
+  row: FeedRow<Column>,
   column: Column,
   problem: string
-): InputError {
+): Error {
   return row.error(`${column} ${quoted(row.text(column))} ${problem}`);
 }
 
@@ -40,7 +39,7 @@ function sixtiethsAfter(text: string, colon: number): number {
 }
 
 export function idIn<Column extends string>(
-  row: TableRow<Column>,
+  row: FeedRow<Column>,
   column: Column
 ): string {
   const id = row.text(column);
@@ -50,7 +49,7 @@ export function idIn<Column extends string>(
 
 /** A blank cell is refused unless there is a value `ifBlank`. */
 export function wholeNumberIn<Column extends string>(
-  row: TableRow<Column>,
+  row: FeedRow<Column>,
   column: Column,
   ifBlank?: number
 ): number {
@@ -65,7 +64,7 @@ export function wholeNumberIn<Column extends string>(
 
 /** Seconds, or NO_TIME. A spreadsheet's `8:05` is read as `08:05:00`. */
 export function timeIn<Column extends string>(
-  row: TableRow<Column>,
+  row: FeedRow<Column>,
   column: Column
 ): number {
   const text = row.text(column);
@@ -83,7 +82,7 @@ export function timeIn<Column extends string>(
 
 /** Days since 1970-01-01. */
 export function dayIn<Column extends string>(
-  row: TableRow<Column>,
+  row: FeedRow<Column>,
   column: Column
 ): number {
   const text = row.text(column);
@@ -95,7 +94,7 @@ export function dayIn<Column extends string>(
 }
 
 export function pointIn<Column extends string>(
-  row: TableRow<Column>,
+  row: FeedRow<Column>,
   latColumn: Column,
   lonColumn: Column
 ): Point {

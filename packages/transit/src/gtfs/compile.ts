@@ -3,7 +3,7 @@ import type { Network } from '../timetable/layout';
 import { NONE } from '../collections/packed';
 import { findSuccessors } from './blocks';
 import { readServices, runningDays, type Service } from './calendar';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 import { readRoutes, type FeedRoute } from './routes';
 import { Schedule, type ScheduledTrip } from './schedule';
 import { readShapes } from './shapes';
@@ -84,7 +84,7 @@ function narrowed(values: Int32Array): Uint16Array | Int32Array {
 }
 
 export async function compileFeed(
-  feed: FeedReader,
+  feed: Feed,
   name: string,
   isWanted: (route: FeedRoute) => boolean
 ): Promise<CompiledNetwork> {

@@ -10,7 +10,13 @@ import type {
   TripIndex,
 } from '../timetable/layout';
 import { mergeStops } from './mergeStops';
-import { NONE, packLists, packTexts, sharedArray, sharedCopy } from '../collections/packed';
+import {
+  NONE,
+  packLists,
+  packTexts,
+  sharedArray,
+  sharedCopy,
+} from '../collections/packed';
 
 type KeyOf<Value> = {
   [Key in keyof CompiledNetwork]: CompiledNetwork[Key] extends Value

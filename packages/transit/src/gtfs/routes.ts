@@ -1,10 +1,9 @@
 // agency.txt and routes.txt: who runs which line, and by what mode.
 import type { TransitMode } from '@sydney-transit/shared';
-import type { TableRow } from '../../../server/src/services/files/tableRow';
 import type { Route } from '../timetable/layout';
 import { NONE } from '../collections/packed';
 import { badCell, idIn, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed, FeedRow } from './feed';
 import { correctedMode, isHiddenRoute } from '../timetable/tfnsw';
 
 export type FeedRoute = Omit<Route, 'network'>;
@@ -47,7 +46,7 @@ const MODES: [first: number, last: number, mode: TransitMode][] = [
 
 const MAX_LINE_ID_PART = 60;
 
-function timeZoneIn(row: TableRow<'agency_timezone'>): string {
+function timeZoneIn(row: FeedRow<'agency_timezone'>): string {
   const timeZone = row.text('agency_timezone');
   try {
     new Intl.DateTimeFormat('en', { timeZone });
@@ -57,7 +56,7 @@ function timeZoneIn(row: TableRow<'agency_timezone'>): string {
   }
 }
 
-async function readAgencies(feed: FeedReader): Promise<Agency[]> {
+async function readAgencies(feed: Feed): Promise<Agency[]> {
   const agencies: Agency[] = [];
   await feed.read(
     'agency.txt',
@@ -81,7 +80,7 @@ function lineIdOf(agency: Agency, lineName: string): string {
 }
 
 export async function readRoutes(
-  feed: FeedReader,
+  feed: Feed,
   isWanted: (route: FeedRoute) => boolean
 ): Promise<FeedRoutes> {
   const agencies = await readAgencies(feed);

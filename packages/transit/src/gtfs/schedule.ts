@@ -2,7 +2,7 @@
 import { NONE } from '../collections/packed';
 import { settleTimes } from './callTimes';
 import { quoted } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 import { IntList, SequencePool, TextPool } from '../collections/pools';
 import type { FeedStop, FeedStops } from './stops';
 import { StopTimes, type Call } from './stopTimes';
@@ -32,7 +32,7 @@ export class Schedule {
 
   constructor(private readonly stops: FeedStops) {}
 
-  async read(feed: FeedReader, trips: FeedTrips): Promise<void> {
+  async read(feed: Feed, trips: FeedTrips): Promise<void> {
     const stopTimes = new StopTimes(trips, this.stops, this.headsigns);
     await stopTimes.read(feed);
     for (const trip of trips.list) {

@@ -2,7 +2,7 @@
 import polyline from '@mapbox/polyline';
 import type { LatLon } from '@sydney-transit/shared';
 import { pointIn, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 import { IntList } from '../collections/pools';
 
 export interface FeedShapes {
@@ -25,7 +25,7 @@ function encode({ values, length }: IntList): string {
 }
 
 export async function readShapes(
-  feed: FeedReader,
+  feed: Feed,
   wanted: Set<string>
 ): Promise<FeedShapes> {
   const pointsById = new Map([...wanted].map(id => [id, new IntList()]));

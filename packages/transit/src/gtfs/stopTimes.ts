@@ -1,11 +1,10 @@
 // stop_times.txt. Consecutive rows of one trip form a stretch, and stretches
 // that differ only in their starting time share their storage, so the file may
 // be in any order and is never held row by row.
-import type { TableRow } from '../../../server/src/services/files/tableRow';
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE } from '../collections/packed';
 import { badCell, NO_TIME, timeIn, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed, FeedRow } from './feed';
 import { IntList, SequencePool, type TextPool } from '../collections/pools';
 import type { FeedStops } from './stops';
 import type { FeedTrip, FeedTrips } from './trips';
@@ -31,7 +30,7 @@ const COLUMNS = {
   ],
   optional: ['stop_headsign', 'pickup_type', 'drop_off_type'],
 } as const;
-type Row = TableRow<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
+type Row = FeedRow<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
 
 const NOT_AVAILABLE = 1;
 const STRETCH_SIZE = 5;
@@ -56,7 +55,7 @@ export class StopTimes {
     private readonly headsigns: TextPool
   ) {}
 
-  async read(feed: FeedReader): Promise<void> {
+  async read(feed: Feed): Promise<void> {
     await feed.read('stop_times.txt', COLUMNS, row => {
       const tripId = row.text('trip_id');
       if (tripId !== this.tripId || row.rowNumber !== this.nextRow)

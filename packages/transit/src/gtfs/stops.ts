@@ -1,7 +1,7 @@
 // stops.txt: stations and the places where vehicles stop.
 import type { Point } from '@sydney-transit/shared';
 import { badCell, idIn, pointIn, quoted, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 import { isWrapperStation } from '../timetable/tfnsw';
 
 export interface FeedStop extends Point {
@@ -28,7 +28,7 @@ function platformOf(code: string, name: string): string {
   return named?.slice(1).join('') ?? '';
 }
 
-export async function readStops(feed: FeedReader): Promise<FeedStops> {
+export async function readStops(feed: Feed): Promise<FeedStops> {
   const stops = new Map<string, FeedStop>();
   const wrappers: string[] = [];
   /** A row that names each parent. */

@@ -2,7 +2,7 @@
 import type { TransferRule } from '../timetable/layout';
 import { NONE } from '../collections/packed';
 import { badCell, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 
 /** Holds positions in the feed's own lists, which are NONE where it is blank. */
 export interface FeedTransfer extends Pick<TransferRule, 'kind' | 'seconds'> {
@@ -35,7 +35,7 @@ const ID_COLUMNS = [
 ] as const;
 
 export async function readTransfers(
-  feed: FeedReader,
+  feed: Feed,
   known: { stops: Positions; routes: Positions; trips: Positions }
 ): Promise<{ transfers: FeedTransfer[]; links: TripLink[] }> {
   const transfers: FeedTransfer[] = [];

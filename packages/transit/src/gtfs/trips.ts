@@ -1,9 +1,8 @@
 // trips.txt and frequencies.txt, and the count of trips lost to faults.
-import type { InputError } from '../../../server/src/errors';
 import { NONE } from '../collections/packed';
 import type { FeedServices } from './calendar';
 import { badCell, idIn, NO_TIME, timeIn, wholeNumberIn } from './cells';
-import type { FeedReader } from '../../../server/src/services/transit/feedReader';
+import type { Feed } from './feed';
 import type { FeedRoutes } from './routes';
 import { isHiddenTrip } from '../timetable/tfnsw';
 
@@ -31,13 +30,13 @@ export class FeedTrips {
   readonly byId = new Map<string, FeedTrip | null>();
   readonly list: FeedTrip[] = [];
   private faultCount = 0;
-  private firstFault: InputError | undefined;
+  private firstFault: Error | undefined;
   private departureCount = 0;
 
-  constructor(private readonly feed: FeedReader) {}
+  constructor(private readonly feed: Feed) {}
 
   /** One bad trip must not cost a whole city its timetable. */
-  skip(trip: FeedTrip | null, fault: InputError): void {
+  skip(trip: FeedTrip | null, fault: Error): void {
     if (trip?.isFaulty) return;
     if (trip) trip.isFaulty = true;
     this.faultCount++;
@@ -125,7 +124,7 @@ export class FeedTrips {
 
   private countDepartures(
     count: number,
-    row: { error(cause: string): InputError }
+    row: { error(cause: string): Error }
   ): void {
     if ((this.departureCount += count) > MAX_TRIPS)
       throw row.error(`more than the limit of ${MAX_TRIPS} trips`);

@@ -1,7 +1,6 @@
 // Finds what a realtime feed's ids mean in the timetable. Ids are private to a
 // feed, so only the networks that it serves are searched.
 import { HOUR, SECOND, toWallTime } from '@sydney-transit/shared';
-import { realtimeFeedsOf } from '../../../server/src/services/providers/networks';
 import type { RouteIndex, StopIndex, TripIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 import type { TripDescriptor } from './feedMessage';
@@ -38,10 +37,11 @@ export class FeedIndex {
 
   constructor(
     readonly timetable: Timetable,
-    readonly feedName: string
+    readonly feedName: string,
+    networks: string[]
   ) {
-    this.servesNetwork = timetable.networks.map(
-      ({ name }) => realtimeFeedsOf(name)?.name === feedName
+    this.servesNetwork = timetable.networks.map(({ name }) =>
+      networks.includes(name)
     );
     timetable.routes.forEach(({ network, gtfsId }, route) => {
       if (this.servesNetwork[network]) {

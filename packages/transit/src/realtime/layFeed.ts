@@ -14,8 +14,9 @@ export type FeedKind = keyof Snapshots;
 
 export interface RawFeed<Kind extends FeedKind = FeedKind> {
   kind: Kind;
-  /** As in `RealtimeFeeds`. */
   feedName: string;
+  /** The names of the networks that the feed describes. */
+  networks: string[];
   bytes: Uint8Array;
   producedAt: number;
 }
@@ -31,9 +32,13 @@ const LAYERS: {
 /** An index remembers stop ids, so it is kept as long as its timetable. */
 const indexes = new WeakMap<Timetable, Map<string, FeedIndex>>();
 
-function indexOf(timetable: Timetable, feedName: string): FeedIndex {
+function indexOf(
+  timetable: Timetable,
+  { feedName, networks }: RawFeed
+): FeedIndex {
   const byFeed = indexes.get(timetable) ?? new Map<string, FeedIndex>();
-  const index = byFeed.get(feedName) ?? new FeedIndex(timetable, feedName);
+  const index =
+    byFeed.get(feedName) ?? new FeedIndex(timetable, feedName, networks);
   indexes.set(timetable, byFeed.set(feedName, index));
   return index;
 }
@@ -41,7 +46,11 @@ function indexOf(timetable: Timetable, feedName: string): FeedIndex {
 /** Throws on garbage. */
 export function layFeed<Kind extends FeedKind>(
   timetable: Timetable,
-  { kind, feedName, bytes, producedAt }: RawFeed<Kind>
+  feed: RawFeed<Kind>
 ): Snapshots[Kind] {
-  return LAYERS[kind](indexOf(timetable, feedName), bytes, producedAt);
+  return LAYERS[feed.kind](
+    indexOf(timetable, feed),
+    feed.bytes,
+    feed.producedAt
+  );
 }

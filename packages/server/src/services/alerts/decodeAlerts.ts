@@ -1,13 +1,13 @@
 // Reads TfNSW's GTFS-Realtime alerts into plain text, periods and selectors.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { SECOND, type Alert } from '@sydney-transit/shared';
-import type { PbfReader } from 'pbf';
 import {
   forEachEntity,
   readFeedTimestamp,
   readNested,
   readTripDescriptor,
-} from '../../../../transit/src/realtime/feedMessage';
+} from '@sydney-transit/transit';
+import type { PbfReader } from 'pbf';
 import { classify } from './classify';
 import type { Period } from './notice';
 import { plainText } from './plainText';

@@ -1,7 +1,6 @@
 // The timetable's lines: found by id, by the provider's route ids, or by search.
 import { TRANSIT_MODES, type Line } from '@sydney-transit/shared';
-import type { Route } from '../../../../transit/src/timetable/layout';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
+import type { Route, Timetable } from '@sydney-transit/transit';
 import type { Selector } from './decodeAlerts';
 import type { Subject } from './notice';
 

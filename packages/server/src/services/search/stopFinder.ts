@@ -5,9 +5,13 @@ import {
   type Point,
   type Stop,
 } from '@sydney-transit/shared';
+import {
+  modeBits,
+  type StopIndex,
+  type Timetable,
+} from '@sydney-transit/transit';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { modeBits, type StopIndex } from '../../../../transit/src/timetable/layout';
 import type { StopIndexData } from './stopIndex';
 import {
   fitsOf,
@@ -16,7 +20,6 @@ import {
   typedWords,
   type WordFits,
 } from './stopWords';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
 
 const MAX_MATCHES = 20;
 /** One for each bit of a mask. */

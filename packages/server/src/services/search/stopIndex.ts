@@ -1,9 +1,15 @@
 // Indexes the stops that people look for: each served station or lone stop.
+import {
+  modeBits,
+  packLists,
+  sharedCopy,
+  type PackedLists,
+  type PatternIndex,
+  type StopIndex,
+  type Timetable,
+} from '@sydney-transit/transit';
 import KDBush from 'kdbush';
 import { wordsOf } from './words';
-import { modeBits, type PatternIndex, type StopIndex } from '../../../../transit/src/timetable/layout';
-import { packLists, sharedCopy, type PackedLists } from '../../../../transit/src/collections/packed';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
 
 /** An entry is a position in `stops`. */
 export interface StopIndexData {

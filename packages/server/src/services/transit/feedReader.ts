@@ -1,33 +1,24 @@
 // Streams the rows of a feed's files, and gathers the faults that it forgives.
+import type { Feed, FeedColumns, FileName } from '@sydney-transit/transit';
 import { InputError } from '../../errors';
 import type { Progress } from '../../jobs/job';
 import { isFilled, readCsvRows } from '../files/csvRows';
 import type { TableColumns, TableHeader } from '../files/tableHeader';
 import type { TableRow } from '../files/tableRow';
-import {
-  sizeOfFeed,
-  type FeedFile,
-  type FeedSource,
-  type FileName,
-} from './source';
+import { sizeOfFeed, type FeedFile, type FeedSource } from './source';
 
 const MAX_LISTED_WARNINGS = 20;
-
-export interface Columns<Column extends string> {
-  required: readonly Column[];
-  optional?: readonly Column[];
-}
 
 function tableColumns<Column extends string>({
   required,
   optional = [],
-}: Columns<Column>): TableColumns<Column> {
+}: FeedColumns<Column>): TableColumns<Column> {
   const columns = {} as Record<Column, string[]>;
   for (const column of [...required, ...optional]) columns[column] = [column];
   return { columns, required };
 }
 
-export class FeedReader {
+export class FeedReader implements Feed {
   private readonly listed: string[] = [];
   private warningCount = 0;
   private bytesRead = 0;
@@ -47,7 +38,7 @@ export class FeedReader {
     return new InputError(`${this.source.label}: ${name}${row}: ${cause}`);
   }
 
-  warn({ message }: InputError, outcome: string): void {
+  warn({ message }: Error, outcome: string): void {
     if (this.warningCount++ < MAX_LISTED_WARNINGS)
       this.listed.push(`${message}; ${outcome}`);
   }
@@ -61,7 +52,7 @@ export class FeedReader {
 
   async read<Column extends string>(
     name: FileName,
-    columns: Columns<Column>,
+    columns: FeedColumns<Column>,
     onRow: (row: TableRow<Column>) => void
   ): Promise<void> {
     const file = this.source.files[name];
@@ -80,7 +71,7 @@ export class FeedReader {
 
   async readIfPresent<Column extends string>(
     name: FileName,
-    columns: Columns<Column>,
+    columns: FeedColumns<Column>,
     onRow: (row: TableRow<Column>) => void
   ): Promise<void> {
     if (this.has(name)) await this.read(name, columns, onRow);
@@ -111,7 +102,7 @@ export class FeedReader {
     row: TableRow<Column>,
     cells: string[],
     { cells: headings, positions }: TableHeader<Column>,
-    { required }: Columns<Column>
+    { required }: FeedColumns<Column>
   ): void {
     const kind = cells.length > headings.length ? 'extra' : 'missing';
     const cause = `${kind} cells: ${cells.length} under ${headings.length} headings`;

@@ -1,14 +1,14 @@
 // Keeps the decoding of large feeds off the thread that answers requests.
 import type { Worker } from 'node:worker_threads';
-import { releaseSharedMemorySoon } from '../releaseSharedMemory';
-import { startWorker } from '../startWorker';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
 import {
   layFeed,
   type FeedKind,
   type RawFeed,
   type Snapshots,
-} from '../../../../transit/src/realtime/layFeed';
+  type Timetable,
+} from '@sydney-transit/transit';
+import { releaseSharedMemorySoon } from '../releaseSharedMemory';
+import { startWorker } from '../startWorker';
 
 /** A few milliseconds' work, which should not queue behind the bus feed. */
 const SMALL_FEED_BYTES = 128 * 1024;

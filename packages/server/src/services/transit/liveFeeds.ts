@@ -1,15 +1,19 @@
 // The shared copies of the realtime feeds, each fitted to the timetable in use.
 import { MINUTE, SECOND } from '@sydney-transit/shared';
+import {
+  LiveTimes,
+  readFeedTimestamp,
+  type FeedKind,
+  type RawFeed,
+  type Snapshots,
+  type Timetable,
+  type VehicleFeedData,
+} from '@sydney-transit/transit';
 import type { Clock } from '../../config/clock';
 import type { FeedSource } from '../providers/feedSource';
 import { realtimeFeedsOf, type RealtimeFeeds } from '../providers/networks';
 import type { Feed, FeedTiming } from '../providers/sharedFeed';
-import { LiveTimes } from '../../../../transit/src/timetable/liveTimes';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
-import { readFeedTimestamp } from '../../../../transit/src/realtime/feedMessage';
-import type { FeedKind, RawFeed, Snapshots } from '../../../../transit/src/realtime/layFeed';
 import { LayingThread } from './layingThread';
-import type { VehicleFeedData } from '../../../../transit/src/realtime/layVehicles';
 
 export const FEED_TIMINGS: Record<
   FeedKind,
@@ -45,7 +49,7 @@ export interface VehicleReading extends Freshness {
 
 /** The bytes are kept so that a new timetable needs no new fetch. */
 interface Copy<Kind extends FeedKind> {
-  raw: RawFeed<Kind>;
+  raw: Omit<RawFeed<Kind>, 'networks'>;
   snapshots: WeakMap<Timetable, Snapshots[Kind] | Promise<Snapshots[Kind]>>;
 }
 
@@ -160,7 +164,12 @@ export class LiveFeeds {
     { raw, snapshots }: Copy<Kind>,
     timetable: Timetable
   ): Promise<Snapshots[Kind]> {
-    const laying = snapshots.get(timetable) ?? this.thread.lay(timetable, raw);
+    const networks = timetable.networks
+      .map(({ name }) => name)
+      .filter(name => realtimeFeedsOf(name)?.name === raw.feedName);
+    const laying =
+      snapshots.get(timetable) ??
+      this.thread.lay(timetable, { ...raw, networks });
     snapshots.set(timetable, laying);
     const snapshot = await laying;
     snapshots.set(timetable, snapshot);

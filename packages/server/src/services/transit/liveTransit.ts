@@ -10,27 +10,31 @@ import {
   type TripProgress,
   type VehiclePosition,
 } from '@sydney-transit/shared';
-import type { Clock } from '../../config/clock';
-import { notFound } from '../../errors';
-import { departureBoard } from '../../../../transit/src/departures/board';
-import { networksAt } from '../../../../transit/src/departures/boardingPoints';
 import {
   currentRun,
+  departureBoard,
   headsignOfRun,
+  networksAt,
+  networksIn,
+  nextPosition,
   publicTripId,
   readPublicTripId,
-} from '../../../../transit/src/timetable/runs';
-import { shapeBetween } from '../../../../transit/src/timetable/shapes';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
-import { networksIn } from '../../../../transit/src/realtime/coverage';
+  remainingStops,
+  shapeBetween,
+  signOfRun,
+  vehicleOn,
+  vehiclesIn,
+  type Scene,
+  type Timetable,
+} from '@sydney-transit/transit';
+import type { Clock } from '../../config/clock';
+import { notFound } from '../../errors';
 import type {
   Freshness,
   LiveFeeds,
   LiveReading,
   VehicleReading,
 } from './liveFeeds';
-import { nextPosition, remainingStops, signOfRun } from '../../../../transit/src/realtime/progress';
-import { vehicleOn, vehiclesIn, type Scene } from '../../../../transit/src/realtime/vehicles';
 
 const LOADING_NOTICE = 'Some live data is still loading.';
 

@@ -6,13 +6,16 @@ import {
   type Journey,
   type Leg,
 } from '@sydney-transit/shared';
+import {
+  readPublicTripId,
+  type LiveTimes,
+  type Plan,
+  type PlanRequest,
+  type Timetable,
+} from '@sydney-transit/transit';
 import type { AlertIndex } from '../alerts/alertIndex';
 import type { Freshness, LiveReading } from './liveFeeds';
-import type { LiveTimes } from '../../../../transit/src/timetable/liveTimes';
-import { readPublicTripId } from '../../../../transit/src/timetable/runs';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
 import type { PlannerPool } from './pool';
-import type { Plan, PlanRequest } from '../../../../transit/src/routing/request';
 
 /** Feeds predict little beyond this, so a later plan spends no quota. */
 const LIVE_HORIZON = 3 * HOUR;

@@ -1,9 +1,12 @@
 // Reads the stored networks into the merged timetable and its stop index.
-import { indexTimetable, type TimetableData } from '../../../../transit/src/timetable/layout';
-import { mergeNetworks } from '../../../../transit/src/gtfs/merge';
+import {
+  indexTimetable,
+  mergeNetworks,
+  Timetable,
+  type TimetableData,
+} from '@sydney-transit/transit';
 import { readNetworks, type NetworkFile } from './networkFiles';
 import { indexStops, type StopIndexData } from '../search/stopIndex';
-import { Timetable } from '../../../../transit/src/timetable/timetable';
 
 /** Can be posted between threads with little copying. */
 export interface Loaded {

@@ -6,9 +6,9 @@ import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { crc32 } from 'node:zlib';
+import type { CompiledNetwork } from '@sydney-transit/transit';
 import writeFileAtomic from 'write-file-atomic';
 import { InputError, messageOf } from '../../errors';
-import type { CompiledNetwork } from '../../../../transit/src/gtfs/compile';
 
 const SIGNATURE = 'TIMETABL';
 const FORMAT_VERSION = 2;

@@ -1,11 +1,14 @@
 // Runs plans for one timetable on a few threads, behind a short queue.
 import { availableParallelism } from 'node:os';
 import type { Worker } from 'node:worker_threads';
+import type {
+  LiveFeedData,
+  Plan,
+  PlanRequest,
+  Timetable,
+} from '@sydney-transit/transit';
 import { ApiError } from '../../errors';
 import { startWorker } from '../startWorker';
-import type { LiveFeedData } from '../../../../transit/src/timetable/liveTimes';
-import type { Timetable } from '../../../../transit/src/timetable/timetable';
-import type { Plan, PlanRequest } from '../../../../transit/src/routing/request';
 
 /** One core is left for the main thread; memory sets the upper limit. */
 const THREADS = Math.max(1, Math.min(2, availableParallelism() - 1));

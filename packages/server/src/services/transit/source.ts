@@ -2,26 +2,13 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { FEED_FILES, type FileName } from '@sydney-transit/transit';
 import { InputError, messageOf } from '../../errors';
 import { openZip, type Zip, type ZipEntry } from '../files/zip';
 
 const GIGABYTE = 1024 ** 3;
 const MAX_ZIP_GIGABYTES = 1;
 const MAX_TEXT_GIGABYTES = 6;
-
-const FILE_NAMES = [
-  'agency.txt',
-  'calendar.txt',
-  'calendar_dates.txt',
-  'frequencies.txt',
-  'routes.txt',
-  'shapes.txt',
-  'stop_times.txt',
-  'stops.txt',
-  'transfers.txt',
-  'trips.txt',
-] as const;
-export type FileName = (typeof FILE_NAMES)[number];
 
 export interface FeedFile {
   size: number;
@@ -35,7 +22,7 @@ export interface FeedSource {
 }
 
 const fileNameOf = ({ name }: ZipEntry): FileName | undefined =>
-  FILE_NAMES.find(known => known === path.basename(name).toLowerCase());
+  FEED_FILES.find(known => known === path.basename(name).toLowerCase());
 
 async function filesIn(folder: string, depth: number): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
@@ -124,7 +111,7 @@ export function feedOfTexts(
   texts: Partial<Record<FileName, string>>
 ): FeedSource {
   const source: FeedSource = { label, files: {} };
-  for (const name of FILE_NAMES) {
+  for (const name of FEED_FILES) {
     const text = texts[name];
     if (text === undefined) continue;
     const bytes = Buffer.from(text);

@@ -1,5 +1,6 @@
 // Holds the timetable in use, and swaps in a new one when its files change.
 import { once } from 'node:events';
+import { Timetable } from '@sydney-transit/transit';
 import type { Logger } from 'pino';
 import { messageOf } from '../../errors';
 import { releaseSharedMemorySoon } from '../releaseSharedMemory';
@@ -7,7 +8,6 @@ import { startWorker } from '../startWorker';
 import { loadNetworks, type Loaded } from './load';
 import { listNetworkFiles, type NetworkFile } from './networkFiles';
 import { StopFinder } from '../search/stopFinder';
-import { Timetable } from '../../../../transit/src/timetable/timetable';
 
 /** Less than this loads sooner than a thread starts. */
 const MAX_INLINE_BYTES = 1024 * 1024;

@@ -1,0 +1,61 @@
+// The transit engine's interface. It knows no HTTP, threads or data folder.
+export { packLists, sharedCopy, type PackedLists } from './collections/packed';
+export { departureBoard } from './departures/board';
+export { networksAt } from './departures/boardingPoints';
+export { runsOn } from './gtfs/calendar';
+export {
+  compileFeed,
+  NoWantedRoutes,
+  type CompiledNetwork,
+} from './gtfs/compile';
+export {
+  FEED_FILES,
+  type Feed,
+  type FeedColumns,
+  type FileName,
+} from './gtfs/feed';
+export { mergeNetworks } from './gtfs/merge';
+export { routesMissingFrom } from './gtfs/otherNetworks';
+export { networksIn } from './realtime/coverage';
+export {
+  forEachTripUpdate,
+  STOP_RELATIONSHIP,
+} from './realtime/decodeTripUpdates';
+export {
+  ENTITY_FIELD,
+  forEachEntity,
+  readFeedTimestamp,
+  readNested,
+  readTripDescriptor,
+  TRIP_RELATIONSHIP,
+} from './realtime/feedMessage';
+export {
+  layFeed,
+  type FeedKind,
+  type RawFeed,
+  type Snapshots,
+} from './realtime/layFeed';
+export type { VehicleFeedData } from './realtime/layVehicles';
+export { nextPosition, remainingStops, signOfRun } from './realtime/progress';
+export { vehicleOn, vehiclesIn, type Scene } from './realtime/vehicles';
+export { Planner } from './routing/planner';
+export type { Plan, PlanRequest, TripEnd } from './routing/request';
+export {
+  indexTimetable,
+  modeBits,
+  type PatternIndex,
+  type Route,
+  type StopIndex,
+  type TimetableData,
+  type TripIndex,
+} from './timetable/layout';
+export { LiveTimes, type LiveFeedData } from './timetable/liveTimes';
+export {
+  currentRun,
+  headsignOfRun,
+  publicTripId,
+  readPublicTripId,
+} from './timetable/runs';
+export { serviceDayStart } from './timetable/serviceDays';
+export { shapeBetween } from './timetable/shapes';
+export { Timetable } from './timetable/timetable';
