@@ -13,6 +13,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { HERMES_FOLDER, checkNativeProjects } from './check-native-projects.js';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = path.join(root, 'packages/mobile');
@@ -22,8 +23,6 @@ const PLATFORMS = ['android', 'ios'];
 const BYTECODE_LIMIT = 5_000_000;
 const BACKEND = 'https://backend.test';
 const SECRET = 'a-key-that-stays-out-of-bundles';
-const HERMES_FOLDER =
-  { darwin: 'osx-bin', win32: 'win64-bin' }[process.platform] ?? 'linux64-bin';
 
 const run = promisify(execFile);
 const read = (...parts) => readFileSync(path.join(...parts), 'utf8');
@@ -34,40 +33,6 @@ function reactNative(args, settings = {}) {
     cwd: mobile,
     env: { ...process.env, ...settings },
   });
-}
-
-/** Every path by which a native project reaches out of its own folder. */
-function checkPaths() {
-  const projects = [
-    ['android', 'settings.gradle'],
-    ['android/app', 'build.gradle'],
-    ['ios', 'SydneyTransit.xcodeproj/project.pbxproj'],
-    ['ios', 'Podfile'],
-  ];
-  for (const [folder, file] of projects) {
-    const paths = read(mobile, folder, file).match(/(?<=["'])\.\.\/[^"']+/g);
-    assert(paths, `${folder}/${file} names no path`);
-    for (const named of paths) {
-      const target = path.join(
-        mobile,
-        folder,
-        named.replace('%OS-BIN%', HERMES_FOLDER)
-      );
-      assert(existsSync(target), `${folder}/${file}: ${named} is missing`);
-    }
-  }
-}
-
-function checkFonts() {
-  const plist = read(mobile, 'ios/SydneyTransit/Info.plist');
-  const project = read(mobile, 'ios/SydneyTransit.xcodeproj/project.pbxproj');
-  const fonts = readdirSync(path.join(mobile, 'src/assets/fonts')).filter(
-    file => file.endsWith('.ttf')
-  );
-  for (const font of fonts) {
-    assert(plist.includes(font), `Info.plist lacks ${font}`);
-    assert(project.includes(`${font} in Resources`), `Xcode lacks ${font}`);
-  }
 }
 
 function hasPodspec(library) {
@@ -164,12 +129,13 @@ function checkRefusal() {
 }
 
 try {
-  checkPaths();
-  checkFonts();
+  checkNativeProjects();
   await Promise.all([checkAutolinking(), ...PLATFORMS.map(checkCodegen)]);
   await Promise.all(PLATFORMS.map(checkRelease));
   await checkRefusal();
-  console.log('Paths, fonts, autolinking, codegen and release bundles pass.');
+  console.log(
+    'Native projects, autolinking, codegen and release bundles pass.'
+  );
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }

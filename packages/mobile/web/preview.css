@@ -16,6 +16,9 @@
   src: url('../src/assets/fonts/Inter-Bold.ttf');
 }
 
+:root {
+  color-scheme: light dark;
+}
 html,
 body,
 #root {
