@@ -6,6 +6,11 @@ import { DAY, toWallTime } from '../time/sydney';
 /** Further off than this, a day and month alone could mean either year. */
 const YEAR_SHOWN_BEYOND = 180 * DAY;
 
+/** Higher is worse. */
+export function gravityOf({ severity }: Pick<Alert, 'severity'>): number {
+  return ALERT_SEVERITIES.indexOf(severity);
+}
+
 export function hasAlertEnded({ activeTo }: Alert, now: number): boolean {
   return activeTo !== null && Date.parse(activeTo) <= now;
 }
@@ -20,7 +25,7 @@ export function currentAlerts(alerts: readonly Alert[], now: number): Alert[] {
     .map(alert => ({
       alert,
       start: Date.parse(alert.activeFrom),
-      gravity: ALERT_SEVERITIES.indexOf(alert.severity),
+      gravity: gravityOf(alert),
     }))
     .sort(
       (a, b) =>

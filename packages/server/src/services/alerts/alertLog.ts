@@ -1,5 +1,6 @@
-// The numbered log of alerts: one entry for each line that an alert comes to name.
-import { HOUR, MINUTE } from '@sydney-transit/shared';
+// The numbered log of alerts: one entry for each line that an alert comes to
+// name, and fresh ones when it grows more severe.
+import { HOUR, MINUTE, gravityOf, type Alert } from '@sydney-transit/shared';
 import type { Database } from 'better-sqlite3';
 import type { Clock } from '../../config/clock';
 import type { Draft } from './drafts';
@@ -63,6 +64,10 @@ export function openAlertLog(db: Database, clock: Clock): AlertLog {
   const firstSeenAt = value<number | undefined>(
     'SELECT first_seen_at FROM alerts WHERE id = ?'
   );
+  const severityOf = value<Alert['severity'] | undefined>(
+    "SELECT json ->> 'severity' FROM alerts WHERE id = ?"
+  );
+  const dropEntries = db.prepare('DELETE FROM entries WHERE alert_id = ?');
   const saveAlert = db.prepare(`
     INSERT INTO alerts VALUES (?, ?, ?, NULL)
     ON CONFLICT DO UPDATE SET json = excluded.json, withdrawn_at = NULL
@@ -106,6 +111,9 @@ export function openAlertLog(db: Database, clock: Clock): AlertLog {
     const notices = [...byId].map(([id, draft]) => {
       const seenAt = firstSeenAt(id) ?? now;
       const notice = settled(draft, id, seenAt);
+      const severity = severityOf(id);
+      if (severity && gravityOf(notice.summary) > gravityOf({ severity }))
+        dropEntries.run(id);
       saveAlert.run(id, JSON.stringify(alertAt(notice, now)), seenAt);
       for (const key of draft.keys) saveKey.run(key, id);
       const followedBy = newsIfFollowedBy(draft, previousReading, now);
