@@ -37,4 +37,14 @@ export interface Place extends PlaceRef {
   /** The position is estimated; `note` says how. */
   approximate?: boolean;
   note?: string;
+  /** In the CBD: the frontage on the street that the address names. */
+  door?: Point;
 }
+
+export const MAX_DOCKETS = 150;
+export const MAX_DOCKET_LENGTH = 400;
+
+/** Where a docket is to go. The driver confirms a guess, whose `note` says why. */
+export type DocketMatch =
+  | { status: 'sure' | 'guess'; place: Place }
+  | { status: 'notFound'; place: null };
