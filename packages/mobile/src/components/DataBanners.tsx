@@ -2,7 +2,7 @@
 import { formatClockFrom } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import type { ResourceState, ResourceStatus } from '../hooks/useResource';
-import { now } from '../services/clock';
+import { now } from '../stores/clock';
 import { LIVE_UNAVAILABLE } from '../services/failure';
 import { recheckConnection, useIsOffline } from '../stores/connection';
 import { useSaveFailed, useStored } from '../stores/stored';

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { IS_PREVIEW } from '../config/api';
 import { openAppSettings } from '../services/platform/systemLinks';
-import { adoptSamplePosition, useLocationState } from '../stores/location';
+import { adoptSamplePosition, useLocationState } from '../services/location';
 import { Banner } from './Banner';
 
 const OPEN_SETTINGS = {

@@ -5,7 +5,7 @@ import {
   holdLocation,
   useLocationState,
   type LocationState,
-} from '../stores/location';
+} from '../services/location';
 import { useStored } from '../stores/stored';
 import { useIsShowing } from './useIsShowing';
 

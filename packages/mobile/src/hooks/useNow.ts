@@ -1,7 +1,7 @@
 // The time, for screens whose content changes as it passes.
 import { MINUTE } from '@sydney-transit/shared';
 import { useEffect, useReducer } from 'react';
-import { now } from '../services/clock';
+import { now } from '../stores/clock';
 import { useIsForeground } from '../stores/connection';
 import { useStored } from '../stores/stored';
 

@@ -1,10 +1,10 @@
 // Loads a resource while its screen is showing, and falls back to its stored copy.
 import { SECOND, type Meta } from '@sydney-transit/shared';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { now } from '../services/clock';
+import { now } from '../stores/clock';
 import { offlineFailure, type Failure } from '../services/failure';
 import type { Resource } from '../services/resource';
-import type { StoredReply } from '../services/storage/replySlots';
+import type { StoredReply } from '../stores/storage/replySlots';
 import { useIsOffline } from '../stores/connection';
 import { getStored } from '../stores/stored';
 import { useIsShowing } from './useIsShowing';

@@ -22,7 +22,7 @@ import { zonesScreens } from '../screens/zones/routes';
 import { notifications } from '../services/platform/notifications';
 import { useTheme } from '../theme/useTheme';
 import { navigationRef, openInTab, openStopTimer } from './openFromOutside';
-import { TABS } from './routes';
+import { TABS } from '../screens/routes';
 import { StopTimerBar } from './StopTimerBar';
 import { TabBar } from './TabBar';
 

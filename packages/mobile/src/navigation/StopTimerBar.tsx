@@ -6,7 +6,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useCountdown } from '../hooks/useCountdown';
 import { useIsForeground } from '../stores/connection';
-import { resumeStop, useWarnings } from '../stores/stopTimer';
+import { resumeStop, useWarnings } from '../services/stopTimer';
 import { useStored } from '../stores/stored';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';

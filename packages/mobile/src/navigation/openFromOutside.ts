@@ -3,7 +3,7 @@ import {
   createNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { Routes, TabName } from './routes';
+import type { Routes, TabName } from '../screens/routes';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 

@@ -11,7 +11,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { API_BASE_URL } from '../config/api';
 import { isOffline } from '../stores/connection';
 import { getStored, setStored } from '../stores/stored';
-import { correctClock, now } from './clock';
+import { correctClock, now } from '../stores/clock';
 import { Failure, offlineFailure } from './failure';
 
 const TIME_LIMIT = 10 * SECOND;

@@ -1,12 +1,12 @@
 // A GET that screens read through `useResource`, and its stored copy.
 import { updateStored } from '../stores/stored';
-import { now } from './clock';
+import { now } from '../stores/clock';
 import { call } from './http';
 import {
   REPLY_SLOTS,
   type ReplySlotName,
   type StoredReply,
-} from './storage/replySlots';
+} from '../stores/storage/replySlots';
 
 export interface Resource<Data> {
   /** The path and query, which two equal resources share. */

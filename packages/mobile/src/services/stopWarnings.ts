@@ -1,9 +1,9 @@
 // The stop timer's two notifications: five minutes before the end, and at it.
 import { formatClock, stopWarningAt } from '@sydney-transit/shared';
 import { getStored } from '../stores/stored';
-import { now, toDeviceTime } from './clock';
+import { now, toDeviceTime } from '../stores/clock';
 import { notifications, type AppNotification } from './platform/notifications';
-import type { StopTimer } from './storage/schema';
+import type { StopTimer } from '../stores/storage/schema';
 
 /** What stands between the driver and a timely warning. */
 export type WarningTrouble = 'refused' | 'inexact' | null;

@@ -15,8 +15,8 @@ import {
 } from '@sydney-transit/shared';
 import { newId } from '../helpers/newId';
 import { KIND_NAMES } from '../helpers/savedPlaces';
-import { now } from '../services/clock';
-import type { Stored } from '../services/storage/schema';
+import { now } from './clock';
+import type { Stored } from './storage/schema';
 import { getStored, setStored, updateStored } from './stored';
 
 export type SavedListName = 'savedPlaces' | 'favouriteStops' | 'favouriteBuses';

@@ -1,15 +1,15 @@
 // The stored values in memory. Each change is written through to the phone.
 import { create } from 'zustand';
 import { newId } from '../helpers/newId';
-import { readKey, removeKeysExcept, writeKey } from '../services/storage/disk';
-import { REPLY_SLOTS } from '../services/storage/replySlots';
+import { readKey, removeKeysExcept, writeKey } from './storage/disk';
+import { REPLY_SLOTS } from './storage/replySlots';
 import {
   SLOTS,
   STORAGE_VERSION,
   type SlotName,
   type Stored,
-} from '../services/storage/schema';
-import type { Slot } from '../services/storage/slot';
+} from './storage/schema';
+import type { Slot } from './storage/slot';
 
 interface State {
   /** By storage key; a missing key holds its slot's initial value. */

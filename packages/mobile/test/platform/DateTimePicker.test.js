@@ -2,7 +2,7 @@
 import SystemPicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DateTimePicker } from '../../src/services/platform/DateTimePicker';
+import { DateTimePicker } from '../../src/components/picker/DateTimePicker';
 import { android } from '../support/androidMock';
 
 const VALUE = Date.parse('2027-01-13T09:30+11:00');

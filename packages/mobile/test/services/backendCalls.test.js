@@ -11,7 +11,7 @@ import {
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { useResource } from '../../src/hooks/useResource';
-import { now } from '../../src/services/clock';
+import { now } from '../../src/stores/clock';
 import { call } from '../../src/services/http';
 import { defineResource } from '../../src/services/resource';
 import { watchConnection } from '../../src/stores/connection';

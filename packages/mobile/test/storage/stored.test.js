@@ -3,7 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { DataBanners } from '../../src/components/DataBanners';
-import { SLOTS } from '../../src/services/storage/schema';
+import { SLOTS } from '../../src/stores/storage/schema';
 import {
   getStored,
   loadStored,

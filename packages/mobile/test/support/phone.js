@@ -7,7 +7,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../src/App';
-import { useLocationState } from '../../src/stores/location';
+import { useLocationState } from '../../src/services/location';
 import { resetInstallStores } from '../../src/stores/perInstall';
 import { moveTo } from './geolocationMock';
 

@@ -37,7 +37,7 @@ import {
   type MapCanvasProps,
   type MapLineProps,
   type MapMarkerProps,
-} from './types';
+} from '../../helpers/mapTypes';
 
 /** Long enough for a marker's text and icon to be drawn before it is frozen. */
 const MARKER_SETTLE_MS = 400;

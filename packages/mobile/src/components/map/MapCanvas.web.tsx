@@ -28,7 +28,7 @@ import {
   MAX_ZOOM,
   type MapCanvasProps,
   type MapView,
-} from './types';
+} from '../../helpers/mapTypes';
 import { onLongPress as watchLongPress } from './web/longPress';
 import { MapContext, Shapes, type MapParts } from './web/shapes';
 import { mapStyle, paintMap, setSourceData } from './web/style';

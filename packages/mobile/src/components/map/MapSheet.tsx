@@ -25,7 +25,7 @@ import { IconButton } from '../IconButton';
 import { List, type ListProps } from '../List';
 import { scrollContent } from '../Screen';
 import { MapCanvas } from './MapCanvas';
-import type { MapCanvasProps } from './types';
+import type { MapCanvasProps } from '../../helpers/mapTypes';
 
 interface Props extends Omit<MapCanvasProps, 'insets' | 'children'> {
   onBack?: () => void;

@@ -2,7 +2,7 @@
 import polyline from '@mapbox/polyline';
 import { useMemo, type ReactElement } from 'react';
 import { MapLine } from './MapCanvas';
-import type { MapLineProps } from './types';
+import type { MapLineProps } from '../../helpers/mapTypes';
 
 export function RouteLine({
   encodedShape,

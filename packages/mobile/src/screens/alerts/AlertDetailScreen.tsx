@@ -5,7 +5,7 @@ import { DataBanners } from '../../components/DataBanners';
 import { Screen, Scroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { AlertTags } from './AlertTags';
 
 export function AlertDetailScreen({

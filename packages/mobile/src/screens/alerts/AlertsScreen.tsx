@@ -10,7 +10,7 @@ import { Segments } from '../../components/Segments';
 import { Stack } from '../../components/Stack';
 import { useAlerts } from '../../hooks/useAlerts';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { useStored } from '../../stores/stored';
 import { space } from '../../theme/tokens';
 import { AlertRow } from './AlertRow';

@@ -23,7 +23,7 @@ import { Text } from '../../components/Text';
 import { MODE_NAMES } from '../../helpers/modes';
 import { useLineSearch } from '../../hooks/useAlerts';
 import { askToNotify } from '../../hooks/usePushProblem';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { getStored, setStored, useStored } from '../../stores/stored';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';

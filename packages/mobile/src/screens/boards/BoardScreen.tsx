@@ -13,7 +13,7 @@ import { RefusalDialog } from '../../components/RefusalDialog';
 import { Screen } from '../../components/Screen';
 import { useBoard } from '../../hooks/useBoard';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { useIsOffline } from '../../stores/connection';
 import {
   addFavouriteBus,

@@ -9,7 +9,7 @@ import { Placeholder } from '../../components/Placeholder';
 import { Screen, Scroll } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useStopSearch } from '../../hooks/useStops';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { StopRow } from './StopRow';
 
 export function BoardsScreen({

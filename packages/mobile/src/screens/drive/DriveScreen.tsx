@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Stack } from '../../components/Stack';
 import { useArea } from '../../hooks/useLocation';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { setStored } from '../../stores/stored';
 import { pickPlace } from '../places/pickPlace';
 import { FuelList } from './FuelList';

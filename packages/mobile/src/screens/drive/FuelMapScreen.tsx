@@ -16,7 +16,7 @@ import { Section } from '../../components/Section';
 import { useFuelOffers } from '../../hooks/useDrive';
 import { useArea } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { useFuelChoice } from '../../stores/fuelChoice';
 import { useTheme } from '../../theme/useTheme';
 import { FuelRow, NO_FUEL } from './FuelList';

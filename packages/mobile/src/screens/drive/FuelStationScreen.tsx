@@ -14,7 +14,7 @@ import { Screen, Scroll } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 export function FuelStationScreen({
   navigation,

@@ -31,7 +31,7 @@ import { useMapView } from '../../hooks/useMapView';
 import { usePlaceAt } from '../../hooks/usePlaces';
 import { useNearbyStops } from '../../hooks/useStops';
 import { useVehicles } from '../../hooks/useTracking';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { LIVE_UNAVAILABLE } from '../../services/failure';
 import { getStored } from '../../stores/stored';
 import { useTheme } from '../../theme/useTheme';

@@ -28,7 +28,7 @@ import { LineTag, Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useNextDeparture, useTripProgress } from '../../hooks/useTracking';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { lineColour } from '../../theme/transitColours';
 import { VehicleMarker } from './VehicleMarker';
 

@@ -10,7 +10,7 @@ import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { PinMarker } from '../../components/map/markers';
 import { Titled } from '../../components/Row';
 import { usePlaceAt } from '../../hooks/usePlaces';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { getStored } from '../../stores/stored';
 import { finishPicking } from './pickPlace';
 

@@ -18,8 +18,8 @@ import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SAVED_PLACE_ICONS, placeOfSaved } from '../../helpers/savedPlaces';
 import { usePlaceSearch } from '../../hooks/usePlaces';
-import type { ScreenProps } from '../../navigation/routes';
-import { useLocationState } from '../../stores/location';
+import type { ScreenProps } from '../routes';
+import { useLocationState } from '../../services/location';
 import { useStored } from '../../stores/stored';
 import { finishPicking } from './pickPlace';
 

@@ -21,7 +21,7 @@ import { Stack } from '../../components/Stack';
 import { newId } from '../../helpers/newId';
 import { useJourney } from '../../hooks/useJourneys';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { useIsOffline } from '../../stores/connection';
 import { updateStored, useStored } from '../../stores/stored';
 import { lineColour } from '../../theme/transitColours';

@@ -23,7 +23,7 @@ import {
 } from '../../helpers/savedPlaces';
 import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { useIsOffline } from '../../stores/connection';
 import { updateStored, useStored } from '../../stores/stored';
 import { useTripForm } from '../../stores/tripForm';

@@ -16,7 +16,7 @@ import {
   SAVED_PLACE_ICONS,
   placeOfSaved,
 } from '../../helpers/savedPlaces';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { draftSavedPlace } from '../../stores/saved';
 import { useStored } from '../../stores/stored';
 import { pickPlace } from '../places/pickPlace';

@@ -11,7 +11,7 @@ import { ChipFilter, ChipLine } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Row, Titled } from '../../components/Row';
 import { Segments } from '../../components/Segments';
-import { TimeDialog } from '../../components/TimeDialog';
+import { TimeDialog } from '../../components/picker/TimeDialog';
 import { MODE_OPTIONS } from '../../helpers/modes';
 import { TIME_MODE_NAMES, formatPickedTime } from '../../helpers/pickedTime';
 import { useTripForm } from '../../stores/tripForm';

@@ -12,7 +12,7 @@ import { TIME_MODE_NAMES, formatPickedTime } from '../../helpers/pickedTime';
 import { useJourneys } from '../../hooks/useJourneys';
 import { useLocation, useSteadyPoint } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { pickPlace } from '../places/pickPlace';
 import { JourneySummary } from './JourneySummary';
 

@@ -1,6 +1,6 @@
 // Plans a trip in one tap: from here, leaving now.
 import type { PlaceRef } from '@sydney-transit/shared';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { chosenModes } from '../../stores/tripForm';
 
 export function planTripTo(

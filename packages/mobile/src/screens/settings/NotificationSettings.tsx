@@ -13,7 +13,7 @@ import { Section } from '../../components/Section';
 import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { askToNotify } from '../../hooks/usePushProblem';
-import { DateTimePicker } from '../../services/platform/DateTimePicker';
+import { DateTimePicker } from '../../components/picker/DateTimePicker';
 import { useStored } from '../../stores/stored';
 import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';

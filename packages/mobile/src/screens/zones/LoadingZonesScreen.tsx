@@ -33,7 +33,7 @@ import {
   useDestinationPlace,
   useZones,
 } from '../../hooks/useZones';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { updateStored, useStored } from '../../stores/stored';
 import {
   setArrivalTime,

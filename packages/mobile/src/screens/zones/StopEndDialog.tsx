@@ -14,7 +14,7 @@ import { Dialog } from '../../components/Dialog';
 import { Inline } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { DateTimePicker } from '../../services/platform/DateTimePicker';
+import { DateTimePicker } from '../../components/picker/DateTimePicker';
 
 interface Props {
   advice: string;

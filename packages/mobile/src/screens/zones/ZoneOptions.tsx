@@ -7,7 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipChoice, ChipLine } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
-import { TimeDialog } from '../../components/TimeDialog';
+import { TimeDialog } from '../../components/picker/TimeDialog';
 import { formatPickedTime } from '../../helpers/pickedTime';
 import { setArrivalTime, useZoneSearchForm } from '../../stores/zoneSearch';
 import { VEHICLE_ICONS, VehicleChoice } from './VehicleChoice';

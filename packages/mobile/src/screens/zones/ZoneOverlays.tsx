@@ -12,7 +12,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapArea, MapMarker } from '../../components/map/MapCanvas';
 import { Pill } from '../../components/map/markers';
-import type { MapView } from '../../components/map/types';
+import type { MapView } from '../../helpers/mapTypes';
 import { useTheme } from '../../theme/useTheme';
 import { ZONE_LOOKS, lookOf, type ZoneLook } from './zoneLook';
 import { SYMBOL_SIZE, zonesWithPills } from './zonePills';

@@ -7,7 +7,7 @@ import {
   type Alert,
 } from '@sydney-transit/shared';
 import { getStored, setStored } from '../../stores/stored';
-import { now } from '../clock';
+import { now } from '../../stores/clock';
 import { notifications } from '../platform/notifications';
 
 const IDS_REMEMBERED = 500;

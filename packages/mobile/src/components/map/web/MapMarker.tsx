@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
-import { GLIDE_MS, type MapMarkerProps } from '../types';
+import { GLIDE_MS, type MapMarkerProps } from '../../../helpers/mapTypes';
 import { MapContext } from './shapes';
 
 /** Returns the function that stops the glide. */

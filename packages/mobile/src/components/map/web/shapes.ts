@@ -3,7 +3,7 @@ import type { LatLon } from '@sydney-transit/shared';
 import type { Feature, Position } from 'geojson';
 import type { Map as LibreMap } from 'maplibre-gl';
 import { createContext, memo, use, useEffect } from 'react';
-import type { MapAreaProps, MapLineProps } from '../types';
+import type { MapAreaProps, MapLineProps } from '../../../helpers/mapTypes';
 import { setSourceData } from './style';
 
 export class Shapes {

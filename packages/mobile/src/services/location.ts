@@ -9,7 +9,7 @@ import {
   checkLocationAccess,
   requestLocationAccess,
   watchLocation,
-} from '../services/platform/location';
+} from './platform/location';
 
 export interface LocationState {
   status: 'locating' | 'located' | 'sample' | 'denied' | 'unavailable';

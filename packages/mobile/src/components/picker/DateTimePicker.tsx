@@ -10,12 +10,12 @@ import {
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { TOUCH_TARGET, radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { withinLimits } from './pickedTime';
-import type { DateTimePickerProps } from './types';
+import { withinLimits } from './limits';
+import type { DateTimePickerProps } from '../../services/platform/types';
 
 function systemProps({ value, minimum, maximum }: DateTimePickerProps): {
   value: Date;

@@ -10,8 +10,8 @@ import {
 import { useState, type ReactElement } from 'react';
 import { TOUCH_TARGET, radius, space, typeScale } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { withinLimits } from './pickedTime';
-import type { DateTimePickerProps } from './types';
+import { withinLimits } from './limits';
+import type { DateTimePickerProps } from '../../services/platform/types';
 
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, label, value, minimum, maximum, onChange } = props;

@@ -1,6 +1,6 @@
 // The time by the server's clock, so that a phone set wrongly still reads true.
 import { SECOND } from '@sydney-transit/shared';
-import { getStored, setStored } from '../stores/stored';
+import { getStored, setStored } from './stored';
 
 export function now(): number {
   return Date.now() + getStored('clockOffset');

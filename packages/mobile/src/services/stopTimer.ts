@@ -4,16 +4,16 @@ import {
   zoneCentre,
   type LoadingZone,
 } from '@sydney-transit/shared';
-import { now } from '../services/clock';
+import { now } from '../stores/clock';
 import {
   cancelStopWarnings,
   renewStopWarnings,
   startStopWarnings,
   type WarningTrouble,
-} from '../services/stopWarnings';
-import type { StopTimer } from '../services/storage/schema';
-import { createInstallStore } from './perInstall';
-import { getStored, setStored } from './stored';
+} from './stopWarnings';
+import type { StopTimer } from '../stores/storage/schema';
+import { createInstallStore } from '../stores/perInstall';
+import { getStored, setStored } from '../stores/stored';
 
 export const useWarnings = createInstallStore<{ trouble: WarningTrouble }>({
   trouble: null,

@@ -6,14 +6,14 @@ import {
   toWallTime,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { useNow } from '../hooks/useNow';
-import { DateTimePicker } from '../services/platform/DateTimePicker';
-import { Banner } from './Banner';
-import { Button } from './Button';
-import { ChipChoice } from './Chip';
-import { Dialog } from './Dialog';
-import { Inline } from './Stack';
-import { Text } from './Text';
+import { useNow } from '../../hooks/useNow';
+import { DateTimePicker } from './DateTimePicker';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ChipChoice } from '../Chip';
+import { Dialog } from '../Dialog';
+import { Inline } from '../Stack';
+import { Text } from '../Text';
 
 interface Props {
   title: string;

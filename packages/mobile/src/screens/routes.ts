@@ -1,11 +1,11 @@
 // Every screen's name and parameters. Any tab can open any of them.
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AlertsRoutes } from '../screens/alerts/routes';
-import type { BoardsRoutes } from '../screens/boards/routes';
-import type { DriveRoutes } from '../screens/drive/routes';
-import type { PlacesRoutes } from '../screens/places/routes';
-import type { PlanRoutes } from '../screens/plan/routes';
-import type { ZonesRoutes } from '../screens/zones/routes';
+import type { AlertsRoutes } from './alerts/routes';
+import type { BoardsRoutes } from './boards/routes';
+import type { DriveRoutes } from './drive/routes';
+import type { PlacesRoutes } from './places/routes';
+import type { PlanRoutes } from './plan/routes';
+import type { ZonesRoutes } from './zones/routes';
 
 export type Routes = PlanRoutes &
   BoardsRoutes &

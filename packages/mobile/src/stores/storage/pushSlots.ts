@@ -1,5 +1,5 @@
 // What the phone remembers of its registration with the alert relay.
-import type { RelayIdentity } from '../api/push';
+import type { RelayIdentity } from '../../services/api/push';
 import { isText, optional, shaped } from '@sydney-transit/shared';
 import { listSlot, valueSlot } from './slot';
 
