@@ -16,15 +16,17 @@ import {
 import { alertsScreens } from '../screens/alerts/routes';
 import { boardsScreens } from '../screens/boards/routes';
 import { driveScreens } from '../screens/drive/routes';
+import { mapScreens } from '../screens/map/routes';
 import { placesScreens } from '../screens/places/routes';
 import { planScreens } from '../screens/plan/routes';
+import { settingsScreens } from '../screens/settings/routes';
 import { zonesScreens } from '../screens/zones/routes';
 import { notifications } from '../services/platform/notifications';
 import { useTheme } from '../theme/useTheme';
 import { navigationRef, openInTab, openStopTimer } from './openFromOutside';
-import { TABS } from '../screens/routes';
 import { StopTimerBar } from './StopTimerBar';
 import { TabBar } from './TabBar';
+import { TABS } from './tabs';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -52,10 +54,12 @@ function screensOf(
 
 const TAB_SCREENS = screensOf({
   ...planScreens,
+  ...mapScreens,
   ...boardsScreens,
   ...driveScreens,
   ...zonesScreens,
   ...alertsScreens,
+  ...settingsScreens,
 });
 
 function TabStacks(): ReactElement {

@@ -6,7 +6,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../theme/useTheme';
-import { TABS } from '../screens/routes';
+import { TABS } from './tabs';
 
 export function TabBar({
   state,

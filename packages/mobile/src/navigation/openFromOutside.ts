@@ -3,7 +3,8 @@ import {
   createNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { Routes, TabName } from '../screens/routes';
+import type { Routes } from '../screens/routes';
+import type { TabName } from './tabs';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 

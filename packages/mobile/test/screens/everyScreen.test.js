@@ -16,8 +16,10 @@ import { navigationRef } from '../../src/navigation/openFromOutside';
 import { alertsScreens } from '../../src/screens/alerts/routes';
 import { boardsScreens } from '../../src/screens/boards/routes';
 import { driveScreens } from '../../src/screens/drive/routes';
+import { mapScreens } from '../../src/screens/map/routes';
 import { placesScreens } from '../../src/screens/places/routes';
 import { planScreens } from '../../src/screens/plan/routes';
+import { settingsScreens } from '../../src/screens/settings/routes';
 import { zonesScreens } from '../../src/screens/zones/routes';
 
 const SEARCH = 'Address, place or stop';
@@ -83,7 +85,7 @@ test('the map, a board and a tracked service', async () => {
   expectScreen('Board', { testID: 'departure' });
   await tapFirst('departure');
   expectScreen('Tracking', { testID: 'polyline' });
-  expectVisited(boardsScreens);
+  expectVisited({ ...mapScreens, ...boardsScreens });
 });
 
 test('fuel, parking and rest areas', async () => {
@@ -125,5 +127,5 @@ test('alerts and settings', async () => {
   await tap('Back');
   await tap('Follow lines');
   expectScreen('FollowLines', { testID: 'line' });
-  expectVisited(alertsScreens);
+  expectVisited({ ...alertsScreens, ...settingsScreens });
 });

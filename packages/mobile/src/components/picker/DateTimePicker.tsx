@@ -15,7 +15,7 @@ import { Touchable } from '../Touchable';
 import { TOUCH_TARGET, radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { withinLimits } from './limits';
-import type { DateTimePickerProps } from '../../services/platform/types';
+import type { DateTimePickerProps } from './types';
 
 function systemProps({ value, minimum, maximum }: DateTimePickerProps): {
   value: Date;

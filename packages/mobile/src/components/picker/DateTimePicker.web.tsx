@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { TOUCH_TARGET, radius, space, typeScale } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { withinLimits } from './limits';
-import type { DateTimePickerProps } from '../../services/platform/types';
+import type { DateTimePickerProps } from './types';
 
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, label, value, minimum, maximum, onChange } = props;

@@ -1,6 +1,6 @@
 // Keeps a picked time on a whole minute and inside the picker's limits.
 import { floorToMinute } from '@sydney-transit/shared';
-import type { DateTimePickerProps } from '../../services/platform/types';
+import type { DateTimePickerProps } from './types';
 
 export function withinLimits(
   instant: number,

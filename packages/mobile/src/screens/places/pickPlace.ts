@@ -1,8 +1,7 @@
 // Opens the place search and hands its choice back to the screen that asked.
 import type { Place } from '@sydney-transit/shared';
 import { StackActions } from '@react-navigation/native';
-import type { ScreenProps } from '../routes';
-import type { PickOptions } from './routes';
+import type { PickOptions, ScreenProps } from '../routes';
 
 type Navigation = Pick<ScreenProps<'PlaceSearch'>['navigation'], 'navigate'>;
 

@@ -5,14 +5,10 @@ import {
   SECOND,
   type AlertBatch,
 } from '@sydney-transit/shared';
+import type { RelayIdentity } from '../../stores/storage/pushSlots';
 import { call } from '../http';
 
 const POLL_TIME_LIMIT = RELAY_HOLD_MS + 10 * SECOND;
-
-export interface RelayIdentity {
-  installId: string;
-  pushToken: string | null;
-}
 
 function headersOf({
   installId,

@@ -32,14 +32,3 @@ export interface Notifications {
 }
 
 export type OpenDirections = (point: Point, label: string) => Promise<void>;
-
-export interface DateTimePickerProps {
-  mode: 'datetime' | 'time';
-  /** The control's name for screen readers. */
-  label: string;
-  /** An instant, shown and picked as Sydney's wall time. */
-  value: number;
-  onChange: (instant: number) => void;
-  minimum?: number;
-  maximum?: number;
-}

@@ -1,13 +1,9 @@
 // A `PushChannel` that long-polls the backend's relay while the app runs.
 import { SECOND, type Alert } from '@sydney-transit/shared';
 import { newId } from '../../helpers/newId';
+import type { RelayIdentity } from '../../stores/storage/pushSlots';
 import { getStored, setStored, updateStored } from '../../stores/stored';
-import {
-  awaitAlerts,
-  deleteRegistration,
-  putRegistration,
-  type RelayIdentity,
-} from '../api/push';
+import { awaitAlerts, deleteRegistration, putRegistration } from '../api/push';
 import { Failure } from '../failure';
 import type { PushChannel } from './pushChannel';
 import { keepTrying, pause } from './retry';

@@ -1,7 +1,11 @@
 // What the phone remembers of its registration with the alert relay.
-import type { RelayIdentity } from '../../services/api/push';
 import { isText, optional, shaped } from '@sydney-transit/shared';
 import { listSlot, valueSlot } from './slot';
+
+export interface RelayIdentity {
+  installId: string;
+  pushToken: string | null;
+}
 
 export interface PushRegistration {
   /** Null until the relay's answer arrives; it may have registered regardless. */

@@ -1,0 +1,6 @@
+// The Settings screen.
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsScreens = {
+  Settings: SettingsScreen,
+};
