@@ -6,6 +6,7 @@ export * from './model/places';
 export * from './model/transit';
 export * from './geo';
 export * from './guards';
+export * from './nearestFirst';
 export * from './time/format';
 export * from './time/sydney';
 export * from './alerts';

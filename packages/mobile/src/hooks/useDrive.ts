@@ -2,7 +2,7 @@
 import {
   FUEL_REFRESH_MS,
   MINUTE,
-  distanceMetres,
+  nearestFirst,
   rankFuelOffers,
   type CarPark,
   type Facility,
@@ -19,15 +19,6 @@ import type { Resource } from '../services/resource';
 import { useFuelChoice } from '../stores/fuelChoice';
 import { useNow } from './useNow';
 import { useResource, type ResourceState } from './useResource';
-
-function nearestFirst<Item extends Point>(
-  items: Item[],
-  from: Point
-): (Item & { distanceMetres: number })[] {
-  return items
-    .map(item => ({ ...item, distanceMetres: distanceMetres(from, item) }))
-    .sort((a, b) => a.distanceMetres - b.distanceMetres);
-}
 
 const withoutPoint = (id: string): string => id.replace(/near=[^&]*/, '');
 

@@ -1,5 +1,6 @@
 // GET /fuel: the stations near a point that sell a fuel, cheapest first.
 import {
+  withDistances,
   DEFAULT_FUEL_RADIUS_KM,
   DEFAULT_FUEL_TYPE,
   FUEL_RADII_KM,
@@ -16,7 +17,6 @@ import { numberParameter, pointParameter } from '../middleware/parameters';
 import { listOfRecords } from '../middleware/sharedRecords';
 import type { FuelPrices } from '../services/drive/fuelPrices';
 import { stationRecordSchema } from '../services/drive/fuelStore';
-import { withDistances } from '../services/drive/nearestFirst';
 
 export const FUEL_KEY_FIX =
   'Set FUELCHECK_API_KEY and FUELCHECK_API_SECRET for fuel prices (free at api.nsw.gov.au)';

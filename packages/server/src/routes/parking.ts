@@ -1,10 +1,14 @@
 // GET /parking: Park&Ride counts and off-street garages.
-import { toIso, type CarPark, type Meta } from '@sydney-transit/shared';
+import {
+  nearestFirst,
+  toIso,
+  type CarPark,
+  type Meta,
+} from '@sydney-transit/shared';
 import { z } from 'zod';
 import { liveDataUnavailable, notConfigured } from '../errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { pointParameter } from '../middleware/parameters';
-import { nearestFirst } from '../services/drive/nearestFirst';
 import { carParkSchema } from '../services/drive/garages';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';
 import type { Feed } from '../services/providers/sharedFeed';

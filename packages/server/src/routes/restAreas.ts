@@ -1,5 +1,6 @@
 // GET /rest-areas: the nearest rest areas, however far away they are.
 import {
+  nearestFirst,
   FACILITIES,
   FACILITY_NOT_PUBLISHED,
   hasFacilities,
@@ -14,7 +15,6 @@ import {
   listParameter,
   pointParameter,
 } from '../middleware/parameters';
-import { nearestFirst } from '../services/drive/nearestFirst';
 import {
   restAreaRecordSchema,
   type RestAreaList,

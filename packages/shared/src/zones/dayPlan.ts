@@ -1,4 +1,5 @@
 // A zone's day as a few periods, worked out once for each kind of day.
+import { boundedCache } from '../boundedCache';
 import { MINUTES_PER_DAY, weekdayOf } from '../time/sydney';
 import { holidayOn } from './holidays';
 import { HOLIDAYS, type Hours, type Reading } from './model';
@@ -73,7 +74,7 @@ function plansFrom(readings: Reading[]): DayPlans {
 }
 
 // Most zones have the same hours as many others, and share their plans.
-const plansByHours = new Map<string, DayPlans>();
+const plansByHours = boundedCache<string, DayPlans>(2000);
 const plansByReadings = new WeakMap<Reading[], DayPlans>();
 
 export function dayPlans(readings: Reading[]): DayPlans {
@@ -82,8 +83,7 @@ export function dayPlans(readings: Reading[]): DayPlans {
   const hours = JSON.stringify(
     readings.map(({ kind, panels }) => [kind, panels])
   );
-  const plans = plansByHours.get(hours) ?? plansFrom(readings);
-  plansByHours.set(hours, plans);
+  const plans = plansByHours(hours, () => plansFrom(readings));
   plansByReadings.set(readings, plans);
   return plans;
 }

@@ -1,4 +1,5 @@
 // NSW public holidays, by the rules of the Public Holidays Act 2010.
+import { boundedCache } from '../boundedCache';
 import { dateOf, dayOf, weekdayOf, weekdayOnOrAfter } from '../time/sydney';
 
 export interface Holiday {
@@ -64,11 +65,9 @@ function holidaysOf(year: number): Map<number, Holiday> {
   return holidays;
 }
 
-const holidaysByYear = new Map<number, Map<number, Holiday>>();
+const holidaysByYear = boundedCache<number, Map<number, Holiday>>(8);
 
 export function holidayOn(day: number): Holiday | null {
   const { year } = dateOf(day);
-  const holidays = holidaysByYear.get(year) ?? holidaysOf(year);
-  holidaysByYear.set(year, holidays);
-  return holidays.get(day) ?? null;
+  return holidaysByYear(year, () => holidaysOf(year)).get(day) ?? null;
 }

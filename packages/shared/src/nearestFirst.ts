@@ -1,5 +1,6 @@
 // Orders a short list of places by their distance from a point.
-import { distanceMetres, type Point } from '@sydney-transit/shared';
+import { distanceMetres } from './geo';
+import type { Point } from './model/places';
 
 interface Limits {
   withinMetres?: number;
@@ -26,7 +27,7 @@ export function nearestFirst<Item extends Point>(
   limits?: Limits
 ): (Item & { distanceMetres: number })[] {
   return withDistances(items, near, limits).map(found => ({
-    distanceMetres: found.distanceMetres,
     ...found.item,
+    distanceMetres: found.distanceMetres,
   }));
 }

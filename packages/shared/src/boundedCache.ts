@@ -1,0 +1,16 @@
+// Remembers computed values, and forgets the oldest once it holds `capacity`.
+
+export function boundedCache<Key, Value>(
+  capacity: number
+): (key: Key, compute: () => Value) => Value {
+  const values = new Map<Key, Value>();
+  return (key, compute) => {
+    let value = values.get(key);
+    if (value === undefined) {
+      values.set(key, (value = compute()));
+      if (values.size > capacity)
+        values.delete(values.keys().next().value as Key);
+    }
+    return value;
+  };
+}
