@@ -2,14 +2,17 @@
 // .env. Run as a program, it prints the map key for Gradle and Xcode.
 const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
+const { detect } = require('chardet');
 const { parse } = require('dotenv');
+const { decode } = require('iconv-lite');
 
 const ENV_FILE = path.join(__dirname, '../../.env');
 const DEVELOPMENT_BACKEND = 'http://localhost:3000';
 
 /** The file is never loaded into process.env, as it holds the server's keys. */
 function readSetting(name) {
-  const file = existsSync(ENV_FILE) ? parse(readFileSync(ENV_FILE)) : {};
+  const bytes = existsSync(ENV_FILE) && readFileSync(ENV_FILE);
+  const file = bytes ? parse(decode(bytes, detect(bytes))) : {};
   return (process.env[name] ?? file[name] ?? '').trim();
 }
 

@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 // The `sydney-transit` program.
+import { existsSync } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 import { version } from '../package.json';
@@ -7,8 +9,9 @@ import { addDataCommands } from './commands/dataCommands';
 import { notEmpty } from './commands/options';
 import { addServerCommands } from './commands/serverCommands';
 import { InputError } from './errors';
+import { textChunks } from './services/files/textChunks';
 
-dotenv.config({ quiet: true });
+const ENV_FILE = '.env';
 
 const program = new Command('sydney-transit')
   .description('The backend of Sydney Transit Parking')
@@ -28,6 +31,10 @@ const isFileError = (error: unknown): error is Error =>
   error instanceof Error && 'syscall' in error;
 
 try {
+  if (existsSync(ENV_FILE)) {
+    const settings = await text(textChunks(ENV_FILE, { maxMegabytes: 1 }));
+    dotenv.populate(process.env, dotenv.parse(settings));
+  }
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof InputError || isFileError(error))) throw error;

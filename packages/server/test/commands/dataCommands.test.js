@@ -114,7 +114,8 @@ test('a bad row is named, and a failed first import leaves no folder', async () 
 
 test('--data outranks DATA_DIR, which outranks .env', async () => {
   const { run, write, cwd } = newMachine();
-  write('.env', 'DATA_DIR=from-file\n');
+  // As Windows PowerShell writes it.
+  write('.env', Buffer.from('\ufeffDATA_DIR=from-file\r\n', 'utf16le'));
   const args = importing('rest-areas', write('areas', FILES['rest-areas']));
   const folders = () => readdirSync(cwd).filter(name => /^from/.test(name));
   await run([...args, '--data', 'from-option'], { DATA_DIR: 'from-setting' });

@@ -1,13 +1,18 @@
 // The one reader of CSV files as people save them: plain or gzipped, with any
 // usual delimiter, title rows above the header and blank rows anywhere.
+import { InputError } from '../../errors';
 import { isFilled, readCsvRows } from './csvRows';
+import { nearHeadingFault } from './nearHeadings';
 import type { TableColumns } from './tableHeader';
 import type { TableRow } from './tableRow';
 import { textChunks, type TextOptions } from './textChunks';
 
 export type { TableRow };
 export type TableOptions<Column extends string> = TableColumns<Column> &
-  TextOptions;
+  TextOptions & {
+    /** For many publishers' layouts, where ADDRESS_PID is not meant as "address". */
+    mayShareWords?: boolean;
+  };
 
 /**
  * Calls `onRow` for each filled row below the header. Every fault in the file
@@ -19,7 +24,14 @@ export async function readTable<Column extends string>(
   onRow: (row: TableRow<Column>) => void
 ): Promise<void> {
   const csv = { file, chunks: textChunks(file, options), isLossy: true };
-  await readCsvRows(csv, options, (row, cells, { cells: headings }) => {
+  let isFirst = true;
+  await readCsvRows(csv, options, (row, cells, header) => {
+    const fault =
+      isFirst && nearHeadingFault(header, options, !!options.mayShareWords);
+    if (fault)
+      throw new InputError(`${file}, row ${header.rowNumber}: ${fault}`);
+    isFirst = false;
+    const headings = header.cells;
     // Files joined end to end repeat their header.
     if (headings.every((heading, index) => heading === cells[index])) return;
     if (

@@ -23,7 +23,7 @@ export interface TableHeader<Column extends string> {
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 50;
 
-const headingKey = (heading: string): string =>
+export const headingKey = (heading: string): string =>
   heading.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 function positionsIn<Column extends string>(
@@ -70,6 +70,6 @@ export function findHeader<Column extends string>(
     need.map(column => `"${columns[column][0]}"`).join(' or ')
   );
   throw new InputError(
-    `${file}: the header row has no column ${names.join(', and no column ')}; the file must be a UTF-8 CSV`
+    `${file}: the header row has no column ${names.join(', and no column ')}`
   );
 }

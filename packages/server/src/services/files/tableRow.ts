@@ -9,7 +9,7 @@ const AUSTRALIA: Bounds = { south: -56, west: 96, north: -9, east: 169 };
 const PLAIN_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const QUOTED_LENGTH = 40;
-/** Refused only in a cell that is read: TfNSW's garage file has one in a phone number. */
+/** Stands for bytes that fit no character. Refused only in a cell that is read. */
 export const UNDECODED = '\ufffd';
 
 export class TableRow<Column extends string> {
@@ -35,7 +35,7 @@ export class TableRow<Column extends string> {
       position === undefined ? '' : (this.cells[position]?.trim() ?? '');
     if (this.isSuspect && text.includes(UNDECODED))
       throw this.error(
-        `${this.heading(column)} is not UTF-8 text; save the file as "CSV UTF-8"`
+        `${this.heading(column)} holds damaged text (${UNDECODED}); retype it`
       );
     return text;
   }

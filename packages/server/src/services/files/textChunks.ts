@@ -1,7 +1,10 @@
-// Streams a UTF-8 file, plain or gzipped, as text.
+// Streams a file, plain or gzipped, as text in whichever encoding it was saved.
+import { isAscii } from 'node:buffer';
 import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { analyse } from 'chardet';
+import iconv from 'iconv-lite';
 import { InputError, messageOf } from '../../errors';
 import type { Progress } from '../../jobs/job';
 
@@ -14,7 +17,14 @@ export interface TextOptions {
 
 const MEGABYTE = 1024 * 1024;
 const CHUNK_BYTES = 256 * 1024;
-const GZIP_MAGIC = 0x1f8b;
+const GZIP_MAGIC = '1f8b';
+const NOT_TEXT: Record<string, string> = {
+  '504b0304': 'a zip or a workbook',
+  d0cf11e0: 'an Excel 97 workbook',
+};
+
+/** What Excel, Notepad and PowerShell write in Australia; the last takes any bytes. */
+const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252'] as const;
 
 const CAUSES: Record<string, string> = {
   ENOENT: 'no such file',
@@ -34,17 +44,21 @@ async function* byteChunks(
   };
   const { size } = await handle.stat();
   refuseOver(size);
-  const { buffer } = await handle.read(Buffer.alloc(2), 0, 2, 0);
+  const { buffer } = await handle.read(Buffer.alloc(4), 0, 4, 0);
+  const magic = buffer.toString('hex');
+  if (magic in NOT_TEXT)
+    throw new Error(
+      `this is ${NOT_TEXT[magic]}, not text; unzip it, or save it as CSV`
+    );
   const stored = handle.createReadStream({
     start: 0,
     highWaterMark: CHUNK_BYTES,
     autoClose: false,
   });
   // A failure in the pipeline surfaces in the loop below.
-  const source: Readable =
-    buffer.readUInt16BE() === GZIP_MAGIC
-      ? pipeline(stored, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
-      : stored;
+  const source: Readable = magic.startsWith(GZIP_MAGIC)
+    ? pipeline(stored, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
+    : stored;
   let total = 0;
   for await (const chunk of source as AsyncIterable<Buffer>) {
     refuseOver((total += chunk.length));
@@ -53,17 +67,27 @@ async function* byteChunks(
   }
 }
 
+function decoderFor(bytes: Buffer): ReturnType<typeof iconv.getDecoder> {
+  const possible = analyse(bytes).map(({ name }) => name);
+  return iconv.getDecoder(
+    ENCODINGS.find(name => possible.includes(name)) ?? ENCODINGS[3]
+  );
+}
+
 export async function* textChunks(
   file: string,
   options: TextOptions
 ): AsyncGenerator<string> {
-  const decoder = new TextDecoder();
+  let decoder: ReturnType<typeof decoderFor> | undefined;
   let handle: FileHandle | undefined;
   try {
     handle = await open(file);
-    for await (const bytes of byteChunks(handle, options))
-      yield decoder.decode(bytes, { stream: true });
-    yield decoder.decode();
+    for await (const bytes of byteChunks(handle, options)) {
+      // ASCII tells nothing of the encoding, and a long file may open with it.
+      if (!isAscii(bytes)) decoder ??= decoderFor(bytes);
+      yield decoder?.write(bytes) ?? bytes.toString();
+    }
+    yield decoder?.end() ?? '';
   } catch (error) {
     const { code = '' } = error as NodeJS.ErrnoException;
     throw new InputError(`${file}: ${CAUSES[code] ?? messageOf(error)}`);

@@ -7,6 +7,7 @@ import type { GazetteerWriter, NewAddress } from './gazetteerWriter';
 import { displayName } from './words';
 
 export const PLACE_TABLE = {
+  mayShareWords: true,
   columns: {
     lat: ['latitude', 'lat', 'y'],
     lon: ['longitude', 'lon', 'lng', 'long', 'x'],
