@@ -56,6 +56,12 @@ const PROHIBITIONS = [
   ['(?:\\d?p )?(?:mobility|disabled) parking(?: only)?', 'mobility parking'],
 ];
 
+/** Whether a panel's label keeps a van off the kerb, as timed parking does not. */
+export const isProhibition = (label: string): boolean =>
+  PROHIBITIONS.some(([, name]) => name === label);
+
+const PAYMENTS: Record<string, string> = { ticket: 'Ticket', meter: 'Meter' };
+
 function dayRange(first: string, last: string): number {
   const end = DAY_STEMS.indexOf(last.slice(0, 2));
   let day = DAY_STEMS.indexOf(first.slice(0, 2));
@@ -98,10 +104,10 @@ const PHRASES: Phrase[] = [
     },
   ],
   [
-    '(1/[24]|\\d{1,2}) ?p(?: ticket| meter| free)?(?: parking)?',
-    hours =>
+    '(1/[24]|\\d{1,2}) ?p(?: (ticket|meter)| free)?(?: parking)?',
+    (hours, payment) =>
       parking(
-        `${hours}P parking`,
+        `${hours}P ${PAYMENTS[payment] ?? 'parking'}`,
         hours.includes('/') ? 60 / Number(hours[2]) : Number(hours) * 60
       ),
   ],
