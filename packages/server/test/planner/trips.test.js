@@ -3,7 +3,7 @@ import { isJourneyCancelled } from '@sydney-transit/shared';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { importFeeds } from '../support/gtfs';
 import { openApi } from '../support/testApi';
-import { sketch } from './support';
+import { sketch } from '../../../transit/test/routing/support';
 
 const TOWN_HALL_TO_PARRAMATTA = {
   from: '-33.8731,151.2065',

@@ -1,6 +1,6 @@
 // Picks, from the journeys that the search finds, those worth offering.
 import { MAX_JOURNEYS, type Journey } from '@sydney-transit/shared';
-import type { Itinerary } from './tidy';
+import type { Itinerary } from './optimiseTransfers';
 
 /** A change is as unwelcome as this many more seconds of travel. */
 const CHANGE_COST = 8 * 60;

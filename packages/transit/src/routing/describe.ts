@@ -19,9 +19,9 @@ import {
 } from '../timetable/runs';
 import { shapeBetween } from '../timetable/shapes';
 import type { Timetable } from '../timetable/timetable';
-import { placeOfStop } from './ends';
-import { runOf, type Ride, type Sheet } from './sheet';
-import type { Itinerary } from './tidy';
+import { placeOfStop } from './accessEgress';
+import { runOf, type Ride, type Sheet } from './raptorData';
+import type { Itinerary } from './optimiseTransfers';
 import { endWalkSeconds, walkMetres, walkSeconds } from './walking';
 
 /** A moment that a walk starts or ends at. */

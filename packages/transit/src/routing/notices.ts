@@ -8,7 +8,7 @@ import {
 import { modeBits, type Network } from '../timetable/layout';
 import { readPublicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import type { End } from './ends';
+import type { End } from './accessEgress';
 import type { PlanRequest } from './request';
 import type { Walking } from './walking';
 

@@ -11,18 +11,18 @@ import {
 import { modeBits } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { Sheets } from './sheets';
-import { findChanges, type Changes } from './changes';
+import { Sheets } from './raptorDataCache';
+import { findChanges, type Changes } from './transfers';
 import { chooseItineraries, withWalk } from './choose';
 import { describeItinerary, describeWalk } from './describe';
-import { endWalksOf, findEnd, type End } from './ends';
+import { endWalksOf, findEnd, type End } from './accessEgress';
 import { Nodes } from './nodes';
 import { coverageNotices, emptyNotices, networksTouched } from './notices';
 import { RangeSearch } from './range';
 import type { Plan, PlanRequest } from './request';
-import { DISRUPTED, type Sheet } from './sheet';
-import { tidy, type Itinerary, type Setting } from './tidy';
-import { View, type Direction } from './view';
+import { DISRUPTED, type Sheet } from './raptorData';
+import { tidy, type Itinerary, type Setting } from './optimiseTransfers';
+import { View, type Direction } from './direction';
 import { Walking, endWalkSeconds, walkMetres } from './walking';
 
 /** Cancelled journeys take the places of at most this many usable ones. */

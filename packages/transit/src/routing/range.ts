@@ -7,8 +7,8 @@ import { DAY, SECOND } from '@sydney-transit/shared';
 import { NONE } from '../collections/packed';
 import { NEVER } from './labels';
 import { Raptor, type EndWalk } from './raptor';
-import type { Ride } from './sheet';
-import type { View } from './view';
+import type { Ride } from './raptorData';
+import type { View } from './direction';
 
 /** How much time is worth giving up to save changes, in seconds. */
 export const PATIENCE = 40 * 60;

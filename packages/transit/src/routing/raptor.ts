@@ -1,13 +1,13 @@
 // RAPTOR (Delling, Pajor and Werneck, 2012): each round adds one ride. Labels
 // outlast a run, so running it again for an earlier departure is range RAPTOR.
 import { NONE } from '../collections/packed';
-import { CHANGE } from './changes';
+import { CHANGE } from './transfers';
 import { Labels, MAX_RIDES, NEVER } from './labels';
 import { Marks } from '../collections/marks';
-import { Ridden } from './ridden';
-import { laneOf, type Ride } from './sheet';
-import { Trail } from './trail';
-import type { View } from './view';
+import { Ridden } from './reachedTrips';
+import { laneOf, type Ride } from './raptorData';
+import { Trail } from './parents';
+import type { View } from './direction';
 
 /** How far down a lane to look for runs that carry on, in seconds. */
 const CONTINUATION_WINDOW = 4 * 60 * 60;

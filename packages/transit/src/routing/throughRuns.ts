@@ -11,7 +11,7 @@ import {
   departureAt,
   lastPosition,
   type Sheet,
-} from './sheet';
+} from './raptorData';
 
 /** A run's source as if no feed spoke for it; negative for an added trip. */
 function plannedSource(sheet: Sheet, run: number): number {

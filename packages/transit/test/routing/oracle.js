@@ -1,6 +1,6 @@
 // A slow connection scan that shares no search code with the planner. It takes
 // plain runs, changes and walks, with times in seconds.
-import * as layout from '../../../transit/src/timetable/layout';
+import * as layout from '../../src/timetable/layout';
 
 const { CAN_ALIGHT, CAN_BOARD } = layout;
 const MAX_RIDES = 8;

@@ -1,7 +1,7 @@
 // Journeys on live times.
 import { journeyBadge } from '@sydney-transit/shared';
 import { expect, test } from 'vitest';
-import { SKIPPED } from '../../../transit/src/timetable/liveTimes';
+import { SKIPPED } from '../../src/timetable/liveTimes';
 import {
   WEDNESDAY,
   cancel,

@@ -7,7 +7,7 @@ import {
 import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
 import { NONE } from '../collections/packed';
 import type { Timetable } from '../timetable/timetable';
-import type { Course, LanePacker, SheetRun } from './lanes';
+import type { Course, LanePacker, SheetRun } from './routePacker';
 import type { Nodes } from './nodes';
 
 export class Courses {

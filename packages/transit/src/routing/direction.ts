@@ -3,8 +3,8 @@
 // boarding swaps with alighting. The search speaks as if it ran forwards.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE, type PackedLists } from '../collections/packed';
-import type { Changes } from './changes';
-import { ARRIVAL, DEPARTURE, timeAt, type Sheet } from './sheet';
+import type { Changes } from './transfers';
+import { ARRIVAL, DEPARTURE, timeAt, type Sheet } from './raptorData';
 
 export type Direction = 1 | -1;
 

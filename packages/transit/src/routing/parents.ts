@@ -1,8 +1,8 @@
 // Remembers the rides of one search, so that a journey can be read back.
 import { NONE } from '../collections/packed';
 import { IntList } from '../collections/pools';
-import { lastPosition, type Ride } from './sheet';
-import type { View } from './view';
+import { lastPosition, type Ride } from './raptorData';
+import type { View } from './direction';
 
 /** Offsets in one step: a ride, and the step before it or NONE. */
 const STEP = {

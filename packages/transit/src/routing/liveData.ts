@@ -10,12 +10,12 @@ import {
 } from '../timetable/liveTimes';
 import { runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import { Courses } from './courses';
+import { Courses } from './stopPatterns';
 import { appendExpectedTimes } from './expectedTimes';
 import { IntList } from '../collections/pools';
-import { LanePacker, type SheetRun } from './lanes';
+import { LanePacker, type SheetRun } from './routePacker';
 import type { Nodes } from './nodes';
-import { DISRUPTED, type LiveRow, type Sheet } from './sheet';
+import { DISRUPTED, type LiveRow, type Sheet } from './raptorData';
 import { linkThroughRuns } from './throughRuns';
 
 class Overlay {

@@ -1,7 +1,7 @@
 // Deals runs that make the same calls into lanes, and packs them for a sheet.
 import { packLists } from '../collections/packed';
 import { IntList } from '../collections/pools';
-import type { Sheet } from './sheet';
+import type { Sheet } from './raptorData';
 
 /** A lane's entries in the sheet's columns. */
 export interface Course {

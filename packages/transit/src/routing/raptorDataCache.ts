@@ -1,10 +1,10 @@
 // Keeps the sheets of the dates last asked about.
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { liveSheet } from './liveSheet';
+import { liveSheet } from './liveData';
 import type { Nodes } from './nodes';
-import { plannedSheet } from './plannedSheet';
-import type { Sheet } from './sheet';
+import { plannedSheet } from './plannedData';
+import type { Sheet } from './raptorData';
 
 const DATES_KEPT = 3;
 

@@ -1,8 +1,11 @@
 // Answers that others have published or worked out for small feeds.
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { layFeed } from '../../../transit/src/realtime/layFeed';
-import { hasReferenceData, referenceFile } from '../support/testApi';
+import { layFeed } from '../../src/realtime/layFeed';
+import {
+  hasReferenceData,
+  referenceFile,
+} from '../../../server/test/support/testApi';
 import { plannerFor } from './support';
 
 const caseFile = name => referenceFile(`gtfs-cases/${name}`);

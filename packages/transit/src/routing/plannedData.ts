@@ -3,10 +3,10 @@ import { DAY, HOUR, SECOND, fromWallTime } from '@sydney-transit/shared';
 import type { PatternIndex } from '../timetable/layout';
 import { plannedRun } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import { Courses } from './courses';
-import { LanePacker, type Frame, type SheetRun } from './lanes';
+import { Courses } from './stopPatterns';
+import { LanePacker, type Frame, type SheetRun } from './routePacker';
 import type { Nodes } from './nodes';
-import type { Sheet } from './sheet';
+import type { Sheet } from './raptorData';
 import { linkThroughRuns } from './throughRuns';
 
 /** A sheet covers its date and this long on either side, in seconds. */

@@ -2,7 +2,7 @@
 // stops that a person would use: less walking, and easier changes.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE, listAt } from '../collections/packed';
-import { changeSeconds, type Changes } from './changes';
+import { changeSeconds, type Changes } from './transfers';
 import type { EndWalk } from './raptor';
 import {
   arrivalAt,
@@ -12,8 +12,8 @@ import {
   type Sheet,
   type Stretch,
   lastPosition,
-} from './sheet';
-import type { View } from './view';
+} from './raptorData';
+import type { View } from './direction';
 import { walkSeconds } from './walking';
 
 /** Spare time beyond this makes a change no safer. */

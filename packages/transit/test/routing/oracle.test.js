@@ -2,17 +2,20 @@
 import { readFileSync } from 'node:fs';
 import { TRANSIT_MODES } from '@sydney-transit/shared';
 import { expect, test } from 'vitest';
-import { findChanges } from '../../../transit/src/routing/changes';
-import { modeBits } from '../../../transit/src/timetable/layout';
-import { Nodes } from '../../../transit/src/routing/nodes';
-import { PATIENCE, RangeSearch } from '../../../transit/src/routing/range';
-import { Sheets } from '../../../transit/src/routing/sheets';
-import { View } from '../../../transit/src/routing/view';
-import { Walking } from '../../../transit/src/routing/walking';
-import { LiveTimes, SKIPPED } from '../../../transit/src/timetable/liveTimes';
-import { listAt } from '../../../transit/src/collections/packed';
-import { currentRun } from '../../../transit/src/timetable/runs';
-import { hasReferenceData, referenceFile } from '../support/testApi';
+import { findChanges } from '../../src/routing/transfers';
+import { modeBits } from '../../src/timetable/layout';
+import { Nodes } from '../../src/routing/nodes';
+import { PATIENCE, RangeSearch } from '../../src/routing/range';
+import { Sheets } from '../../src/routing/raptorDataCache';
+import { View } from '../../src/routing/direction';
+import { Walking } from '../../src/routing/walking';
+import { LiveTimes, SKIPPED } from '../../src/timetable/liveTimes';
+import { listAt } from '../../src/collections/packed';
+import { currentRun } from '../../src/timetable/runs';
+import {
+  hasReferenceData,
+  referenceFile,
+} from '../../../server/test/support/testApi';
 import { connectionsOf, earliestArrivals, unbeatenJourneys } from './oracle';
 import {
   WEDNESDAY,

@@ -1,9 +1,9 @@
 // Plans on a small feed, and prints journeys tersely enough to compare.
 import { TRANSIT_MODES, formatClock } from '@sydney-transit/shared';
-import { Planner } from '../../../transit/src/routing/planner';
-import { LiveFeedBuilder } from '../../../transit/src/timetable/liveTimes';
-import { plannedRun } from '../../../transit/src/timetable/runs';
-import { timetableOf } from '../support/gtfs';
+import { Planner } from '../../src/routing/planner';
+import { LiveFeedBuilder } from '../../src/timetable/liveTimes';
+import { plannedRun } from '../../src/timetable/runs';
+import { timetableOf } from '../../../server/test/support/gtfs';
 
 /** Wednesday 13 January 2027. */
 export const WEDNESDAY = Date.UTC(2027, 0, 13) / 86_400_000;
