@@ -1,15 +1,15 @@
-// One end of a journey, and the stops within a walk of it.
+// Access and egress: the walks between a journey's ends and nearby stops.
 import type { PlaceRef } from '@sydney-transit/shared';
 import type { StopIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 import type { Nodes } from './nodes';
-import type { EndWalk } from './raptor';
+import type { AccessEgress } from './raptor';
 import type { TripEnd } from './request';
-import { endWalkSeconds, type Spot, type Walking } from './walking';
+import { accessSeconds, type WalkEnd, type Walking } from './walking';
 
-export interface End {
+export interface JourneyEnd {
   place: PlaceRef;
-  spot: Spot;
+  spot: WalkEnd;
   /** The metres to each stop within reach. A station's platforms are at 0. */
   stops: Map<StopIndex, number>;
 }
@@ -28,7 +28,7 @@ export function findEnd(
   walking: Walking,
   end: TripEnd,
   { name, maxWalk }: { name: string; maxWalk: number }
-): End {
+): JourneyEnd {
   const isStop = typeof end === 'number';
   const spot = isStop ? walking.spotOf(end) : end;
   const stops = new Map(
@@ -40,11 +40,14 @@ export function findEnd(
 }
 
 /** By node. */
-export function endWalksOf(nodes: Nodes, end: End): Map<number, EndWalk> {
-  const walks = new Map<number, EndWalk>();
+export function accessEgressOf(
+  nodes: Nodes,
+  end: JourneyEnd
+): Map<number, AccessEgress> {
+  const walks = new Map<number, AccessEgress>();
   for (const [stop, metres] of end.stops) {
     for (const node of nodes.at(stop)) {
-      walks.set(node, { node, metres, seconds: endWalkSeconds(metres) });
+      walks.set(node, { node, metres, seconds: accessSeconds(metres) });
     }
   }
   return walks;

@@ -3,7 +3,7 @@ import { MAX_JOURNEYS, type Journey } from '@sydney-transit/shared';
 import type { Itinerary } from './optimiseTransfers';
 
 /** A change is as unwelcome as this many more seconds of travel. */
-const CHANGE_COST = 8 * 60;
+const TRANSFER_COST = 8 * 60;
 /** With no extra change, a journey must be this much longer to be pointless. */
 const LONG_WAY_ROUND = 60 * 60;
 /** The search stops here even if too few journeys were worth offering. */
@@ -15,7 +15,7 @@ const durationOf = ({ departure, arrival }: Itinerary): number =>
 const toTheSecond = (time: number): number => time;
 const asShown = (time: number): number => Math.floor(time / 60);
 
-function beats(a: Itinerary, b: Itinerary, read = asShown): boolean {
+function dominates(a: Itinerary, b: Itinerary, read = asShown): boolean {
   return (
     read(a.departure) >= read(b.departure) &&
     read(a.arrival) <= read(b.arrival) &&
@@ -23,13 +23,14 @@ function beats(a: Itinerary, b: Itinerary, read = asShown): boolean {
   );
 }
 
-/** `b` suits a timetable a little better, at over twice that cost in bother. */
-function outclasses(a: Itinerary, b: Itinerary): boolean {
+/** Whether `b` adds over twice as much generalised cost as the time it gains. */
+function costsFarLess(a: Itinerary, b: Itinerary): boolean {
   const extraChanges = b.rides.length - a.rides.length;
   const gain =
     Math.max(0, b.departure - a.departure) + Math.max(0, a.arrival - b.arrival);
-  const bother = durationOf(b) - durationOf(a) + extraChanges * CHANGE_COST;
-  return bother > 2 * gain + (extraChanges > 0 ? 0 : LONG_WAY_ROUND);
+  const extraCost =
+    durationOf(b) - durationOf(a) + extraChanges * TRANSFER_COST;
+  return extraCost > 2 * gain + (extraChanges > 0 ? 0 : LONG_WAY_ROUND);
 }
 
 /**
@@ -45,12 +46,12 @@ export function chooseItineraries(
   for (const next of candidates) {
     const isWorthwhile =
       durationOf(next) < (walkSeconds ?? Infinity) &&
-      !chosen.some(kept => beats(kept, next) || outclasses(kept, next));
+      !chosen.some(kept => dominates(kept, next) || costsFarLess(kept, next));
     if (isWorthwhile) {
       chosen = chosen.filter((kept, i) =>
         i === 0
-          ? !beats(next, kept, toTheSecond)
-          : !beats(next, kept) && !outclasses(next, kept)
+          ? !dominates(next, kept, toTheSecond)
+          : !dominates(next, kept) && !costsFarLess(next, kept)
       );
       chosen.push(next);
     }

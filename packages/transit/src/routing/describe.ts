@@ -20,17 +20,17 @@ import {
 import { shapeBetween } from '../timetable/shapes';
 import type { Timetable } from '../timetable/timetable';
 import { placeOfStop } from './accessEgress';
-import { runOf, type Ride, type Sheet } from './raptorData';
+import { runOf, type Ride, type RaptorData } from './raptorData';
 import type { Itinerary } from './optimiseTransfers';
-import { endWalkSeconds, walkMetres, walkSeconds } from './walking';
+import { accessSeconds, walkMetres, walkSeconds } from './walking';
 
 /** A moment that a walk starts or ends at. */
-interface Moment {
+interface LegTime {
   planned: IsoTime;
   estimated: IsoTime | null;
 }
 
-function shifted({ planned, estimated }: Moment, seconds: number): Moment {
+function shifted({ planned, estimated }: LegTime, seconds: number): LegTime {
   const shift = (time: IsoTime): IsoTime =>
     toIso(Date.parse(time) + seconds * SECOND);
   return { planned: shift(planned), estimated: estimated && shift(estimated) };
@@ -40,7 +40,7 @@ function walkLeg(
   fromStop: PlaceRef,
   toStop: PlaceRef,
   metres: number,
-  start: Moment,
+  start: LegTime,
   seconds: number
 ): Leg {
   const end = shifted(start, seconds);
@@ -70,9 +70,9 @@ function walkLeg(
   };
 }
 
-function rideLegs(timetable: Timetable, sheet: Sheet, ride: Ride): Leg[] {
-  return ride.map(({ from, to, ...stretch }, i) => {
-    const run = runOf(timetable, sheet, stretch.run);
+function rideLegs(timetable: Timetable, data: RaptorData, ride: Ride): Leg[] {
+  return ride.map(({ from, to, ...segment }, i) => {
+    const run = runOf(timetable, data, segment.run);
     const route = routeOfRun(timetable, run);
     const boarding = describeCall(timetable, run, from, 'Departure');
     const alighting = describeCall(timetable, run, to, 'Arrival');
@@ -108,13 +108,13 @@ function rideLegs(timetable: Timetable, sheet: Sheet, ride: Ride): Leg[] {
   });
 }
 
-const arrivalOf = (leg: Leg): Moment => ({
+const arrivalOf = (leg: Leg): LegTime => ({
   planned: leg.plannedArr,
   estimated: leg.estimatedArr,
 });
 
 /** None within a station, where the two platforms say all that is needed. */
-function changeLegs(timetable: Timetable, left: Leg, joined: Leg): Leg[] {
+function transferLegs(timetable: Timetable, left: Leg, joined: Leg): Leg[] {
   const stationOf = ({ stopId = '' }: PlaceRef): StopIndex =>
     timetable.stationOf(timetable.findStop(stopId) as StopIndex);
   const [from, to] = [left.toStop, joined.fromStop];
@@ -148,7 +148,7 @@ export function describeWalk(
   metres: number,
   departure: number
 ): Journey {
-  const seconds = endWalkSeconds(metres);
+  const seconds = accessSeconds(metres);
   const start = { planned: toIso(departure), estimated: null };
   const leg = walkLeg(from, to, metres, start, seconds);
   return journeyOf([leg], departure, departure + seconds * SECOND);
@@ -156,25 +156,25 @@ export function describeWalk(
 
 export function describeItinerary(
   timetable: Timetable,
-  sheet: Sheet,
+  data: RaptorData,
   [from, to]: PlaceRef[],
-  { departure, arrival, firstWalk, rides, lastWalk }: Itinerary
+  { departure, arrival, access, rides, egress }: Itinerary
 ): Journey {
-  const ridden = rides.flatMap(ride => rideLegs(timetable, sheet, ride));
-  const legs = ridden.flatMap((leg, i) =>
-    i === 0 ? leg : [...changeLegs(timetable, ridden[i - 1], leg), leg]
+  const riding = rides.flatMap(ride => rideLegs(timetable, data, ride));
+  const legs = riding.flatMap((leg, i) =>
+    i === 0 ? leg : [...transferLegs(timetable, riding[i - 1], leg), leg]
   );
-  const [first, last] = [ridden[0], ridden[ridden.length - 1]];
-  if (firstWalk.metres > 0) {
-    const { metres, seconds } = firstWalk;
+  const [first, last] = [riding[0], riding[riding.length - 1]];
+  if (access.metres > 0) {
+    const { metres, seconds } = access;
     const boards = { planned: first.plannedDep, estimated: first.estimatedDep };
     const start = shifted(boards, -seconds);
     legs.unshift(walkLeg(from, first.fromStop, metres, start, seconds));
   }
-  if (lastWalk.metres > 0) {
-    const { metres, seconds } = lastWalk;
+  if (egress.metres > 0) {
+    const { metres, seconds } = egress;
     legs.push(walkLeg(last.toStop, to, metres, arrivalOf(last), seconds));
   }
-  const instant = (time: number): number => sheet.origin + time * SECOND;
+  const instant = (time: number): number => data.origin + time * SECOND;
   return journeyOf(legs, instant(departure), instant(arrival));
 }

@@ -1,4 +1,4 @@
-// Lays the live feeds over a planned sheet, giving a new one.
+// Applies trip updates to planned RAPTOR data, giving a new copy.
 import { SECOND } from '@sydney-transit/shared';
 import type { PatternIndex } from '../timetable/layout';
 import {
@@ -10,29 +10,29 @@ import {
 } from '../timetable/liveTimes';
 import { runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import { Courses } from './stopPatterns';
+import { StopPatterns } from './stopPatterns';
 import { appendExpectedTimes } from './expectedTimes';
 import { IntList } from '../collections/pools';
-import { LanePacker, type SheetRun } from './routePacker';
+import { RoutePacker, type PackedRun } from './routePacker';
 import type { Nodes } from './nodes';
-import { DISRUPTED, type LiveRow, type Sheet } from './raptorData';
+import { DISRUPTED, type LiveRow, type RaptorData } from './raptorData';
 import { linkThroughRuns } from './throughRuns';
 
-class Overlay {
+class LiveDataBuilder {
   private readonly liveTimings = new IntList();
   private readonly liveRows: LiveRow[] = [];
-  private readonly courses: Courses;
+  private readonly patterns: StopPatterns;
   /** The live runs that keep to their pattern's calls. */
-  private readonly byPattern = new Map<number, SheetRun[]>();
-  /** By source: 1 for a planned run that a feed speaks for. */
+  private readonly byPattern = new Map<number, PackedRun[]>();
+  /** By source: 1 for a planned run that a feed updates. */
   private readonly isReplaced: Uint8Array;
 
   constructor(
     private readonly timetable: Timetable,
     private readonly nodes: Nodes,
-    private readonly planned: Sheet
+    private readonly planned: RaptorData
   ) {
-    this.courses = new Courses(timetable, nodes);
+    this.patterns = new StopPatterns(timetable, nodes);
     this.isReplaced = new Uint8Array(timetable.tripCount * planned.dayCount);
   }
 
@@ -44,11 +44,11 @@ class Overlay {
 
     const { trip, cancelled, rerouted, calls } = run;
     const skips = calls.some(call => (call.flags & SKIPPED) !== 0);
-    if (cancelled || skips) this.courses.addStray(run, entry, DISRUPTED);
+    if (cancelled || skips) this.patterns.addModified(run, entry, DISRUPTED);
     if (cancelled) return;
     const isAdded = typeof trip !== 'number';
-    if (isAdded || skips || rerouted || this.nodes.singledOut.has(trip)) {
-      return this.courses.addStray(run, entry);
+    if (isAdded || skips || rerouted || this.nodes.tripsWithNodes.has(trip)) {
+      return this.patterns.addModified(run, entry);
     }
     const pattern = this.timetable.tripPattern(trip);
     const others = this.byPattern.get(pattern);
@@ -56,25 +56,30 @@ class Overlay {
     else this.byPattern.set(pattern, [entry]);
   }
 
-  finish(): Sheet {
-    const { planned, liveRows, byPattern, courses, nodes } = this;
-    const packer = new LanePacker({
+  finish(): RaptorData {
+    const { planned, liveRows, byPattern, patterns, nodes } = this;
+    const packer = new RoutePacker({
       ...planned,
       liveRows,
       liveTimings: this.liveTimings.view().slice(),
     });
-    planned.lanePattern.forEach((pattern, lane) => {
-      packer.copy(planned, lane, this.isReplaced, byPattern.get(pattern) ?? []);
+    planned.routePattern.forEach((pattern, route) => {
+      packer.copy(
+        planned,
+        route,
+        this.isReplaced,
+        byPattern.get(pattern) ?? []
+      );
       byPattern.delete(pattern);
     });
     for (const [pattern, runs] of byPattern) {
-      packer.add(courses.ofPattern(pattern as PatternIndex), runs);
+      packer.add(patterns.ofPattern(pattern as PatternIndex), runs);
     }
-    courses.packStrays(packer);
+    patterns.packModified(packer);
     return linkThroughRuns(this.timetable, nodes, packer.finish(nodes.count));
   }
 
-  /** False if the run is outside the sheet, or an earlier feed has it. */
+  /** False if the run is outside the days covered, or an earlier feed has it. */
   private claim({ trip, day }: Run): boolean {
     const { firstDay, dayCount } = this.planned;
     if (day < firstDay || day >= firstDay + dayCount) return false;
@@ -85,7 +90,7 @@ class Overlay {
     return true;
   }
 
-  private timeRun(run: Run, source: number): SheetRun {
+  private timeRun(run: Run, source: number): PackedRun {
     const { liveTimings, timetable, planned } = this;
     const at = liveTimings.length;
     appendExpectedTimes(run.calls, liveTimings);
@@ -97,13 +102,13 @@ class Overlay {
   }
 }
 
-export function liveSheet(
+export function liveData(
   timetable: Timetable,
   nodes: Nodes,
-  planned: Sheet,
+  planned: RaptorData,
   feeds: readonly LiveFeedData[]
-): Sheet {
-  const overlay = new Overlay(timetable, nodes, planned);
+): RaptorData {
+  const overlay = new LiveDataBuilder(timetable, nodes, planned);
   for (const feed of feeds) {
     for (let row = 0; row < feed.runs.length; row += RUN.size) {
       overlay.add(feed, row);

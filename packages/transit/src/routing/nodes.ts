@@ -1,6 +1,6 @@
 // The search keeps its times by node. A stop is a node, with the same index.
 // Where transfers.txt singles out a route or a trip at a stop, those calls get
-// a node of their own, so that a change depends only on its two nodes.
+// a node of their own, so that a transfer depends only on its two nodes.
 import type {
   RouteIndex,
   StopIndex,
@@ -9,7 +9,7 @@ import type {
 } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 
-/** Changes at a stop grow with the square of its nodes. */
+/** Transfers at a stop grow with the square of its nodes. */
 const MAX_NODES_AT_STOP = 64;
 
 export interface NodeKey {
@@ -27,7 +27,7 @@ export function endsOfRule(rule: TransferRule): [NodeKey, NodeKey] {
 
 export class Nodes {
   /** The trips that have a node of their own somewhere. */
-  readonly singledOut = new Set<number>();
+  readonly tripsWithNodes = new Set<number>();
   private readonly extraKeys: NodeKey[] = [];
   private readonly extrasAt = new Map<number, number[]>();
 
@@ -80,6 +80,6 @@ export class Nodes {
     if (isKnown || extras.length >= MAX_NODES_AT_STOP) return;
     this.extrasAt.set(key.stop, [...extras, this.count]);
     this.extraKeys.push(key);
-    if (key.trip !== undefined) this.singledOut.add(key.trip);
+    if (key.trip !== undefined) this.tripsWithNodes.add(key.trip);
   }
 }

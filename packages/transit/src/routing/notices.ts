@@ -8,7 +8,7 @@ import {
 import { modeBits, type Network } from '../timetable/layout';
 import { readPublicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import type { End } from './accessEgress';
+import type { JourneyEnd } from './accessEgress';
 import type { PlanRequest } from './request';
 import type { Walking } from './walking';
 
@@ -17,7 +17,7 @@ const MAX_NAMED = 3;
 
 function networksAt(
   timetable: Timetable,
-  { stops }: End,
+  { stops }: JourneyEnd,
   { modes }: PlanRequest
 ): Set<Network> {
   const networks = new Set<Network>();
@@ -39,7 +39,7 @@ function networksAt(
 export function networksTouched(
   timetable: Timetable,
   request: PlanRequest,
-  ends: End[],
+  ends: JourneyEnd[],
   journeys: Journey[]
 ): string[] {
   const [first, last] = ends.map(end => networksAt(timetable, end, request));
@@ -91,7 +91,7 @@ export function emptyNotices(
   timetable: Timetable,
   walking: Walking,
   request: PlanRequest,
-  ends: End[]
+  ends: JourneyEnd[]
 ): string[] {
   const modes = modeBits(request.modes);
   const limit = formatDistance(request.maxWalk);

@@ -2,68 +2,68 @@
 // stops that a person would use: less walking, and easier changes.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE, listAt } from '../collections/packed';
-import { changeSeconds, type Changes } from './transfers';
-import type { EndWalk } from './raptor';
+import { transferSeconds, type Transfers } from './transfers';
+import type { AccessEgress } from './raptor';
 import {
   arrivalAt,
   callOf,
   departureAt,
   type Ride,
-  type Sheet,
-  type Stretch,
+  type RaptorData,
+  type TripSegment,
   lastPosition,
 } from './raptorData';
-import type { View } from './direction';
+import type { Direction } from './direction';
 import { walkSeconds } from './walking';
 
 /** Spare time beyond this makes a change no safer. */
 const AMPLE_SECONDS = 180;
 
-/** A journey on the sheet's clock. */
+/** A journey, in seconds after the data's origin. */
 export interface Itinerary {
   departure: number;
   arrival: number;
-  firstWalk: EndWalk;
+  access: AccessEgress;
   rides: Ride[];
-  lastWalk: EndWalk;
+  egress: AccessEgress;
 }
 
-export interface Setting {
+export interface TransferContext {
   /** Of the services that do run. */
-  forwards: View;
-  changes: Changes;
+  forwards: Direction;
+  transfers: Transfers;
   /** By node. */
-  firstWalks: Map<number, EndWalk>;
-  lastWalks: Map<number, EndWalk>;
+  access: Map<number, AccessEgress>;
+  egress: Map<number, AccessEgress>;
 }
 
 /** The times within which the journey must stay. */
-interface Span {
+interface TimeWindow {
   earliest: number;
   latest: number;
 }
 
-interface Option {
+interface StopOption {
   position: number;
   node: number;
   time: number;
 }
 
 function optionsOn(
-  sheet: Sheet,
-  { run, from, to }: Stretch,
+  data: RaptorData,
+  { run, from, to }: TripSegment,
   flag: typeof CAN_BOARD | typeof CAN_ALIGHT
-): Option[] {
+): StopOption[] {
   const [first, last, timeOf] =
     flag === CAN_BOARD
       ? [0, to - 1, departureAt]
-      : [from + 1, lastPosition(sheet, run), arrivalAt];
-  const firstCall = callOf(sheet, run, 0);
-  const options: Option[] = [];
+      : [from + 1, lastPosition(data, run), arrivalAt];
+  const firstCall = callOf(data, run, 0);
+  const options: StopOption[] = [];
   for (let position = first; position <= last; position++) {
-    if ((sheet.callFlags[firstCall + position] & flag) === 0) continue;
-    const node = sheet.callNode[firstCall + position];
-    options.push({ position, node, time: timeOf(sheet, run, position) });
+    if ((data.callFlags[firstCall + position] & flag) === 0) continue;
+    const node = data.callNode[firstCall + position];
+    options.push({ position, node, time: timeOf(data, run, position) });
   }
   return options;
 }
@@ -73,11 +73,11 @@ function optionsOn(
  * `outwards` is 1 at the journey's end and -1 at its start.
  */
 function bestEnd(
-  options: Option[],
-  walks: Map<number, EndWalk>,
+  options: StopOption[],
+  walks: Map<number, AccessEgress>,
   outwards: number,
   limit: number
-): { position: number; walk: EndWalk; time: number } {
+): { position: number; walk: AccessEgress; time: number } {
   const [best] = options
     .flatMap(({ position, node, time: aboard }) => {
       const walk = walks.get(node);
@@ -92,15 +92,19 @@ function bestEnd(
   return best;
 }
 
-function easeChange(setting: Setting, left: Stretch, joined: Stretch): void {
-  const { changes } = setting;
-  const { sheet, maxWalk } = setting.forwards;
-  const boardings = optionsOn(sheet, joined, CAN_BOARD);
+function chooseTransferStops(
+  context: TransferContext,
+  left: TripSegment,
+  joined: TripSegment
+): void {
+  const { transfers } = context;
+  const { data, maxWalk } = context.forwards;
+  const boardings = optionsOn(data, joined, CAN_BOARD);
   let bestCost = Infinity;
-  for (const off of optionsOn(sheet, left, CAN_ALIGHT)) {
+  for (const off of optionsOn(data, left, CAN_ALIGHT)) {
     for (const on of boardings) {
       if (on.time < off.time) continue;
-      const needed = changeSeconds(changes, off.node, on.node, maxWalk);
+      const needed = transferSeconds(transfers, off.node, on.node, maxWalk);
       if (needed === undefined || on.time - off.time < needed) continue;
       const spare = Math.min(on.time - off.time - needed, AMPLE_SECONDS);
       const cost = needed - spare / 4;
@@ -115,62 +119,67 @@ function easeChange(setting: Setting, left: Stretch, joined: Stretch): void {
  * a person takes the first one, and keeps the spare time in hand.
  */
 function takeFirstService(
-  { forwards, changes }: Setting,
-  left: Stretch,
-  found: Stretch
-): Stretch {
-  const { sheet, maxWalk } = forwards;
-  const { callNode, callFlags, callLane, laneCalls, nodeCalls } = sheet;
-  const off = callNode[callOf(sheet, left.run, left.to)];
-  const on = callNode[callOf(sheet, found.run, found.from)];
-  const goal = callNode[callOf(sheet, found.run, found.to)];
+  { forwards, transfers }: TransferContext,
+  left: TripSegment,
+  found: TripSegment
+): TripSegment {
+  const { data, maxWalk } = forwards;
+  const { callNode, callFlags, callRoute, routeCalls, nodeCalls } = data;
+  const off = callNode[callOf(data, left.run, left.to)];
+  const on = callNode[callOf(data, found.run, found.from)];
+  const goal = callNode[callOf(data, found.run, found.to)];
   const ready =
-    arrivalAt(sheet, left.run, left.to) +
-    (changeSeconds(changes, off, on, maxWalk) ?? 0);
+    arrivalAt(data, left.run, left.to) +
+    (transferSeconds(transfers, off, on, maxWalk) ?? 0);
   let best = found;
   for (const call of listAt(nodeCalls, on)) {
-    const lane = callLane[call];
-    if (!forwards.allows(lane) || (callFlags[call] & CAN_BOARD) === 0) continue;
-    const from = call - laneCalls[lane];
-    const nodes = callNode.subarray(laneCalls[lane], laneCalls[lane + 1]);
+    const route = callRoute[call];
+    if (!forwards.allows(route) || (callFlags[call] & CAN_BOARD) === 0)
+      continue;
+    const from = call - routeCalls[route];
+    const nodes = callNode.subarray(routeCalls[route], routeCalls[route + 1]);
     const to = nodes.indexOf(goal, from + 1);
     if (to === NONE || (callFlags[call + to - from] & CAN_ALIGHT) === 0)
       continue;
-    const run = forwards.firstRunFrom(lane, from, ready);
+    const run = forwards.earliestRun(route, from, ready);
     if (run === NONE) continue;
-    if (arrivalAt(sheet, run, to) < arrivalAt(sheet, best.run, best.to)) {
+    if (arrivalAt(data, run, to) < arrivalAt(data, best.run, best.to)) {
       best = { run, from, to };
     }
   }
   return best;
 }
 
-export function tidy(setting: Setting, found: Ride[], span: Span): Itinerary {
-  const { firstWalks, lastWalks } = setting;
-  const { sheet } = setting.forwards;
-  const rides = found.map(ride => ride.map(stretch => ({ ...stretch })));
+export function optimiseTransfers(
+  context: TransferContext,
+  found: Ride[],
+  window: TimeWindow
+): Itinerary {
+  const { access, egress } = context;
+  const { data } = context.forwards;
+  const rides = found.map(ride => ride.map(segment => ({ ...segment })));
   for (let i = 1; i < rides.length - 1; i++) {
     if (rides[i].length > 1) continue;
     const left = rides[i - 1][rides[i - 1].length - 1];
-    rides[i] = [takeFirstService(setting, left, rides[i][0])];
+    rides[i] = [takeFirstService(context, left, rides[i][0])];
   }
-  const stretches = rides.flat();
-  const [first, last] = [stretches[0], stretches[stretches.length - 1]];
+  const segments = rides.flat();
+  const [first, last] = [segments[0], segments[segments.length - 1]];
 
-  const boardings = optionsOn(sheet, first, CAN_BOARD);
-  const start = bestEnd(boardings, firstWalks, -1, span.earliest);
+  const boardings = optionsOn(data, first, CAN_BOARD);
+  const start = bestEnd(boardings, access, -1, window.earliest);
   first.from = start.position;
-  const alightings = optionsOn(sheet, last, CAN_ALIGHT);
-  const end = bestEnd(alightings, lastWalks, 1, span.latest);
+  const alightings = optionsOn(data, last, CAN_ALIGHT);
+  const end = bestEnd(alightings, egress, 1, window.latest);
   last.to = end.position;
   rides.slice(1).forEach(([joined], i) => {
-    easeChange(setting, rides[i][rides[i].length - 1], joined);
+    chooseTransferStops(context, rides[i][rides[i].length - 1], joined);
   });
   return {
     departure: start.time,
     arrival: end.time,
-    firstWalk: start.walk,
+    access: start.walk,
     rides,
-    lastWalk: end.walk,
+    egress: end.walk,
   };
 }

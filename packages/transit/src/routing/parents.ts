@@ -1,8 +1,8 @@
-// Remembers the rides of one search, so that a journey can be read back.
+// Parent pointers: the ride that set each label, to read a journey back from.
 import { NONE } from '../collections/packed';
 import { IntList } from '../collections/pools';
 import { lastPosition, type Ride } from './raptorData';
-import type { View } from './direction';
+import type { Direction } from './direction';
 
 /** Offsets in one step: a ride, and the step before it or NONE. */
 const STEP = {
@@ -13,7 +13,7 @@ const STEP = {
   alightPosition: 4,
 } as const;
 
-export class Trail {
+export class Parents {
   private readonly steps = new IntList();
 
   clear(): void {
@@ -39,16 +39,16 @@ export class Trail {
   }
 
   /** The rides that led to a step, in the order that they are taken. */
-  ridesTo(view: View, last: number): Ride[] {
+  ridesTo(direction: Direction, last: number): Ride[] {
     const rides: Ride[] = [];
     const { values } = this.steps;
     for (let step = last; step !== NONE; step = values[step + STEP.previous]) {
-      rides.push(this.rideAt(view, step));
+      rides.push(this.rideAt(direction, step));
     }
-    return view.sign === 1 ? rides.reverse() : rides;
+    return direction.sign === 1 ? rides.reverse() : rides;
   }
 
-  private rideAt({ sheet, sign }: View, step: number): Ride {
+  private rideAt({ data, sign }: Direction, step: number): Ride {
     const { values } = this.steps;
     const ends = [
       [values[step + STEP.boardRun], values[step + STEP.boardPosition]],
@@ -58,8 +58,8 @@ export class Trail {
     const ride: Ride = [];
     let [run, from] = boarded;
     while (run !== lastRun) {
-      ride.push({ run, from, to: lastPosition(sheet, run) });
-      [run, from] = [sheet.runNext[run], 0];
+      ride.push({ run, from, to: lastPosition(data, run) });
+      [run, from] = [data.runNext[run], 0];
     }
     return [...ride, { run, from, to }];
   }

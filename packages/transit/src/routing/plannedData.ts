@@ -1,15 +1,15 @@
-// Builds the sheet for a date from the timetable alone.
+// Builds the RAPTOR data for a date from the timetable alone.
 import { DAY, HOUR, SECOND, fromWallTime } from '@sydney-transit/shared';
 import type { PatternIndex } from '../timetable/layout';
 import { plannedRun } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import { Courses } from './stopPatterns';
-import { LanePacker, type Frame, type SheetRun } from './routePacker';
+import { StopPatterns } from './stopPatterns';
+import { RoutePacker, type DataFrame, type PackedRun } from './routePacker';
 import type { Nodes } from './nodes';
-import type { Sheet } from './raptorData';
+import type { RaptorData } from './raptorData';
 import { linkThroughRuns } from './throughRuns';
 
-/** A sheet covers its date and this long on either side, in seconds. */
+/** The data covers its date and this long on either side, in seconds. */
 const MARGIN = (42 * HOUR) / SECOND;
 const DAY_SECONDS = DAY / SECOND;
 /** Service days on either side that may reach into it, in any time zone. */
@@ -18,13 +18,13 @@ const DAYS_AFTER = 3;
 
 interface ServiceDay {
   day: number;
-  /** For each network, when the day starts on the sheet's clock. */
+  /** For each network, when the day starts in seconds after the origin. */
   starts: number[];
   /** 1 for each service that runs. */
   running: Uint8Array;
 }
 
-function serviceDaysOf(timetable: Timetable, frame: Frame): ServiceDay[] {
+function serviceDaysOf(timetable: Timetable, frame: DataFrame): ServiceDay[] {
   return Array.from({ length: frame.dayCount }, (_, days) => {
     const day = frame.firstDay + days;
     return {
@@ -41,13 +41,13 @@ function serviceDaysOf(timetable: Timetable, frame: Frame): ServiceDay[] {
 }
 
 /** `date` is a day in Sydney. */
-export function plannedSheet(
+export function plannedData(
   timetable: Timetable,
   nodes: Nodes,
   date: number
-): Sheet {
+): RaptorData {
   const { tripService, tripStart, tripTiming, timings } = timetable.data;
-  const frame: Frame = {
+  const frame: DataFrame = {
     origin: fromWallTime({ day: date, minute: 0 }),
     firstDay: date - DAYS_BEFORE,
     dayCount: DAYS_BEFORE + 1 + DAYS_AFTER,
@@ -56,13 +56,13 @@ export function plannedSheet(
     liveRows: [],
   };
   const serviceDays = serviceDaysOf(timetable, frame);
-  const courses = new Courses(timetable, nodes);
+  const patterns = new StopPatterns(timetable, nodes);
 
-  function runsOf(pattern: PatternIndex): SheetRun[] {
+  function runsOf(pattern: PatternIndex): PackedRun[] {
     const { network } = timetable.routes[timetable.patternRoute(pattern)];
     const { first, end } = timetable.patternTrips(pattern);
     const lastSlot = timetable.callCount(pattern) * 2 - 1;
-    const runs: SheetRun[] = [];
+    const runs: PackedRun[] = [];
     for (const { day, starts, running } of serviceDays) {
       for (let trip = first; trip < end; trip++) {
         if (running[tripService[trip]] === 0) continue;
@@ -72,17 +72,17 @@ export function plannedSheet(
         if (start + timings[timing + lastSlot] < -MARGIN) continue;
         const source = trip * frame.dayCount + day - frame.firstDay;
         const run = { start, timing, source };
-        if (!nodes.singledOut.has(trip)) runs.push(run);
-        else courses.addStray(plannedRun(timetable, trip, day), run);
+        if (!nodes.tripsWithNodes.has(trip)) runs.push(run);
+        else patterns.addModified(plannedRun(timetable, trip, day), run);
       }
     }
     return runs;
   }
 
-  const packer = new LanePacker(frame);
+  const packer = new RoutePacker(frame);
   for (let p = 0 as PatternIndex; p < timetable.patternCount; p++) {
-    packer.add(courses.ofPattern(p), runsOf(p));
+    packer.add(patterns.ofPattern(p), runsOf(p));
   }
-  courses.packStrays(packer);
+  patterns.packModified(packer);
   return linkThroughRuns(timetable, nodes, packer.finish(nodes.count));
 }

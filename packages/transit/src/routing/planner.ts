@@ -11,19 +11,23 @@ import {
 import { modeBits } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { Sheets } from './raptorDataCache';
-import { findChanges, type Changes } from './transfers';
+import { RaptorDataCache } from './raptorDataCache';
+import { findTransfers, type Transfers } from './transfers';
 import { chooseItineraries, withWalk } from './choose';
 import { describeItinerary, describeWalk } from './describe';
-import { endWalksOf, findEnd, type End } from './accessEgress';
+import { accessEgressOf, findEnd, type JourneyEnd } from './accessEgress';
 import { Nodes } from './nodes';
 import { coverageNotices, emptyNotices, networksTouched } from './notices';
 import { RangeSearch } from './range';
 import type { Plan, PlanRequest } from './request';
-import { DISRUPTED, type Sheet } from './raptorData';
-import { tidy, type Itinerary, type Setting } from './optimiseTransfers';
-import { View, type Direction } from './direction';
-import { Walking, endWalkSeconds, walkMetres } from './walking';
+import { DISRUPTED, type RaptorData } from './raptorData';
+import {
+  optimiseTransfers,
+  type Itinerary,
+  type TransferContext,
+} from './optimiseTransfers';
+import { Direction, type TimeSign } from './direction';
+import { Walking, accessSeconds, walkMetres } from './walking';
 
 /** Cancelled journeys take the places of at most this many usable ones. */
 const MAX_CANCELLED = 2;
@@ -31,15 +35,15 @@ const MAX_CANCELLED = 2;
 export class Planner {
   private readonly walking: Walking;
   private readonly nodes: Nodes;
-  private readonly changes: Changes;
+  private readonly transfers: Transfers;
   private readonly search: RangeSearch;
-  private readonly sheets: Sheets;
+  private readonly cache: RaptorDataCache;
 
   constructor(private readonly timetable: Timetable) {
     this.walking = new Walking(timetable);
     this.nodes = new Nodes(timetable);
-    this.changes = findChanges(timetable, this.walking, this.nodes);
-    this.sheets = new Sheets(timetable, this.nodes);
+    this.transfers = findTransfers(timetable, this.walking, this.nodes);
+    this.cache = new RaptorDataCache(timetable, this.nodes);
     this.search = new RangeSearch(this.nodes.count);
   }
 
@@ -55,8 +59,8 @@ export class Planner {
       const notices = ['The start and the destination are the same place.'];
       return { journeys: [], notices, networks: [] };
     }
-    const sheet = this.sheets.get(toWallTime(request.time).day, feeds);
-    const journeys = this.findJourneys(request, sheet, ends, metres);
+    const data = this.cache.get(toWallTime(request.time).day, feeds);
+    const journeys = this.findJourneys(request, data, ends, metres);
     return {
       journeys: orderJourneys(journeys, request.timeMode),
       notices: [
@@ -70,7 +74,7 @@ export class Planner {
   }
 
   private plainWalkMetres(
-    [{ spot: from }, { spot: to }]: End[],
+    [{ spot: from }, { spot: to }]: JourneyEnd[],
     maxWalk: number
   ): number | undefined {
     const { timetable } = this;
@@ -91,22 +95,22 @@ export class Planner {
    */
   private findJourneys(
     request: PlanRequest,
-    sheet: Sheet,
-    ends: End[],
+    data: RaptorData,
+    ends: JourneyEnd[],
     plainWalk: number | undefined
   ): Journey[] {
     const places = ends.map(end => end.place);
-    const seconds = plainWalk && endWalkSeconds(plainWalk);
+    const seconds = plainWalk && accessSeconds(plainWalk);
     const find = (kinds: number): Journey[] =>
       chooseItineraries(
-        this.itineraries(request, sheet, ends, kinds),
+        this.itineraries(request, data, ends, kinds),
         seconds
-      ).map(found => describeItinerary(this.timetable, sheet, places, found));
+      ).map(found => describeItinerary(this.timetable, data, places, found));
 
     const modes = modeBits(request.modes);
-    const hoped = find(modes | DISRUPTED);
-    const lost = hoped.filter(isJourneyCancelled).slice(0, MAX_CANCELLED);
-    let usable = lost.length > 0 ? find(modes) : hoped;
+    const asPlanned = find(modes | DISRUPTED);
+    const lost = asPlanned.filter(isJourneyCancelled).slice(0, MAX_CANCELLED);
+    let usable = lost.length > 0 ? find(modes) : asPlanned;
     if (plainWalk && seconds) {
       const early = request.timeMode === 'arrive' ? seconds * SECOND : 0;
       const walk = describeWalk(places, plainWalk, request.time - early);
@@ -118,35 +122,47 @@ export class Planner {
   /** Best first: by earliest arrival, or for Arrive By, latest departure. */
   private *itineraries(
     { time, timeMode, maxWalk }: PlanRequest,
-    sheet: Sheet,
-    ends: End[],
+    data: RaptorData,
+    ends: JourneyEnd[],
     kinds: number
   ): Generator<Itinerary> {
-    const { changes } = this;
-    const sign: Direction = timeMode === 'depart' ? 1 : -1;
-    const [firstWalks, lastWalks] = ends.map(e => endWalksOf(this.nodes, e));
-    const forwards = new View(sheet, changes, 1, kinds & ~DISRUPTED, maxWalk);
-    const setting: Setting = { forwards, changes, firstWalks, lastWalks };
-    const outwardTime = (instant: number): number =>
-      Math.ceil((sign * (instant - sheet.origin)) / SECOND) | 0;
+    const { transfers } = this;
+    const sign: TimeSign = timeMode === 'depart' ? 1 : -1;
+    const [access, egress] = ends.map(e => accessEgressOf(this.nodes, e));
+    const forwards = new Direction(
+      data,
+      transfers,
+      1,
+      kinds & ~DISRUPTED,
+      maxWalk
+    );
+    const context: TransferContext = { forwards, transfers, access, egress };
+    const searchTime = (instant: number): number =>
+      Math.ceil((sign * (instant - data.origin)) / SECOND) | 0;
     // To the end of the next day, or back to the start of the day before.
     const day = toWallTime(time).day + (sign === 1 ? 2 : -1);
-    const earliest = outwardTime(time);
+    const earliest = searchTime(time);
     const found = this.search.journeys({
-      outward: new View(sheet, changes, sign, kinds, maxWalk),
-      homeward: new View(sheet, changes, -sign as Direction, kinds, maxWalk),
-      origin: [...(sign === 1 ? firstWalks : lastWalks).values()],
-      target: [...(sign === 1 ? lastWalks : firstWalks).values()],
+      forward: new Direction(data, transfers, sign, kinds, maxWalk),
+      reverse: new Direction(
+        data,
+        transfers,
+        -sign as TimeSign,
+        kinds,
+        maxWalk
+      ),
+      origin: [...(sign === 1 ? access : egress).values()],
+      target: [...(sign === 1 ? egress : access).values()],
       earliest,
-      latest: outwardTime(fromWallTime({ day, minute: 0 })),
+      latest: searchTime(fromWallTime({ day, minute: 0 })),
     });
     let best: number | undefined;
     for (const { arrival, rides } of found) {
       best ??= arrival;
       // The earliest arrival of all is never traded for a shorter walk.
       const latest = arrival === best ? best : Infinity;
-      yield tidy(
-        setting,
+      yield optimiseTransfers(
+        context,
         rides,
         sign === 1
           ? { earliest, latest }

@@ -1,27 +1,27 @@
 // RAPTOR (Delling, Pajor and Werneck, 2012): each round adds one ride. Labels
 // outlast a run, so running it again for an earlier departure is range RAPTOR.
 import { NONE } from '../collections/packed';
-import { CHANGE } from './transfers';
+import { TRANSFER } from './transfers';
 import { Labels, MAX_RIDES, NEVER } from './labels';
 import { Marks } from '../collections/marks';
-import { Ridden } from './reachedTrips';
-import { laneOf, type Ride } from './raptorData';
-import { Trail } from './parents';
-import type { View } from './direction';
+import { ReachedTrips } from './reachedTrips';
+import { routeOf, type Ride } from './raptorData';
+import { Parents } from './parents';
+import type { Direction } from './direction';
 
-/** How far down a lane to look for runs that carry on, in seconds. */
+/** How far down a route to look for runs that carry on, in seconds. */
 const CONTINUATION_WINDOW = 4 * 60 * 60;
 /** How many times a ride may carry on as another trip. */
 const MAX_CONTINUATIONS = 3;
 
 /** A walk between a node and one end of the journey. */
-export interface EndWalk {
+export interface AccessEgress {
   node: number;
   seconds: number;
   metres: number;
 }
 
-export interface Arrival {
+export interface TargetArrival {
   time: number;
   rides: Ride[];
 }
@@ -31,73 +31,72 @@ export class Raptor {
   readonly ready: Labels;
   readonly alighted: Labels;
   /** For each round, the arrival at the target that is to be beaten. */
-  private readonly toBeat = new Int32Array(MAX_RIDES);
+  private readonly targetBound = new Int32Array(MAX_RIDES);
   /** Calls scanned so far: a measure of effort that needs no clock. */
   effort = 0;
 
-  private view!: View;
+  private direction!: Direction;
   private round = 0;
-  private readonly trail = new Trail();
-  /** For each marked node, the step of the trail that reached it. */
+  private readonly parents = new Parents();
+  /** For each marked node, its entry in `parents`. */
   private readonly readyStep: Int32Array;
   private readonly alightedStep: Int32Array;
-  private target: EndWalk[] = [];
+  private target: AccessEgress[] = [];
   /** The calls at which this round may board. */
   private boardings = new Marks(0);
   /** For each run, the best round and continuation in which it was joined. */
   private joined = new Uint8Array(0);
-  private ridden = new Ridden(0);
+  private reached = new ReachedTrips(0);
   /** How the ride being followed began. */
   private boardedStep = NONE;
   private boardedRun = NONE;
   private boardedPosition = 0;
 
   /**
-   * Without a `guide`, a search labels all that it can reach and keeps no
-   * trail. A guide is such a search from the target, in the other direction:
-   * it shows which nodes and runs can lead there, and in how many rides.
+   * A heuristic search labels all that it can reach. It runs from the main
+   * search's target, and shows which nodes and runs can lead there.
    */
   constructor(
     nodeCount: number,
-    private readonly guide: Raptor | null
+    private readonly heuristic: Raptor | null
   ) {
-    this.ready = new Labels(nodeCount, guide !== null);
-    this.alighted = new Labels(nodeCount, guide !== null);
+    this.ready = new Labels(nodeCount, heuristic !== null);
+    this.alighted = new Labels(nodeCount, heuristic !== null);
     this.readyStep = new Int32Array(nodeCount);
     this.alightedStep = new Int32Array(nodeCount);
   }
 
-  reset(view: View, target: EndWalk[]): void {
-    this.view = view;
+  reset(direction: Direction, target: AccessEgress[]): void {
+    this.direction = direction;
     this.effort = 0;
     this.ready.clear();
     this.alighted.clear();
-    this.toBeat.fill(NEVER);
+    this.targetBound.fill(NEVER);
     this.target = target;
-    if (this.joined.length < view.onward.length) {
-      this.joined = new Uint8Array(view.onward.length);
+    if (this.joined.length < direction.onward.length) {
+      this.joined = new Uint8Array(direction.onward.length);
     }
     this.joined.fill(0xff);
-    const callCount = view.sheet.callNode.length;
-    if (this.ridden.size < callCount) {
-      this.ridden = new Ridden(callCount);
+    const callCount = direction.data.callNode.length;
+    if (this.reached.size < callCount) {
+      this.reached = new ReachedTrips(callCount);
       this.boardings = new Marks(callCount);
     }
-    this.ridden.clear();
+    this.reached.clear();
   }
 
   /** From this round on, only arrivals before `time` are wanted. */
-  wantBefore(time: number, round = 0): void {
+  tightenBound(time: number, round = 0): void {
     for (let later = round; later < MAX_RIDES; later++) {
-      this.toBeat[later] = Math.min(this.toBeat[later], time);
+      this.targetBound[later] = Math.min(this.targetBound[later], time);
     }
   }
 
   /** Sets out at `time`, and gives each arrival that beats those known. */
-  run(time: number, walks: EndWalk[]): Arrival[] {
+  run(time: number, walks: AccessEgress[]): TargetArrival[] {
     const { ready, alighted } = this;
-    const arrivals: Arrival[] = [];
-    this.trail.clear();
+    const arrivals: TargetArrival[] = [];
+    this.parents.clear();
     for (const { node, seconds } of walks) {
       if (time + seconds >= ready.rounds[0][node]) continue;
       ready.rounds[0][node] = time + seconds;
@@ -108,49 +107,50 @@ export class Raptor {
       this.round = round;
       const readyCount = ready.endRound(round);
       if (readyCount === 0) break;
-      this.markBoardings(readyCount);
-      this.rideFromBoardings();
+      this.queueRoutes(readyCount);
+      this.scanRoutes();
       const arrival = this.reachTarget();
       if (arrival) arrivals.push(arrival);
       const alightedCount = alighted.endRound(round);
-      if (round + 1 < MAX_RIDES) this.makeChanges(alightedCount);
+      if (round + 1 < MAX_RIDES) this.considerTransfers(alightedCount);
     }
     return arrivals;
   }
 
-  private markBoardings(nodeCount: number): void {
-    const { guide, round, boardings, ridden } = this;
-    const { start, items } = this.view.sheet.nodeCalls;
+  private queueRoutes(nodeCount: number): void {
+    const { heuristic, round, boardings, reached } = this;
+    const { start, items } = this.direction.data.nodeCalls;
     const nodes = this.ready.marks.items;
     const ready = this.ready.rounds[round];
     for (let i = 0; i < nodeCount; i++) {
       const node = nodes[i];
       const time = ready[node];
-      if (guide && !this.isPromising(guide.alighted, node, time)) continue;
+      if (heuristic && !this.isPromising(heuristic.alighted, node, time))
+        continue;
       const end = start[node + 1];
       for (let at = start[node]; at < end; at++) {
         const call = items[at];
         if (this.isDeadEnd(call, time)) continue;
-        if (!ridden.isTooLate(call, round, time)) boardings.add(call);
+        if (!reached.isTooLate(call, round, time)) boardings.add(call);
       }
     }
   }
 
   /** Whether no run that leaves the call from `time` on leads to the target. */
   private isDeadEnd(call: number, time: number): boolean {
-    const { guide } = this;
-    return guide !== null && guide.ridden.arrivals[call] > 0 - time;
+    const { heuristic } = this;
+    return heuristic !== null && heuristic.reached.arrivals[call] > 0 - time;
   }
 
-  private rideFromBoardings(): void {
+  private scanRoutes(): void {
     const { boardings } = this;
-    const { sign } = this.view;
+    const { sign } = this.direction;
     const count = boardings.list();
     let passed = -sign * NEVER;
     for (let i = 0; i < count; i++) {
       const call = boardings.items[sign === 1 ? i : count - 1 - i];
       if (Math.imul(call - passed, sign) <= 0) continue;
-      passed = this.rideFrom(call);
+      passed = this.scanRoute(call);
       this.effort += 1 + Math.abs(passed - call);
     }
     boardings.clear();
@@ -158,105 +158,110 @@ export class Raptor {
 
   /**
    * Boards, and takes an earlier run wherever one can be caught, for as long as
-   * that beats what has been ridden. Returns the last call that it dealt with.
+   * that beats the trips already reached. Returns the last call that it dealt with.
    */
-  private rideFrom(call: number): number {
-    const { view, guide, round, ridden } = this;
-    const { sheet, sign, boardFlag, alightFlag } = view;
-    const { laneCalls, laneRuns, callNode, callFlags } = sheet;
-    const lane = sheet.callLane[call];
-    const lastCall = view.endOf(laneCalls, lane) - sign;
-    if (call === lastCall || !view.allows(lane)) return lastCall;
+  private scanRoute(call: number): number {
+    const { direction, heuristic, round, reached } = this;
+    const { data, sign, boardFlag, alightFlag } = direction;
+    const { routeCalls, routeRuns, callNode, callFlags } = data;
+    const route = data.callRoute[call];
+    const lastCall = direction.endOf(routeCalls, route) - sign;
+    if (call === lastCall || !direction.allows(route)) return lastCall;
     if ((callFlags[call] & boardFlag) === 0) return call;
-    const rival = ridden.runFrom(call, round);
-    let run = this.board(lane, call, rival);
+    const rival = reached.runFrom(call, round);
+    let run = this.board(route, call, rival);
     if (run === rival) return call;
 
     const ready = this.ready.rounds[round];
     const alighted = this.alighted.rounds[round];
-    const firstRun = view.firstOf(laneRuns, lane);
-    for (let position = call - laneCalls[lane]; ;) {
+    const firstRun = direction.firstOf(routeRuns, route);
+    for (let position = call - routeCalls[route]; ;) {
       const deadline =
-        run === firstRun ? -NEVER : view.departure(run - sign, position);
+        run === firstRun ? -NEVER : direction.departure(run - sign, position);
       if (
         ready[callNode[call]] <= deadline &&
         this.boardings.has(call) &&
         (callFlags[call] & boardFlag) !== 0
       ) {
-        run = this.board(lane, call, run);
+        run = this.board(route, call, run);
         continue;
       }
-      if (guide && this.isDeadEnd(call, view.departure(run, position)))
+      if (heuristic && this.isDeadEnd(call, direction.departure(run, position)))
         return call;
-      ridden.note(call, round, run, deadline);
+      reached.note(call, round, run, deadline);
       call += sign;
       position += sign;
-      const time = view.arrival(run, position);
-      if (!guide) ridden.arrive(call, time);
+      const time = direction.arrival(run, position);
+      if (!heuristic) reached.arrive(call, time);
       const node = callNode[call];
       if (time < alighted[node] && (callFlags[call] & alightFlag) !== 0) {
         this.alight(node, time, run, position);
       }
       if (call === lastCall) break;
-      const known = ridden.runFrom(call, round);
+      const known = reached.runFrom(call, round);
       if (known !== NONE && Math.imul(run - known, sign) >= 0)
         return call - sign;
     }
-    if (view.onward.length > 0) this.stayAboard(lane, run);
+    if (direction.onward.length > 0) this.stayAboard(route, run);
     return lastCall;
   }
 
   /** Gets on the first run that can be caught before `rival`, or else on that. */
-  private board(lane: number, call: number, rival: number): number {
-    const { view } = this;
-    const { callNode, laneCalls, laneRuns } = view.sheet;
+  private board(route: number, call: number, rival: number): number {
+    const { direction } = this;
+    const { callNode, routeCalls, routeRuns } = direction.data;
     const node = callNode[call];
     const time = this.ready.rounds[this.round][node];
-    const position = call - laneCalls[lane];
+    const position = call - routeCalls[route];
     this.boardedPosition = position;
     this.boardedStep = this.readyStep[node];
     return (this.boardedRun =
       rival === NONE
-        ? view.firstRunFrom(lane, position, time)
-        : view.backFrom(rival, view.firstOf(laneRuns, lane), position, time));
+        ? direction.earliestRun(route, position, time)
+        : direction.backFrom(
+            rival,
+            direction.firstOf(routeRuns, route),
+            position,
+            time
+          ));
   }
 
-  /** A later run of the lane may carry on where the first does not. */
-  private stayAboard(lane: number, caught: number): void {
-    const { view, boardedPosition } = this;
-    const end = view.endOf(view.sheet.laneRuns, lane);
-    const call = view.sheet.laneCalls[lane] + boardedPosition;
+  /** A later run of the route may carry on where the first does not. */
+  private stayAboard(route: number, caught: number): void {
+    const { direction, boardedPosition } = this;
+    const end = direction.endOf(direction.data.routeRuns, route);
+    const call = direction.data.routeCalls[route] + boardedPosition;
     const latest =
-      view.departure(caught, boardedPosition) + CONTINUATION_WINDOW;
-    for (let run = caught; run !== end; run += view.sign) {
-      const time = view.departure(run, boardedPosition);
+      direction.departure(caught, boardedPosition) + CONTINUATION_WINDOW;
+    for (let run = caught; run !== end; run += direction.sign) {
+      const time = direction.departure(run, boardedPosition);
       if (time > latest || this.isDeadEnd(call, time)) return;
       this.boardedRun = run;
-      let next = view.onward[run];
+      let next = direction.onward[run];
       for (let hop = 0; hop < MAX_CONTINUATIONS && next !== NONE; hop++) {
         const rank = this.round * MAX_CONTINUATIONS + hop;
-        if (this.joined[next] <= rank || !this.rideWhole(next)) break;
+        if (this.joined[next] <= rank || !this.scanThroughRun(next)) break;
         this.joined[next] = rank;
-        next = view.onward[next];
+        next = direction.onward[next];
       }
     }
   }
 
   /** Returns false if the run may not be used. */
-  private rideWhole(run: number): boolean {
-    const { view, round } = this;
-    const { laneCalls, callNode, callFlags } = view.sheet;
-    const lane = laneOf(view.sheet, run);
-    if (!view.allows(lane)) return false;
-    const end = view.endOf(laneCalls, lane);
-    const second = view.firstOf(laneCalls, lane) + view.sign;
-    for (let call = second; call !== end; call += view.sign) {
-      const position = call - laneCalls[lane];
-      const time = view.arrival(run, position);
+  private scanThroughRun(run: number): boolean {
+    const { direction, round } = this;
+    const { routeCalls, callNode, callFlags } = direction.data;
+    const route = routeOf(direction.data, run);
+    if (!direction.allows(route)) return false;
+    const end = direction.endOf(routeCalls, route);
+    const second = direction.firstOf(routeCalls, route) + direction.sign;
+    for (let call = second; call !== end; call += direction.sign) {
+      const position = call - routeCalls[route];
+      const time = direction.arrival(run, position);
       // An earlier run has been this way, and does better from here on.
-      if (time > this.ridden.arrivals[call]) break;
-      if (!this.guide) this.ridden.arrive(call, time);
-      if ((callFlags[call] & view.alightFlag) === 0) continue;
+      if (time > this.reached.arrivals[call]) break;
+      if (!this.heuristic) this.reached.arrive(call, time);
+      if ((callFlags[call] & direction.alightFlag) === 0) continue;
       if (time < this.alighted.rounds[round][callNode[call]]) {
         this.alight(callNode[call], time, run, position);
       }
@@ -265,16 +270,16 @@ export class Raptor {
   }
 
   /** Whether the target might be reached sooner than is known, from here. */
-  private isPromising(guide: Labels, node: number, time: number): boolean {
-    const lastRound = this.round + guide.firstRoundBy(node, 0 - time);
-    return lastRound < MAX_RIDES && time < this.toBeat[lastRound];
+  private isPromising(heuristic: Labels, node: number, time: number): boolean {
+    const lastRound = this.round + heuristic.firstRoundBy(node, 0 - time);
+    return lastRound < MAX_RIDES && time < this.targetBound[lastRound];
   }
 
   private alight(node: number, time: number, run: number, at: number): void {
     this.alighted.rounds[this.round][node] = time;
     this.alighted.marks.add(node);
-    if (!this.guide) return;
-    this.alightedStep[node] = this.trail.add(
+    if (!this.heuristic) return;
+    this.alightedStep[node] = this.parents.add(
       this.boardedStep,
       this.boardedRun,
       this.boardedPosition,
@@ -283,25 +288,28 @@ export class Raptor {
     );
   }
 
-  private reachTarget(): Arrival | null {
-    const { round, toBeat, alighted } = this;
+  private reachTarget(): TargetArrival | null {
+    const { round, targetBound, alighted } = this;
     let step = NONE;
     for (const { node, seconds } of this.target) {
       if (!alighted.marks.has(node)) continue;
       const time = alighted.rounds[round][node] + seconds;
-      if (time >= toBeat[round]) continue;
-      this.wantBefore(time, round);
+      if (time >= targetBound[round]) continue;
+      this.tightenBound(time, round);
       step = this.alightedStep[node];
     }
     return step === NONE
       ? null
-      : { time: toBeat[round], rides: this.trail.ridesTo(this.view, step) };
+      : {
+          time: targetBound[round],
+          rides: this.parents.ridesTo(this.direction, step),
+        };
   }
 
-  private makeChanges(nodeCount: number): void {
-    const { guide, round, readyStep } = this;
-    const { maxWalk } = this.view;
-    const { start, items } = this.view.changes;
+  private considerTransfers(nodeCount: number): void {
+    const { heuristic, round, readyStep } = this;
+    const { maxWalk } = this.direction;
+    const { start, items } = this.direction.transfers;
     const { marks } = this.ready;
     const nodes = this.alighted.marks.items;
     const alighted = this.alighted.rounds[round];
@@ -309,13 +317,14 @@ export class Raptor {
     for (let i = 0; i < nodeCount; i++) {
       const from = nodes[i];
       const alightedAt = alighted[from];
-      if (guide && !this.isPromising(guide.ready, from, alightedAt)) continue;
+      if (heuristic && !this.isPromising(heuristic.ready, from, alightedAt))
+        continue;
       const step = this.alightedStep[from];
       const end = start[from + 1];
-      for (let at = start[from]; at < end; at += CHANGE.size) {
-        const node = items[at + CHANGE.node];
-        const time = alightedAt + items[at + CHANGE.seconds];
-        if (time < ready[node] && items[at + CHANGE.metres] <= maxWalk) {
+      for (let at = start[from]; at < end; at += TRANSFER.size) {
+        const node = items[at + TRANSFER.node];
+        const time = alightedAt + items[at + TRANSFER.seconds];
+        if (time < ready[node] && items[at + TRANSFER.metres] <= maxWalk) {
           ready[node] = time;
           readyStep[node] = step;
           marks.add(node);

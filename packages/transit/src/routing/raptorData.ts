@@ -1,14 +1,13 @@
-// A sheet is what the search reads: every run of the days around one date, on
-// one clock, with live times in place of planned ones. Its runs are dealt into
-// lanes. A lane's runs make the same calls and never overtake each other.
-// A time is seconds after the sheet's `origin`.
+// What RAPTOR reads: every run (a trip on one service day) around one date,
+// with live times in place of planned ones, in seconds after `origin`.
+// As in the paper, a route's runs make the same calls and never overtake.
 import type { TimetableData, TripIndex } from '../timetable/layout';
 import { readRun, type LiveFeedData, type Run } from '../timetable/liveTimes';
 import type { PackedLists } from '../collections/packed';
 import { plannedRun } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 
-/** Added to a lane's `modeBits` where its runs are as they would have been. */
+/** Marks a route of cancelled or stop-skipping runs, timed as if they ran. */
 export const DISRUPTED = 1 << 7;
 
 /** Which of a call's two times. */
@@ -20,24 +19,24 @@ export interface LiveRow {
   row: number;
 }
 
-export interface Sheet {
+export interface RaptorData {
   origin: number;
   firstDay: number;
   dayCount: number;
 
-  /** The lane's `modeBits`, perhaps with DISRUPTED. */
-  laneKind: Uint8Array;
+  /** The route's `modeBits`, perhaps with DISRUPTED. */
+  routeKind: Uint8Array;
   /** The pattern whose calls it makes, or NONE. */
-  lanePattern: Int32Array;
-  /** Lane `l` has calls `laneCalls[l]` to `laneCalls[l + 1] - 1`. */
-  laneCalls: Int32Array;
+  routePattern: Int32Array;
+  /** Route `l` has calls `routeCalls[l]` to `routeCalls[l + 1] - 1`. */
+  routeCalls: Int32Array;
   /** Likewise its runs, earliest first. */
-  laneRuns: Int32Array;
+  routeRuns: Int32Array;
 
   callNode: Int32Array;
   /** CAN_BOARD and CAN_ALIGHT. */
   callFlags: Uint8Array;
-  callLane: Int32Array;
+  callRoute: Int32Array;
   nodeCalls: PackedLists;
 
   runStart: Int32Array;
@@ -55,65 +54,69 @@ export interface Sheet {
   liveRows: LiveRow[];
 }
 
-/** A stretch of one run, between two positions among its calls. */
-export interface Stretch {
+/** Part of one run, between two positions among its calls. */
+export interface TripSegment {
   run: number;
   from: number;
   to: number;
 }
 
-/** Time aboard one vehicle: several stretches where it changes trip. */
-export type Ride = Stretch[];
+/** Time aboard one vehicle: several segments where it changes trip. */
+export type Ride = TripSegment[];
 
 /** `slot` is twice the position, plus ARRIVAL or DEPARTURE. */
-export function timeAt(sheet: Sheet, run: number, slot: number): number {
-  const timing = sheet.runTiming[run];
+export function timeAt(data: RaptorData, run: number, slot: number): number {
+  const timing = data.runTiming[run];
   return (
-    sheet.runStart[run] +
+    data.runStart[run] +
     (timing >= 0
-      ? sheet.timings[timing + slot]
-      : sheet.liveTimings[~timing + slot])
+      ? data.timings[timing + slot]
+      : data.liveTimings[~timing + slot])
   );
 }
 
-export function departureAt(sheet: Sheet, run: number, at: number): number {
-  return timeAt(sheet, run, at * 2 + DEPARTURE);
+export function departureAt(data: RaptorData, run: number, at: number): number {
+  return timeAt(data, run, at * 2 + DEPARTURE);
 }
 
-export function arrivalAt(sheet: Sheet, run: number, at: number): number {
-  return timeAt(sheet, run, at * 2 + ARRIVAL);
+export function arrivalAt(data: RaptorData, run: number, at: number): number {
+  return timeAt(data, run, at * 2 + ARRIVAL);
 }
 
-export function laneOf({ laneRuns }: Sheet, run: number): number {
+export function routeOf({ routeRuns }: RaptorData, run: number): number {
   let low = 0;
-  let high = laneRuns.length - 1;
+  let high = routeRuns.length - 1;
   while (high - low > 1) {
     const middle = (low + high) >> 1;
-    if (laneRuns[middle] <= run) low = middle;
+    if (routeRuns[middle] <= run) low = middle;
     else high = middle;
   }
   return low;
 }
 
-export function lastPosition(sheet: Sheet, run: number): number {
-  const lane = laneOf(sheet, run);
-  return sheet.laneCalls[lane + 1] - sheet.laneCalls[lane] - 1;
+export function lastPosition(data: RaptorData, run: number): number {
+  const route = routeOf(data, run);
+  return data.routeCalls[route + 1] - data.routeCalls[route] - 1;
 }
 
-export function callOf(sheet: Sheet, run: number, position: number): number {
-  return sheet.laneCalls[laneOf(sheet, run)] + position;
+export function callOf(
+  data: RaptorData,
+  run: number,
+  position: number
+): number {
+  return data.routeCalls[routeOf(data, run)] + position;
 }
 
-export function runOf(timetable: Timetable, sheet: Sheet, run: number): Run {
-  const source = sheet.runSource[run];
+export function runOf(
+  timetable: Timetable,
+  data: RaptorData,
+  run: number
+): Run {
+  const source = data.runSource[run];
   if (source < 0) {
-    const { feed, row } = sheet.liveRows[~source];
+    const { feed, row } = data.liveRows[~source];
     return readRun(feed, row);
   }
-  const trip = Math.floor(source / sheet.dayCount) as TripIndex;
-  return plannedRun(
-    timetable,
-    trip,
-    sheet.firstDay + (source % sheet.dayCount)
-  );
+  const trip = Math.floor(source / data.dayCount) as TripIndex;
+  return plannedRun(timetable, trip, data.firstDay + (source % data.dayCount));
 }

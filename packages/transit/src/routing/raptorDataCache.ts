@@ -1,42 +1,42 @@
-// Keeps the sheets of the dates last asked about.
+// Keeps the RAPTOR data of the dates last asked about.
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { liveSheet } from './liveData';
+import { liveData } from './liveData';
 import type { Nodes } from './nodes';
-import { plannedSheet } from './plannedData';
-import type { Sheet } from './raptorData';
+import { plannedData } from './plannedData';
+import type { RaptorData } from './raptorData';
 
 const DATES_KEPT = 3;
 
-interface Entry {
+interface CacheEntry {
   date: number;
-  planned: Sheet;
-  live?: { feedIds: string; sheet: Sheet };
+  planned: RaptorData;
+  live?: { feedIds: string; data: RaptorData };
 }
 
-export class Sheets {
+export class RaptorDataCache {
   /** The one used last comes first. */
-  private entries: Entry[] = [];
+  private entries: CacheEntry[] = [];
 
   constructor(
     private readonly timetable: Timetable,
     private readonly nodes: Nodes
   ) {}
 
-  get(date: number, feeds: readonly LiveFeedData[]): Sheet {
+  get(date: number, feeds: readonly LiveFeedData[]): RaptorData {
     const { timetable, nodes, entries } = this;
     const entry = entries.find(kept => kept.date === date) ?? {
       date,
-      planned: plannedSheet(timetable, nodes, date),
+      planned: plannedData(timetable, nodes, date),
     };
     const others = entries.filter(kept => kept !== entry);
     this.entries = [entry, ...others].slice(0, DATES_KEPT);
     if (feeds.length === 0) return entry.planned;
     const feedIds = feeds.map(feed => feed.id).join();
     if (entry.live?.feedIds !== feedIds) {
-      const sheet = liveSheet(timetable, nodes, entry.planned, feeds);
-      entry.live = { feedIds, sheet };
+      const data = liveData(timetable, nodes, entry.planned, feeds);
+      entry.live = { feedIds, data };
     }
-    return entry.live.sheet;
+    return entry.live.data;
   }
 }

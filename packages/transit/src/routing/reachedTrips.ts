@@ -1,13 +1,13 @@
-// What a search has ridden from each call, so that it rides nothing twice.
+// The earliest run already scanned from each call, so none is scanned twice.
 import { NONE } from '../collections/packed';
 import { NEVER } from './labels';
 
-export class Ridden {
+export class ReachedTrips {
   private readonly runs: Int32Array;
   private readonly rounds: Uint8Array;
   /** When the run before it leaves: to be ready later than that gains nothing. */
   private readonly deadlines: Int32Array;
-  /** When a run first gets to each call. Only a guide fills it. */
+  /** When a run first gets to each call. Only the heuristic search fills it. */
   readonly arrivals: Int32Array;
 
   constructor(readonly size: number) {

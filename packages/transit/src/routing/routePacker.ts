@@ -1,95 +1,95 @@
-// Deals runs that make the same calls into lanes, and packs them for a sheet.
+// Groups runs with the same stop pattern into routes, and packs them.
 import { packLists } from '../collections/packed';
 import { IntList } from '../collections/pools';
-import type { Sheet } from './raptorData';
+import type { RaptorData } from './raptorData';
 
-/** A lane's entries in the sheet's columns. */
-export interface Course {
-  pattern: number;
+/** The calls that some runs share. */
+export interface StopPattern {
+  /** In the timetable, or NONE for a modified pattern. */
+  index: number;
   kind: number;
   nodes: ArrayLike<number>;
   flags: ArrayLike<number>;
 }
 
-/** A run's entries in the sheet's columns. */
-export interface SheetRun {
+export interface PackedRun {
   start: number;
   timing: number;
   source: number;
 }
 
-/** The parts of a sheet that are known before its lanes are. */
-export type Frame = Pick<
-  Sheet,
+/** The parts of the data that are known before its routes are. */
+export type DataFrame = Pick<
+  RaptorData,
   'origin' | 'firstDay' | 'dayCount' | 'timings' | 'liveTimings' | 'liveRows'
 >;
 
-const byStart = (a: SheetRun, b: SheetRun): number => a.start - b.start;
+const byStart = (a: PackedRun, b: PackedRun): number => a.start - b.start;
 
-function sheetRunAt(sheet: Sheet, run: number): SheetRun {
+function packedRunAt(data: RaptorData, run: number): PackedRun {
   return {
-    start: sheet.runStart[run],
-    timing: sheet.runTiming[run],
-    source: sheet.runSource[run],
+    start: data.runStart[run],
+    timing: data.runTiming[run],
+    source: data.runSource[run],
   };
 }
 
-export class LanePacker {
-  private readonly laneKind = new IntList();
-  private readonly lanePattern = new IntList();
-  private readonly laneCalls = new IntList();
-  private readonly laneRuns = new IntList();
+export class RoutePacker {
+  private readonly routeKind = new IntList();
+  private readonly routePattern = new IntList();
+  private readonly routeCalls = new IntList();
+  private readonly routeRuns = new IntList();
   private readonly callNode = new IntList();
   private readonly callFlags = new IntList();
-  private readonly callLane = new IntList();
+  private readonly callRoute = new IntList();
   private readonly runStart = new IntList();
   private readonly runTiming = new IntList();
   private readonly runSource = new IntList();
 
-  constructor(private readonly frame: Frame) {
-    this.laneCalls.push(0);
-    this.laneRuns.push(0);
+  constructor(private readonly frame: DataFrame) {
+    this.routeCalls.push(0);
+    this.routeRuns.push(0);
   }
 
-  /** Opens as many lanes as it takes to keep the runs from overtaking. */
-  add(course: Course, runs: SheetRun[]): void {
+  /** Opens as many routes as it takes to keep the runs from overtaking. */
+  add(pattern: StopPattern, runs: PackedRun[]): void {
     let waiting = runs.sort(byStart);
     while (waiting.length > 0) {
-      const overtaking: SheetRun[] = [];
-      let last: SheetRun | undefined;
+      const overtaking: PackedRun[] = [];
+      let last: PackedRun | undefined;
       for (const run of waiting) {
-        if (last && this.overtakes(course, run, last)) overtaking.push(run);
+        if (last && this.overtakes(pattern, run, last)) overtaking.push(run);
         else this.push((last = run));
       }
-      this.closeLane(course);
+      this.closeRoute(pattern);
       waiting = overtaking;
     }
   }
 
   /**
-   * Copies a lane of `sheet` without the sources marked in `isReplaced`, and
-   * slots `extras` into it. Any that would overtake get lanes of their own.
+   * Copies a route of `data` without the sources marked in `isReplaced`, and
+   * slots `extras` into it. Any that would overtake get routes of their own.
    */
   copy(
-    sheet: Sheet,
-    lane: number,
+    data: RaptorData,
+    route: number,
     isReplaced: Uint8Array,
-    extras: SheetRun[]
+    extras: PackedRun[]
   ): void {
-    const calls = [sheet.laneCalls[lane], sheet.laneCalls[lane + 1]];
-    const course = {
-      pattern: sheet.lanePattern[lane],
-      kind: sheet.laneKind[lane],
-      nodes: sheet.callNode.subarray(...calls),
-      flags: sheet.callFlags.subarray(...calls),
+    const calls = [data.routeCalls[route], data.routeCalls[route + 1]];
+    const pattern = {
+      index: data.routePattern[route],
+      kind: data.routeKind[route],
+      nodes: data.callNode.subarray(...calls),
+      flags: data.callFlags.subarray(...calls),
     };
     const waiting = extras.sort(byStart);
-    const misfits: SheetRun[] = [];
+    const misfits: PackedRun[] = [];
     let next = 0;
-    let last: SheetRun | undefined;
-    for (let at = sheet.laneRuns[lane]; at < sheet.laneRuns[lane + 1]; at++) {
-      if (isReplaced[sheet.runSource[at]] === 1) continue;
-      const run = sheetRunAt(sheet, at);
+    let last: PackedRun | undefined;
+    for (let at = data.routeRuns[route]; at < data.routeRuns[route + 1]; at++) {
+      if (isReplaced[data.runSource[at]] === 1) continue;
+      const run = packedRunAt(data, at);
       for (
         ;
         next < waiting.length && waiting[next].start <= run.start;
@@ -97,21 +97,21 @@ export class LanePacker {
       ) {
         const extra = waiting[next];
         const fits =
-          !(last && this.overtakes(course, extra, last)) &&
-          !this.overtakes(course, run, extra);
+          !(last && this.overtakes(pattern, extra, last)) &&
+          !this.overtakes(pattern, run, extra);
         if (fits) this.push((last = extra));
         else misfits.push(extra);
       }
       this.push((last = run));
     }
-    if (last) this.closeLane(course);
-    this.add(course, [...misfits, ...waiting.slice(next)]);
+    if (last) this.closeRoute(pattern);
+    this.add(pattern, [...misfits, ...waiting.slice(next)]);
   }
 
-  finish(nodeCount: number): Sheet {
+  finish(nodeCount: number): RaptorData {
     const callNode = this.callNode.view().slice();
     const unlinked = new Int32Array(0);
-    // Named one by one, so that every sheet has one shape for the optimiser.
+    // Named one by one, so that every copy has one shape for the optimiser.
     const { origin, firstDay, dayCount, timings, liveTimings, liveRows } =
       this.frame;
     return {
@@ -121,13 +121,13 @@ export class LanePacker {
       timings,
       liveTimings,
       liveRows,
-      laneKind: new Uint8Array(this.laneKind.view()),
-      lanePattern: this.lanePattern.view().slice(),
-      laneCalls: this.laneCalls.view().slice(),
-      laneRuns: this.laneRuns.view().slice(),
+      routeKind: new Uint8Array(this.routeKind.view()),
+      routePattern: this.routePattern.view().slice(),
+      routeCalls: this.routeCalls.view().slice(),
+      routeRuns: this.routeRuns.view().slice(),
       callNode,
       callFlags: new Uint8Array(this.callFlags.view()),
-      callLane: this.callLane.view().slice(),
+      callRoute: this.callRoute.view().slice(),
       nodeCalls: packLists(nodeCount, add => {
         for (let call = 0; call < callNode.length; call++) {
           add(callNode[call], call);
@@ -142,7 +142,11 @@ export class LanePacker {
   }
 
   /** Whether `run`, which starts no earlier, is anywhere ahead of `other`. */
-  private overtakes(course: Course, run: SheetRun, other: SheetRun): boolean {
+  private overtakes(
+    pattern: StopPattern,
+    run: PackedRun,
+    other: PackedRun
+  ): boolean {
     if (run.timing === other.timing) return false;
     const { timings, liveTimings } = this.frame;
     const times = run.timing < 0 ? liveTimings : timings;
@@ -150,28 +154,28 @@ export class LanePacker {
     const at = run.timing < 0 ? ~run.timing : run.timing;
     const otherAt = other.timing < 0 ? ~other.timing : other.timing;
     const headway = run.start - other.start;
-    const slots = course.nodes.length * 2;
+    const slots = pattern.nodes.length * 2;
     for (let slot = 0; slot < slots; slot++) {
       if (times[at + slot] + headway < others[otherAt + slot]) return true;
     }
     return false;
   }
 
-  private push({ start, timing, source }: SheetRun): void {
+  private push({ start, timing, source }: PackedRun): void {
     this.runStart.push(start);
     this.runTiming.push(timing);
     this.runSource.push(source);
   }
 
-  private closeLane({ pattern, kind, nodes, flags }: Course): void {
+  private closeRoute({ index, kind, nodes, flags }: StopPattern): void {
     for (let position = 0; position < nodes.length; position++) {
       this.callNode.push(nodes[position]);
       this.callFlags.push(flags[position]);
-      this.callLane.push(this.laneKind.length);
+      this.callRoute.push(this.routeKind.length);
     }
-    this.laneKind.push(kind);
-    this.lanePattern.push(pattern);
-    this.laneCalls.push(this.callNode.length);
-    this.laneRuns.push(this.runStart.length);
+    this.routeKind.push(kind);
+    this.routePattern.push(index);
+    this.routeCalls.push(this.callNode.length);
+    this.routeRuns.push(this.runStart.length);
   }
 }

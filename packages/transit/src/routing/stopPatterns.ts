@@ -1,4 +1,4 @@
-// A course is the calls that some runs share, as the search sees them.
+// Stop patterns: the timetable's own, and those of runs that depart from them.
 import {
   modeBits,
   type PatternIndex,
@@ -7,34 +7,37 @@ import {
 import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
 import { NONE } from '../collections/packed';
 import type { Timetable } from '../timetable/timetable';
-import type { Course, LanePacker, SheetRun } from './routePacker';
+import type { StopPattern, RoutePacker, PackedRun } from './routePacker';
 import type { Nodes } from './nodes';
 
-export class Courses {
-  /** The runs that do not make their pattern's calls, by those they do. */
-  private readonly strays = new Map<string, Course & { runs: SheetRun[] }>();
+export class StopPatterns {
+  /** Keyed by the calls really made. */
+  private readonly modified = new Map<
+    string,
+    StopPattern & { runs: PackedRun[] }
+  >();
 
   constructor(
     private readonly timetable: Timetable,
     private readonly nodes: Nodes
   ) {}
 
-  ofPattern(pattern: PatternIndex): Course {
+  ofPattern(pattern: PatternIndex): StopPattern {
     const { patternCalls, callStop, callFlags } = this.timetable.data;
     const calls = [patternCalls[pattern], patternCalls[pattern + 1]];
-    const route = this.timetable.patternRoute(pattern);
+    const gtfsRoute = this.timetable.patternRoute(pattern);
     return {
-      pattern,
-      kind: this.kindOf(route),
+      index: pattern,
+      kind: this.kindOf(gtfsRoute),
       nodes: callStop
         .subarray(...calls)
-        .map(stop => this.nodes.forCall(stop, route)),
+        .map(stop => this.nodes.forCall(stop, gtfsRoute)),
       flags: callFlags.subarray(...calls),
     };
   }
 
   /** With DISRUPTED as `disrupted`, it makes even the calls that it skips. */
-  addStray(run: Run, entry: SheetRun, disrupted = 0): void {
+  addModified(run: Run, entry: PackedRun, disrupted = 0): void {
     const { timetable } = this;
     const [route, trip] =
       typeof run.trip === 'number'
@@ -46,11 +49,11 @@ export class Courses {
     const nodes = run.calls.map(c => this.nodes.forCall(c.stop, route, trip));
     const flags = run.calls.map(usable);
     const key = `${kind} ${nodes.join()} ${flags.join('')}`;
-    const stray = this.strays.get(key);
-    if (stray) stray.runs.push(entry);
+    const known = this.modified.get(key);
+    if (known) known.runs.push(entry);
     else {
-      this.strays.set(key, {
-        pattern: NONE,
+      this.modified.set(key, {
+        index: NONE,
         kind,
         nodes,
         flags,
@@ -59,8 +62,8 @@ export class Courses {
     }
   }
 
-  packStrays(packer: LanePacker): void {
-    for (const stray of this.strays.values()) packer.add(stray, stray.runs);
+  packModified(packer: RoutePacker): void {
+    for (const known of this.modified.values()) packer.add(known, known.runs);
   }
 
   private kindOf(route: RouteIndex): number {

@@ -1,4 +1,4 @@
-// Joins each run of a sheet to the one that its vehicle carries on as.
+// Joins each run to the one that its vehicle carries on as.
 import type { StopIndex, TripIndex } from '../timetable/layout';
 import { RUN } from '../timetable/liveTimes';
 import { NONE } from '../collections/packed';
@@ -10,24 +10,24 @@ import {
   callOf,
   departureAt,
   lastPosition,
-  type Sheet,
+  type RaptorData,
 } from './raptorData';
 
-/** A run's source as if no feed spoke for it; negative for an added trip. */
-function plannedSource(sheet: Sheet, run: number): number {
-  const source = sheet.runSource[run];
+/** A run's source as if no feed updated it; negative for an added trip. */
+function plannedSource(data: RaptorData, run: number): number {
+  const source = data.runSource[run];
   if (source >= 0) return source;
-  const { feed, row } = sheet.liveRows[~source];
-  const days = feed.runs[row + RUN.day] - sheet.firstDay;
-  return feed.runs[row + RUN.trip] * sheet.dayCount + days;
+  const { feed, row } = data.liveRows[~source];
+  const days = feed.runs[row + RUN.day] - data.firstDay;
+  return feed.runs[row + RUN.trip] * data.dayCount + days;
 }
 
-function runsBySource(timetable: Timetable, sheet: Sheet): Int32Array {
-  const runs = new Int32Array(timetable.tripCount * sheet.dayCount).fill(NONE);
-  sheet.laneKind.forEach((kind, lane) => {
+function runsBySource(timetable: Timetable, data: RaptorData): Int32Array {
+  const runs = new Int32Array(timetable.tripCount * data.dayCount).fill(NONE);
+  data.routeKind.forEach((kind, route) => {
     if ((kind & DISRUPTED) !== 0) return;
-    for (let r = sheet.laneRuns[lane]; r < sheet.laneRuns[lane + 1]; r++) {
-      const source = plannedSource(sheet, r);
+    for (let r = data.routeRuns[route]; r < data.routeRuns[route + 1]; r++) {
+      const source = plannedSource(data, r);
       if (source >= 0) runs[source] = r;
     }
   });
@@ -37,27 +37,27 @@ function runsBySource(timetable: Timetable, sheet: Sheet): Int32Array {
 export function linkThroughRuns(
   timetable: Timetable,
   nodes: Nodes,
-  sheet: Sheet
-): Sheet {
+  data: RaptorData
+): RaptorData {
   const { start, items } = timetable.data.tripSuccessors;
-  if (items.length === 0) return sheet;
-  const { dayCount, firstDay, runSource } = sheet;
+  if (items.length === 0) return data;
+  const { dayCount, firstDay, runSource } = data;
 
   const stationAt = (run: number, position: number): StopIndex =>
     timetable.stationOf(
-      nodes.keyOf(sheet.callNode[callOf(sheet, run, position)]).stop
+      nodes.keyOf(data.callNode[callOf(data, run, position)]).stop
     );
   /** A late or shortened run may no longer meet its continuation. */
   function meets(run: number, next: number): boolean {
-    const last = lastPosition(sheet, run);
+    const last = lastPosition(data, run);
     const arePlanned = runSource[run] >= 0 && runSource[next] >= 0;
     return (
-      arrivalAt(sheet, run, last) <= departureAt(sheet, next, 0) &&
+      arrivalAt(data, run, last) <= departureAt(data, next, 0) &&
       (arePlanned || stationAt(run, last) === stationAt(next, 0))
     );
   }
 
-  const runs = runsBySource(timetable, sheet);
+  const runs = runsBySource(timetable, data);
   const runNext = new Int32Array(runSource.length).fill(NONE);
   const runPrevious = runNext.slice();
   for (let trip = 0 as TripIndex; trip < timetable.tripCount; trip++) {
@@ -74,5 +74,5 @@ export function linkThroughRuns(
       runPrevious[next] = run;
     }
   }
-  return { ...sheet, runNext, runPrevious };
+  return { ...data, runNext, runPrevious };
 }

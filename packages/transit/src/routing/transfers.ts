@@ -1,4 +1,4 @@
-// Every change from one service to another: at the same stop, by one walk, or
+// Every transfer from one service to another: at the same stop, by one walk, or
 // as transfers.txt lists it.
 import {
   CAN_BOARD,
@@ -12,14 +12,14 @@ import { endsOfRule, type NodeKey, type Nodes } from './nodes';
 import { walkMetres, walkSeconds, type Walking } from './walking';
 
 /** Allowed on top of any walk, to get off one vehicle and onto the next. */
-const CHANGE_SECONDS = 60;
+const TRANSFER_SLACK = 60;
 /** Stops this near are always linked. */
 const NEARBY_METRES = 100;
 /** Out to here, a stop is linked if it is the nearest of some pattern. */
-const LONGEST_CHANGE_METRES = 800;
+const MAX_TRANSFER_METRES = 800;
 
-/** Offsets in one change. A node's list holds its changes end to end. */
-export const CHANGE = {
+/** Offsets in one transfer. A node's list holds its transfers end to end. */
+export const TRANSFER = {
   node: 0,
   seconds: 1,
   /** Zero where the walking limit does not apply. */
@@ -27,7 +27,7 @@ export const CHANGE = {
   size: 3,
 } as const;
 
-export interface Changes {
+export interface Transfers {
   /** By the node alighted at. */
   onward: PackedLists;
   /** By the node boarded at. */
@@ -45,8 +45,8 @@ function precision(timetable: Timetable, end: NodeKey, key: NodeKey): number {
   return service + Number(end.stop === key.stop);
 }
 
-class ChangeFinder {
-  /** The node left, followed by the fields of CHANGE. */
+class TransferFinder {
+  /** The node left, followed by the fields of TRANSFER. */
   readonly rows = new IntList();
   private readonly rulesFrom = new Map<number, TransferRule[]>();
   /** For each pattern, the last stop from which it was found within reach. */
@@ -67,7 +67,7 @@ class ChangeFinder {
     }
   }
 
-  addChangesFrom(from: StopIndex): void {
+  addTransfersFrom(from: StopIndex): void {
     const { timetable, nodes } = this;
     const walks = this.walksFrom(from);
     const listed = (this.rulesFrom.get(from) ?? []).flatMap(rule =>
@@ -76,7 +76,7 @@ class ChangeFinder {
     for (const to of new Set([...walks.keys(), ...listed])) {
       for (const left of nodes.at(from)) {
         for (const joined of nodes.at(to)) {
-          this.addChange(left, joined, walks.get(to));
+          this.addTransfer(left, joined, walks.get(to));
         }
       }
     }
@@ -87,7 +87,7 @@ class ChangeFinder {
     const { timetable, walking } = this;
     const spot = walking.spotOf(from);
     const walks = new Map<StopIndex, number>();
-    for (const near of walking.stopsAround(spot, LONGEST_CHANGE_METRES)) {
+    for (const near of walking.stopsAround(spot, MAX_TRANSFER_METRES)) {
       const { stop, metres } = near;
       if (metres > NEARBY_METRES && !this.hasNewPattern(from, stop)) continue;
       if (!walking.isPossible(spot, walking.spotOf(stop), metres)) continue;
@@ -137,7 +137,7 @@ class ChangeFinder {
     return best;
   }
 
-  private addChange(left: number, joined: number, walked?: number): void {
+  private addTransfer(left: number, joined: number, walked?: number): void {
     const { timetable, nodes, rows } = this;
     const from = nodes.keyOf(left);
     const to = nodes.keyOf(joined);
@@ -147,7 +147,7 @@ class ChangeFinder {
       walked ||
       walkMetres(timetable.stopPoint(from.stop), timetable.stopPoint(to.stop));
     const usual =
-      rule?.kind === 'timed' ? 0 : CHANGE_SECONDS + walkSeconds(metres);
+      rule?.kind === 'timed' ? 0 : TRANSFER_SLACK + walkSeconds(metres);
     rows.push(left);
     rows.push(joined);
     rows.push(rule?.seconds ?? usual);
@@ -155,41 +155,41 @@ class ChangeFinder {
   }
 }
 
-export function findChanges(
+export function findTransfers(
   timetable: Timetable,
   walking: Walking,
   nodes: Nodes
-): Changes {
-  const finder = new ChangeFinder(timetable, walking, nodes);
+): Transfers {
+  const finder = new TransferFinder(timetable, walking, nodes);
   for (let stop = 0 as StopIndex; stop < timetable.stopCount; stop++) {
-    finder.addChangesFrom(stop);
+    finder.addTransfersFrom(stop);
   }
   const { values, length } = finder.rows;
   const listBy = (end: 0 | 1): PackedLists =>
     packLists(nodes.count, add => {
-      for (let row = 0; row < length; row += 1 + CHANGE.size) {
+      for (let row = 0; row < length; row += 1 + TRANSFER.size) {
         const node = values[row + end];
         add(node, values[row + 1 - end]);
-        add(node, values[row + 1 + CHANGE.seconds]);
-        add(node, values[row + 1 + CHANGE.metres]);
+        add(node, values[row + 1 + TRANSFER.seconds]);
+        add(node, values[row + 1 + TRANSFER.metres]);
       }
     });
   return { onward: listBy(0), inward: listBy(1) };
 }
 
-/** The time that a change takes, or undefined where there is none. */
-export function changeSeconds(
-  { onward: { start, items } }: Changes,
+/** The time that a transfer takes, or undefined where there is none. */
+export function transferSeconds(
+  { onward: { start, items } }: Transfers,
   from: number,
   to: number,
   maxWalk: number
 ): number | undefined {
-  for (let at = start[from]; at < start[from + 1]; at += CHANGE.size) {
+  for (let at = start[from]; at < start[from + 1]; at += TRANSFER.size) {
     if (
-      items[at + CHANGE.node] === to &&
-      items[at + CHANGE.metres] <= maxWalk
+      items[at + TRANSFER.node] === to &&
+      items[at + TRANSFER.metres] <= maxWalk
     ) {
-      return items[at + CHANGE.seconds];
+      return items[at + TRANSFER.seconds];
     }
   }
   return undefined;

@@ -27,16 +27,16 @@ export function walkSeconds(metres: number): number {
 }
 
 /** A walk at either end of a journey takes whole minutes. */
-export function endWalkSeconds(metres: number): number {
+export function accessSeconds(metres: number): number {
   return Math.ceil(walkSeconds(metres) / 60) * 60;
 }
 
 /** Where a walk starts or ends. */
-export interface Spot extends Point {
+export interface WalkEnd extends Point {
   stop?: StopIndex;
 }
 
-export interface Walk {
+export interface StopWalk {
   stop: StopIndex;
   metres: number;
 }
@@ -62,23 +62,23 @@ export class Walking {
     this.index.finish();
   }
 
-  spotOf(stop: StopIndex): Spot {
+  spotOf(stop: StopIndex): WalkEnd {
     const { stopLat, stopLon } = this.timetable.data;
     return { lat: stopLat[stop], lon: stopLon[stop], stop };
   }
 
   /** Whether a walk of that length between them stays on land. */
-  isPossible(from: Spot, to: Spot, metres: number): boolean {
+  isPossible(from: WalkEnd, to: WalkEnd, metres: number): boolean {
     const areWharves = this.isWharf(from) && this.isWharf(to);
     if (areWharves && metres > WHARF_SPACING_METRES) return false;
     return !crossesWater(from, to);
   }
 
   /** Nearest first, with no regard for water. */
-  stopsAround(from: Point, maxMetres: number): Walk[] {
+  stopsAround(from: Point, maxMetres: number): StopWalk[] {
     const box = boundsAround(from, (maxMetres + 1) / DETOUR);
     const stops = this.index.range(box.west, box.south, box.east, box.north);
-    const walks: Walk[] = [];
+    const walks: StopWalk[] = [];
     for (const stop of stops as StopIndex[]) {
       const metres = walkMetres(from, this.timetable.stopPoint(stop));
       if (metres <= maxMetres) walks.push({ stop, metres });
@@ -86,15 +86,15 @@ export class Walking {
     return walks.sort((a, b) => a.metres - b.metres || a.stop - b.stop);
   }
 
-  walksFrom(from: Spot, maxMetres: number): Walk[] {
+  walksFrom(from: WalkEnd, maxMetres: number): StopWalk[] {
     return this.stopsAround(from, maxMetres).filter(({ stop, metres }) =>
       this.isPossible(from, this.spotOf(stop), metres)
     );
   }
 
   /** The shortest walk, however long, to a stop with one of these modes. */
-  nearest(from: Spot, modes: number): Walk | undefined {
-    let best: Walk | undefined;
+  nearest(from: WalkEnd, modes: number): StopWalk | undefined {
+    let best: StopWalk | undefined;
     this.stopModes.forEach((served, stop) => {
       if ((served & modes) === 0) return;
       const to = this.spotOf(stop as StopIndex);
@@ -107,7 +107,7 @@ export class Walking {
     return best;
   }
 
-  private isWharf({ stop }: Spot): boolean {
+  private isWharf({ stop }: WalkEnd): boolean {
     return stop !== undefined && this.stopModes[stop] === this.ferry;
   }
 }

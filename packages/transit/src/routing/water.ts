@@ -3,14 +3,14 @@
 import type { LatLon, Point } from '@sydney-transit/shared';
 import waterways from './waterways.json';
 
-interface Reach {
+interface WaterSegment {
   south: number;
   north: number;
   from: Point;
   to: Point;
 }
 
-const REACHES: Reach[] = Object.values(waterways).flatMap(line =>
+const SEGMENTS: WaterSegment[] = Object.values(waterways).flatMap(line =>
   (line as LatLon[]).slice(1).map(([lat, lon], i) => ({
     south: Math.min(lat, line[i][0]),
     north: Math.max(lat, line[i][0]),
@@ -29,9 +29,9 @@ function isLeftOf(from: Point, to: Point, { lat, lon }: Point): boolean {
 export function crossesWater(a: Point, b: Point): boolean {
   const south = Math.min(a.lat, b.lat);
   const north = Math.max(a.lat, b.lat);
-  for (const reach of REACHES) {
-    if (reach.north < south || reach.south > north) continue;
-    const { from, to } = reach;
+  for (const segment of SEGMENTS) {
+    if (segment.north < south || segment.south > north) continue;
+    const { from, to } = segment;
     if (
       isLeftOf(from, to, a) !== isLeftOf(from, to, b) &&
       isLeftOf(a, b, from) !== isLeftOf(a, b, to)

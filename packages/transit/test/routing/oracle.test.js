@@ -2,12 +2,12 @@
 import { readFileSync } from 'node:fs';
 import { TRANSIT_MODES } from '@sydney-transit/shared';
 import { expect, test } from 'vitest';
-import { findChanges } from '../../src/routing/transfers';
+import { findTransfers } from '../../src/routing/transfers';
 import { modeBits } from '../../src/timetable/layout';
 import { Nodes } from '../../src/routing/nodes';
-import { PATIENCE, RangeSearch } from '../../src/routing/range';
-import { Sheets } from '../../src/routing/raptorDataCache';
-import { View } from '../../src/routing/direction';
+import { ARRIVAL_SLACK, RangeSearch } from '../../src/routing/range';
+import { RaptorDataCache } from '../../src/routing/raptorDataCache';
+import { Direction } from '../../src/routing/direction';
 import { Walking } from '../../src/routing/walking';
 import { LiveTimes, SKIPPED } from '../../src/timetable/liveTimes';
 import { listAt } from '../../src/collections/packed';
@@ -78,7 +78,7 @@ function randomEdits(random, { trips }) {
 }
 
 /** The Wednesday's runs that `isWanted`, as the oracle takes them. */
-function oracleNetwork(timetable, changes, feeds, isWanted = () => true) {
+function oracleNetwork(timetable, transfers, feeds, isWanted = () => true) {
   const runs = new Map();
   for (let trip = 0; trip < timetable.tripCount; trip++) {
     if (!timetable.runsOn(trip, WEDNESDAY) || !isWanted(trip)) continue;
@@ -95,7 +95,7 @@ function oracleNetwork(timetable, changes, feeds, isWanted = () => true) {
     run.next = runs.get(timetable.successor(trip, WEDNESDAY));
   }
   const links = Array.from({ length: timetable.stopCount }, (_, stop) =>
-    listAt(changes.onward, stop).flatMap((node, i, row) =>
+    listAt(transfers.onward, stop).flatMap((node, i, row) =>
       i % 3 === 0 ? [[node, row[i + 1]]] : []
     )
   );
@@ -106,25 +106,25 @@ function oracleNetwork(timetable, changes, feeds, isWanted = () => true) {
 
 function searchOn(timetable, feeds) {
   const nodes = new Nodes(timetable);
-  const changes = findChanges(timetable, new Walking(timetable), nodes);
-  const sheet = new Sheets(timetable, nodes).get(WEDNESDAY, feeds);
+  const transfers = findTransfers(timetable, new Walking(timetable), nodes);
+  const data = new RaptorDataCache(timetable, nodes).get(WEDNESDAY, feeds);
   const search = new RangeSearch(nodes.count);
-  const view = sign =>
-    new View(sheet, changes, sign, modeBits(TRANSIT_MODES), MAX_WALK);
+  const direction = sign =>
+    new Direction(data, transfers, sign, modeBits(TRANSIT_MODES), MAX_WALK);
   const walks = pairs => pairs.map(([node, seconds]) => ({ node, seconds }));
   const journeys = (sign, origin, target, earliest) =>
     search.journeys({
-      outward: view(sign),
-      homeward: view(-sign),
+      forward: direction(sign),
+      reverse: direction(-sign),
       origin: walks(origin),
       target: walks(target),
       earliest,
       latest: earliest + 86_400,
     });
-  return { changes, journeys };
+  return { transfers, journeys };
 }
 
-/** Those from `earliest` on that no other beats by more than PATIENCE. */
+/** Those from `earliest` on that no other beats by more than ARRIVAL_SLACK. */
 function worthFinding(journeys, earliest) {
   const inRange = journeys.filter(({ departure }) => departure >= earliest);
   return inRange.filter(
@@ -132,7 +132,7 @@ function worthFinding(journeys, earliest) {
       !inRange.some(
         other =>
           other.departure >= journey.departure &&
-          other.arrival + PATIENCE < journey.arrival
+          other.arrival + ARRIVAL_SLACK < journey.arrival
       )
   );
 }
@@ -147,8 +147,8 @@ test.each(Array.from({ length: 40 }, (_, i) => i + 1))(
     const feed = randomFeed(random);
     const { timetable, live } = await plannerFor(feed);
     const feeds = seed % 2 === 0 ? live(randomEdits(random, feed)) : [];
-    const { changes, journeys } = searchOn(timetable, feeds);
-    const network = oracleNetwork(timetable, changes, feeds);
+    const { transfers, journeys } = searchOn(timetable, feeds);
+    const network = oracleNetwork(timetable, transfers, feeds);
     const someEnd = () => [
       ...new Map([0, random(600)].map(s => [random(timetable.stopCount), s])),
     ];
@@ -183,9 +183,9 @@ test.skipIf(!hasReferenceData)(
   async () => {
     const folder = referenceFile('transit/gtfs-synthetic');
     const { timetable } = await plannerFor(`${folder}/sydney-allday.zip`);
-    const { changes, journeys } = searchOn(timetable, []);
+    const { transfers, journeys } = searchOn(timetable, []);
     const [opens, closes] = [8 * 3600, 11.5 * 3600];
-    const network = oracleNetwork(timetable, changes, [], trip => {
+    const network = oracleNetwork(timetable, transfers, [], trip => {
       const last = timetable.callCount(timetable.tripPattern(trip)) - 1;
       const leaves = timetable.departure(trip, 0);
       return leaves < closes && timetable.arrival(trip, last) > opens;

@@ -266,3 +266,31 @@ test('offers a through service that leaves long after the first on its line', as
   expect(sketches('A', 'C', '08:00')).toEqual([through]);
   expect(sketches('A', 'C', '11:30', arriveBy)).toEqual([through]);
 });
+
+test('leaves out a change that lets one leave a minute later, and arrive much later', async () => {
+  const { sketches } = await wednesday({
+    trips: {
+      direct: 'A 08:00, B 08:30',
+      first: 'A 08:01, C 08:10',
+      second: 'C 08:15, B 08:45',
+    },
+  });
+  expect(sketches('A', 'B', '07:55')).toEqual(['08:00-08:30 A>B']);
+});
+
+test.each(['depart', 'arrive'])(
+  'changes where no walk is needed, to %s',
+  async timeMode => {
+    const { sketches } = await wednesday({
+      stops: { P: north(0), Q: north(300), R: north(9000), S: north(9300) },
+      trips: {
+        in: 'A 08:00, P 08:10, X 08:15, R 08:20',
+        out: 'Q 08:20, X 08:25, S 08:30, B 08:40',
+      },
+    });
+    const time = timeMode === 'depart' ? '07:55' : '08:45';
+    expect(sketches('A', 'B', time, { timeMode })).toEqual([
+      '08:00-08:40 A>X X>B',
+    ]);
+  }
+);
