@@ -1,7 +1,7 @@
 // Builds the Express app around a backend's endpoints. It does not listen.
 import express, { type Express, type RequestHandler } from 'express';
 import type { Backend } from './backend';
-import { ApiError, notFound } from './errors';
+import { ApiError, notFound } from './services/errors';
 import type { Endpoint } from './middleware/endpoint';
 import { errorReplies } from './middleware/errorReplies';
 import {

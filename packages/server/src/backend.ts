@@ -1,13 +1,13 @@
 // Opens every feature and hands each the ones that it builds on.
 import { mkdir } from 'node:fs/promises';
-import { openAlerts, type AlertsFeature } from './features/alerts';
-import { openDrive } from './features/drive';
-import type { Feature, ServerContext } from './features/feature';
-import { openPlaces } from './features/places';
+import { openAlerts, type AlertsFeature } from './services/alerts/alerts';
+import { openDrive } from './services/drive/drive';
+import type { Feature, ServerContext } from './config/context';
+import { openPlaces } from './services/search/places';
 import { openRealtime } from './features/realtime';
-import { openTimetable } from './features/timetable';
-import { openTrips } from './features/trips';
-import { openZones } from './features/zones';
+import { openTimetable } from './services/transit/timetables';
+import { openTrips } from './services/transit/planners';
+import { openZones } from './services/zones/zones';
 import type { Endpoint } from './middleware/endpoint';
 import { healthEndpoint } from './routes/health';
 import { removeUnfinishedWrites } from './services/files/leftovers';

@@ -8,8 +8,8 @@ import { version } from '../package.json';
 import { addDataCommands } from './commands/dataCommands';
 import { notEmpty } from './commands/options';
 import { addServerCommands } from './commands/serverCommands';
-import { InputError } from './errors';
 import { textChunks } from './services/files/textChunks';
+import { InputError } from './services/errors';
 
 const ENV_FILE = '.env';
 

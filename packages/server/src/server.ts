@@ -7,7 +7,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { createApp } from './app';
 import type { Backend } from './backend';
-import { InputError, messageOf } from './errors';
+import { InputError, messageOf } from './services/errors';
 import { SERVER_LIMITS, refuseUnreadable } from './middleware/requestLimits';
 
 export interface RunningServer {

@@ -4,7 +4,7 @@ import type { Command } from 'commander';
 import { pino } from 'pino';
 import { clockStartingAt, systemClock } from '../config/clock';
 import { readSettings } from '../config/settings';
-import type { ServerContext } from '../features/feature';
+import type { ServerContext } from '../config/context';
 
 export function contextOf(command: Command): ServerContext {
   const { data, now } = command.optsWithGlobals<{

@@ -2,7 +2,7 @@
 import { mkdir, readdir, rmdir } from 'node:fs/promises';
 import { Presets, SingleBar } from 'cli-progress';
 import type { Command } from 'commander';
-import type { ServerContext } from '../features/feature';
+import type { ServerContext } from '../config/context';
 import { importCarParks } from '../jobs/importCarParks';
 import { importCorrections } from '../jobs/importCorrections';
 import { importGtfs } from '../jobs/importGtfs';

@@ -1,6 +1,6 @@
 // The server's settings, read from the environment.
 import { z } from 'zod';
-import { InputError } from '../errors';
+import { InputError } from '../services/errors';
 import { integerParameter } from '../middleware/parameters';
 
 const text = z.string().optional();

@@ -6,8 +6,8 @@ import { vehiclesEndpoint } from '../routes/vehicles';
 import type { Providers } from '../services/providers/providers';
 import { LiveFeeds, type LiveReading } from '../services/transit/liveFeeds';
 import { LiveTransit } from '../services/transit/liveTransit';
-import type { Feature, ServerContext } from './feature';
-import type { TimetableFeature } from './timetable';
+import type { Feature, ServerContext } from '../config/context';
+import type { TimetableFeature } from '../services/transit/timetables';
 
 /** Live times fit only the timetable that they were asked for with. */
 export interface RealtimeFeature extends Feature {

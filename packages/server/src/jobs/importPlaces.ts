@@ -1,5 +1,5 @@
 // `import places`: adds a file's addresses, suburbs or landmarks to the gazetteer.
-import { InputError } from '../errors';
+import { InputError } from '../services/errors';
 import { readTable } from '../services/files/table';
 import { updateGazetteer } from '../services/search/gazetteerFile';
 import {

@@ -4,7 +4,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sydney-transit/shared';
-import { InputError, messageOf } from '../errors';
+import { InputError, messageOf } from '../services/errors';
 import { StoredJson } from '../services/files/storedJson';
 import {
   ProviderError,

@@ -2,7 +2,7 @@
 import type { ErrorBody } from '@sydney-transit/shared';
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
-import { ApiError } from '../errors';
+import { ApiError } from '../services/errors';
 import { sendJson } from './sendJson';
 
 /** An `ApiError` with no stack to capture, for what may arrive in floods. */

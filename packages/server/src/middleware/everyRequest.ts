@@ -1,7 +1,7 @@
 // What comes before routing: the headers of every reply, and the size limits.
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
-import type { ServerContext } from '../features/feature';
+import type { ServerContext } from '../config/context';
 import { refuse } from './errorReplies';
 import {
   BODY_TOO_LARGE,

@@ -2,7 +2,7 @@
 import { INSTALL_ID_HEADER } from '@sydney-transit/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
-import { badParameter } from '../errors';
+import { badParameter } from '../services/errors';
 import type { Endpoint } from './endpoint';
 import { refuse } from './errorReplies';
 import { installIdParameter } from './parameters';

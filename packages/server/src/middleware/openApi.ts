@@ -3,7 +3,7 @@ import { INSTALL_ID_HEADER } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { version } from '../../package.json';
 import type { Endpoint } from './endpoint';
-import { metaSchema } from './schemas';
+import { metaSchema } from '../services/schemas';
 
 const errorSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),

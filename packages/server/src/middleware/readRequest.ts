@@ -1,6 +1,6 @@
 // Reads a request's query and JSON body, refusing what is ambiguous or too big.
 import express, { type Request, type Response } from 'express';
-import { ApiError, badParameter } from '../errors';
+import { ApiError, badParameter } from '../services/errors';
 import { BODY_TOO_LARGE, MAX_BODY_BYTES } from './requestLimits';
 
 const parseJson = express.json({ limit: MAX_BODY_BYTES, type: () => true });

@@ -7,10 +7,10 @@ import {
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { liveDataUnavailable, notConfigured } from '../errors';
+import { liveDataUnavailable, notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { idParameter, listParameter } from '../middleware/parameters';
-import { alertSchema } from '../middleware/schemas';
+import { alertSchema } from '../services/schemas';
 import type { AlertBoard } from '../services/alerts/alertBoard';
 import { alertAt } from '../services/alerts/notice';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';

@@ -3,7 +3,7 @@ import { BOARD_ROWS, type Departure } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { idParameter } from '../middleware/parameters';
-import { isoTime, lineLabelFields, transitMode } from '../middleware/schemas';
+import { isoTime, lineLabelFields, transitMode } from '../services/schemas';
 import type { LiveTransit } from '../services/transit/liveTransit';
 
 const departureSchema = z.object({

@@ -11,7 +11,7 @@ import {
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { liveDataUnavailable, notConfigured } from '../errors';
+import { liveDataUnavailable, notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { numberParameter, pointParameter } from '../middleware/parameters';
 import { listOfRecords } from '../middleware/sharedRecords';

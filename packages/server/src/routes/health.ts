@@ -2,7 +2,7 @@
 import { toIso } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import type { Feature } from '../features/feature';
+import type { Feature } from '../config/context';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 
 export function healthEndpoint(features: Feature[], clock: Clock): Endpoint {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { searchParameter } from '../middleware/parameters';
-import { transitMode } from '../middleware/schemas';
+import { transitMode } from '../services/schemas';
 import type { Lines } from '../services/alerts/lines';
 
 const lineSchema = z.object({

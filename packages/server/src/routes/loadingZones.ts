@@ -15,7 +15,7 @@ import {
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { badParameter } from '../errors';
+import { badParameter } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   integerParameter,
@@ -23,7 +23,7 @@ import {
   timeParameter,
 } from '../middleware/parameters';
 import { PreparedReply } from '../middleware/preparedReply';
-import { isoTime } from '../middleware/schemas';
+import { isoTime } from '../services/schemas';
 import { listOfRecords } from '../middleware/sharedRecords';
 import { polygonSchema } from '../services/zones/formats';
 import type { ZoneData } from '../services/zones/zoneStore';

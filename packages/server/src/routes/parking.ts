@@ -6,7 +6,7 @@ import {
   type Meta,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { liveDataUnavailable, notConfigured } from '../errors';
+import { liveDataUnavailable, notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { pointParameter } from '../middleware/parameters';
 import { carParkSchema } from '../services/drive/garages';

@@ -2,10 +2,10 @@
 import { PLACE_KINDS, toIso, type Place } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { badParameter } from '../errors';
+import { badParameter } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { pointParameter, searchParameter } from '../middleware/parameters';
-import { placeRefSchema } from '../middleware/schemas';
+import { placeRefSchema } from '../services/schemas';
 import type { PlaceSearch } from '../services/search/placeSearch';
 
 const placeSchema = placeRefSchema.extend({

@@ -4,7 +4,7 @@ import path from 'node:path';
 import compression from 'compression';
 import express, { type RequestHandler, type Router } from 'express';
 import { previewDir } from '../config/paths';
-import { notConfigured } from '../errors';
+import { notConfigured } from '../services/errors';
 import { SharedBody } from '../middleware/sharedBody';
 
 const NO_BASEMAP = { type: 'FeatureCollection', features: [] };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { installIdParameter } from '../middleware/parameters';
-import { alertSchema } from '../middleware/schemas';
+import { alertSchema } from '../services/schemas';
 import type { Relay } from '../services/alerts/relay';
 
 export function pushAlertsEndpoint(relay: Relay, clock: Clock): Endpoint {

@@ -8,7 +8,7 @@ import {
   type RestArea,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { notConfigured } from '../errors';
+import { notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   integerParameter,

@@ -2,10 +2,10 @@
 import { toIso, type Stop } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { badParameter } from '../errors';
+import { badParameter } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { pointParameter, searchParameter } from '../middleware/parameters';
-import { pointFields, transitMode } from '../middleware/schemas';
+import { pointFields, transitMode } from '../services/schemas';
 import type { StopFinder } from '../services/search/stopFinder';
 
 const MAX_NEARBY = 40;

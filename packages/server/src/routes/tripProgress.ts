@@ -7,7 +7,7 @@ import {
   lineLabelFields,
   stopCallSchema,
   transitMode,
-} from '../middleware/schemas';
+} from '../services/schemas';
 import type { LiveTransit } from '../services/transit/liveTransit';
 import { vehicleSchema } from './vehicles';
 

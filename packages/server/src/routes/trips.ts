@@ -11,7 +11,7 @@ import {
 import type { Timetable, TripEnd } from '@sydney-transit/transit';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { ApiError, badParameter, notFound } from '../errors';
+import { ApiError, badParameter, notFound } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   idParameter,
@@ -26,7 +26,7 @@ import {
   placeRefSchema,
   stopCallSchema,
   transitMode,
-} from '../middleware/schemas';
+} from '../services/schemas';
 import { planTrip, type LiveSources } from '../services/transit/liveTrips';
 import type { PlannerPool } from '../services/transit/pool';
 

@@ -5,7 +5,7 @@ import {
   type VehiclePosition,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { badParameter, notConfigured } from '../errors';
+import { badParameter, notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   boundsParameter,
@@ -17,7 +17,7 @@ import {
   pointFields,
   stopCallSchema,
   transitMode,
-} from '../middleware/schemas';
+} from '../services/schemas';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';
 import type { LiveTransit } from '../services/transit/liveTransit';
 

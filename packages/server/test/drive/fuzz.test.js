@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { InputError } from '../../src/errors';
+import { InputError } from '../../src/services/errors';
 import { readFuelCheckPrices } from '../../src/services/drive/fuelCheckPrices';
 import { stationRecordSchema } from '../../src/services/drive/fuelStore';
 import { readCarParkCounts } from '../../src/services/drive/carParkCounts';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
-import { InputError } from '../../src/errors';
+import { InputError } from '../../src/services/errors';
 import { readTable } from '../../src/services/files/table';
 import { scratchDir } from '../support/scratch';
 

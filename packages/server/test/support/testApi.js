@@ -7,7 +7,7 @@ import supertest from 'supertest';
 import { expect } from 'vitest';
 import { openBackend } from '../../src/backend';
 import { readSettings } from '../../src/config/settings';
-import { metaSchema } from '../../src/middleware/schemas';
+import { metaSchema } from '../../src/services/schemas';
 import { backgroundJob } from '../../src/jobs/job';
 import { listen } from '../../src/server';
 import { openProviders } from '../../src/services/providers/providers';

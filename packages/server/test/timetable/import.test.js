@@ -9,7 +9,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { InputError } from '../../src/errors';
+import { InputError } from '../../src/services/errors';
 import { importFeed, importGtfs } from '../../src/jobs/importGtfs';
 import { feedOfTexts } from '../../src/services/transit/source';
 import {

@@ -1,7 +1,10 @@
 // A running server takes up an import, and survives a stored file going bad.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
-import { hasTimetable, openTimetable } from '../../src/features/timetable';
+import {
+  hasTimetable,
+  openTimetable,
+} from '../../src/services/transit/timetables';
 import { networkPath } from '../../src/services/transit/networkFiles';
 import { importFeeds } from '../support/gtfs';
 import { testContext } from '../support/testApi';

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { InputError } from '../../src/errors';
+import { InputError } from '../../src/services/errors';
 import { importZones } from '../../src/jobs/importZones';
 import { testJob } from '../support/testApi';
 import {

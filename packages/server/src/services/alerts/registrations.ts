@@ -3,7 +3,7 @@ import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { DAY, type Alert } from '@sydney-transit/shared';
 import type { Database } from 'better-sqlite3';
 import type { Clock } from '../../config/clock';
-import { ApiError } from '../../errors';
+import { ApiError } from '../errors';
 import type { AlertLog } from './alertLog';
 import { Scrubber } from './scrubber';
 

@@ -6,8 +6,8 @@ import {
   SECOND,
   isFuelSightingRecent,
 } from '@sydney-transit/shared';
-import { messageOf } from '../../errors';
-import type { ServerContext } from '../../features/feature';
+import { messageOf } from '../errors';
+import type { ServerContext } from '../../config/context';
 import { StoredJson } from '../files/storedJson';
 import type { FuelCheck } from '../providers/fuelCheckClient';
 import { withinPatience, type FeedHealth } from '../providers/sharedFeed';

@@ -2,7 +2,7 @@
 // was last asked.
 import { FUEL_TYPES, type FuelStation } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { isoTime, pointFields } from '../../middleware/schemas';
+import { isoTime, pointFields } from '../schemas';
 import type { JsonFormat } from '../files/storedJson';
 
 export type StationRecord = Omit<FuelStation, 'distanceMetres'>;

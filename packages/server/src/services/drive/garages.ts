@@ -8,7 +8,7 @@ import {
   type IsoTime,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { isoTime, pointFields } from '../../middleware/schemas';
+import { isoTime, pointFields } from '../schemas';
 import { readList } from '../files/importedList';
 import type { JsonFormat } from '../files/storedJson';
 import type { TableRow } from '../files/table';

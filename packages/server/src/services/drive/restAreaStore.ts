@@ -5,7 +5,7 @@ import {
   type RestArea,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { isoTime, pointFields } from '../../middleware/schemas';
+import { isoTime, pointFields } from '../schemas';
 import type { JsonFormat } from '../files/storedJson';
 
 export type RestAreaRecord = Omit<RestArea, 'distanceMetres'>;

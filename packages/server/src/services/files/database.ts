@@ -1,6 +1,6 @@
 // Opens a SQLite file that the server writes as it runs.
 import Database from 'better-sqlite3';
-import { InputError, messageOf } from '../../errors';
+import { InputError, messageOf } from '../errors';
 
 /**
  * A new file is given `schema`; one of another version is refused. A committed

@@ -1,5 +1,5 @@
 // What the importers of short lists share: unique ids, and at least one row.
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 import { readTable, type TableOptions, type TableRow } from './table';
 
 /** A row repeated exactly is read once; an id on two different rows is refused. */

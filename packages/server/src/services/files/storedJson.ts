@@ -5,7 +5,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 
 export interface JsonFormat<Content> {
   fileName: string;

@@ -1,6 +1,6 @@
 // Finds a table's header row and delimiter by the columns that it must have.
 import Papa from 'papaparse';
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 
 export interface TableColumns<Column extends string> {
   /**

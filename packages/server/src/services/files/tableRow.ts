@@ -1,6 +1,6 @@
 // One row of a table, read by column, with errors that name file and row.
 import { boundsContain, type Bounds, type Point } from '@sydney-transit/shared';
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 import type { TableHeader } from './tableHeader';
 
 /** With its outlying islands. */

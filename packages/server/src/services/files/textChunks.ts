@@ -5,7 +5,7 @@ import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
-import { InputError, messageOf } from '../../errors';
+import { InputError, messageOf } from '../errors';
 import type { Progress } from '../../jobs/job';
 
 export interface TextOptions {

@@ -3,7 +3,7 @@ import { pipeline, type Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
-import { InputError, messageOf } from '../../errors';
+import { InputError, messageOf } from '../errors';
 
 export interface ZipEntry {
   /** With its folders, as in `feed/stops.txt`. */

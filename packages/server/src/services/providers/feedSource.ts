@@ -1,6 +1,6 @@
 // Hands out the shared feeds of one provider, and keeps those in use warm.
 import { SECOND } from '@sydney-transit/shared';
-import type { ServerContext } from '../../features/feature';
+import type { ServerContext } from '../../config/context';
 import { FULL_PACE, paceFor } from './pacing';
 import {
   SharedFeed,

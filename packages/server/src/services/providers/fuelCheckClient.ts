@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND, toIso } from '@sydney-transit/shared';
 import { z } from 'zod';
-import type { ServerContext } from '../../features/feature';
+import type { ServerContext } from '../../config/context';
 import { ProviderError } from './providerError';
 import { MEGABYTE, fetchFromProvider } from './providerHttp';
 import { parseJson } from './readJson';

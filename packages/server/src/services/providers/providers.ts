@@ -1,6 +1,6 @@
 // The outside sources that features read, each absent when it has no key.
 import { mkdir } from 'node:fs/promises';
-import type { Feature, ServerContext } from '../../features/feature';
+import type { Feature, ServerContext } from '../../config/context';
 import { FeedSource } from './feedSource';
 import { openFuelCheck, type FuelCheck } from './fuelCheckClient';
 import { TfnswClient } from './tfnswClient';

@@ -2,8 +2,8 @@
 // while in use, and left alone for longer after each failure.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
-import { messageOf } from '../../errors';
-import type { ServerContext } from '../../features/feature';
+import { messageOf } from '../errors';
+import type { ServerContext } from '../../config/context';
 import { ProviderError } from './providerError';
 
 /** Under 2 s, to leave a request time for its own work. */

@@ -2,7 +2,7 @@
 import { createWriteStream } from 'node:fs';
 import { setMaxListeners } from 'node:events';
 import { MINUTE, SECOND, toIso } from '@sydney-transit/shared';
-import type { ServerContext } from '../../features/feature';
+import type { ServerContext } from '../../config/context';
 import type { FeedTransport } from './feedSource';
 import { ProviderError, type FailureKind } from './providerError';
 import {

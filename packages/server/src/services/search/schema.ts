@@ -1,7 +1,7 @@
 // The gazetteer's SQLite file: where it is, its tables and its version.
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 
 const VERSION = 1;
 

@@ -28,7 +28,7 @@ import {
   type Timetable,
 } from '@sydney-transit/transit';
 import type { Clock } from '../../config/clock';
-import { notFound } from '../../errors';
+import { notFound } from '../errors';
 import type {
   Freshness,
   LiveFeeds,

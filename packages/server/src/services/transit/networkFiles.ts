@@ -8,7 +8,7 @@ import { deserialize, serialize } from 'node:v8';
 import { crc32 } from 'node:zlib';
 import type { CompiledNetwork } from '@sydney-transit/transit';
 import writeFileAtomic from 'write-file-atomic';
-import { InputError, messageOf } from '../../errors';
+import { InputError, messageOf } from '../errors';
 
 const SIGNATURE = 'TIMETABL';
 const FORMAT_VERSION = 2;

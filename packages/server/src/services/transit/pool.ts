@@ -7,7 +7,7 @@ import type {
   PlanRequest,
   Timetable,
 } from '@sydney-transit/transit';
-import { ApiError } from '../../errors';
+import { ApiError } from '../errors';
 import { startWorker } from '../startWorker';
 
 /** One core is left for the main thread; memory sets the upper limit. */

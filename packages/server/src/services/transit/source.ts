@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { FEED_FILES, type FileName } from '@sydney-transit/transit';
-import { InputError, messageOf } from '../../errors';
+import { InputError, messageOf } from '../errors';
 import { openZip, type Zip, type ZipEntry } from '../files/zip';
 
 const GIGABYTE = 1024 ** 3;

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { Timetable } from '@sydney-transit/transit';
 import type { Logger } from 'pino';
-import { messageOf } from '../../errors';
+import { messageOf } from '../errors';
 import { releaseSharedMemorySoon } from '../releaseSharedMemory';
 import { startWorker } from '../startWorker';
 import { loadNetworks, type Loaded } from './load';

@@ -1,6 +1,6 @@
 // Reads a CSV of corrections to zones.
 import { MAX_SIGN_LENGTH, parseSign } from '@sydney-transit/shared';
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 import { readTable, type TableRow } from '../files/table';
 import { readTypedDate } from '../files/typedDate';
 import { EFFECTS, type Correction } from './formats';

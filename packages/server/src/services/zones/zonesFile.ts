@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { isInCbd, toPoint } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { InputError, messageOf } from '../../errors';
+import { InputError, messageOf } from '../errors';
 import { textChunks } from '../files/textChunks';
 import { openZip } from '../files/zip';
 import type { Kerb } from './formats';

@@ -1,7 +1,7 @@
 // A feature wires one area's services to its endpoints.
 import type { Logger } from 'pino';
-import type { Clock } from '../config/clock';
-import type { Settings } from '../config/settings';
+import type { Clock } from './clock';
+import type { Settings } from './settings';
 import type { Endpoint } from '../middleware/endpoint';
 
 export interface ServerContext {

@@ -1,12 +1,12 @@
 // Wires the trip planner to the timetable in use, live times and alerts.
 import type { Timetable } from '@sydney-transit/transit';
-import { tripsEndpoint } from '../routes/trips';
-import type { LiveSources } from '../services/transit/liveTrips';
-import { PlannerPool } from '../services/transit/pool';
-import type { AlertsFeature } from './alerts';
-import type { Feature, ServerContext } from './feature';
-import type { RealtimeFeature } from './realtime';
-import type { TimetableFeature } from './timetable';
+import { tripsEndpoint } from '../../routes/trips';
+import type { LiveSources } from './liveTrips';
+import { PlannerPool } from './pool';
+import type { AlertsFeature } from '../alerts/alerts';
+import type { Feature, ServerContext } from '../../config/context';
+import type { RealtimeFeature } from '../../features/realtime';
+import type { TimetableFeature } from './timetables';
 
 interface Uses {
   timetable: TimetableFeature;

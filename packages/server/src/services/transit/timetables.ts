@@ -8,10 +8,10 @@ import {
 } from '@sydney-transit/shared';
 import type { Timetable } from '@sydney-transit/transit';
 import { notConfigured } from '../errors';
-import { stopsEndpoint } from '../routes/stops';
-import { listNetworkFiles } from '../services/transit/networkFiles';
-import { TimetableStore, type Edition } from '../services/transit/store';
-import type { Feature, ServerContext } from './feature';
+import { stopsEndpoint } from '../../routes/stops';
+import { listNetworkFiles } from './networkFiles';
+import { TimetableStore, type Edition } from './store';
+import type { Feature, ServerContext } from '../../config/context';
 
 const CHECK_INTERVAL = SECOND;
 

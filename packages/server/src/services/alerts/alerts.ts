@@ -1,21 +1,21 @@
 // Service alerts, the lines that they name, and the relay that pushes them.
 import { SECOND, type Alert } from '@sydney-transit/shared';
 import { messageOf } from '../errors';
-import { alertsEndpoint } from '../routes/alerts';
-import { linesEndpoint } from '../routes/lines';
-import { pushAlertsEndpoint } from '../routes/pushAlerts';
-import { pushDeleteEndpoint } from '../routes/pushDelete';
-import { pushRegisterEndpoint } from '../routes/pushRegister';
-import { AlertBoard } from '../services/alerts/alertBoard';
-import { AlertIndex } from '../services/alerts/alertIndex';
-import { linesOf, type Lines } from '../services/alerts/lines';
-import type { Providers } from '../services/providers/providers';
-import { openAlertLog } from '../services/alerts/alertLog';
-import { openRegistrations } from '../services/alerts/registrations';
-import { Relay } from '../services/alerts/relay';
-import { openRelayDatabase } from '../services/alerts/relayDatabase';
-import type { Feature, ServerContext } from './feature';
-import type { TimetableFeature } from './timetable';
+import { alertsEndpoint } from '../../routes/alerts';
+import { linesEndpoint } from '../../routes/lines';
+import { pushAlertsEndpoint } from '../../routes/pushAlerts';
+import { pushDeleteEndpoint } from '../../routes/pushDelete';
+import { pushRegisterEndpoint } from '../../routes/pushRegister';
+import { AlertBoard } from './alertBoard';
+import { AlertIndex } from './alertIndex';
+import { linesOf, type Lines } from './lines';
+import type { Providers } from '../providers/providers';
+import { openAlertLog } from './alertLog';
+import { openRegistrations } from './registrations';
+import { Relay } from './relay';
+import { openRelayDatabase } from './relayDatabase';
+import type { Feature, ServerContext } from '../../config/context';
+import type { TimetableFeature } from '../transit/timetables';
 
 const NO_ALERTS = new AlertIndex([]);
 

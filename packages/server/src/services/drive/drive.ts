@@ -1,15 +1,15 @@
 // Fuel, parking and rest areas.
 import { InputError, notConfigured } from '../errors';
-import { FUEL_KEY_FIX, fuelEndpoint } from '../routes/fuel';
-import { parkingEndpoint } from '../routes/parking';
-import { REST_AREAS_FIX, restAreasEndpoint } from '../routes/restAreas';
-import { StoredJson, type JsonFormat } from '../services/files/storedJson';
-import { FuelPrices } from '../services/drive/fuelPrices';
-import { carParkFeedSpec } from '../services/drive/carParkCounts';
-import { GARAGES } from '../services/drive/garages';
-import type { Providers } from '../services/providers/providers';
-import { REST_AREAS } from '../services/drive/restAreaStore';
-import type { Feature, ServerContext } from './feature';
+import { FUEL_KEY_FIX, fuelEndpoint } from '../../routes/fuel';
+import { parkingEndpoint } from '../../routes/parking';
+import { REST_AREAS_FIX, restAreasEndpoint } from '../../routes/restAreas';
+import { StoredJson, type JsonFormat } from '../files/storedJson';
+import { FuelPrices } from './fuelPrices';
+import { carParkFeedSpec } from './carParkCounts';
+import { GARAGES } from './garages';
+import type { Providers } from '../providers/providers';
+import { REST_AREAS } from './restAreaStore';
+import type { Feature, ServerContext } from '../../config/context';
 
 /** A file that cannot be read stops the start, or later only its own endpoint. */
 function readerOf<Content>(

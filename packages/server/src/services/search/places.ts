@@ -1,10 +1,10 @@
 // Place search, which knows the zones' streets even with nothing imported.
 import { toIso } from '@sydney-transit/shared';
-import { placesEndpoint } from '../routes/places';
-import { PlaceSearch } from '../services/search/placeSearch';
-import type { Feature, ServerContext } from './feature';
-import type { TimetableFeature } from './timetable';
-import type { ZonesFeature } from './zones';
+import { placesEndpoint } from '../../routes/places';
+import { PlaceSearch } from './placeSearch';
+import type { Feature, ServerContext } from '../../config/context';
+import type { TimetableFeature } from '../transit/timetables';
+import type { ZonesFeature } from '../zones/zones';
 
 const FIX =
   'No addresses are loaded, so search finds only CBD streets, corners and stops. Run `import places GNAF_CORE.psv`; see docs/places.md.';

@@ -1,9 +1,9 @@
 // Loading zones, which work with no key and no import.
 import type { LoadingZone } from '@sydney-transit/shared';
 import { messageOf } from '../errors';
-import { loadingZonesEndpoint } from '../routes/loadingZones';
-import { ZoneStore, type ZoneData } from '../services/zones/zoneStore';
-import type { Feature, ServerContext } from './feature';
+import { loadingZonesEndpoint } from '../../routes/loadingZones';
+import { ZoneStore, type ZoneData } from './zoneStore';
+import type { Feature, ServerContext } from '../../config/context';
 
 export interface ZonesFeature extends Feature {
   /** The same array until an import changes the zones. */
