@@ -1,9 +1,8 @@
 // Builds the Express app around a backend's endpoints. It does not listen.
 import express, { type Express, type RequestHandler } from 'express';
 import type { Backend } from './backend';
-import { ApiError, notFound } from './services/errors';
 import type { Endpoint } from './middleware/endpoint';
-import { errorReplies } from './middleware/errorReplies';
+import { errorReplies, refuse } from './middleware/errorReplies';
 import {
   commonHeaders,
   securityHeaders,
@@ -14,6 +13,7 @@ import { describeApi } from './middleware/openApi';
 import { RateLimits } from './middleware/rateLimits';
 import { SharedBody } from './middleware/sharedBody';
 import { previewRoutes } from './routes/preview';
+import { notFound } from './services/errors';
 
 const DESCRIPTION = { method: 'get', path: '/openapi.json' } as const;
 
@@ -34,7 +34,8 @@ function wrongMethod(method: Endpoint['method']): RequestHandler {
   const allowed = method.toUpperCase();
   return (_request, response) => {
     response.set('Allow', method === 'get' ? 'GET, HEAD' : allowed);
-    throw new ApiError(405, 'wrong_method', `This path takes ${allowed}`);
+    const message = `This path takes ${allowed}`;
+    refuse(response, { status: 405, code: 'wrong_method', message });
   };
 }
 

@@ -1,24 +1,45 @@
-// Opens every feature and hands each the ones that it builds on.
+// All the wiring: opens each service, and hands the routes the ones they use.
 import { mkdir } from 'node:fs/promises';
-import { openAlerts, type AlertsFeature } from './services/alerts/alerts';
-import { openDrive } from './services/drive/drive';
-import type { Feature, ServerContext } from './config/context';
-import { openPlaces } from './services/search/places';
-import { openRealtime } from './features/realtime';
-import { openTimetable } from './services/transit/timetables';
-import { openTrips } from './services/transit/planners';
-import { openZones } from './services/zones/zones';
+import type { ServerContext } from './config/context';
 import type { Endpoint } from './middleware/endpoint';
+import { alertsEndpoint } from './routes/alerts';
+import { departuresEndpoint } from './routes/departures';
+import { fuelEndpoint } from './routes/fuel';
 import { healthEndpoint } from './routes/health';
+import { linesEndpoint } from './routes/lines';
+import { loadingZonesEndpoint } from './routes/loadingZones';
+import { parkingEndpoint } from './routes/parking';
+import { placesEndpoint } from './routes/places';
+import { pushAlertsEndpoint } from './routes/pushAlerts';
+import { pushDeleteEndpoint } from './routes/pushDelete';
+import { pushRegisterEndpoint } from './routes/pushRegister';
+import { restAreasEndpoint } from './routes/restAreas';
+import { stopsEndpoint } from './routes/stops';
+import { tripProgressEndpoint } from './routes/tripProgress';
+import { tripsEndpoint } from './routes/trips';
+import { vehiclesEndpoint } from './routes/vehicles';
+import { openAlerts, type Alerts } from './services/alerts/alerts';
+import { linesOf } from './services/alerts/lines';
+import { openDrive } from './services/drive/drive';
 import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';
+import { openPlaces } from './services/search/places';
+import type { Service } from './services/service';
+import { LiveFeeds } from './services/transit/liveFeeds';
+import { LiveTransit } from './services/transit/liveTransit';
+import type { LiveSources } from './services/transit/liveTrips';
+import { openPlanners } from './services/transit/planners';
+import { openTimetables } from './services/transit/timetables';
+import { openZones } from './services/zones/zones';
+import { openSample } from './standIn/standIn';
 
 export interface Backend {
   context: ServerContext;
   endpoints: Endpoint[];
   /** Added to every reply. */
   headers?: Record<string, string>;
-  alerts: AlertsFeature;
+  alerts: Alerts;
+  /** What is lacking or wrong, and how to mend it. */
   missingSetup(): string[];
   close(): Promise<void>;
 }
@@ -28,39 +49,87 @@ export async function openBackend(
   providers: Providers,
   zonesDir: string = context.dataDir
 ): Promise<Backend> {
-  await mkdir(context.dataDir, { recursive: true });
-  await removeUnfinishedWrites(context.dataDir);
-  const zones = await openZones({ ...context, dataDir: zonesDir });
-  const timetable = await openTimetable(context);
-  const places = await openPlaces(context, { zones, timetable });
-  const alerts = openAlerts(context, { providers, timetable });
-  const realtime = await openRealtime(context, { providers, timetable });
-  const trips = await openTrips(context, { timetable, realtime, alerts });
-  const drive = openDrive(context, { providers });
+  const { dataDir, clock } = context;
+  const { tfnsw } = providers;
+  await mkdir(dataDir, { recursive: true });
+  await removeUnfinishedWrites(dataDir);
 
-  // Listed so that each closes before the features that it uses.
-  const features: Feature[] = [
+  const zones = openZones({ ...context, dataDir: zonesDir });
+  const timetables = await openTimetables(context);
+  const places = openPlaces({
+    dataDir,
+    zones: () => zones.current().zones,
+    searchStops: timetables.searchStops,
+  });
+  const alerts = openAlerts(context, tfnsw, timetables.current);
+  const feeds = new LiveFeeds(tfnsw, timetables.required, clock);
+  timetables.onSwap(() => feeds.close());
+  const transit = new LiveTransit(feeds, timetables.required, clock);
+  const planners = openPlanners(timetables);
+  const liveSources: LiveSources = {
+    liveTimesAtHand: timetable => feeds.liveTimesAtHand(timetable),
+    liveTimesFor: (timetable, names) => feeds.liveTimes(timetable, names),
+    activeAlerts: alerts.activeAlerts,
+  };
+  const drive = openDrive(context, providers);
+
+  // Listed so that each closes before the services that it uses.
+  const services: Service[] = [
     drive,
-    trips,
-    realtime,
+    planners,
+    feeds,
     alerts,
     places,
-    timetable,
+    timetables,
     zones,
     providers,
   ];
   return {
     context,
     endpoints: [
-      ...features.flatMap(feature => feature.endpoints),
-      healthEndpoint(features, context.clock),
+      loadingZonesEndpoint(zones.current, clock),
+      placesEndpoint(places.search, clock),
+      stopsEndpoint(timetables.stops, clock),
+      tripsEndpoint(planners.current, liveSources, clock),
+      tripProgressEndpoint(transit),
+      departuresEndpoint(transit),
+      vehiclesEndpoint(transit, tfnsw !== null),
+      alertsEndpoint(alerts.board, clock),
+      linesEndpoint(() => linesOf(timetables.required()), clock),
+      pushRegisterEndpoint(alerts.registrations, alerts.board, clock),
+      pushAlertsEndpoint(alerts.relay, clock),
+      pushDeleteEndpoint(alerts.relay),
+      fuelEndpoint(drive.fuel, clock),
+      parkingEndpoint(drive.carParkCounts, drive.readGarages),
+      restAreasEndpoint(drive.readRestAreas),
+      healthEndpoint(services, clock),
     ],
     alerts,
     missingSetup: () => [
-      ...new Set(features.flatMap(feature => feature.missingSetup?.() ?? [])),
+      ...new Set([
+        ...services.flatMap(service => service.problems?.() ?? []),
+        ...services.flatMap(service => service.missingSetup?.() ?? []),
+      ]),
     ],
     async close() {
-      for (const feature of features) await feature.close?.();
+      for (const service of services) await service.close?.();
     },
+  };
+}
+
+/** The same backend over sample data, but for the data folder's zones. */
+export async function openStandIn(real: ServerContext): Promise<Backend> {
+  const sample = await openSample(real);
+  const backend = await openBackend(
+    sample.context,
+    sample.providers,
+    real.dataDir
+  );
+  return {
+    ...backend,
+    context: real,
+    headers: sample.headers,
+    endpoints: sample.endpointsOver(backend.endpoints, backend.alerts),
+    close: () => backend.close().then(sample.remove),
   };
 }

@@ -9,6 +9,8 @@ import { addDataCommands } from './commands/dataCommands';
 import { notEmpty } from './commands/options';
 import { addServerCommands } from './commands/serverCommands';
 import { textChunks } from './services/files/textChunks';
+import { SettingError } from './config/settings';
+import { serve, serveStandIn } from './server';
 import { InputError } from './services/errors';
 
 const ENV_FILE = '.env';
@@ -23,12 +25,14 @@ const program = new Command('sydney-transit')
   )
   .configureHelp({ showGlobalOptions: true });
 
-addServerCommands(program);
+addServerCommands(program, { serve, serveStandIn });
 addDataCommands(program);
 
 /** The system's own message already names the path and the cause. */
-const isFileError = (error: unknown): error is Error =>
-  error instanceof Error && 'syscall' in error;
+const isForOperator = (error: unknown): error is Error =>
+  error instanceof InputError ||
+  error instanceof SettingError ||
+  (error instanceof Error && 'syscall' in error);
 
 try {
   if (existsSync(ENV_FILE)) {
@@ -37,7 +41,7 @@ try {
   }
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof InputError || isFileError(error))) throw error;
+  if (!isForOperator(error)) throw error;
   // A cause can quote a file, line breaks and terminal codes included.
   program.error(`error: ${error.message.replace(/\p{Cc}+/gu, ' ')}`);
 }

@@ -6,14 +6,13 @@ import https from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { createApp } from './app';
-import type { Backend } from './backend';
+import { openBackend, openStandIn, type Backend } from './backend';
+import type { ServerOptions, StartedServer } from './commands/serverCommands';
+import type { ServerContext } from './config/context';
+import { syncDaily } from './jobs/sync';
 import { InputError, messageOf } from './services/errors';
 import { SERVER_LIMITS, refuseUnreadable } from './middleware/requestLimits';
-
-export interface RunningServer {
-  url: string;
-  close(): Promise<void>;
-}
+import { openProviders } from './services/providers/providers';
 
 /**
  * Express changes the prototype of every request and response, which makes all
@@ -61,7 +60,7 @@ export async function listen(
   backend: Backend,
   host: string,
   port: number
-): Promise<RunningServer> {
+): Promise<StartedServer> {
   let server: http.Server;
   try {
     server = createServer(backend).on('clientError', refuseUnreadable);
@@ -74,10 +73,36 @@ export async function listen(
   const scheme = server instanceof https.Server ? 'https' : 'http';
   return {
     url: `${scheme}://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
+    notes: backend.missingSetup(),
     async close() {
       server.close();
       server.closeAllConnections();
       await backend.close();
     },
   };
+}
+
+export async function serve(
+  context: ServerContext,
+  { host, port, sync }: ServerOptions
+): Promise<StartedServer> {
+  const providers = await openProviders(context);
+  const server = await listen(
+    await openBackend(context, providers),
+    host,
+    port
+  );
+  if (!sync) return server;
+  const stopSyncing = syncDaily(context, providers);
+  return { ...server, close: () => stopSyncing().then(() => server.close()) };
+}
+
+export async function serveStandIn(
+  context: ServerContext,
+  { host, port }: ServerOptions
+): Promise<StartedServer> {
+  const server = await listen(await openStandIn(context), host, port);
+  const note =
+    'Stand-in: the loading zones are real, and all else is sample data.';
+  return { ...server, notes: [note, ...server.notes] };
 }

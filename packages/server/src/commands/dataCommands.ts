@@ -9,9 +9,10 @@ import { importGtfs } from '../jobs/importGtfs';
 import { importPlaces } from '../jobs/importPlaces';
 import { importRestAreas } from '../jobs/importRestAreas';
 import { importZones } from '../jobs/importZones';
-import type { JobContext, Progress } from '../jobs/job';
+import type { JobContext } from '../jobs/job';
 import { syncOnce } from '../jobs/sync';
 import { removeUnfinishedWrites } from '../services/files/leftovers';
+import type { Progress } from '../services/files/progress';
 import { contextOf } from './context';
 
 const FILE_IMPORTS = [

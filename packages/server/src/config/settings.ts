@@ -1,7 +1,8 @@
 // The server's settings, read from the environment.
 import { z } from 'zod';
-import { InputError } from '../services/errors';
-import { integerParameter } from '../middleware/parameters';
+import { integerParameter } from './numberText';
+
+export class SettingError extends Error {}
 
 const text = z.string().optional();
 const httpUrl = z.url({
@@ -42,5 +43,5 @@ export function readSettings(
   const result = settingsSchema.safeParse(Object.fromEntries(filled));
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new InputError(`Setting ${issue.path.join('.')}: ${issue.message}`);
+  throw new SettingError(`Setting ${issue.path.join('.')}: ${issue.message}`);
 }

@@ -1,11 +1,6 @@
 // What an import or a sync is given to work with.
 import type { Clock } from '../config/clock';
-
-export interface Progress {
-  /** `done` and `total` are in any one unit, usually bytes. */
-  update(done: number, total: number): void;
-  finish(): void;
-}
+import type { Progress } from '../services/files/progress';
 
 export interface JobContext {
   /** Exists by the time a job runs. */

@@ -10,12 +10,17 @@ import { StoredJson } from '../services/files/storedJson';
 import { TFNSW_KEY_FIX, type Providers } from '../services/providers/providers';
 import { SYNC_STATE, isSyncDue } from '../services/providers/syncState';
 import { startWorker } from '../services/startWorker';
-import type { SyncOrder } from '../workers/sync';
 import type { JobContext } from './job';
 import { runSync } from './syncRun';
 import { SYNC_SOURCES } from './syncSources';
 
 const CHECK_EVERY_MS = 30 * MINUTE;
+
+/** What the worker in `workers/sync.ts` is started with. */
+export interface SyncOrder extends Pick<ServerContext, 'dataDir' | 'settings'> {
+  downloadDir: string;
+  now: number;
+}
 
 async function withDownloadDir(
   use: (dir: string) => Promise<unknown>

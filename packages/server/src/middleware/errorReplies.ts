@@ -2,14 +2,26 @@
 import type { ErrorBody } from '@sydney-transit/shared';
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
-import { ApiError } from '../services/errors';
+import { ServiceError, type RefusalCode } from '../services/errors';
 import { sendJson } from './sendJson';
 
-/** An `ApiError` with no stack to capture, for what may arrive in floods. */
-export type Refusal = Pick<
-  ApiError,
-  'status' | 'code' | 'message' | 'retryAfterSeconds'
->;
+const STATUSES: Record<RefusalCode, number> = {
+  bad_request: 400,
+  time_out_of_range: 400,
+  unauthorised: 401,
+  not_found: 404,
+  not_configured: 503,
+  provider_unavailable: 503,
+  planner_busy: 503,
+};
+
+/** Not an Error: it has no stack to capture, since refusals can come in floods. */
+export interface Refusal {
+  status: number;
+  code: string;
+  message: string;
+  retryAfterSeconds?: number;
+}
 
 const INTERNAL: Refusal = {
   status: 500,
@@ -27,14 +39,22 @@ export function refuse(response: Response, refusal: Refusal): void {
   sendJson(response.status(refusal.status), Buffer.from(errorJson(refusal)));
 }
 
-/** Express and its middleware mark the caller's faults with a 4xx status. */
-function asCallerFault(error: unknown): Refusal | null {
+function refusalFor(error: unknown): Refusal | null {
+  if (error instanceof ServiceError) {
+    const { code, message, retryAfterSeconds } = error;
+    return { status: STATUSES[code], code, message, retryAfterSeconds };
+  }
+  // Express and its middleware mark the caller's faults with a 4xx status.
   if (!(error instanceof Error && 'status' in error)) return null;
   const status = Number(error.status);
   if (!(status >= 400 && status < 500)) return null;
   const message =
     error instanceof URIError ? 'path: bad percent-encoding' : error.message;
-  return { status, code: 'bad_request', message };
+  return {
+    status,
+    code: status === 413 ? 'too_large' : 'bad_request',
+    message,
+  };
 }
 
 /** An error's message can quote the request, so only its origin is logged. */
@@ -50,7 +70,7 @@ function originOf(error: unknown): object {
 export function errorReplies(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
   return (error: unknown, _request, response, _next) => {
-    const refusal = error instanceof ApiError ? error : asCallerFault(error);
+    const refusal = refusalFor(error);
     if (!refusal) log.error(originOf(error), 'A call failed');
     if (response.headersSent) response.destroy();
     else refuse(response, refusal ?? INTERNAL);

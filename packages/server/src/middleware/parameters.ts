@@ -5,17 +5,17 @@ import {
   type Point,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
+import { readDecimal } from '../config/numberText';
+
+export { integerParameter, numberParameter } from '../config/numberText';
 
 const MAX_ID_LENGTH = 300;
-const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)$/;
 
 const isOnEarth = (lat: number, lon: number): boolean =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 
 function decimals(text: string): number[] {
-  return text
-    .split(',')
-    .map(part => (DECIMAL.test(part.trim()) ? Number(part) : NaN));
+  return text.split(',').map(part => readDecimal(part.trim()));
 }
 
 export const pointParameter = z
@@ -68,28 +68,6 @@ export const timeParameter = z
     )
   )
   .transform(Date.parse);
-
-export function numberParameter(
-  min: number,
-  max: number
-): z.ZodType<number, string> {
-  return z
-    .string()
-    .describe(`${min} to ${max}`)
-    .transform(text => (DECIMAL.test(text) ? Number(text) : NaN))
-    .refine(value => value >= min && value <= max, {
-      error: `expected a number from ${min} to ${max}`,
-    });
-}
-
-export function integerParameter(
-  min: number,
-  max: number
-): z.ZodType<number, string> {
-  return numberParameter(min, max).refine(Number.isInteger, {
-    error: 'expected a whole number',
-  });
-}
 
 /** Comma-separated values. */
 export function listParameter<Item>(

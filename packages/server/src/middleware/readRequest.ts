@@ -1,6 +1,6 @@
 // Reads a request's query and JSON body, refusing what is ambiguous or too big.
 import express, { type Request, type Response } from 'express';
-import { ApiError, badParameter } from '../services/errors';
+import { ServiceError, badParameter } from '../services/errors';
 import { BODY_TOO_LARGE, MAX_BODY_BYTES } from './requestLimits';
 
 const parseJson = express.json({ limit: MAX_BODY_BYTES, type: () => true });
@@ -23,14 +23,12 @@ export function queryOf({ url }: Request): Record<string, string> {
   return Object.fromEntries(query);
 }
 
-function tooLarge(): ApiError {
-  const { status, code, message } = BODY_TOO_LARGE;
-  return new ApiError(status, code, message);
-}
+const tooLarge = (): Error =>
+  Object.assign(new Error(BODY_TOO_LARGE.message), BODY_TOO_LARGE);
 
 function explained(error: Error): Error {
   if (error instanceof SyntaxError)
-    return new ApiError(400, 'bad_request', 'The body is not valid JSON');
+    return new ServiceError('bad_request', 'The body is not valid JSON');
   return 'status' in error && error.status === 413 ? tooLarge() : error;
 }
 

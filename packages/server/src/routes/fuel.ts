@@ -15,11 +15,9 @@ import { liveDataUnavailable, notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { numberParameter, pointParameter } from '../middleware/parameters';
 import { listOfRecords } from '../middleware/sharedRecords';
+import { FUEL_KEY_FIX } from '../services/drive/drive';
 import type { FuelPrices } from '../services/drive/fuelPrices';
 import { stationRecordSchema } from '../services/drive/fuelStore';
-
-export const FUEL_KEY_FIX =
-  'Set FUELCHECK_API_KEY and FUELCHECK_API_SECRET for fuel prices (free at api.nsw.gov.au)';
 
 const stationSchema = stationRecordSchema.extend({
   distanceMetres: z.number(),

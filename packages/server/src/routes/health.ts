@@ -2,10 +2,10 @@
 import { toIso } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import type { Feature } from '../config/context';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
+import type { Service } from '../services/service';
 
-export function healthEndpoint(features: Feature[], clock: Clock): Endpoint {
+export function healthEndpoint(services: Service[], clock: Clock): Endpoint {
   return defineEndpoint({
     method: 'get',
     path: '/health',
@@ -16,8 +16,9 @@ export function healthEndpoint(features: Feature[], clock: Clock): Endpoint {
     handle: () => ({
       data: Object.fromEntries([
         ['status', 'ok'],
-        ...features.flatMap(feature =>
-          Object.entries(feature.health?.() ?? {})
+        ['problems', services.flatMap(service => service.problems?.() ?? [])],
+        ...services.flatMap(service =>
+          Object.entries(service.health?.() ?? {})
         ),
       ]),
       meta: { updatedAt: toIso(clock.now()), source: 'live' },

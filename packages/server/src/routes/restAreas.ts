@@ -15,14 +15,12 @@ import {
   listParameter,
   pointParameter,
 } from '../middleware/parameters';
+import { REST_AREAS_FIX } from '../services/drive/drive';
 import {
   restAreaRecordSchema,
   type RestAreaList,
   type RestAreaRecord,
 } from '../services/drive/restAreaStore';
-
-export const REST_AREAS_FIX =
-  'Run "sydney-transit import rest-areas FILE" for rest areas (the CSV is at opendata.transport.nsw.gov.au)';
 
 const DEFAULT_LIMIT = 50;
 const MAX_LIMIT = 1000;

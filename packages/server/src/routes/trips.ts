@@ -11,7 +11,7 @@ import {
 import type { Timetable, TripEnd } from '@sydney-transit/transit';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
-import { ApiError, badParameter, notFound } from '../services/errors';
+import { ServiceError, badParameter, notFound } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   idParameter,
@@ -106,7 +106,7 @@ export function tripsEndpoint(
       const now = clock.now();
       const time = query.time ?? now;
       const problem = planTimeProblem(time, now);
-      if (problem) throw new ApiError(400, 'time_out_of_range', problem);
+      if (problem) throw new ServiceError('time_out_of_range', problem);
       const pool = currentPool();
       const request = {
         from: endOf(pool.timetable, 'from', query.from, query.fromStop),

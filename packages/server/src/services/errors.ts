@@ -3,11 +3,19 @@
 /** A bad file, option or setting. A command prints the message and exits. */
 export class InputError extends Error {}
 
-/** A refused or failed call, sent as the API's error body. */
-export class ApiError extends Error {
+export type RefusalCode =
+  | 'bad_request'
+  | 'time_out_of_range'
+  | 'unauthorised'
+  | 'not_found'
+  | 'not_configured'
+  | 'provider_unavailable'
+  | 'planner_busy';
+
+/** A call that cannot be answered. The middleware gives each code its status. */
+export class ServiceError extends Error {
   constructor(
-    readonly status: number,
-    readonly code: string,
+    readonly code: RefusalCode,
     message: string,
     /** Set when the same call may succeed later. */
     readonly retryAfterSeconds?: number
@@ -16,21 +24,21 @@ export class ApiError extends Error {
   }
 }
 
-export function badParameter(name: string, problem: string): ApiError {
-  return new ApiError(400, 'bad_request', `${name}: ${problem}`);
+export function badParameter(name: string, problem: string): ServiceError {
+  return new ServiceError('bad_request', `${name}: ${problem}`);
 }
 
-export function notFound(message: string): ApiError {
-  return new ApiError(404, 'not_found', message);
+export function notFound(message: string): ServiceError {
+  return new ServiceError('not_found', message);
 }
 
 /** `fix` names the setting or command that the operator needs. */
-export function notConfigured(fix: string): ApiError {
-  return new ApiError(503, 'not_configured', fix);
+export function notConfigured(fix: string): ServiceError {
+  return new ServiceError('not_configured', fix);
 }
 
-export function liveDataUnavailable(): ApiError {
-  return new ApiError(503, 'provider_unavailable', 'Live data unavailable', 15);
+export function liveDataUnavailable(): ServiceError {
+  return new ServiceError('provider_unavailable', 'Live data unavailable', 15);
 }
 
 export function messageOf(error: unknown): string {

@@ -1,17 +1,10 @@
 // Runs one sync away from the thread that answers requests.
 import { parentPort, workerData } from 'node:worker_threads';
 import { clockStartingAt } from '../config/clock';
-import type { Settings } from '../config/settings';
 import { backgroundJob } from '../jobs/job';
+import type { SyncOrder } from '../jobs/sync';
 import { runSync } from '../jobs/syncRun';
 import { SYNC_SOURCES } from '../jobs/syncSources';
-
-export interface SyncOrder {
-  dataDir: string;
-  downloadDir: string;
-  settings: Settings;
-  now: number;
-}
 
 const { dataDir, downloadDir, settings, now } = workerData as SyncOrder;
 const context = { dataDir, settings, clock: clockStartingAt(now) };

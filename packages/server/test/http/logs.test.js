@@ -23,7 +23,7 @@ test('a fault is logged by its origin alone', async () => {
     },
   };
   const server = await listen(
-    { context, endpoints: [broken], close() {} },
+    { context, endpoints: [broken], missingSetup: () => [], close() {} },
     '127.0.0.1',
     0
   );

@@ -19,11 +19,11 @@ test('refuses excess plans, and finishes the rest though retired', async () => {
   const outcomes = Array.from({ length: 40 }, () =>
     pool.plan({ request, feeds: [] }).then(
       plan => plan.journeys.length,
-      error => `${error.status} ${error.code}`
+      error => error.code
     )
   );
   pool.retire();
   const settled = await Promise.all(outcomes);
   expect(settled.slice(0, 33)).toEqual(Array(33).fill(2));
-  expect(settled.slice(34)).toEqual(Array(6).fill('503 planner_busy'));
+  expect(settled.slice(34)).toEqual(Array(6).fill('planner_busy'));
 });

@@ -45,7 +45,7 @@ export function transitOver(timetable, now, feeds = {}) {
   const liveFeeds = new LiveFeeds(source, () => timetable, context.clock);
   onTestFinished(() => {
     source.close();
-    liveFeeds.releaseTimetable();
+    liveFeeds.close();
   });
   const transit = new LiveTransit(liveFeeds, () => timetable, context.clock);
   const rows = async (stopId, route) =>

@@ -5,13 +5,12 @@ import path from 'node:path';
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { expect } from 'vitest';
-import { openBackend } from '../../src/backend';
+import { openBackend, openStandIn } from '../../src/backend';
 import { readSettings } from '../../src/config/settings';
 import { metaSchema } from '../../src/services/schemas';
 import { backgroundJob } from '../../src/jobs/job';
 import { listen } from '../../src/server';
 import { openProviders } from '../../src/services/providers/providers';
-import { openStandIn } from '../../src/standIn/standIn';
 import { scratchDir } from './scratch';
 
 export const WEDNESDAY_NINE = '2027-01-13T09:00:00+11:00';

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   hasTimetable,
-  openTimetable,
+  openTimetables,
 } from '../../src/services/transit/timetables';
 import { networkPath } from '../../src/services/transit/networkFiles';
 import { importFeeds } from '../support/gtfs';
@@ -13,22 +13,22 @@ import { tripIdsOf } from './support';
 const feedWith = id => ({ trips: { [id]: 'A 08:00, B 08:10' } });
 
 async function open(dataDir) {
-  const feature = await openTimetable(testContext({ dataDir }));
-  onTestFinished(() => feature.close());
-  return feature;
+  const timetables = await openTimetables(testContext({ dataDir }));
+  onTestFinished(() => timetables.close());
+  return timetables;
 }
 
 test('starts empty, says what to do, and notices the first import', async () => {
   const { dataDir } = testContext();
-  const feature = await open(dataDir);
+  const timetables = await open(dataDir);
   expect(hasTimetable(dataDir)).toBe(false);
-  expect(feature.searchStops('a')).toEqual([]);
-  expect(() => feature.required()).toThrow(/import gtfs/);
-  const swapped = new Promise(resolve => feature.onSwap(resolve));
+  expect(timetables.searchStops('a')).toEqual([]);
+  expect(() => timetables.required()).toThrow(/import gtfs/);
+  const swapped = new Promise(resolve => timetables.onSwap(resolve));
   await importFeeds({ metro: feedWith('first') }, dataDir);
-  expect(await swapped).toBe(feature.required());
-  expect(feature.missingSetup()).toEqual([]);
-  expect(feature.health()).toEqual({
+  expect(await swapped).toBe(timetables.required());
+  expect(timetables.missingSetup()).toEqual([]);
+  expect(timetables.health()).toEqual({
     timetables: [
       { network: 'metro', firstDay: '2020-01-01', lastDay: '2035-12-31' },
     ],
@@ -37,15 +37,15 @@ test('starts empty, says what to do, and notices the first import', async () => 
 
 test('swaps once for each change, leaving the old timetable readable', async () => {
   const dataDir = await importFeeds({ metro: feedWith('old') });
-  const feature = await open(dataDir);
-  const old = feature.current();
+  const timetables = await open(dataDir);
+  const old = timetables.current();
   const seen = [];
-  feature.onSwap(() => {
+  timetables.onSwap(() => {
     throw new Error('A listener failed');
   });
-  feature.onSwap(timetable => seen.push(tripIdsOf(timetable)));
+  timetables.onSwap(timetable => seen.push(tripIdsOf(timetable)));
   await importFeeds({ metro: feedWith('new') }, dataDir);
-  await Promise.all([feature.refresh(), feature.refresh()]);
+  await Promise.all([timetables.refresh(), timetables.refresh()]);
   expect(seen).toEqual([['new']]);
   expect(tripIdsOf(old)).toEqual(['old']);
 });
@@ -57,7 +57,7 @@ test('loads a large timetable on another thread, into shared memory', async () =
       { at: [-33, 151], name: 'x'.repeat(400) },
     ])
   );
-  const feature = await open(
+  const timetables = await open(
     await importFeeds({
       big: {
         ...feedWith('t'),
@@ -65,11 +65,11 @@ test('loads a large timetable on another thread, into shared memory', async () =
       },
     })
   );
-  expect(feature.required().stopCount).toBe(3002);
-  expect(feature.required().data.timings.buffer).toBeInstanceOf(
+  expect(timetables.required().stopCount).toBe(3002);
+  expect(timetables.required().data.timings.buffer).toBeInstanceOf(
     SharedArrayBuffer
   );
-  expect(feature.searchStops('b').map(stop => stop.id)).toEqual(['B']);
+  expect(timetables.searchStops('b').map(stop => stop.id)).toEqual(['B']);
 });
 
 test.each([
@@ -83,16 +83,16 @@ test.each([
   });
   const file = networkPath(dataDir, 'bad');
   writeFileSync(file, spoil(readFileSync(file)));
-  const feature = await open(dataDir);
-  expect(tripIdsOf(feature.required())).toEqual(['kept']);
-  expect(feature.missingSetup()).toEqual([expect.stringContaining(reason)]);
+  const timetables = await open(dataDir);
+  expect(tripIdsOf(timetables.required())).toEqual(['kept']);
+  expect(timetables.missingSetup()).toEqual([expect.stringContaining(reason)]);
 });
 
 test('does not ask for a key that is already set', async () => {
   const env = { TFNSW_API_KEY: 'key' };
-  const feature = await openTimetable(testContext({ env }));
-  await feature.close();
-  expect(feature.missingSetup()).toEqual([
+  const timetables = await openTimetables(testContext({ env }));
+  await timetables.close();
+  expect(timetables.missingSetup()).toEqual([
     'No timetable is loaded. Run `sync` or wait for one under way, or run `import gtfs FILE --network NAME`.',
   ]);
 });

@@ -1,45 +1,43 @@
 // Service alerts, the lines that they name, and the relay that pushes them.
 import { SECOND, type Alert } from '@sydney-transit/shared';
+import type { Timetable } from '@sydney-transit/transit';
 import { messageOf } from '../errors';
-import { alertsEndpoint } from '../../routes/alerts';
-import { linesEndpoint } from '../../routes/lines';
-import { pushAlertsEndpoint } from '../../routes/pushAlerts';
-import { pushDeleteEndpoint } from '../../routes/pushDelete';
-import { pushRegisterEndpoint } from '../../routes/pushRegister';
 import { AlertBoard } from './alertBoard';
 import { AlertIndex } from './alertIndex';
 import { linesOf, type Lines } from './lines';
-import type { Providers } from '../providers/providers';
+import type { FeedSource } from '../providers/feedSource';
+import type { Service } from '../service';
 import { openAlertLog } from './alertLog';
-import { openRegistrations } from './registrations';
+import { openRegistrations, type Registrations } from './registrations';
 import { Relay } from './relay';
 import { openRelayDatabase } from './relayDatabase';
-import type { Feature, ServerContext } from '../../config/context';
-import type { TimetableFeature } from '../transit/timetables';
+import type { ServerContext } from '../../config/context';
 
 const NO_ALERTS = new AlertIndex([]);
 
-export interface AlertsFeature extends Feature {
+export interface Alerts extends Service {
+  board: AlertBoard;
+  registrations: Registrations;
+  relay: Relay;
   /** Never throws; empty when there is no feed. */
-  activeAlerts(): Promise<AlertIndex>;
+  activeAlerts: () => Promise<AlertIndex>;
   /** For the stand-in. Lines are named from the timetable unless given. */
   post(alert: Omit<Alert, 'lineNames'> & Partial<Alert>): Promise<Alert>;
 }
 
 export function openAlerts(
   { dataDir, clock, log }: ServerContext,
-  uses: { providers: Providers; timetable: TimetableFeature }
-): AlertsFeature {
-  const { providers, timetable } = uses;
+  tfnsw: FeedSource | null,
+  currentTimetable: () => Timetable | null
+): Alerts {
   const db = openRelayDatabase(dataDir);
   const alertLog = openAlertLog(db, clock);
   const registrations = openRegistrations(db, alertLog, clock);
   const relay = new Relay(registrations, alertLog, clock);
   const lines = (): Lines | null => {
-    const current = timetable.current();
+    const current = currentTimetable();
     return current && linesOf(current);
   };
-  const { tfnsw } = providers;
   const board = new AlertBoard({ tfnsw, lines, log: alertLog, clock });
 
   let lastFailure = '';
@@ -61,13 +59,9 @@ export function openAlerts(
   ).unref();
 
   return {
-    endpoints: [
-      alertsEndpoint(board, clock),
-      linesEndpoint(() => linesOf(timetable.required()), clock),
-      pushRegisterEndpoint(registrations, board, clock),
-      pushAlertsEndpoint(relay, clock),
-      pushDeleteEndpoint(relay),
-    ],
+    board,
+    registrations,
+    relay,
     activeAlerts: async () =>
       (await board.read().catch(report))?.index ?? NO_ALERTS,
     async post(given) {

@@ -3,7 +3,7 @@ import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { DAY, type Alert } from '@sydney-transit/shared';
 import type { Database } from 'better-sqlite3';
 import type { Clock } from '../../config/clock';
-import { ApiError } from '../errors';
+import { ServiceError } from '../errors';
 import type { AlertLog } from './alertLog';
 import { Scrubber } from './scrubber';
 
@@ -43,9 +43,8 @@ function holdsToken({ token }: Caller, row: Row): boolean {
   return token !== null && timingSafeEqual(hashOf(token), row.tokenHash);
 }
 
-function unauthorised(): ApiError {
-  return new ApiError(
-    401,
+function unauthorised(): ServiceError {
+  return new ServiceError(
     'unauthorised',
     "Authorization: expected Bearer and this install's push token"
   );

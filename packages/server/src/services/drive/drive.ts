@@ -1,15 +1,27 @@
 // Fuel, parking and rest areas.
+import type { CarPark } from '@sydney-transit/shared';
 import { InputError, notConfigured } from '../errors';
-import { FUEL_KEY_FIX, fuelEndpoint } from '../../routes/fuel';
-import { parkingEndpoint } from '../../routes/parking';
-import { REST_AREAS_FIX, restAreasEndpoint } from '../../routes/restAreas';
 import { StoredJson, type JsonFormat } from '../files/storedJson';
 import { FuelPrices } from './fuelPrices';
 import { carParkFeedSpec } from './carParkCounts';
 import { GARAGES } from './garages';
 import type { Providers } from '../providers/providers';
-import { REST_AREAS } from './restAreaStore';
-import type { Feature, ServerContext } from '../../config/context';
+import type { Feed } from '../providers/sharedFeed';
+import type { Service } from '../service';
+import { REST_AREAS, type RestAreaList } from './restAreaStore';
+import type { ServerContext } from '../../config/context';
+
+export const FUEL_KEY_FIX =
+  'Set FUELCHECK_API_KEY and FUELCHECK_API_SECRET for fuel prices (free at api.nsw.gov.au)';
+export const REST_AREAS_FIX =
+  'Run "sydney-transit import rest-areas FILE" for rest areas (the CSV is at opendata.transport.nsw.gov.au)';
+
+export interface Drive extends Service {
+  fuel: FuelPrices | null;
+  carParkCounts: Feed<CarPark[]> | null;
+  readGarages: () => CarPark[] | null;
+  readRestAreas: () => RestAreaList | null;
+}
 
 /** A file that cannot be read stops the start, or later only its own endpoint. */
 function readerOf<Content>(
@@ -27,22 +39,18 @@ function readerOf<Content>(
   };
 }
 
-export function openDrive(
-  context: ServerContext,
-  { providers }: { providers: Providers }
-): Feature {
+export function openDrive(context: ServerContext, providers: Providers): Drive {
   const { dataDir, clock } = context;
   const readGarages = readerOf(dataDir, GARAGES);
   const readRestAreas = readerOf(dataDir, REST_AREAS);
-  const counts = providers.tfnsw?.feed(carParkFeedSpec(clock)) ?? null;
+  const carParkCounts = providers.tfnsw?.feed(carParkFeedSpec(clock)) ?? null;
   const fuel =
     providers.fuelCheck && new FuelPrices(providers.fuelCheck, context);
   return {
-    endpoints: [
-      fuelEndpoint(fuel, clock),
-      parkingEndpoint(counts, readGarages),
-      restAreasEndpoint(readRestAreas),
-    ],
+    fuel,
+    carParkCounts,
+    readGarages,
+    readRestAreas,
     health: () => ({ fuel: fuel?.health() ?? null }),
     missingSetup: () => [
       ...(fuel ? [] : [FUEL_KEY_FIX]),

@@ -6,7 +6,7 @@ import { createGunzip } from 'node:zlib';
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import { InputError, messageOf } from '../errors';
-import type { Progress } from '../../jobs/job';
+import type { Progress } from './progress';
 
 export interface TextOptions {
   /** Counted after unzipping. */

@@ -1,6 +1,7 @@
-// The outside sources that features read, each absent when it has no key.
+// The outside sources that services read, each absent when it has no key.
 import { mkdir } from 'node:fs/promises';
-import type { Feature, ServerContext } from '../../config/context';
+import type { ServerContext } from '../../config/context';
+import type { Service } from '../service';
 import { FeedSource } from './feedSource';
 import { openFuelCheck, type FuelCheck } from './fuelCheckClient';
 import { TfnswClient } from './tfnswClient';
@@ -9,7 +10,7 @@ import { TfnswClient } from './tfnswClient';
 export const TFNSW_KEY_FIX =
   'Set TFNSW_API_KEY for timetables, live transit, alerts and car park counts (free at opendata.transport.nsw.gov.au)';
 
-export interface Providers extends Feature {
+export interface Providers extends Service {
   tfnsw: FeedSource | null;
   fuelCheck: FuelCheck | null;
   /** Makes the next read of each feed wait for a fresh fetch. */
@@ -22,7 +23,6 @@ export function providersOver(
   client: TfnswClient | null = null
 ): Providers {
   return {
-    endpoints: [],
     tfnsw,
     fuelCheck,
     expireCopies: () => tfnsw?.expireCopies(),

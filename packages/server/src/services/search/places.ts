@@ -1,34 +1,26 @@
 // Place search, which knows the zones' streets even with nothing imported.
 import { toIso } from '@sydney-transit/shared';
-import { placesEndpoint } from '../../routes/places';
-import { PlaceSearch } from './placeSearch';
-import type { Feature, ServerContext } from '../../config/context';
-import type { TimetableFeature } from '../transit/timetables';
-import type { ZonesFeature } from '../zones/zones';
+import type { Service } from '../service';
+import { PlaceSearch, type PlaceSources } from './placeSearch';
 
 const FIX =
   'No addresses are loaded, so search finds only CBD streets, corners and stops. Run `import places GNAF_CORE.psv`; see docs/places.md.';
 
-export async function openPlaces(
-  { dataDir, clock }: ServerContext,
-  { zones, timetable }: { zones: ZonesFeature; timetable: TimetableFeature }
-): Promise<Feature> {
-  const places = new PlaceSearch({
-    dataDir,
-    zones: () => zones.zones(),
-    searchStops: (text, near) => timetable.searchStops(text, near),
-  });
-  return Promise.resolve({
-    endpoints: [placesEndpoint(places, clock)],
+export function openPlaces(
+  sources: PlaceSources
+): Service & { search: PlaceSearch } {
+  const search = new PlaceSearch(sources);
+  return {
+    search,
     health() {
-      const summary = places.imported()?.summary();
+      const summary = search.imported()?.summary();
       return {
         places: summary
           ? { ...summary, importedAt: toIso(summary.importedAt) }
           : null,
       };
     },
-    missingSetup: () => (places.imported() ? [] : [FIX]),
-    close: () => places.close(),
-  });
+    missingSetup: () => (search.imported() ? [] : [FIX]),
+    close: () => search.close(),
+  };
 }

@@ -1,7 +1,7 @@
 // Streams the rows of a feed's files, and gathers the faults that it forgives.
 import type { Feed, FeedColumns, FileName } from '@sydney-transit/transit';
 import { InputError } from '../errors';
-import type { Progress } from '../../jobs/job';
+import type { Progress } from '../files/progress';
 import { isFilled, readCsvRows } from '../files/csvRows';
 import type { TableColumns, TableHeader } from '../files/tableHeader';
 import type { TableRow } from '../files/tableRow';

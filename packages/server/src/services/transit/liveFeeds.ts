@@ -128,7 +128,7 @@ export class LiveFeeds {
     };
   }
 
-  releaseTimetable(): void {
+  close(): void {
     this.thread.retire();
   }
 

@@ -7,7 +7,7 @@ import type {
   PlanRequest,
   Timetable,
 } from '@sydney-transit/transit';
-import { ApiError } from '../errors';
+import { ServiceError } from '../errors';
 import { startWorker } from '../startWorker';
 
 /** One core is left for the main thread; memory sets the upper limit. */
@@ -30,9 +30,9 @@ interface Task {
   reject(error: unknown): void;
 }
 
-function plannerBusy(): ApiError {
+function plannerBusy(): ServiceError {
   const message = 'The trip planner is busy. Try again in a moment.';
-  return new ApiError(503, 'planner_busy', message, 1);
+  return new ServiceError('planner_busy', message, 1);
 }
 
 export class PlannerPool {

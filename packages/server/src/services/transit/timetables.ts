@@ -8,24 +8,26 @@ import {
 } from '@sydney-transit/shared';
 import type { Timetable } from '@sydney-transit/transit';
 import { notConfigured } from '../errors';
-import { stopsEndpoint } from '../../routes/stops';
+import type { StopFinder } from '../search/stopFinder';
+import type { Service } from '../service';
 import { listNetworkFiles } from './networkFiles';
 import { TimetableStore, type Edition } from './store';
-import type { Feature, ServerContext } from '../../config/context';
+import type { ServerContext } from '../../config/context';
 
 const CHECK_INTERVAL = SECOND;
 
-export interface TimetableFeature extends Feature {
+export interface Timetables extends Service {
   /** Hold the result for a whole request: indexes fit only their timetable. */
-  current(): Timetable | null;
+  current: () => Timetable | null;
   /** Like `current`, but throws `not_configured`. */
-  required(): Timetable;
+  required: () => Timetable;
+  stops: () => StopFinder;
   /** Called as each later timetable comes into use. */
   onSwap(listener: (timetable: Timetable) => unknown): void;
   /** Takes up an import now, rather than within the second. */
   refresh(): Promise<void>;
   /** Best first, and empty with no timetable. */
-  searchStops(query: string, near?: Point): Stop[];
+  searchStops: (query: string, near?: Point) => Stop[];
 }
 
 const isoDate = (day: number): string => toIso(day * DAY).slice(0, 10);
@@ -34,12 +36,11 @@ export function hasTimetable(dataDir: string): boolean {
   return listNetworkFiles(dataDir).length > 0;
 }
 
-export async function openTimetable({
+export async function openTimetables({
   dataDir,
-  clock,
   log,
   settings,
-}: ServerContext): Promise<TimetableFeature> {
+}: ServerContext): Promise<Timetables> {
   const store = new TimetableStore(dataDir, log);
   await store.refresh();
   const timer = setInterval(() => void store.refresh(), CHECK_INTERVAL).unref();
@@ -54,7 +55,7 @@ export async function openTimetable({
     return store.edition;
   };
   return {
-    endpoints: [stopsEndpoint(() => edition().stops, clock)],
+    stops: () => edition().stops,
     current: () => store.edition?.timetable ?? null,
     required: () => edition().timetable,
     onSwap: listener => store.onSwap(listener),

@@ -1,20 +1,15 @@
 // Loading zones, which work with no key and no import.
-import type { LoadingZone } from '@sydney-transit/shared';
+import type { ServerContext } from '../../config/context';
 import { messageOf } from '../errors';
-import { loadingZonesEndpoint } from '../../routes/loadingZones';
+import type { Service } from '../service';
 import { ZoneStore, type ZoneData } from './zoneStore';
-import type { Feature, ServerContext } from '../../config/context';
 
-export interface ZonesFeature extends Feature {
-  /** The same array until an import changes the zones. */
-  zones(): LoadingZone[];
+export interface Zones extends Service {
+  /** The same object until an import changes the zones. */
+  current: () => ZoneData;
 }
 
-export function openZones({
-  dataDir,
-  clock,
-  log,
-}: ServerContext): Promise<ZonesFeature> {
+export function openZones({ dataDir, log }: ServerContext): Zones {
   const store = new ZoneStore(dataDir);
   let data = store.read();
   let problem: string | null = null;
@@ -31,8 +26,5 @@ export function openZones({
     return data;
   }
 
-  return Promise.resolve({
-    endpoints: [loadingZonesEndpoint(current, clock)],
-    zones: () => current().zones,
-  });
+  return { current };
 }
