@@ -6,7 +6,7 @@ import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import type { IconName } from './iconPaths';
-import { Inline } from './Stack';
+import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,6 +17,7 @@ export interface Action {
 
 interface Props {
   text: string;
+  detail?: string;
   tone?: Tone;
   icon?: IconName;
   actions?: Action[];
@@ -24,6 +25,7 @@ interface Props {
 
 export function Banner({
   text,
+  detail,
   tone = 'info',
   icon = 'info',
   actions = [],
@@ -39,9 +41,16 @@ export function Banner({
     >
       <Inline style={styles.message}>
         <Icon name={icon} size={18} colour={colours.text} />
-        <Text variant="tag" tone={tone}>
-          {text}
-        </Text>
+        <Stack grow gap="none">
+          <Text variant="tag" tone={tone}>
+            {text}
+          </Text>
+          {detail ? (
+            <Text variant="detail" tone={tone}>
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
       </Inline>
       <Inline wrap gap="none" style={styles.actions}>
         {actions.map(({ label, onPress }) => (

@@ -1,25 +1,37 @@
-// Says when what is on screen is offline, not live, or a sample.
-import { formatClockFrom } from '@sydney-transit/shared';
+// Says when what is on screen is offline, old, not live, or a sample.
+import { formatAge, formatClockFrom } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import type { ResourceState, ResourceStatus } from '../hooks/useResource';
-import { now } from '../stores/clock';
+import {
+  isOutdated,
+  type ResourceState,
+  type ResourceStatus,
+} from '../hooks/useResource';
 import { LIVE_UNAVAILABLE } from '../services/failure';
+import { now } from '../stores/clock';
 import { recheckConnection, useIsOffline } from '../stores/connection';
 import { useSaveFailed, useStored } from '../stores/stored';
 import { Banner } from './Banner';
+import { Stack } from './Stack';
 
-/** Without a `resource`, it speaks of the app as a whole. */
-export function DataBanners({
-  resource,
-}: {
+interface Props {
+  /** Without it, the banners speak of the app as a whole. */
   resource?: ResourceStatus;
-}): ReactElement {
+  /** Stays put above what scrolls. */
+  pinned?: boolean;
+}
+
+export function DataBanners({ resource, pinned }: Props): ReactElement | null {
   const offline = useIsOffline();
   const saveFailed = useSaveFailed();
   const lastContactAt = useStored('lastContactAt');
   const onStandIn = useStored('onStandIn');
 
   const updatedAt = resource?.receivedAt ?? lastContactAt;
+  const clock = updatedAt && formatClockFrom(updatedAt, now());
+  const age =
+    updatedAt && resource && isOutdated(resource)
+      ? `Showing last update ${clock}, ${formatAge(updatedAt, now())}`
+      : undefined;
   const isSample = resource ? resource.meta?.source === 'sample' : onStandIn;
   const isDegraded =
     resource?.meta && (resource.failure || resource.meta.liveUnavailable);
@@ -30,28 +42,35 @@ export function DataBanners({
       resource?.refresh();
     },
   };
+
+  let freshness: ReactElement | null = null;
+  if (offline)
+    freshness = (
+      <Banner
+        tone="neutral"
+        icon="offline"
+        text={clock ? `Offline – showing last update ${clock}` : 'Offline'}
+        actions={[retry]}
+      />
+    );
+  else if (age && resource?.loading)
+    freshness = (
+      <Banner tone="neutral" icon="refresh" text="Updating…" detail={age} />
+    );
+  else if (isDegraded)
+    freshness = (
+      <Banner
+        tone="caution"
+        icon="warning"
+        text={LIVE_UNAVAILABLE}
+        detail={age}
+        actions={[retry]}
+      />
+    );
+  if (!freshness && !saveFailed && !isSample) return null;
   return (
-    <>
-      {offline && (
-        <Banner
-          tone="neutral"
-          icon="offline"
-          text={
-            updatedAt
-              ? `Offline – showing last update ${formatClockFrom(updatedAt, now())}`
-              : 'Offline'
-          }
-          actions={[retry]}
-        />
-      )}
-      {!offline && isDegraded && (
-        <Banner
-          tone="caution"
-          icon="warning"
-          text={LIVE_UNAVAILABLE}
-          actions={[retry]}
-        />
-      )}
+    <Stack pinned={pinned}>
+      {freshness}
       {saveFailed && (
         <Banner
           tone="bad"
@@ -60,7 +79,7 @@ export function DataBanners({
         />
       )}
       {isSample && <Banner text="Sample data" />}
-    </>
+    </Stack>
   );
 }
 

@@ -2,8 +2,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ResourceStatus } from '../hooks/useResource';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { DataBanners } from './DataBanners';
 import { Stack } from './Stack';
 
 export interface ListProps<Item> extends Pick<
@@ -13,6 +15,8 @@ export interface ListProps<Item> extends Pick<
   items: readonly Item[] | null;
   keyOf: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;
+  /** Where the rows came from. Its banners stay in view above them. */
+  resource?: ResourceStatus;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   footer?: ReactElement;
@@ -28,6 +32,7 @@ export function List<Item>({
   items,
   keyOf,
   renderRow,
+  resource,
   header,
   footer,
   placeholder,
@@ -35,27 +40,30 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const { colours } = useTheme();
   return (
-    <FlashList
-      {...rest}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderRow(item, index)}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
-      ListFooterComponent={
-        footer && <Stack style={styles.footer}>{footer}</Stack>
-      }
-      ListEmptyComponent={placeholder}
-      // Contrast checkers cannot find the ground behind a list in a lowered sheet.
-      contentContainerStyle={[
-        styles.content,
-        { backgroundColor: colours.ground },
-      ]}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      tabIndex={0}
-    />
+    <>
+      {resource && <DataBanners pinned resource={resource} />}
+      <FlashList
+        {...rest}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
+        ListFooterComponent={
+          footer && <Stack style={styles.footer}>{footer}</Stack>
+        }
+        ListEmptyComponent={placeholder}
+        // Contrast checkers cannot find the ground behind a list in a lowered sheet.
+        contentContainerStyle={[
+          styles.content,
+          { backgroundColor: colours.ground },
+        ]}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        tabIndex={0}
+      />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 // What stands in for a list that is empty, loading or failed.
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { ResourceStatus } from '../hooks/useResource';
+import { isOutdated, type ResourceStatus } from '../hooks/useResource';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { Action } from './Banner';
@@ -51,7 +51,7 @@ export function Loading(): ReactElement {
 
 interface PlaceholderProps {
   resource: ResourceStatus;
-  /** Shown once a reply has come with nothing in it; its notices replace the hint. */
+  /** Shown once a current reply has come with nothing in it; its notices replace the hint. */
   empty: EmptyProps;
 }
 
@@ -60,7 +60,7 @@ export function Placeholder({
   empty,
 }: PlaceholderProps): ReactElement {
   const { meta, failure, loading, refresh } = resource;
-  if (meta)
+  if (meta && !isOutdated(resource))
     return <Empty {...empty} hint={meta.notices?.join(' ') || empty.hint} />;
   if (loading) return <Loading />;
   if (!failure) return <Empty {...empty} />;

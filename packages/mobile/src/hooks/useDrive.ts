@@ -1,7 +1,8 @@
-// The Drive hub's lists. Offline, a reply stored from elsewhere is measured from here.
+// The Drive hub's lists, measured from where the user is now.
 import {
   FUEL_REFRESH_MS,
   MINUTE,
+  coversFuelSearch,
   nearestFirst,
   rankFuelOffers,
   type CarPark,
@@ -12,47 +13,28 @@ import {
 } from '@sydney-transit/shared';
 import {
   fuelResource,
+  fuelSearchOf,
   parkingResource,
   restAreasResource,
 } from '../services/api/drive';
-import type { Resource } from '../services/resource';
 import { useFuelChoice } from '../stores/fuelChoice';
 import { useNow } from './useNow';
 import { useResource, type ResourceState } from './useResource';
 
-const withoutPoint = (id: string): string => id.replace(/near=[^&]*/, '');
-
-function useNearby<Item extends Point & { distanceMetres: number }>(
-  point: Point | null,
-  resourceAt: (point: Point) => Resource<Item[]>,
-  refreshMs?: number
-): ResourceState<Item[]> {
-  const resource = point && resourceAt(point);
-  const state = useResource(resource, {
-    refreshMs,
-    acceptsStored: ({ id }) =>
-      withoutPoint(id) === withoutPoint(resource?.id ?? ''),
-  });
-  return state.isOld && state.data && point
-    ? { ...state, data: nearestFirst(state.data, point) }
-    : state;
-}
-
 export function useFuelOffers(point: Point | null): ResourceState<FuelOffer[]> {
   const now = useNow();
   const { fuelType, radiusKm } = useFuelChoice();
-  const stations = useNearby(
-    point,
-    near => fuelResource(near, fuelType, radiusKm),
-    FUEL_REFRESH_MS
-  );
-  const within = stations.data?.filter(
-    station => station.distanceMetres <= radiusKm * 1000
-  );
-  return {
-    ...stations,
-    data: within ? rankFuelOffers(within, fuelType, now) : null,
-  };
+  const search = point && { near: point, fuelType, radiusKm };
+  const stations = useResource(search && fuelResource(search), {
+    refreshMs: FUEL_REFRESH_MS,
+    acceptsStored: ({ id }) =>
+      search !== null && coversFuelSearch(fuelSearchOf(id), search),
+  });
+  const within =
+    point &&
+    stations.data &&
+    nearestFirst(stations.data, point, { withinMetres: radiusKm * 1000 });
+  return { ...stations, data: within && rankFuelOffers(within, fuelType, now) };
 }
 
 export function useCarParks(point: Point | null): ResourceState<CarPark[]> {
@@ -66,5 +48,5 @@ export function useRestAreas(
   point: Point | null,
   facilities: readonly Facility[]
 ): ResourceState<RestArea[]> {
-  return useNearby(point, near => restAreasResource(near, facilities));
+  return useResource(point && restAreasResource(point, facilities));
 }

@@ -15,7 +15,7 @@ export interface ResourceStatus {
   receivedAt: number | null;
   /** Why the latest attempt failed; an earlier reply may still be showing. */
   failure: Failure | null;
-  /** Waiting for a first answer, or for one that `refresh` asked for. */
+  /** Waiting for a first answer, one that is overdue, or one that `refresh` asked for. */
   loading: boolean;
   /** Waiting for an answer that `refresh` asked for. */
   refreshing: boolean;
@@ -34,7 +34,7 @@ interface Options<Data> {
   debounceMs?: number;
   /** Shows the last resource's reply until the new one has answered. */
   keepPrevious?: boolean;
-  /** Accepts the stored reply to a like request when this one has none. */
+  /** Accepts the stored reply to another request, if it answers this one too. */
   acceptsStored?: (reply: StoredReply<Data>) => boolean;
 }
 
@@ -120,18 +120,25 @@ export function useResource<Data>(
     offline && resource ? offlineFailure() : (current?.failure ?? null);
   const refreshing =
     !offline && current !== null && current.attempt !== attempt;
+  const isAwaited =
+    !current || (!failure && !!loaded && isOverdue(loaded, refreshMs));
   return {
     data: reply?.data ?? null,
     meta: reply?.meta ?? null,
     receivedAt: reply?.receivedAt ?? null,
     failure,
-    loading: refreshing || (resource !== null && !offline && !current),
+    loading: refreshing || (resource !== null && !offline && isAwaited),
     refreshing,
     isOld:
       reply !== null &&
       (reply !== loaded || failure !== null || isOverdue(reply, refreshMs)),
     refresh: useCallback(() => setAttempt(count => count + 1), []),
   };
+}
+
+/** An old reply that may no longer be the answer. Published data stays true. */
+export function isOutdated({ isOld, meta }: ResourceStatus): boolean {
+  return isOld && meta?.source !== 'published';
 }
 
 /** For a screen that is switched off, not just out of date, while offline. */

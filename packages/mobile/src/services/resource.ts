@@ -48,3 +48,12 @@ export function defineResource<Data>(
     },
   };
 }
+
+export function queryOf(resourceId: string): Partial<Record<string, string>> {
+  const pairs = resourceId.split(/[?&]/).slice(1);
+  return Object.fromEntries(
+    pairs.map(
+      pair => pair.split('=').map(decodeURIComponent) as [string, string]
+    )
+  );
+}

@@ -1,5 +1,7 @@
 // Which fuel prices are shown, in what order, and how they read.
+import { distanceMetres } from '../geo';
 import type { FuelPrice, FuelStation, FuelType } from '../model/drive';
+import type { Point } from '../model/places';
 import { DAY, HOUR } from '../time/sydney';
 
 export const FUEL_REFRESH_MS = HOUR;
@@ -15,6 +17,27 @@ export interface FuelOffer<Station = FuelStation> {
   price: FuelPrice;
   /** True of every station at the list's lowest price. */
   isCheapest: boolean;
+}
+
+export interface FuelSearch {
+  near: Point;
+  fuelType: FuelType;
+  radiusKm: number;
+}
+
+/** A position wanders by this much, and a station at the very rim matters little. */
+const RIM_METRES = 300;
+
+/** Whether the answer to `earlier` holds every station that `search` would find. */
+export function coversFuelSearch(
+  earlier: FuelSearch,
+  search: FuelSearch
+): boolean {
+  return (
+    earlier.fuelType === search.fuelType &&
+    distanceMetres(earlier.near, search.near) <=
+      (earlier.radiusKm - search.radiusKm) * 1000 + RIM_METRES
+  );
 }
 
 /** Whether prices seen in the feed at `seenAt` are recent enough to show. */

@@ -77,13 +77,17 @@ export function MapSheet({
     LEAST_RESTING_HEIGHT,
     Math.round(height * restingShare)
   );
+  // The raised sheet stops beneath Back.
+  const raised = height - safeTop - (onBack ? TOUCH_TARGET + HANDLE_REACH : 0);
   const snapPoints = useMemo(
     () =>
-      [PEEK_HEIGHT, resting, Math.max(resting + 1, height - safeTop)].map(
+      [PEEK_HEIGHT, resting, Math.max(resting + 1, raised)].map(
         shown => shown + HANDLE_REACH
       ),
-    [resting, height, safeTop]
+    [resting, raised]
   );
+
+  const covered = isRaised && styles.covered;
 
   useEffect(() => sheet.current?.snapToIndex(RESTING), [subject]);
 
@@ -116,18 +120,12 @@ export function MapSheet({
           >
             {overlays}
           </MapCanvas>
-          <View
-            style={[
-              styles.floating,
-              { top: safeTop },
-              isRaised && styles.covered,
-            ]}
-          >
+          <View style={[styles.floating, { top: safeTop }]}>
             {onBack && (
               <IconButton floating icon="back" label="Back" onPress={onBack} />
             )}
-            <View style={[styles.column, styles.middle]}>{top}</View>
-            {buttons && <View style={styles.column}>{buttons}</View>}
+            <View style={[styles.column, styles.middle, covered]}>{top}</View>
+            {buttons && <View style={[styles.column, covered]}>{buttons}</View>}
           </View>
           <BottomSheet
             ref={sheet}

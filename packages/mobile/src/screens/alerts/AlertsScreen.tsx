@@ -2,7 +2,6 @@
 import { alertsOnLines, currentAlerts } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { DataBanners } from '../../components/DataBanners';
 import { List } from '../../components/List';
 import { Empty, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
@@ -65,6 +64,7 @@ export function AlertsScreen({
         />
       </Stack>
       <List
+        resource={alerts}
         key={filter}
         items={filter === 'all' ? all : alertsOnLines(all, lineIds)}
         keyOf={alert => alert.id}
@@ -72,7 +72,6 @@ export function AlertsScreen({
         refreshing={alerts.refreshing}
         header={
           <Stack style={{ paddingTop: space.tight }}>
-            <DataBanners resource={alerts} />
             <PushBanner
               onOpenSettings={() => navigation.navigate('Settings')}
             />

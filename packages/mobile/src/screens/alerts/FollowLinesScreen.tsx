@@ -9,7 +9,6 @@ import {
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
-import { DataBanners } from '../../components/DataBanners';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
@@ -126,11 +125,11 @@ export function FollowLinesScreen({
         )}
       </Stack>
       <List
+        resource={search}
         items={search.data}
         keyOf={line => line.lineId}
         header={
           <>
-            <DataBanners resource={search} />
             {isBlank && <Following lines={followed} />}
             {isBlank && <Section title="Rail and ferry lines" />}
           </>

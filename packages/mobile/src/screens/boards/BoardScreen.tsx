@@ -5,7 +5,7 @@ import {
   type FavouriteBus,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { DataBanners, Notices } from '../../components/DataBanners';
+import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
@@ -68,16 +68,12 @@ export function BoardScreen({
       }
     >
       <List
+        resource={board}
         items={board.data}
         keyOf={({ tripId, plannedTime }) => `${tripId} ${plannedTime}`}
         refreshing={board.refreshing}
         onRefresh={board.refresh}
-        header={
-          <>
-            <DataBanners resource={board} />
-            <Notices resource={board} />
-          </>
-        }
+        header={<Notices resource={board} />}
         renderRow={departure => {
           const favourite = favouriteBuses.find(bus =>
             isSameRoute(bus, departure)

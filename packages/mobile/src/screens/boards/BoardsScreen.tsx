@@ -43,9 +43,10 @@ export function BoardsScreen({
         </Scroll>
       ) : (
         <List
+          resource={stops}
           items={stops.data}
           keyOf={stop => stop.id}
-          header={<DataBanners resource={stops} />}
+
           renderRow={stop => (
             <StopRow
               stop={stop}

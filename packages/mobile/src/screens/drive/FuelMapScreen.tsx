@@ -6,7 +6,6 @@ import {
   type FuelOffer,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { DataBanners } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetList } from '../../components/map/MapSheet';
@@ -88,18 +87,14 @@ export function FuelMapScreen({
       }
     >
       <SheetList
+        resource={offers}
         items={offers.data}
         keyOf={offer => offer.station.code}
         renderRow={offer => (
           <FuelRow offer={offer} now={now} onPress={() => open(offer)} />
         )}
         placeholder={<Placeholder resource={offers} empty={NO_FUEL} />}
-        header={
-          <>
-            <Section title={`${fuelType} within ${radiusKm} km`} />
-            <DataBanners resource={offers} />
-          </>
-        }
+        header={<Section title={`${fuelType} within ${radiusKm} km`} />}
       />
     </MapSheet>
   );

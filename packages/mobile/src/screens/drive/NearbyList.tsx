@@ -1,7 +1,7 @@
 // A list of things near the user, which asks for an area when there is no position.
 import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
-import { DataBanners, Notices } from '../../components/DataBanners';
+import { Notices } from '../../components/DataBanners';
 import { List, type ListProps } from '../../components/List';
 import { LocationBanner } from '../../components/LocationBanner';
 import {
@@ -48,6 +48,7 @@ export function NearbyList<Item>({
     );
   return (
     <List
+      resource={resource}
       {...rows}
       items={area.point && resource.data}
       refreshing={resource.refreshing}
@@ -56,7 +57,7 @@ export function NearbyList<Item>({
       header={
         <>
           {controls}
-          <DataBanners resource={resource} />
+
           <LocationBanner />
           {area.fallbackName ? (
             <Banner

@@ -10,7 +10,7 @@ import {
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { DataBanners, Notices } from '../../components/DataBanners';
+import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
 import { MapMarker } from '../../components/map/MapCanvas';
@@ -173,11 +173,11 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
         </SheetScroll>
       ) : (
         <SheetList
+          resource={vehicles}
           items={stops.data}
           keyOf={stop => stop.id}
           header={
             <>
-              <DataBanners resource={vehicles} />
               {lacksVehicles && (
                 <Banner tone="caution" icon="warning" text={LIVE_UNAVAILABLE} />
               )}

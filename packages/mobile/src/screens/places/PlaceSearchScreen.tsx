@@ -7,7 +7,6 @@ import {
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { DataBanners } from '../../components/DataBanners';
 import { Field } from '../../components/Field';
 import type { IconName } from '../../components/iconPaths';
 import { List } from '../../components/List';
@@ -100,6 +99,7 @@ export function PlaceSearchScreen({
         />
       </Stack>
       <List
+        resource={search}
         items={suggestions}
         keyOf={keyOf}
         header={
@@ -127,7 +127,6 @@ export function PlaceSearchScreen({
                 />
               </Inline>
             )}
-            <DataBanners resource={search} />
           </>
         }
         renderRow={({ place, icon }) => (

@@ -1,7 +1,7 @@
 // Trip Results: up to six journeys.
 import type { PlaceRef } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { DataBanners, Notices } from '../../components/DataBanners';
+import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { LocationBanner } from '../../components/LocationBanner';
@@ -56,6 +56,7 @@ export function TripResultsScreen({
       }
     >
       <List
+        resource={journeys}
         items={journeys.data}
         keyOf={journey => journey.id}
         refreshing={journeys.refreshing}
@@ -70,7 +71,7 @@ export function TripResultsScreen({
                   : `${TIME_MODE_NAMES[timeMode]} ${formatPickedTime(time, now)}`
               }
             />
-            <DataBanners resource={journeys} />
+
             {!from && <LocationBanner />}
             <Notices resource={journeys} />
           </>

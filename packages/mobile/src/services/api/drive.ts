@@ -3,23 +3,35 @@ import {
   formatPoint,
   type CarPark,
   type Facility,
+  type FuelSearch,
   type FuelStation,
   type FuelType,
   type Point,
   type RestArea,
 } from '@sydney-transit/shared';
-import { defineResource, type Resource } from '../resource';
+import { defineResource, queryOf, type Resource } from '../resource';
 
-export function fuelResource(
-  near: Point,
-  fuelType: FuelType,
-  radiusKm: number
-): Resource<FuelStation[]> {
+export function fuelResource({
+  near,
+  fuelType,
+  radiusKm,
+}: FuelSearch): Resource<FuelStation[]> {
   return defineResource(
     '/fuel',
     { fuelType, radiusKm, near: formatPoint(near) },
     'fuelReplies'
   );
+}
+
+/** What a stored reply was the answer to. */
+export function fuelSearchOf(resourceId: string): FuelSearch {
+  const { fuelType, radiusKm, near = '' } = queryOf(resourceId);
+  const [lat, lon] = near.split(',').map(Number);
+  return {
+    near: { lat, lon },
+    fuelType: fuelType as FuelType,
+    radiusKm: Number(radiusKm),
+  };
 }
 
 /** The whole list is short, so the phone sorts it and keeps its position to itself. */
