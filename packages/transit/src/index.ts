@@ -30,14 +30,18 @@ export {
   TRIP_RELATIONSHIP,
 } from './realtime/feedMessage';
 export {
-  layFeed,
+  applyFeed,
   type FeedKind,
   type RawFeed,
-  type Snapshots,
-} from './realtime/layFeed';
-export type { VehicleFeedData } from './realtime/layVehicles';
-export { nextPosition, remainingStops, signOfRun } from './realtime/progress';
-export { vehicleOn, vehiclesIn, type Scene } from './realtime/vehicles';
+  type FeedSnapshots,
+} from './realtime/applyFeed';
+export type { VehicleFeedData } from './realtime/applyVehiclePositions';
+export { nextPosition, remainingStops, lineOfRun } from './realtime/progress';
+export {
+  vehicleOn,
+  vehiclesIn,
+  type TransitSnapshot,
+} from './realtime/vehicles';
 export { Planner } from './routing/planner';
 export type { Plan, PlanRequest, TripEnd } from './routing/request';
 export {
@@ -52,7 +56,7 @@ export {
 export { LiveTimes, type LiveFeedData } from './timetable/liveTimes';
 export {
   currentRun,
-  headsignOfRun,
+  headlineOfRun,
   publicTripId,
   readPublicTripId,
 } from './timetable/runs';

@@ -1,7 +1,7 @@
 // The thread that lays large realtime feeds over one timetable, in turn.
 import { parentPort, workerData } from 'node:worker_threads';
 import {
-  layFeed,
+  applyFeed,
   Timetable,
   type RawFeed,
   type TimetableData,
@@ -12,7 +12,7 @@ const timetable = new Timetable(workerData as TimetableData);
 
 parentPort?.on('message', (feed: RawFeed) => {
   try {
-    parentPort?.postMessage(layFeed(timetable, feed));
+    parentPort?.postMessage(applyFeed(timetable, feed));
   } catch {
     parentPort?.postMessage(null);
   }

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { forEachTripUpdate } from '../../../transit/src/realtime/decodeTripUpdates';
 import { forEachVehicleReport } from '../../../transit/src/realtime/decodeVehicles';
 import { readFeedTimestamp } from '../../../transit/src/realtime/feedMessage';
-import { layFeed } from '../../../transit/src/realtime/layFeed';
+import { applyFeed } from '../../../transit/src/realtime/applyFeed';
 import { LayingThread } from '../../src/services/transit/layingThread';
 import {
   fields,
@@ -113,7 +113,7 @@ test('the thread gives what the main thread would, and outlives garbage', async 
   const laid = thread.lay(timetable, feed);
   thread.retire();
   await expect(cutOff).rejects.toThrow('could not be decoded');
-  expect((await laid).runs).toEqual(layFeed(timetable, feed).runs);
+  expect((await laid).runs).toEqual(applyFeed(timetable, feed).runs);
 });
 
 describe.skipIf(!hasReferenceData)('recorded feeds', () => {

@@ -9,7 +9,7 @@ import {
   type Departure,
   type SignedRoute,
 } from '@sydney-transit/shared';
-import { signOfRun } from '../realtime/progress';
+import { lineOfRun } from '../realtime/progress';
 import { CAN_BOARD, type StopIndex, type TripIndex } from '../timetable/layout';
 import {
   SKIPPED,
@@ -22,7 +22,7 @@ import { NONE } from '../collections/packed';
 import {
   currentRun,
   describeCall,
-  headsignOfRun,
+  headlineOfRun,
   publicTripId,
   routeOfRun,
   runDayStart,
@@ -169,7 +169,7 @@ class Rows {
     const { timetable, query } = this;
     if (!query.headsign) return true;
     const shown = row.run
-      ? headsignOfRun(timetable, row.run, row.position)
+      ? headlineOfRun(timetable, row.run, row.position)
       : timetable.headsign(row.trip as TripIndex, row.position);
     return isSameSign(shown, query.headsign);
   }
@@ -188,8 +188,8 @@ function describeRow(
   return {
     stopId: call.stopId,
     tripId: publicTripId(timetable, run),
-    ...signOfRun(timetable, run),
-    headsign: headsignOfRun(timetable, run, position),
+    ...lineOfRun(timetable, run),
+    headsign: headlineOfRun(timetable, run, position),
     plannedTime: call.plannedTime,
     estimatedTime: cancelled ? null : call.estimatedTime,
     platform: call.platform,

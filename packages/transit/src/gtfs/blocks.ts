@@ -15,7 +15,7 @@ function isSamePlace(a: FeedStop, b: FeedStop): boolean {
   );
 }
 
-/** Starting strictly later rules out a vehicle that follows itself for ever. */
+/** It must start strictly later, or trips of no duration could form a cycle. */
 const follows = (next: ScheduledTrip, trip: ScheduledTrip): boolean =>
   next.start >= trip.end && next.start > trip.start;
 

@@ -22,7 +22,7 @@ export function badCell<Column extends string>(
   return row.error(`${column} ${quoted(row.text(column))} ${problem}`);
 }
 
-/** NaN unless the stretch is all digits. Far quicker than a pattern. */
+/** NaN unless the range is all digits. Far quicker than a regular expression. */
 function digitsIn(text: string, from: number, to: number): number {
   let value = from < to ? 0 : NaN;
   for (let at = from; at < to; at++) {
@@ -32,7 +32,7 @@ function digitsIn(text: string, from: number, to: number): number {
   return value;
 }
 
-function sixtiethsAfter(text: string, colon: number): number {
+function twoDigitsAfter(text: string, colon: number): number {
   return text.charCodeAt(colon) === COLON
     ? digitsIn(text, colon + 1, colon + 3)
     : NaN;
@@ -73,8 +73,8 @@ export function timeIn<Column extends string>(
     text.length > 6 && text.charCodeAt(text.length - 6) === COLON;
   const colon = text.length - (hasSeconds ? 6 : 3);
   const hours = digitsIn(text, 0, colon);
-  const minutes = sixtiethsAfter(text, colon);
-  const seconds = hasSeconds ? sixtiethsAfter(text, colon + 3) : 0;
+  const minutes = twoDigitsAfter(text, colon);
+  const seconds = hasSeconds ? twoDigitsAfter(text, colon + 3) : 0;
   if (hours < MAX_HOURS && minutes < 60 && seconds < 60)
     return hours * 3600 + minutes * 60 + seconds;
   throw badCell(row, column, 'is not a time such as 08:05:00');

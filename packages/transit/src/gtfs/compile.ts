@@ -23,7 +23,7 @@ export interface CompiledNetwork extends Network {
   headsigns: string[];
   shapes: string[];
   successors: Map<number, number[]>;
-  /** The bulk of a network, so narrow unless a trip lasts over 18 hours. */
+  /** The bulk of a network, so 16 bits each unless a trip lasts over 18 hours. */
   timings: Uint16Array | Int32Array;
 
   patternRoute: Int32Array;

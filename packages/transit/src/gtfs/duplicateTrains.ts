@@ -18,12 +18,12 @@ function servicesByRun(network: CompiledNetwork): Map<string, Set<Service>> {
   return byRun;
 }
 
-function withoutDaysOf(service: Service, rivals: Service[]): Service {
+function withoutDaysOf(service: Service, others: Service[]): Service {
   const exceptions = new Map(service.exceptions);
   const { firstDay = 0, lastDay = -1 } = runningDays([service]) ?? {};
   const end = Math.min(lastDay, firstDay + MAX_DAYS_COMPARED);
   for (let day = firstDay; day <= end; day++) {
-    if (runsOn(service, day) && rivals.some(rival => runsOn(rival, day)))
+    if (runsOn(service, day) && others.some(other => runsOn(other, day)))
       exceptions.set(day, false);
   }
   return { ...service, exceptions };
@@ -37,9 +37,9 @@ export function removeDuplicateTrains(networks: CompiledNetwork[]): void {
   const regionalServices = servicesByRun(regional);
   const { services, tripService } = sydney;
   sydney.tripId.forEach((id, trip) => {
-    const rivals = regionalServices.get(dieselRunOf(id) ?? '');
-    if (!rivals) return;
-    const reduced = withoutDaysOf(services[tripService[trip]], [...rivals]);
+    const others = regionalServices.get(dieselRunOf(id) ?? '');
+    if (!others) return;
+    const reduced = withoutDaysOf(services[tripService[trip]], [...others]);
     tripService[trip] = services.push(reduced) - 1;
   });
 }

@@ -1,4 +1,4 @@
-// Lays compiled networks end to end as the one timetable in shared memory.
+// Concatenates the compiled networks into one timetable in shared memory.
 import type { CompiledNetwork } from './compile';
 import type { FeedTransfer } from './transfers';
 import { removeDuplicateTrains } from './duplicateTrains';
@@ -61,7 +61,7 @@ function joinRanges(networks: CompiledNetwork[], name: ColumnName): Int32Array {
   return sharedCopy(Int32Array, [0, ...ends]);
 }
 
-/** Narrow unless some network's are wide. */
+/** 16 bits each, unless some network needs 32. */
 function joinTimings(networks: CompiledNetwork[]): TimetableColumns['timings'] {
   const parts = networks.map(network => network.timings);
   const length = parts.reduce((sum, part) => sum + part.length, 0);
@@ -97,8 +97,8 @@ function serviceColumns(
 
 export function mergeNetworks(networks: CompiledNetwork[]): TimetableColumns {
   removeDuplicateTrains(networks);
-  const { columns: stopColumns, placings } = mergeStops(networks);
-  const stopOf: Mapping = (stop, network) => placings[network][stop];
+  const { columns: stopColumns, mergedStops } = mergeStops(networks);
+  const stopOf: Mapping = (stop, network) => mergedStops[network][stop];
   const routeOf = positionsIn(networks, 'routes');
   const tripOf = positionsIn(networks, 'tripId');
   const headsignOf = positionsIn(networks, 'headsigns');

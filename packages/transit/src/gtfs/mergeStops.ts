@@ -14,7 +14,7 @@ interface MergedStops {
     Extract<keyof TimetableColumns, `stop${string}`>
   >;
   /** For each network, where each of its stops went. */
-  placings: number[][];
+  mergedStops: number[][];
 }
 
 /** Follows parents to the top, so that a station never has one itself. */
@@ -49,7 +49,7 @@ export function mergeStops(networks: CompiledNetwork[]): MergedStops {
     return known;
   };
 
-  const placings = networks.map(network => {
+  const mergedStops = networks.map(network => {
     const placed = network.stops.map(stop => place(stop, network.name));
     const byOwnId = new Map(network.stops.map(({ id }, i) => [id, placed[i]]));
     network.stops.forEach(({ parentId }, i) => {
@@ -63,7 +63,7 @@ export function mergeStops(networks: CompiledNetwork[]): MergedStops {
     field: Field
   ): FeedStop[Field][] => stops.map(stop => stop[field]);
   return {
-    placings,
+    mergedStops,
     columns: {
       stopId: packTexts(valuesOf('id')),
       stopName: packTexts(valuesOf('name')),

@@ -1,11 +1,11 @@
 // Turns a feed's trips into departures over shared patterns and timings.
 import { NONE } from '../collections/packed';
-import { settleTimes } from './callTimes';
+import { completeTimes } from './interpolateTimes';
 import { quoted } from './cells';
 import type { Feed } from './feed';
 import { IntList, SequencePool, TextPool } from '../collections/pools';
 import type { FeedStop, FeedStops } from './stops';
-import { StopTimes, type Call } from './stopTimes';
+import { StopTimes, type StopTime } from './stopTimes';
 import type { FeedTrip, FeedTrips } from './trips';
 
 /** One for each trip, or for each of its repeats. */
@@ -38,7 +38,7 @@ export class Schedule {
     for (const trip of trips.list) {
       if (trip.isFaulty) continue;
       const calls = stopTimes.callsOf(trip);
-      const fault = settleTimes(calls, this.stops.list);
+      const fault = completeTimes(calls, this.stops.list);
       if (calls.length === 0) {
         const cause = `trip ${quoted(trip.id)} is not in stop_times.txt, which may be cut short`;
         trips.skip(trip, feed.error('trips.txt', cause, trip.rowNumber));
@@ -53,7 +53,7 @@ export class Schedule {
     this.trips.sort((a, b) => a.pattern - b.pattern || a.start - b.start);
   }
 
-  private add(source: FeedTrip, calls: Call[]): void {
+  private add(source: FeedTrip, calls: StopTime[]): void {
     const [first, last] = [calls[0], calls[calls.length - 1]];
     const headsign = this.headsigns.add(
       source.headsign || this.destinationOf(calls).name
@@ -75,13 +75,17 @@ export class Schedule {
     }
   }
 
-  private destinationOf(calls: Call[]): FeedStop {
+  private destinationOf(calls: StopTime[]): FeedStop {
     const { list, positions } = this.stops;
     const [{ stop }] = calls.filter(call => call.flags !== 0).slice(-1);
     return list[positions.get(list[stop].parentId) ?? stop];
   }
 
-  private patternOf(route: number, calls: Call[], headsign: number): number {
+  private patternOf(
+    route: number,
+    calls: StopTime[],
+    headsign: number
+  ): number {
     const { scratch } = this;
     scratch.length = 0;
     scratch.push(route);
@@ -94,7 +98,7 @@ export class Schedule {
     return this.patterns.add(scratch);
   }
 
-  private timingOf(calls: Call[]): number {
+  private timingOf(calls: StopTime[]): number {
     const { scratch, timings } = this;
     const start = calls[0].departure;
     scratch.length = 0;

@@ -20,7 +20,7 @@ function encode({ values, length }: IntList): string {
       values[at + 1] / UNITS_PER_DEGREE,
       values[at + 2] / UNITS_PER_DEGREE,
     ]);
-  // The copy is flat; the encoder's own text is a chain of tiny pieces.
+  // The encoder concatenates, and V8 would keep every piece of its string.
   return Buffer.from(polyline.encode(path)).toString();
 }
 

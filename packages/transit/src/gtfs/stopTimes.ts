@@ -1,6 +1,6 @@
-// stop_times.txt. Consecutive rows of one trip form a stretch, and stretches
-// that differ only in their starting time share their storage, so the file may
-// be in any order and is never held row by row.
+// stop_times.txt. Consecutive rows of one trip form a row group, and groups
+// that differ only in their start time are stored once. So the file may be in
+// any order, and is never held row by row.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE } from '../collections/packed';
 import { badCell, NO_TIME, timeIn, wholeNumberIn } from './cells';
@@ -9,7 +9,7 @@ import { IntList, SequencePool, type TextPool } from '../collections/pools';
 import type { FeedStops } from './stops';
 import type { FeedTrip, FeedTrips } from './trips';
 
-export interface Call {
+export interface StopTime {
   rowNumber: number;
   stop: number;
   flags: number;
@@ -33,13 +33,13 @@ const COLUMNS = {
 type Row = FeedRow<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
 
 const NOT_AVAILABLE = 1;
-const STRETCH_SIZE = 5;
+const ROW_GROUP_SIZE = 5;
 
 export class StopTimes {
   private readonly callPool = new SequencePool();
   private readonly timePool = new SequencePool();
-  /** Calls, times, base time, first row and the trip's stretch before. */
-  private readonly stretches = new IntList();
+  /** Calls, times, base time, first row and the trip's previous group. */
+  private readonly rowGroups = new IntList();
 
   private tripId: string | undefined;
   private trip: FeedTrip | null = null;
@@ -59,21 +59,21 @@ export class StopTimes {
     await feed.read('stop_times.txt', COLUMNS, row => {
       const tripId = row.text('trip_id');
       if (tripId !== this.tripId || row.rowNumber !== this.nextRow)
-        this.startStretch(tripId, row);
+        this.startRowGroup(tripId, row);
       this.nextRow = row.rowNumber + 1;
       if (this.trip) this.addCall(this.trip, row);
     });
-    this.endStretch();
+    this.endRowGroup();
   }
 
   /** In order of `stop_sequence`. */
-  callsOf({ lastStretch }: FeedTrip): Call[] {
-    const found: Call[] = [];
-    const { values } = this.stretches;
+  callsOf({ lastRowGroup }: FeedTrip): StopTime[] {
+    const found: StopTime[] = [];
+    const { values } = this.rowGroups;
     for (
-      let at = lastStretch;
+      let at = lastRowGroup;
       at !== NONE;
-      at = values[at + STRETCH_SIZE - 1]
+      at = values[at + ROW_GROUP_SIZE - 1]
     ) {
       const calls = this.callPool.at(values[at]);
       const times = this.timePool.at(values[at + 1]);
@@ -96,8 +96,8 @@ export class StopTimes {
     );
   }
 
-  private startStretch(tripId: string, row: Row): void {
-    this.endStretch();
+  private startRowGroup(tripId: string, row: Row): void {
+    this.endRowGroup();
     const trip = this.trips.byId.get(tripId);
     if (trip === undefined) {
       this.trips.byId.set(tripId, null);
@@ -133,16 +133,16 @@ export class StopTimes {
     this.times.push(time === NO_TIME ? NO_TIME : time - this.baseTime);
   }
 
-  private endStretch(): void {
-    const { trip, stretches } = this;
+  private endRowGroup(): void {
+    const { trip, rowGroups } = this;
     if (trip) {
-      const at = stretches.length;
-      stretches.push(this.callPool.add(this.calls));
-      stretches.push(this.timePool.add(this.times));
-      stretches.push(this.baseTime);
-      stretches.push(this.firstRow);
-      stretches.push(trip.lastStretch);
-      trip.lastStretch = at;
+      const at = rowGroups.length;
+      rowGroups.push(this.callPool.add(this.calls));
+      rowGroups.push(this.timePool.add(this.times));
+      rowGroups.push(this.baseTime);
+      rowGroups.push(this.firstRow);
+      rowGroups.push(trip.lastRowGroup);
+      trip.lastRowGroup = at;
     }
     this.calls.length = 0;
     this.times.length = 0;

@@ -17,7 +17,7 @@ export interface FeedTrip {
   /** The departures that frequencies.txt gives it. */
   repeats: number[] | null;
   /** Where stop_times.txt last listed it; see `StopTimes`. */
-  lastStretch: number;
+  lastRowGroup: number;
   isFaulty: boolean;
 }
 
@@ -88,7 +88,7 @@ export class FeedTrips {
           blockId: row.text('block_id'),
           shapeId: row.text('shape_id'),
           repeats: null,
-          lastStretch: NONE,
+          lastRowGroup: NONE,
           isFaulty: false,
         };
         this.byId.set(id, trip);

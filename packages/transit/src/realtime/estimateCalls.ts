@@ -6,7 +6,7 @@ import type { MatchedCalls, Matching } from './matchCalls';
 /** A larger gap is a wrong clock or the wrong day, not a delay. */
 const LONGEST_DELAY_SECONDS = 9 * 3600;
 
-function believable(delay: number | null): number | null {
+function plausible(delay: number | null): number | null {
   return delay !== null && Math.abs(delay) <= LONGEST_DELAY_SECONDS
     ? delay
     : null;
@@ -19,14 +19,14 @@ function delayOf(
 ): number | null {
   if (!event) return null;
   const byTime = event.time === null ? null : event.time - plannedEpochSeconds;
-  return believable(byTime) ?? believable(event.delay);
+  return plausible(byTime) ?? plausible(event.delay);
 }
 
 /**
  * Feeds drop the stops that a vehicle has passed. When it is early, their
  * planned times may still be ahead, and would offer a service that has gone.
  */
-function carryEarlinessBack(calls: RunCall[], now: number): void {
+function propagateEarlinessBack(calls: RunCall[], now: number): void {
   const first = calls.findIndex(call => call.estimatedArrival !== null);
   if (first <= 0) return;
   const delay =
@@ -39,7 +39,7 @@ function carryEarlinessBack(calls: RunCall[], now: number): void {
   }
 }
 
-/** A delay that was only carried on gives way to the next real prediction. */
+/** A propagated delay must not put a call after the next predicted one. */
 function keepInOrder(calls: RunCall[]): void {
   let latest = Infinity;
   for (let position = calls.length - 1; position >= 0; position--) {
@@ -59,7 +59,7 @@ export function estimateCalls(
   { dayStart, now }: Matching,
   tripDelay: number | null
 ): void {
-  let delay = believable(tripDelay);
+  let delay = plausible(tripDelay);
   let reached = -Infinity;
   for (let position = 0; position < calls.length; position++) {
     const call = calls[position];
@@ -89,5 +89,5 @@ export function estimateCalls(
     if ((leaving ?? arriving) !== null) reached = call.estimatedDeparture;
   }
   keepInOrder(calls);
-  carryEarlinessBack(calls, now);
+  propagateEarlinessBack(calls, now);
 }

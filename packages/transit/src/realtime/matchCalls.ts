@@ -7,7 +7,7 @@ import { leastBy, type FeedIndex } from './feedIndex';
 
 const PUBLIC_CALL = CAN_BOARD | CAN_ALIGHT;
 /** Feeds list the stops to come, so a visit already made is less likely. */
-const PASSED_VISIT_DOUBT = 4;
+const PASSED_CALL_PENALTY = 4;
 
 /** A run's calls in order, each with what the feed says of it, if anything. */
 export interface MatchedCalls {
@@ -25,7 +25,10 @@ export interface Matching {
 }
 
 /** When the feed thinks that the event was planned, if it gives a time. */
-function impliedPlan(event: StopEvent | null, dayStart: number): number | null {
+function impliedPlannedTime(
+  event: StopEvent | null,
+  dayStart: number
+): number | null {
   return event?.time ? event.time - (event.delay ?? 0) - dayStart : null;
 }
 
@@ -47,13 +50,13 @@ function positionOfStop(
 
   // A loop calls twice: the time tells which, and failing that the platform.
   const event = update.departure ?? update.arrival;
-  const plan = impliedPlan(event, dayStart);
+  const plan = impliedPlannedTime(event, dayStart);
   const atStop = atStation.filter(position => planned[position].stop === stop);
   const choices = plan === null && atStop.length > 0 ? atStop : atStation;
   const near = plan ?? now - (event?.delay ?? 0);
   const distance = (position: number): number => {
     const ahead = planned[position].plannedDeparture - near;
-    return Math.max(ahead, -ahead * (plan === null ? PASSED_VISIT_DOUBT : 1));
+    return Math.max(ahead, -ahead * (plan === null ? PASSED_CALL_PENALTY : 1));
   };
   return leastBy(choices, distance) ?? NONE;
 }
@@ -97,8 +100,8 @@ function unplannedCall(
   stop: StopIndex,
   dayStart: number
 ): RunCall | null {
-  const arrives = impliedPlan(arrival, dayStart);
-  const departs = impliedPlan(departure, dayStart) ?? arrives;
+  const arrives = impliedPlannedTime(arrival, dayStart);
+  const departs = impliedPlannedTime(departure, dayStart) ?? arrives;
   if (departs === null) return null;
   return {
     stop,

@@ -15,7 +15,7 @@ import {
 import { describeCall, routeOfRun, runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 
-export function signOfRun(
+export function lineOfRun(
   timetable: Timetable,
   run: Run
 ): LineLabel & { mode: TransitMode } {

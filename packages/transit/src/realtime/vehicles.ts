@@ -9,78 +9,81 @@ import {
 import type { TripIndex } from '../timetable/layout';
 import type { LiveTimes, Run } from '../timetable/liveTimes';
 import { findTexts, NONE, textAt } from '../collections/packed';
-import { currentRun, headsignOfRun, publicTripId } from '../timetable/runs';
+import { currentRun, headlineOfRun, publicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import { VEHICLE, type VehicleFeedData } from './layVehicles';
-import { delayAt, nextPosition, signOfRun } from './progress';
+import { VEHICLE, type VehicleFeedData } from './applyVehiclePositions';
+import { delayAt, nextPosition, lineOfRun } from './progress';
 
 /** A map has no room to say "stale", so it gives up on a position sooner. */
 const OLDEST_ON_MAP_MS = 10 * MINUTE;
 const OLDEST_TRACKED_MS = 60 * MINUTE;
 
-/** All that is known at one instant. */
-export interface Scene {
+/** The timetable and the realtime feeds, as of one instant. */
+export interface TransitSnapshot {
   timetable: Timetable;
   live: LiveTimes;
   vehicles: VehicleFeedData[];
   now: number;
 }
 
-interface Listing {
+interface VehicleRow {
   feed: VehicleFeedData;
   index: number;
 }
 
-function fieldOf({ feed, index }: Listing, field: number): number {
+function fieldOf({ feed, index }: VehicleRow, field: number): number {
   return feed.rows[index * VEHICLE.size + field];
 }
 
-function runOf({ timetable, live }: Scene, listing: Listing): Run | undefined {
-  const trip = fieldOf(listing, VEHICLE.trip);
-  const day = fieldOf(listing, VEHICLE.day);
+function runOf(
+  { timetable, live }: TransitSnapshot,
+  vehicle: VehicleRow
+): Run | undefined {
+  const trip = fieldOf(vehicle, VEHICLE.trip);
+  const day = fieldOf(vehicle, VEHICLE.day);
   if (trip !== NONE) return currentRun(timetable, live, trip as TripIndex, day);
-  const gtfsId = textAt(listing.feed.gtfsTripIds, listing.index);
+  const gtfsId = textAt(vehicle.feed.gtfsTripIds, vehicle.index);
   // An added train carries no date, and may have set out before midnight.
   return live.findAdded(gtfsId, day) ?? live.findAdded(gtfsId, day - 1);
 }
 
 /** To about a metre, which is all that the feed's 32-bit floats hold. */
-const tidyDegrees = (degrees: number): number =>
+const roundDegrees = (degrees: number): number =>
   Math.round(degrees * 1e5) / 1e5;
 
 function describe(
-  { timetable, now }: Scene,
-  listing: Listing,
+  { timetable, now }: TransitSnapshot,
+  vehicle: VehicleRow,
   run: Run
 ): VehiclePosition {
-  const { routeName, colour, mode } = signOfRun(timetable, run);
+  const { routeName, colour, mode } = lineOfRun(timetable, run);
   const next = Math.min(
     nextPosition(timetable, run, now),
     run.calls.length - 1
   );
-  const bearing = Math.round(fieldOf(listing, VEHICLE.bearing));
+  const bearing = Math.round(fieldOf(vehicle, VEHICLE.bearing));
   return {
-    vehicleId: textAt(listing.feed.vehicleIds, listing.index),
+    vehicleId: textAt(vehicle.feed.vehicleIds, vehicle.index),
     tripId: publicTripId(timetable, run),
     routeName,
     colour,
-    headsign: headsignOfRun(timetable, run, next),
+    headsign: headlineOfRun(timetable, run, next),
     mode,
-    lat: tidyDegrees(fieldOf(listing, VEHICLE.lat)),
-    lon: tidyDegrees(fieldOf(listing, VEHICLE.lon)),
+    lat: roundDegrees(fieldOf(vehicle, VEHICLE.lat)),
+    lon: roundDegrees(fieldOf(vehicle, VEHICLE.lon)),
     bearing: Number.isFinite(bearing) ? ((bearing % 360) + 360) % 360 : null,
-    timestamp: toIso(fieldOf(listing, VEHICLE.timestamp)),
+    timestamp: toIso(fieldOf(vehicle, VEHICLE.timestamp)),
     delaySeconds: delayAt(run, next),
   };
 }
 
-function listingsIn(
+function vehicleRowsIn(
   feed: VehicleFeedData,
   box: Bounds,
   now: number
-): Listing[] {
+): VehicleRow[] {
   const { rows } = feed;
-  const found: Listing[] = [];
+  const found: VehicleRow[] = [];
   for (let row = 0; row < rows.length; row += VEHICLE.size) {
     const point = {
       lat: rows[row + VEHICLE.lat],
@@ -88,7 +91,7 @@ function listingsIn(
     };
     const isShown =
       boundsContain(box, point) &&
-      rows[row + VEHICLE.isRepeat] === 0 &&
+      rows[row + VEHICLE.isDuplicate] === 0 &&
       now - rows[row + VEHICLE.timestamp] <= OLDEST_ON_MAP_MS;
     if (isShown) found.push({ feed, index: row / VEHICLE.size });
   }
@@ -97,31 +100,34 @@ function listingsIn(
 
 /** `isThinned` says that the box holds more vehicles than are given. */
 export function vehiclesIn(
-  scene: Scene,
+  snapshot: TransitSnapshot,
   box: Bounds,
   limit: number
 ): { vehicles: VehiclePosition[]; isThinned: boolean } {
-  const listings = scene.vehicles
-    .map(feed => listingsIn(feed, box, scene.now))
+  const found = snapshot.vehicles
+    .map(feed => vehicleRowsIn(feed, box, snapshot.now))
     .reduce((all, some) => all.concat(some), [])
     .sort((a, b) => fieldOf(a, VEHICLE.rank) - fieldOf(b, VEHICLE.rank));
   const vehicles: VehiclePosition[] = [];
-  for (const listing of listings) {
-    const run = runOf(scene, listing);
+  for (const vehicle of found) {
+    const run = runOf(snapshot, vehicle);
     if (!run || run.cancelled) continue;
     if (vehicles.length === limit) return { vehicles, isThinned: true };
-    vehicles.push(describe(scene, listing, run));
+    vehicles.push(describe(snapshot, vehicle, run));
   }
   return { vehicles, isThinned: false };
 }
 
-export function vehicleOn(scene: Scene, run: Run): VehiclePosition | null {
+export function vehicleOn(
+  snapshot: TransitSnapshot,
+  run: Run
+): VehiclePosition | null {
   if (run.cancelled) return null;
-  const { timetable, vehicles, now } = scene;
+  const { timetable, vehicles, now } = snapshot;
   const { trip } = run;
   const gtfsId =
     typeof trip === 'number' ? timetable.tripGtfsId(trip) : trip.gtfsId;
-  const listing = vehicles
+  const vehicle = vehicles
     .flatMap(feed =>
       findTexts(feed.gtfsTripIds, feed.byGtfsTripId, gtfsId).map(index => ({
         feed,
@@ -129,11 +135,11 @@ export function vehicleOn(scene: Scene, run: Run): VehiclePosition | null {
       }))
     )
     .find(candidate => {
-      const own = runOf(scene, candidate);
+      const own = runOf(snapshot, candidate);
       const age = now - fieldOf(candidate, VEHICLE.timestamp);
       return (
         own?.trip === trip && own.day === run.day && age <= OLDEST_TRACKED_MS
       );
     });
-  return listing ? describe(scene, listing, run) : null;
+  return vehicle ? describe(snapshot, vehicle, run) : null;
 }

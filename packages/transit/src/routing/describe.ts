@@ -13,7 +13,7 @@ import {
 import { CAN_ALIGHT, CAN_BOARD, type StopIndex } from '../timetable/layout';
 import {
   describeCall,
-  headsignOfRun,
+  headlineOfRun,
   publicTripId,
   routeOfRun,
 } from '../timetable/runs';
@@ -84,7 +84,7 @@ function rideLegs(timetable: Timetable, data: RaptorData, ride: Ride): Leg[] {
     return {
       mode: route.mode,
       routeName: route.name,
-      headsign: headsignOfRun(timetable, run, from),
+      headsign: headlineOfRun(timetable, run, from),
       lineId: route.lineId,
       colour: route.colour,
       tripId: publicTripId(timetable, run),

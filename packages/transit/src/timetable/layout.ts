@@ -118,7 +118,7 @@ export interface TimetableColumns {
 
   /**
    * Arrival then departure for each call, in seconds after `tripStart` and
-   * never decreasing. Trips that keep the same pace share one stretch.
+   * never decreasing. Trips with the same running times share them.
    */
   timings: Uint16Array | Int32Array;
 

@@ -48,7 +48,7 @@ export function runDayStart(timetable: Timetable, run: RunKey): number {
 }
 
 /** What the vehicle shows at one of `run.calls`. */
-export function headsignOfRun(
+export function headlineOfRun(
   timetable: Timetable,
   { trip, rerouted, calls }: Run,
   position: number
@@ -96,7 +96,7 @@ function writeTripId(timetable: Timetable, run: RunKey): string {
   return Buffer.from(parts.join('\n')).toString('base64url');
 }
 
-/** Every board and map names the same few thousand runs over and over. */
+/** A cache: boards and maps keep asking for the same few thousand ids. */
 const writtenIds = new WeakMap<Timetable, Map<number, string>>();
 const MAX_WRITTEN_IDS = 50_000;
 

@@ -16,13 +16,17 @@ const AT_STOP_METRES = 60;
 const OFF_SHAPE_METRES = 500;
 
 /** Where a stop falls on a shape: `along` counts segments, with a fraction. */
-interface Placing {
+interface Projection {
   along: number;
   metres: number;
 }
 
 /** The first close pass after `after`, so that a loop is cut in order. */
-function place(shape: LatLon[], { lat, lon }: Point, after: number): Placing {
+function project(
+  shape: LatLon[],
+  { lat, lon }: Point,
+  after: number
+): Projection {
   const lonScale = metresPerDegreeOfLongitude(lat);
   const best = { along: after, metres: Infinity };
   for (let i = Math.floor(after); i + 1 < shape.length; i++) {
@@ -55,7 +59,7 @@ function cut(shape: LatLon[], stops: Point[], from: number): LatLon[] | null {
   const alongs: number[] = [];
   let reached = 0;
   for (const [position, stop] of stops.entries()) {
-    const { along, metres } = place(shape, stop, reached);
+    const { along, metres } = project(shape, stop, reached);
     if (metres <= OFF_SHAPE_METRES) reached = along;
     else if (position === from || position === stops.length - 1) return null;
     alongs.push(reached);

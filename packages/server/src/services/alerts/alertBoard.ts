@@ -14,7 +14,7 @@ import { noticeOf, type Notice } from './notice';
 
 const MAX_POSTED = 200;
 
-export interface Reading {
+export interface CurrentAlerts {
   notices: Notice[];
   index: AlertIndex;
   fetchedAt: number;
@@ -29,7 +29,7 @@ interface Sources {
   clock: Clock;
 }
 
-interface Built extends Pick<Reading, 'notices' | 'index'> {
+interface Built extends Pick<CurrentAlerts, 'notices' | 'index'> {
   alerts: FeedAlert[];
   lines: Lines | null;
 }
@@ -55,7 +55,7 @@ export class AlertBoard {
   }
 
   /** Null until the feed has answered once. */
-  async read(): Promise<Reading | null> {
+  async read(): Promise<CurrentAlerts | null> {
     const copy = await this.feed?.read();
     if (!copy) return null;
     const { notices, index } = this.build(copy);

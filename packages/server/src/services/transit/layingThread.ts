@@ -1,10 +1,10 @@
 // Keeps the decoding of large feeds off the thread that answers requests.
 import type { Worker } from 'node:worker_threads';
 import {
-  layFeed,
+  applyFeed,
   type FeedKind,
   type RawFeed,
-  type Snapshots,
+  type FeedSnapshots,
   type Timetable,
 } from '@sydney-transit/transit';
 import { releaseSharedMemorySoon } from '../releaseSharedMemory';
@@ -30,8 +30,9 @@ export class LayingThread {
   async lay<Kind extends FeedKind>(
     timetable: Timetable,
     feed: RawFeed<Kind>
-  ): Promise<Snapshots[Kind]> {
-    if (feed.bytes.length <= SMALL_FEED_BYTES) return layFeed(timetable, feed);
+  ): Promise<FeedSnapshots[Kind]> {
+    if (feed.bytes.length <= SMALL_FEED_BYTES)
+      return applyFeed(timetable, feed);
     if (this.thread?.timetable !== timetable) this.retire();
     const { worker, waiting } = (this.thread ??= this.start(timetable));
     const snapshot = await new Promise(resolve => {
@@ -40,7 +41,7 @@ export class LayingThread {
       releaseSharedMemorySoon();
     });
     if (!snapshot) throw new Error('The feed could not be decoded');
-    return snapshot as Snapshots[Kind];
+    return snapshot as FeedSnapshots[Kind];
   }
 
   /** Ends the thread once it is idle, which frees its hold on the timetable. */

@@ -5,7 +5,7 @@ import {
   readFeedTimestamp,
   type FeedKind,
   type RawFeed,
-  type Snapshots,
+  type FeedSnapshots,
   type Timetable,
   type VehicleFeedData,
 } from '@sydney-transit/transit';
@@ -50,11 +50,14 @@ export interface VehicleReading extends Freshness {
 /** The bytes are kept so that a new timetable needs no new fetch. */
 interface Copy<Kind extends FeedKind> {
   raw: Omit<RawFeed<Kind>, 'networks'>;
-  snapshots: WeakMap<Timetable, Snapshots[Kind] | Promise<Snapshots[Kind]>>;
+  snapshots: WeakMap<
+    Timetable,
+    FeedSnapshots[Kind] | Promise<FeedSnapshots[Kind]>
+  >;
 }
 
 interface Fitted<Kind extends FeedKind> {
-  snapshot: Snapshots[Kind];
+  snapshot: FeedSnapshots[Kind];
   producedAt: number;
   isLive: boolean;
 }
@@ -163,7 +166,7 @@ export class LiveFeeds {
   private async fit<Kind extends FeedKind>(
     { raw, snapshots }: Copy<Kind>,
     timetable: Timetable
-  ): Promise<Snapshots[Kind]> {
+  ): Promise<FeedSnapshots[Kind]> {
     const networks = timetable.networks
       .map(({ name }) => name)
       .filter(name => realtimeFeedsOf(name)?.name === raw.feedName);

@@ -13,7 +13,7 @@ import {
 import {
   currentRun,
   departureBoard,
-  headsignOfRun,
+  headlineOfRun,
   networksAt,
   networksIn,
   nextPosition,
@@ -21,10 +21,10 @@ import {
   readPublicTripId,
   remainingStops,
   shapeBetween,
-  signOfRun,
+  lineOfRun,
   vehicleOn,
   vehiclesIn,
-  type Scene,
+  type TransitSnapshot,
   type Timetable,
 } from '@sydney-transit/transit';
 import type { Clock } from '../../config/clock';
@@ -82,12 +82,12 @@ export class LiveTransit {
     limit: number
   ): Promise<Envelope<VehiclePosition[]>> {
     const timetable = this.currentTimetable();
-    const { scene, readings } = await this.read(
+    const { snapshot, readings } = await this.read(
       timetable,
       networksIn(timetable, box)
     );
-    const { vehicles, isThinned } = vehiclesIn(scene, box, limit);
-    const meta = metaOf(readings, scene.vehicles.length > 0, scene.now);
+    const { vehicles, isThinned } = vehiclesIn(snapshot, box, limit);
+    const meta = metaOf(readings, snapshot.vehicles.length > 0, snapshot.now);
     const notices = isThinned ? [thinnedNotice(limit)] : [];
     // A city has more feeds than the rate limit lets through in one wait.
     const isWarmingUp =
@@ -111,8 +111,8 @@ export class LiveTransit {
       ({ name }) => name === reference?.network
     );
     if (!reference || !network) throw unknownTrip();
-    const { scene, readings } = await this.read(timetable, [network.name]);
-    const { live, now } = scene;
+    const { snapshot, readings } = await this.read(timetable, [network.name]);
+    const { live, now } = snapshot;
     const { trip, gtfsId, day } = reference;
     const run =
       trip === undefined
@@ -124,12 +124,12 @@ export class LiveTransit {
     const next = Math.min(nextPosition(timetable, run, now), last);
     const data: TripProgress = {
       tripId: publicTripId(timetable, run),
-      ...signOfRun(timetable, run),
-      headsign: headsignOfRun(timetable, run, next),
+      ...lineOfRun(timetable, run),
+      headsign: headlineOfRun(timetable, run, next),
       cancelled: run.cancelled,
       remainingStops: remainingStops(timetable, run, now),
       encodedShape: shapeBetween(timetable, run, 0, last),
-      vehicle: vehicleOn(scene, run),
+      vehicle: vehicleOn(snapshot, run),
     };
     const usesLive =
       data.vehicle !== null ||
@@ -141,13 +141,16 @@ export class LiveTransit {
   private async read(
     timetable: Timetable,
     networks: Set<string> | string[]
-  ): Promise<{ scene: Scene; readings: [VehicleReading, LiveReading] }> {
+  ): Promise<{
+    snapshot: TransitSnapshot;
+    readings: [VehicleReading, LiveReading];
+  }> {
     const readings = await Promise.all([
       this.feeds.vehicles(timetable, networks),
       this.feeds.liveTimes(timetable, networks),
     ]);
     const [{ vehicles }, { live }] = readings;
-    const scene = { timetable, live, vehicles, now: this.clock.now() };
-    return { scene, readings };
+    const snapshot = { timetable, live, vehicles, now: this.clock.now() };
+    return { snapshot, readings };
   }
 }

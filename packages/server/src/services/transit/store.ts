@@ -12,7 +12,7 @@ import { StopFinder } from '../search/stopFinder';
 /** Less than this loads sooner than a thread starts. */
 const MAX_INLINE_BYTES = 1024 * 1024;
 
-export interface Edition {
+export interface LoadedTimetable {
   timetable: Timetable;
   stops: StopFinder;
 }
@@ -29,7 +29,7 @@ async function load(files: NetworkFile[]): Promise<Loaded> {
 }
 
 export class TimetableStore {
-  edition: Edition | null = null;
+  edition: LoadedTimetable | null = null;
   /** Why any stored network is not in use. */
   problems: string[] = [];
   private stamps = '';

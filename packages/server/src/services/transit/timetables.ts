@@ -11,7 +11,7 @@ import { notConfigured } from '../errors';
 import type { StopFinder } from '../search/stopFinder';
 import type { Service } from '../service';
 import { listNetworkFiles } from './networkFiles';
-import { TimetableStore, type Edition } from './store';
+import { TimetableStore, type LoadedTimetable } from './store';
 import type { ServerContext } from '../../config/context';
 
 const CHECK_INTERVAL = SECOND;
@@ -50,7 +50,7 @@ export async function openTimetables({
   const fix = `No timetable is loaded. ${bySync}, or run \`import gtfs FILE --network NAME\`.`;
   const missingSetup = (): string[] =>
     store.edition || store.problems.length > 0 ? store.problems : [fix];
-  const edition = (): Edition => {
+  const edition = (): LoadedTimetable => {
     if (!store.edition) throw notConfigured(missingSetup()[0]);
     return store.edition;
   };

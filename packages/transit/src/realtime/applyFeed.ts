@@ -2,15 +2,18 @@
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import { FeedIndex } from './feedIndex';
-import { layTripUpdates } from './layTripUpdates';
-import { layVehicles, type VehicleFeedData } from './layVehicles';
+import { applyTripUpdates } from './applyTripUpdates';
+import {
+  applyVehiclePositions,
+  type VehicleFeedData,
+} from './applyVehiclePositions';
 
-export interface Snapshots {
+export interface FeedSnapshots {
   tripUpdates: LiveFeedData;
   vehicles: VehicleFeedData;
 }
 
-export type FeedKind = keyof Snapshots;
+export type FeedKind = keyof FeedSnapshots;
 
 export interface RawFeed<Kind extends FeedKind = FeedKind> {
   kind: Kind;
@@ -21,13 +24,13 @@ export interface RawFeed<Kind extends FeedKind = FeedKind> {
   producedAt: number;
 }
 
-const LAYERS: {
+const APPLY: {
   [Kind in FeedKind]: (
     index: FeedIndex,
     bytes: Uint8Array,
     now: number
-  ) => Snapshots[Kind];
-} = { tripUpdates: layTripUpdates, vehicles: layVehicles };
+  ) => FeedSnapshots[Kind];
+} = { tripUpdates: applyTripUpdates, vehicles: applyVehiclePositions };
 
 /** An index remembers stop ids, so it is kept as long as its timetable. */
 const indexes = new WeakMap<Timetable, Map<string, FeedIndex>>();
@@ -44,11 +47,11 @@ function indexOf(
 }
 
 /** Throws on garbage. */
-export function layFeed<Kind extends FeedKind>(
+export function applyFeed<Kind extends FeedKind>(
   timetable: Timetable,
   feed: RawFeed<Kind>
-): Snapshots[Kind] {
-  return LAYERS[feed.kind](
+): FeedSnapshots[Kind] {
+  return APPLY[feed.kind](
     indexOf(timetable, feed),
     feed.bytes,
     feed.producedAt

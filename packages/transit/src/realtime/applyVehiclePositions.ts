@@ -15,7 +15,7 @@ import { TRIP_RELATIONSHIP } from './feedMessage';
 import { carriesPassengers, SYDNEY_TRAINS } from './passengerTrains';
 
 /** Buses outnumber all else ten to one, and would fill a thinned map. */
-const BUS_HANDICAP = 6;
+const BUS_RANK_WEIGHT = 6;
 /** Unmoved this long, and this far from its trip's hours, a train is stabled. */
 const STABLED_AFTER_MS = 10 * MINUTE;
 const OUT_OF_HOURS_MS = HOUR;
@@ -32,8 +32,8 @@ export const VEHICLE = {
   day: 5,
   /** A map with too many vehicles keeps the lowest. */
   rank: 6,
-  /** 1 when the same vehicle is listed, more aptly, under another trip. */
-  isRepeat: 7,
+  /** 1 when the feed also lists this vehicle under a likelier trip. */
+  isDuplicate: 7,
   size: 8,
 } as const;
 
@@ -45,13 +45,13 @@ export interface VehicleFeedData {
   byGtfsTripId: PackedLists;
 }
 
-interface Placed {
+interface MatchedVehicle {
   report: VehicleReport;
   trip: number;
   day: number;
   timestamp: number;
   rank: number;
-  isRepeat: boolean;
+  isDuplicate: boolean;
 }
 
 function hasPosition({ lat, lon }: VehicleReport): boolean {
@@ -60,14 +60,14 @@ function hasPosition({ lat, lon }: VehicleReport): boolean {
 
 /** The same for a trip in every copy of the feed, so that markers stay. */
 function rankOf(tripId: string, isBus: boolean): number {
-  return crc32(tripId) * (isBus ? BUS_HANDICAP : 1);
+  return crc32(tripId) * (isBus ? BUS_RANK_WEIGHT : 1);
 }
 
-function place(
+function matchVehicle(
   index: FeedIndex,
   report: VehicleReport,
   now: number
-): Placed | null {
+): MatchedVehicle | null {
   const { timetable, feedName } = index;
   const { tripId, routeId, startDay } = report.trip;
   if (!tripId || !hasPosition(report)) return null;
@@ -90,34 +90,34 @@ function place(
     // Signalling stamps a train when it moves, so a standing one seems old.
     timestamp: feedName === SYDNEY_TRAINS ? now : reportedAt,
     rank: rankOf(tripId, route.mode === 'bus'),
-    isRepeat: false,
+    isDuplicate: false,
   };
 }
 
 /** A trip's own vehicle comes before an extra one or one still on its way. */
-function byAptness(a: Placed, b: Placed): number {
-  const doubt = ({ report }: Placed): number =>
+function byLikelihood(a: MatchedVehicle, b: MatchedVehicle): number {
+  const doubt = ({ report }: MatchedVehicle): number =>
     +report.onPriorTrip +
     +(report.trip.relationship === TRIP_RELATIONSHIP.added);
   return doubt(a) - doubt(b) || b.timestamp - a.timestamp;
 }
 
-function onePerRun(placed: Placed[]): Placed[] {
-  const runs = new Map<string, Placed>();
+function onePerRun(matched: MatchedVehicle[]): MatchedVehicle[] {
+  const runs = new Map<string, MatchedVehicle>();
   const vehicles = new Set<string>();
-  for (const vehicle of placed.sort(byAptness)) {
+  for (const vehicle of matched.sort(byLikelihood)) {
     const { trip, plate, vehicleId } = vehicle.report;
     const run = `${vehicle.trip} ${vehicle.day} ${trip.tripId}`;
     if (runs.has(run)) continue;
     const identity = plate || vehicleId || run;
-    vehicle.isRepeat = vehicles.has(identity);
+    vehicle.isDuplicate = vehicles.has(identity);
     vehicles.add(identity);
     runs.set(run, vehicle);
   }
   return [...runs.values()];
 }
 
-function rowOf({ report, ...vehicle }: Placed): number[] {
+function rowOf({ report, ...vehicle }: MatchedVehicle): number[] {
   const row: number[] = [];
   row[VEHICLE.lat] = report.lat;
   row[VEHICLE.lon] = report.lon;
@@ -126,22 +126,22 @@ function rowOf({ report, ...vehicle }: Placed): number[] {
   row[VEHICLE.trip] = vehicle.trip;
   row[VEHICLE.day] = vehicle.day;
   row[VEHICLE.rank] = vehicle.rank;
-  row[VEHICLE.isRepeat] = +vehicle.isRepeat;
+  row[VEHICLE.isDuplicate] = +vehicle.isDuplicate;
   return row;
 }
 
 /** `now` is when the feed was made. */
-export function layVehicles(
+export function applyVehiclePositions(
   index: FeedIndex,
   bytes: Uint8Array,
   now: number
 ): VehicleFeedData {
-  const placed: Placed[] = [];
+  const matched: MatchedVehicle[] = [];
   forEachVehicleReport(bytes, report => {
-    const vehicle = place(index, report, now);
-    if (vehicle) placed.push(vehicle);
+    const vehicle = matchVehicle(index, report, now);
+    if (vehicle) matched.push(vehicle);
   });
-  const kept = onePerRun(placed).sort((a, b) => a.rank - b.rank);
+  const kept = onePerRun(matched).sort((a, b) => a.rank - b.rank);
   const gtfsTripIds = packTexts(kept.map(({ report }) => report.trip.tripId));
   return {
     rows: sharedCopy(Float64Array, kept.flatMap(rowOf)),

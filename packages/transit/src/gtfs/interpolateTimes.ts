@@ -1,10 +1,10 @@
 // Checks a trip's calls and gives every one an arrival and a departure.
 import { distanceMetres, type Point } from '@sydney-transit/shared';
 import { NO_TIME } from './cells';
-import type { Call } from './stopTimes';
+import type { StopTime } from './stopTimes';
 
-export interface CallFault {
-  call: Call;
+export interface StopTimeFault {
+  call: StopTime;
   cause: string;
 }
 
@@ -23,7 +23,7 @@ function following(time: number, previous: number): number {
 }
 
 /** Spreads the untimed calls between the first and last by distance. */
-function interpolate(calls: Call[], stops: readonly Point[]): void {
+function interpolate(calls: StopTime[], stops: readonly Point[]): void {
   const along = [0];
   for (let i = 1; i < calls.length; i++) {
     const metres = distanceMetres(
@@ -41,10 +41,10 @@ function interpolate(calls: Call[], stops: readonly Point[]): void {
 }
 
 /** Changes the calls in place. Null when they are sound. */
-export function settleTimes(
-  calls: Call[],
+export function completeTimes(
+  calls: StopTime[],
   stops: readonly Point[]
-): CallFault | null {
+): StopTimeFault | null {
   let lastTimed = 0;
   for (let i = 0; i < calls.length; i++) {
     const call = calls[i];

@@ -1,4 +1,4 @@
-// Lays a feed of trip updates over the timetable, as one snapshot of runs.
+// Applies a feed of trip updates to the timetable, giving a snapshot of runs.
 import { SECOND, toWallTime } from '@sydney-transit/shared';
 import type { RouteIndex, StopIndex } from '../timetable/layout';
 import {
@@ -108,7 +108,7 @@ function addedRun(
   return { ...run, calls: matched.calls };
 }
 
-function hasNews({ cancelled, rerouted, calls }: Run): boolean {
+function differsFromPlan({ cancelled, rerouted, calls }: Run): boolean {
   return (
     cancelled ||
     rerouted ||
@@ -117,13 +117,13 @@ function hasNews({ cancelled, rerouted, calls }: Run): boolean {
 }
 
 /** `now` is when the feed was made. Trips that cannot be placed are left out. */
-export function layTripUpdates(
+export function applyTripUpdates(
   index: FeedIndex,
   bytes: Uint8Array,
   now: number
 ): LiveFeedData {
   const builder = new LiveFeedBuilder();
-  const laid = new Set<string>();
+  const applied = new Set<string>();
   forEachTripUpdate(bytes, update => {
     const { relationship, tripId } = update.trip;
     const isExtra =
@@ -131,13 +131,13 @@ export function layTripUpdates(
     const dated = index.run(update.trip, firstTimeOf(update) ?? now);
     const key = dated ? `${dated.trip} ${dated.day}` : `added ${tripId}`;
     // A second bus on a trip is listed as added, under the first one's id.
-    if (isExtra && laid.has(key)) return;
+    if (isExtra && applied.has(key)) return;
     const run = dated
       ? timetabledRun(index, update, dated, now)
       : isExtra && addedRun(index, update, now);
-    if (!run || !hasNews(run)) return;
+    if (!run || !differsFromPlan(run)) return;
     builder.add(run);
-    laid.add(key);
+    applied.add(key);
   });
   return builder.finish();
 }
