@@ -39,7 +39,12 @@ const noScreens = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', 'data', 'packages/mobile/{android,ios}']),
+  globalIgnores([
+    '**/dist',
+    '**/generated',
+    'data',
+    'packages/mobile/{android,ios}',
+  ]),
   js.configs.recommended,
   {
     rules: { eqeqeq: 'error', 'prefer-const': 'error', 'no-var': 'error' },

@@ -18,17 +18,11 @@ export { mergeNetworks } from './gtfs/merge';
 export { routesMissingFrom } from './gtfs/otherNetworks';
 export { networksIn } from './realtime/coverage';
 export {
-  forEachTripUpdate,
-  STOP_RELATIONSHIP,
-} from './realtime/decodeTripUpdates';
-export {
-  ENTITY_FIELD,
-  forEachEntity,
+  encodeFeed,
+  entitiesOf,
   readFeedTimestamp,
-  readNested,
-  readTripDescriptor,
-  TRIP_RELATIONSHIP,
 } from './realtime/feedMessage';
+export * as gtfsRealtime from './realtime/generated/gtfsRealtime';
 export {
   applyFeed,
   type FeedKind,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { delaySecondsOf, distanceMetres } from '@sydney-transit/shared';
-import { forEachTripUpdate } from '../../../transit/src/realtime/decodeTripUpdates';
+import { entitiesOf } from '@sydney-transit/transit';
 import { openFakeProvider } from '../support/fakeProvider';
 import { importFeeds } from '../support/gtfs';
 import {
@@ -72,13 +72,13 @@ describe.skipIf(!hasReferenceData)('the replay', () => {
     await play(3, '2020-08-31T22:02:51.000Z');
     const stopId = '200721';
     const predicted = new Set();
-    forEachTripUpdate(capture('TU', 3), ({ stops }) => {
-      for (const stop of stops) {
+    for (const { tripUpdate } of entitiesOf(capture('TU', 3))) {
+      for (const stop of tripUpdate.stops) {
         if (stop.stopId === stopId && stop.relationship === 0) {
           predicted.add(stop.departure.time * 1000);
         }
       }
-    });
+    }
     const rows = (await get('/departures', { stopId })).data;
     const live = rows.filter(row => row.estimatedTime);
     expect(live.length).toBeGreaterThan(10);

@@ -9,10 +9,14 @@ import {
 } from '../timetable/liveTimes';
 import { plannedRun, runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
-import { forEachTripUpdate, type TripUpdate } from './decodeTripUpdates';
 import { estimateCalls } from './estimateCalls';
-import type { DatedTrip, FeedIndex } from './feedIndex';
-import { TRIP_RELATIONSHIP } from './feedMessage';
+import { startDayOf, type DatedTrip, type FeedIndex } from './feedIndex';
+import { entitiesOf } from './feedMessage';
+import {
+  TripDescriptorRelationship,
+  type TripDescriptor,
+  type TripUpdate,
+} from './generated/gtfsRealtime';
 import {
   matchListedCalls,
   matchPlannedCalls,
@@ -20,11 +24,16 @@ import {
 } from './matchCalls';
 import { carriesPassengers } from './passengerTrains';
 
-const { added, cancelled, deleted, replacement } = TRIP_RELATIONSHIP;
+const { added, cancelled, deleted, replacement } = TripDescriptorRelationship;
+
+type NamedUpdate = TripUpdate & { trip: TripDescriptor };
+
+const namesTrip = (update?: TripUpdate): update is NamedUpdate =>
+  Boolean(update?.trip?.tripId);
 
 function firstTimeOf({ stops }: TripUpdate): number | null {
   for (const { arrival, departure } of stops) {
-    const time = departure?.time ?? arrival?.time;
+    const time = departure?.time || arrival?.time;
     if (time) return time * SECOND;
   }
   return null;
@@ -37,7 +46,7 @@ function matchingFor(index: FeedIndex, run: Run, now: number): Matching {
 
 function timetabledRun(
   index: FeedIndex,
-  update: TripUpdate,
+  update: NamedUpdate,
   { trip, day }: DatedTrip,
   now: number
 ): Run {
@@ -55,7 +64,7 @@ function timetabledRun(
       : matchPlannedCalls(matching, update.stops, position =>
           timetable.callSequence(pattern, position)
         );
-  estimateCalls(matched, matching, update.delay);
+  estimateCalls(matched, matching, update);
   const { calls } = matched;
   const rerouted =
     calls.length !== timetable.callCount(pattern) ||
@@ -87,23 +96,23 @@ function headsignTo(
 
 function addedRun(
   index: FeedIndex,
-  update: TripUpdate,
+  update: NamedUpdate,
   now: number
 ): Run | null {
   const { tripId, routeId } = update.trip;
   const route = index.route(routeId);
   const start = firstTimeOf(update);
-  if (route === undefined || start === null || !tripId) return null;
+  if (route === undefined || start === null) return null;
   if (!carriesPassengers(index.feedName, tripId)) return null;
 
   const trip = { gtfsId: tripId, route, headsign: '' };
-  const day = update.trip.startDay ?? toWallTime(start).day;
+  const day = startDayOf(update.trip) ?? toWallTime(start).day;
   const run = { trip, day, cancelled: false, rerouted: true, calls: [] };
   const matching = matchingFor(index, run, now);
   const matched = matchListedCalls(matching, update.stops);
   const terminus = matched.calls.at(-1);
   if (!terminus) return null;
-  estimateCalls(matched, matching, update.delay);
+  estimateCalls(matched, matching, update);
   trip.headsign = headsignTo(index.timetable, route, terminus.stop);
   return { ...run, calls: matched.calls };
 }
@@ -124,20 +133,21 @@ export function applyTripUpdates(
 ): LiveFeedData {
   const builder = new LiveFeedBuilder();
   const applied = new Set<string>();
-  forEachTripUpdate(bytes, update => {
+  for (const { tripUpdate: update } of entitiesOf(bytes)) {
+    if (!namesTrip(update)) continue;
     const { relationship, tripId } = update.trip;
     const isExtra =
-      relationship === added || relationship === TRIP_RELATIONSHIP.new;
+      relationship === added || relationship === TripDescriptorRelationship.new;
     const dated = index.run(update.trip, firstTimeOf(update) ?? now);
     const key = dated ? `${dated.trip} ${dated.day}` : `added ${tripId}`;
     // A second bus on a trip is listed as added, under the first one's id.
-    if (isExtra && applied.has(key)) return;
+    if (isExtra && applied.has(key)) continue;
     const run = dated
       ? timetabledRun(index, update, dated, now)
       : isExtra && addedRun(index, update, now);
-    if (!run || !differsFromPlan(run)) return;
+    if (!run || !differsFromPlan(run)) continue;
     builder.add(run);
     applied.add(key);
-  });
+  }
   return builder.finish();
 }

@@ -1,6 +1,6 @@
 // Joins a feed of vehicle positions to the timetable, as one snapshot.
 import { crc32 } from 'node:zlib';
-import { HOUR, MINUTE, toWallTime } from '@sydney-transit/shared';
+import { HOUR, MINUTE, SECOND, toWallTime } from '@sydney-transit/shared';
 import {
   indexTexts,
   NONE,
@@ -9,9 +9,13 @@ import {
   type PackedLists,
   type PackedTexts,
 } from '../collections/packed';
-import { forEachVehicleReport, type VehicleReport } from './decodeVehicles';
-import type { FeedIndex } from './feedIndex';
-import { TRIP_RELATIONSHIP } from './feedMessage';
+import { startDayOf, type FeedIndex } from './feedIndex';
+import { entitiesOf } from './feedMessage';
+import {
+  TripDescriptorRelationship,
+  type Position,
+  type VehiclePosition,
+} from './generated/gtfsRealtime';
 import { carriesPassengers, SYDNEY_TRAINS } from './passengerTrains';
 
 /** Buses outnumber all else ten to one, and would fill a thinned map. */
@@ -45,16 +49,18 @@ export interface VehicleFeedData {
   byGtfsTripId: PackedLists;
 }
 
-interface MatchedVehicle {
-  report: VehicleReport;
-  trip: number;
-  day: number;
-  timestamp: number;
-  rank: number;
-  isDuplicate: boolean;
+interface MatchedVehicle extends Record<
+  Exclude<keyof typeof VEHICLE, 'size'>,
+  number
+> {
+  gtfsTripId: string;
+  vehicleId: string;
+  plate: string;
+  /** Above zero for an extra vehicle, or one still on its previous trip. */
+  doubt: number;
 }
 
-function hasPosition({ lat, lon }: VehicleReport): boolean {
+function isOnEarth({ lat, lon }: Position): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && lat !== 0 && lon !== 0;
 }
 
@@ -65,69 +71,69 @@ function rankOf(tripId: string, isBus: boolean): number {
 
 function matchVehicle(
   index: FeedIndex,
-  report: VehicleReport,
+  { trip, position, timestamp, vehicle }: VehiclePosition,
   now: number
 ): MatchedVehicle | null {
   const { timetable, feedName } = index;
-  const { tripId, routeId, startDay } = report.trip;
-  if (!tripId || !hasPosition(report)) return null;
-  if (!carriesPassengers(feedName, tripId)) return null;
-  const run = index.run(report.trip, now);
+  if (!trip?.tripId || !position || !isOnEarth(position)) return null;
+  if (!carriesPassengers(feedName, trip.tripId)) return null;
+  const run = index.run(trip, now);
   const route = run
     ? timetable.tripRoute(run.trip)
-    : timetable.routes[index.route(routeId) ?? NONE];
+    : timetable.routes[index.route(trip.routeId) ?? NONE];
   if (!route) return null;
 
-  const reportedAt = Math.min(report.timestamp ?? now, now);
+  const reportedAt = Math.min(timestamp * SECOND || now, now);
   const isStabled =
     now - reportedAt > STABLED_AFTER_MS &&
     Math.abs(run?.msAhead ?? 0) > OUT_OF_HOURS_MS;
   if (isStabled) return null;
   return {
-    report,
-    trip: run?.trip ?? NONE,
-    day: run?.day ?? startDay ?? toWallTime(now).day,
+    lat: position.lat,
+    lon: position.lon,
+    bearing: position.hasBearing ? position.bearing : NaN,
     // Signalling stamps a train when it moves, so a standing one seems old.
     timestamp: feedName === SYDNEY_TRAINS ? now : reportedAt,
-    rank: rankOf(tripId, route.mode === 'bus'),
-    isDuplicate: false,
+    trip: run?.trip ?? NONE,
+    day: run?.day ?? startDayOf(trip) ?? toWallTime(now).day,
+    rank: rankOf(trip.tripId, route.mode === 'bus'),
+    isDuplicate: 0,
+    gtfsTripId: trip.tripId,
+    vehicleId: vehicle?.id ?? '',
+    plate: vehicle?.plate ?? '',
+    doubt:
+      Number(vehicle?.tfnsw?.performingPriorTrip ?? false) +
+      Number(trip.relationship === TripDescriptorRelationship.added),
   };
-}
-
-/** A trip's own vehicle comes before an extra one or one still on its way. */
-function byLikelihood(a: MatchedVehicle, b: MatchedVehicle): number {
-  const doubt = ({ report }: MatchedVehicle): number =>
-    +report.onPriorTrip +
-    +(report.trip.relationship === TRIP_RELATIONSHIP.added);
-  return doubt(a) - doubt(b) || b.timestamp - a.timestamp;
 }
 
 function onePerRun(matched: MatchedVehicle[]): MatchedVehicle[] {
   const runs = new Map<string, MatchedVehicle>();
-  const vehicles = new Set<string>();
-  for (const vehicle of matched.sort(byLikelihood)) {
-    const { trip, plate, vehicleId } = vehicle.report;
-    const run = `${vehicle.trip} ${vehicle.day} ${trip.tripId}`;
+  const identities = new Set<string>();
+  matched.sort((a, b) => a.doubt - b.doubt || b.timestamp - a.timestamp);
+  for (const vehicle of matched) {
+    const run = `${vehicle.trip} ${vehicle.day} ${vehicle.gtfsTripId}`;
     if (runs.has(run)) continue;
-    const identity = plate || vehicleId || run;
-    vehicle.isDuplicate = vehicles.has(identity);
-    vehicles.add(identity);
+    const identity = vehicle.plate || vehicle.vehicleId || run;
+    vehicle.isDuplicate = Number(identities.has(identity));
+    identities.add(identity);
     runs.set(run, vehicle);
   }
   return [...runs.values()];
 }
 
-function rowOf({ report, ...vehicle }: MatchedVehicle): number[] {
-  const row: number[] = [];
-  row[VEHICLE.lat] = report.lat;
-  row[VEHICLE.lon] = report.lon;
-  row[VEHICLE.bearing] = report.bearing ?? NaN;
-  row[VEHICLE.timestamp] = vehicle.timestamp;
-  row[VEHICLE.trip] = vehicle.trip;
-  row[VEHICLE.day] = vehicle.day;
-  row[VEHICLE.rank] = vehicle.rank;
-  row[VEHICLE.isDuplicate] = +vehicle.isDuplicate;
-  return row;
+/** In the order of VEHICLE. */
+function rowOf(v: MatchedVehicle): number[] {
+  return [
+    v.lat,
+    v.lon,
+    v.bearing,
+    v.timestamp,
+    v.trip,
+    v.day,
+    v.rank,
+    v.isDuplicate,
+  ];
 }
 
 /** `now` is when the feed was made. */
@@ -137,16 +143,16 @@ export function applyVehiclePositions(
   now: number
 ): VehicleFeedData {
   const matched: MatchedVehicle[] = [];
-  forEachVehicleReport(bytes, report => {
-    const vehicle = matchVehicle(index, report, now);
+  for (const entity of entitiesOf(bytes)) {
+    const vehicle = entity.vehicle && matchVehicle(index, entity.vehicle, now);
     if (vehicle) matched.push(vehicle);
-  });
+  }
   const kept = onePerRun(matched).sort((a, b) => a.rank - b.rank);
-  const gtfsTripIds = packTexts(kept.map(({ report }) => report.trip.tripId));
+  const gtfsTripIds = packTexts(kept.map(vehicle => vehicle.gtfsTripId));
   return {
     rows: sharedCopy(Float64Array, kept.flatMap(rowOf)),
     vehicleIds: packTexts(
-      kept.map(({ report }) => report.vehicleId || report.trip.tripId)
+      kept.map(vehicle => vehicle.vehicleId || vehicle.gtfsTripId)
     ),
     gtfsTripIds,
     byGtfsTripId: indexTexts(gtfsTripIds),

@@ -1,7 +1,13 @@
 // Turns what a feed says of some calls into estimates for all that it covers.
 import { SKIPPED, type RunCall } from '../timetable/liveTimes';
-import { STOP_RELATIONSHIP, type StopEvent } from './decodeTripUpdates';
+import {
+  StopTimeUpdateRelationship,
+  type StopTimeEvent,
+  type TripUpdate,
+} from './generated/gtfsRealtime';
 import type { MatchedCalls, Matching } from './matchCalls';
+
+const { noData, skipped } = StopTimeUpdateRelationship;
 
 /** A larger gap is a wrong clock or the wrong day, not a delay. */
 const LONGEST_DELAY_SECONDS = 9 * 3600;
@@ -12,14 +18,18 @@ function plausible(delay: number | null): number | null {
     : null;
 }
 
+/** `| 0` restores the sign where a feed writes a negative in only five bytes. */
+const statedDelay = (of: StopTimeEvent | TripUpdate): number | null =>
+  of.hasDelay ? plausible(of.delay | 0) : null;
+
 /** A time outranks a delay, which may be against another timetable than ours. */
 function delayOf(
-  event: StopEvent | null | undefined,
+  event: StopTimeEvent | undefined,
   plannedEpochSeconds: number
 ): number | null {
   if (!event) return null;
-  const byTime = event.time === null ? null : event.time - plannedEpochSeconds;
-  return plausible(byTime) ?? plausible(event.delay);
+  const byTime = event.time ? event.time - plannedEpochSeconds : null;
+  return plausible(byTime) ?? statedDelay(event);
 }
 
 /**
@@ -57,19 +67,19 @@ function keepInOrder(calls: RunCall[]): void {
 export function estimateCalls(
   { calls, updates }: MatchedCalls,
   { dayStart, now }: Matching,
-  tripDelay: number | null
+  tripUpdate: TripUpdate
 ): void {
-  let delay = plausible(tripDelay);
+  let delay = statedDelay(tripUpdate);
   let reached = -Infinity;
   for (let position = 0; position < calls.length; position++) {
     const call = calls[position];
     const update = updates[position];
-    if (update?.relationship === STOP_RELATIONSHIP.skipped) {
+    if (update?.relationship === skipped) {
       call.flags |= SKIPPED;
     }
     if (call.flags & SKIPPED) continue;
     // NO_DATA comes with a delay of zero and a time, neither of them real.
-    if (update?.relationship === STOP_RELATIONSHIP.noData) {
+    if (update?.relationship === noData) {
       delay = null;
       continue;
     }

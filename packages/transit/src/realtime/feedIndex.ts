@@ -1,9 +1,9 @@
 // Finds what a realtime feed's ids mean in the timetable. Ids are private to a
 // feed, so only the networks that it serves are searched.
-import { HOUR, SECOND, toWallTime } from '@sydney-transit/shared';
+import { dayOf, HOUR, SECOND, toWallTime } from '@sydney-transit/shared';
 import type { RouteIndex, StopIndex, TripIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
-import type { TripDescriptor } from './feedMessage';
+import type { TripDescriptor } from './generated/gtfsRealtime';
 
 const SECONDS_PER_DAY = 86_400;
 /** A run this near is the one meant, whichever service day it belongs to. */
@@ -17,6 +17,18 @@ export interface DatedTrip {
   day: number;
   /** From the instant asked about to the run: negative once it has ended. */
   msAhead: number;
+}
+
+function startSecondsOf({ startTime }: TripDescriptor): number | null {
+  const parts = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(startTime);
+  return parts && +parts[1] * 3600 + +parts[2] * 60 + +parts[3];
+}
+
+export function startDayOf({ startDate }: TripDescriptor): number | null {
+  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(startDate);
+  return (
+    parts && dayOf({ year: +parts[1], month: +parts[2], dayOfMonth: +parts[3] })
+  );
 }
 
 export function leastBy<Item>(
@@ -72,7 +84,7 @@ export class FeedIndex {
     );
     const nearest = (some: DatedTrip[]): DatedTrip | undefined =>
       leastBy(some, run => Math.abs(run.msAhead));
-    if (descriptor.startDay !== null) return nearest(runs);
+    if (startDayOf(descriptor) !== null) return nearest(runs);
 
     // A morning's cancellation is still listed that evening, when tomorrow's
     // run of the same trip is the nearer of the two.
@@ -86,10 +98,11 @@ export class FeedIndex {
     );
   }
 
-  private tripsOf({ tripId, startTime }: TripDescriptor): TripIndex[] {
+  private tripsOf(descriptor: TripDescriptor): TripIndex[] {
     const { timetable } = this;
+    const startTime = startSecondsOf(descriptor);
     const trips = timetable
-      .tripsWithId(tripId)
+      .tripsWithId(descriptor.tripId)
       .filter(trip => this.servesNetwork[timetable.tripRoute(trip).network]);
     // The repeats of a trip in frequencies.txt differ only in their start.
     const starting = trips.filter(
@@ -99,10 +112,12 @@ export class FeedIndex {
   }
 
   private daysOf(
-    { startDay, startTime }: TripDescriptor,
+    descriptor: TripDescriptor,
     trip: TripIndex,
     at: number
   ): number[] {
+    const startDay = startDayOf(descriptor);
+    const startTime = startSecondsOf(descriptor);
     if (startDay === null) {
       const { day } = toWallTime(at);
       return [day - 2, day - 1, day, day + 1];

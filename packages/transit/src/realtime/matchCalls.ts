@@ -2,7 +2,7 @@
 import { CAN_ALIGHT, CAN_BOARD, type StopIndex } from '../timetable/layout';
 import { SKIPPED, type RunCall } from '../timetable/liveTimes';
 import { NONE } from '../collections/packed';
-import type { StopEvent, StopUpdate } from './decodeTripUpdates';
+import type { StopTimeEvent, StopTimeUpdate } from './generated/gtfsRealtime';
 import { leastBy, type FeedIndex } from './feedIndex';
 
 const PUBLIC_CALL = CAN_BOARD | CAN_ALIGHT;
@@ -12,7 +12,7 @@ const PASSED_CALL_PENALTY = 4;
 /** A run's calls in order, each with what the feed says of it, if anything. */
 export interface MatchedCalls {
   calls: RunCall[];
-  updates: (StopUpdate | undefined)[];
+  updates: (StopTimeUpdate | undefined)[];
 }
 
 export interface Matching {
@@ -26,16 +26,16 @@ export interface Matching {
 
 /** When the feed thinks that the event was planned, if it gives a time. */
 function impliedPlannedTime(
-  event: StopEvent | null,
+  event: StopTimeEvent | undefined,
   dayStart: number
 ): number | null {
-  return event?.time ? event.time - (event.delay ?? 0) - dayStart : null;
+  return event?.time ? event.time - (event.delay | 0) - dayStart : null;
 }
 
 /** The call, at `from` or later, that is at this stop or else at its station. */
 function positionOfStop(
   { index: { timetable }, planned, dayStart, now }: Matching,
-  update: StopUpdate,
+  update: StopTimeUpdate,
   stop: StopIndex,
   from: number
 ): number {
@@ -64,16 +64,16 @@ function positionOfStop(
 /** An ordinary update: the calls stay as planned, but for their platforms. */
 export function matchPlannedCalls(
   matching: Matching,
-  stops: StopUpdate[],
+  stops: StopTimeUpdate[],
   sequenceAt: (position: number) => number
 ): MatchedCalls {
   const { index, planned } = matching;
-  const updates = new Array<StopUpdate | undefined>(planned.length);
+  const updates = new Array<StopTimeUpdate | undefined>(planned.length);
   let from = 0;
   for (const update of stops) {
     const stop = index.stop(update.stopId);
     let position = from;
-    const sequence = update.sequence ?? NONE;
+    const sequence = update.hasSequence ? update.sequence : NONE;
     while (position < planned.length && sequenceAt(position) < sequence) {
       position++;
     }
@@ -96,7 +96,7 @@ export function matchPlannedCalls(
 }
 
 function unplannedCall(
-  { arrival, departure }: StopUpdate,
+  { arrival, departure }: StopTimeUpdate,
   stop: StopIndex,
   dayStart: number
 ): RunCall | null {
@@ -129,11 +129,11 @@ function flagsWhenListed(planned: RunCall[], position: number): number {
  */
 export function matchListedCalls(
   matching: Matching,
-  stops: StopUpdate[]
+  stops: StopTimeUpdate[]
 ): MatchedCalls {
   const { index, planned, dayStart, now } = matching;
   const matched: MatchedCalls = { calls: [], updates: [] };
-  const add = (call: RunCall, update?: StopUpdate): void => {
+  const add = (call: RunCall, update?: StopTimeUpdate): void => {
     matched.calls.push(call);
     matched.updates.push(update);
   };

@@ -1,17 +1,31 @@
 // Reads the merged timetable (see layout.ts) by name rather than by offset.
 // A position counts a trip's calls from 0.
-import { weekdayOf, type Point } from '@sydney-transit/shared';
-import type {
-  Network,
-  PatternIndex,
-  Route,
-  RouteIndex,
-  StopIndex,
-  TimetableData,
-  TripIndex,
+import {
+  TRANSIT_MODES,
+  weekdayOf,
+  type Point,
+  type TransitMode,
+} from '@sydney-transit/shared';
+import {
+  CAN_BOARD,
+  modeBits,
+  type Network,
+  type PatternIndex,
+  type Route,
+  type RouteIndex,
+  type StopIndex,
+  type TimetableData,
+  type TripIndex,
 } from './layout';
 import { findTexts, listAt, NONE, textAt } from '../collections/packed';
 import { serviceDayStart } from './serviceDays';
+
+export interface ServedStation {
+  stop: StopIndex;
+  modes: TransitMode[];
+  /** How many trips call there, whatever their days. */
+  callCount: number;
+}
 
 export class Timetable {
   /** A worker makes its own `Timetable` from `data`. */
@@ -75,6 +89,44 @@ export class Timetable {
       const pattern = callPattern[call] as PatternIndex;
       return { pattern, position: call - patternCalls[pattern] };
     });
+  }
+
+  /** Each station, or lone stop, where passengers board or alight. */
+  servedStations(): ServedStation[] {
+    const { callStop, callFlags, callPattern } = this.data;
+    const modes = new Uint8Array(this.stopCount);
+    const counts = new Int32Array(this.stopCount);
+    const routeModes = this.routes.map(({ mode }) => modeBits([mode]));
+    callStop.forEach((stop, call) => {
+      if (callFlags[call] === 0) return;
+      const pattern = callPattern[call] as PatternIndex;
+      const { first, end } = this.patternTrips(pattern);
+      const station = this.stationOf(stop as StopIndex);
+      modes[station] |= routeModes[this.patternRoute(pattern)];
+      counts[station] += end - first;
+    });
+    return [...counts.keys()]
+      .filter(stop => counts[stop] > 0)
+      .map(stop => ({
+        stop: stop as StopIndex,
+        modes: TRANSIT_MODES.filter((_, bit) => (modes[stop] >> bit) & 1),
+        callCount: counts[stop],
+      }));
+  }
+
+  /** What can be boarded at a stop or station: one entry for each pattern. */
+  servicesAt(stop: StopIndex): { route: Route; headsign: string }[] {
+    return this.stopsWithin(stop)
+      .flatMap(within => this.patternsAt(within))
+      .filter(
+        ({ pattern, position }) =>
+          this.callFlags(pattern, position) & CAN_BOARD &&
+          position < this.callCount(pattern) - 1
+      )
+      .map(({ pattern, position }) => ({
+        route: this.routes[this.patternRoute(pattern)],
+        headsign: this.headsign(this.patternTrips(pattern).first, position),
+      }));
   }
 
   patternRoute(pattern: PatternIndex): RouteIndex {

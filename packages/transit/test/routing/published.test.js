@@ -1,7 +1,7 @@
 // Answers that others have published or worked out for small feeds.
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { layFeed } from '../../src/realtime/layFeed';
+import { applyFeed } from '../../src/realtime/applyFeed';
 import {
   hasReferenceData,
   referenceFile,
@@ -29,7 +29,7 @@ function mmriUpdates(timetable, folder) {
     bytes,
     producedAt,
   };
-  return [layFeed(timetable, raw)];
+  return [applyFeed(timetable, raw)];
 }
 
 describe.skipIf(!hasReferenceData)('published answers', () => {

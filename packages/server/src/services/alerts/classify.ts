@@ -1,18 +1,8 @@
 // TfNSW publishes no severity, and often no effect, so the wording counts too.
 import type { Alert } from '@sydney-transit/shared';
+import { gtfsRealtime } from '@sydney-transit/transit';
 
-/** GTFS-Realtime's numbers. */
-export const CAUSE = { maintenance: 9 } as const;
-export const EFFECT = {
-  noService: 1,
-  reducedService: 2,
-  significantDelays: 3,
-  detour: 4,
-  additionalService: 5,
-  modifiedService: 6,
-  stopMoved: 9,
-  accessibility: 11,
-} as const;
+const { AlertCause: CAUSE, AlertEffect: EFFECT } = gtfsRealtime;
 
 const SEVERE_EFFECTS: number[] = [EFFECT.noService, EFFECT.significantDelays];
 const CHANGE_EFFECTS: number[] = [
