@@ -96,6 +96,7 @@ function openTappedNotifications(): () => void {
   return notifications.onOpen(target => {
     if (target.kind === 'alert')
       openInTab('Alerts', 'AlertDetail', { alert: target.alert });
+    else if (target.kind === 'alerts') openInTab('Alerts', 'Alerts', undefined);
     else openStopTimer();
   });
 }

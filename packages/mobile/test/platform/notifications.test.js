@@ -21,6 +21,9 @@ function load() {
   };
 }
 
+const validator = name =>
+  require(`@notifee/react-native/dist/validators/${name}`).default;
+
 test('text stays text', async () => {
   const [title, body] = Platform.select({
     android: ['T1 &lt;closed&gt;', 'Park &amp; Ride<br>is open'],
@@ -38,8 +41,6 @@ test.each([notice.body, ''])(
   "notifee's own validation accepts a body of %j",
   async body => {
     const { notifee, notifications } = load();
-    const validator = name =>
-      require(`@notifee/react-native/dist/validators/${name}`).default;
     await notifications.show({ ...notice, body });
     const channel = validator('validateAndroidChannel')(
       notifee.createChannel.mock.lastCall[0]
@@ -58,7 +59,7 @@ test.each([notice.body, ''])(
 
 if (Platform.OS === 'android')
   test.each([
-    ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE', true],
+    ['ENABLED', 'SET_ALARM_CLOCK', true],
     ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE', false],
   ])(
     'with exact alarms %s, Android schedules by %s',
@@ -77,6 +78,48 @@ if (Platform.OS === 'android')
       expect(await notifications.firesOnTime()).toBe(onTime);
     }
   );
+
+const stopNotice = {
+  ...notice,
+  channel: 'stopTimer',
+  target: { kind: 'stopTimer' },
+};
+
+test('only the stop timer breaks through Driving Focus', async () => {
+  const { notifee, notifications } = load();
+  await notifications.show(notice);
+  await notifications.show(stopNotice);
+  expect(
+    notifee.displayNotification.mock.calls.map(
+      ([{ ios }]) => ios.interruptionLevel
+    )
+  ).toEqual(['active', 'timeSensitive']);
+});
+
+test('Android alone shows a countdown, with no alarm and no sound', async () => {
+  const { notifee, notifications } = load();
+  const until = Date.now() + 1_800_000;
+  await notifications.showCountdown(stopNotice, until);
+  const shown = notifee.displayNotification.mock.calls.map(
+    ([given]) => validator('validateNotification')(given).android
+  );
+  expect(shown).toMatchObject(
+    Platform.select({
+      ios: [],
+      android: [
+        {
+          channelId: 'countdown',
+          ongoing: true,
+          showChronometer: true,
+          chronometerDirection: 'down',
+          timestamp: until,
+        },
+      ],
+    })
+  );
+  expect(notifee.createChannel.mock.lastCall?.[0].sound).toBeUndefined();
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+});
 
 test('a time that has passed is shown at once', async () => {
   const { notifee, notifications } = load();

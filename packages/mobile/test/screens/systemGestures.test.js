@@ -1,5 +1,13 @@
 // What only a phone does to a screen: Back, the keyboard and the swipe from the edge.
-import { launch, openZones, settle, tap } from '../support/phone';
+import {
+  TOWN_HALL,
+  launch,
+  openZones,
+  panTo,
+  settle,
+  tap,
+  toLatLng,
+} from '../support/phone';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   DeviceEventEmitter,
@@ -8,6 +16,7 @@ import {
   Platform,
 } from 'react-native';
 import { navigationRef } from '../../src/navigation/openFromOutside';
+import { mapCommands } from '../support/mapsMock';
 import { android } from '../support/androidMock';
 
 const inFront = () => navigationRef.getCurrentRoute().name;
@@ -65,6 +74,34 @@ if (Platform.OS === 'android')
     await emit('hardwareBackPress');
     expect(android.leaveApp).toHaveBeenCalledTimes(1);
   });
+
+if (Platform.OS === 'android')
+  test('a covered map is taken down, and returns where it was left', async () => {
+    await tap('Map');
+    await panTo(TOWN_HALL);
+    await tap('Alerts');
+    expect(
+      screen.queryByTestId('map', { includeHiddenElements: true })
+    ).toBeNull();
+    mapCommands.fitToCoordinates.mockClear();
+    await tap('Map');
+    expect(mapCommands.animateToRegion.mock.lastCall[0]).toMatchObject(
+      toLatLng(TOWN_HALL)
+    );
+    expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
+  });
+
+test('a sheet that has missed its first placing is placed once it is laid out', async () => {
+  await tap('Map');
+  const sheet = screen.UNSAFE_getByProps({ enableOverDrag: false });
+  const snapToIndex = jest.spyOn(sheet.props.ref.current, 'snapToIndex');
+  const layOut = () => fireEvent(screen.getByTestId('sheet-content'), 'layout');
+  layOut();
+  expect(snapToIndex.mock.calls).toEqual([[1]]);
+  fireEvent(sheet, 'change', 2);
+  layOut();
+  expect(snapToIndex).toHaveBeenCalledTimes(1);
+});
 
 if (Platform.OS === 'ios')
   test('only a swipe from the edge leaves a map', async () => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 export const mapCommands = {
   animateMarkerToCoordinate: jest.fn(),
   fitToCoordinates: jest.fn(),
+  animateToRegion: jest.fn(),
   animateCamera: jest.fn(),
 };
 

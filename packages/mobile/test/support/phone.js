@@ -42,7 +42,11 @@ function startMaps() {
     if (laidOut.has(sheet)) continue;
     laidOut.add(sheet);
     fireEvent(sheet, 'layout', { nativeEvent: { layout: SCREEN } });
-    fireEvent(screen.getByTestId('map'), 'mapReady');
+  }
+  for (const map of screen.queryAllByTestId('map')) {
+    if (laidOut.has(map)) continue;
+    laidOut.add(map);
+    fireEvent(map, 'mapReady');
   }
 }
 

@@ -1,4 +1,5 @@
 // The phone's map: Google's, through react-native-maps.
+import { useIsFocused } from '@react-navigation/native';
 import {
   boundsCentre,
   metresPerDegreeOfLongitude,
@@ -15,6 +16,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type RefObject,
 } from 'react';
 import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import GoogleMap, {
@@ -97,7 +99,21 @@ function toBounds({
   };
 }
 
-export function MapCanvas({
+/** Where the map last came to rest, and the frame that it had been given. */
+interface Camera {
+  frame: Bounds;
+  region: Region;
+}
+
+/** Android rebuilds a covered map from an old camera, and leaks its renderer. */
+export function MapCanvas(props: MapCanvasProps): ReactElement | null {
+  const camera = useRef<Camera>(null);
+  const isCovered = !useIsFocused() && Platform.OS === 'android';
+  return isCovered ? null : <MountedMap {...props} camera={camera} />;
+}
+
+function MountedMap({
+  camera,
   frame,
   insets,
   limits,
@@ -105,14 +121,16 @@ export function MapCanvas({
   onLongPress,
   onViewChange,
   children,
-}: MapCanvasProps): ReactElement {
+}: MapCanvasProps & { camera: RefObject<Camera | null> }): ReactElement {
   const theme = useTheme();
   const { width } = useWindowDimensions();
   const map = useRef<GoogleMap>(null);
   const [ready, setReady] = useState(false);
+  const [left] = useState(camera.current);
   const style = useMemo(() => googleMapStyle(theme), [theme]);
 
   const settle = (region: Region): void => {
+    camera.current = { frame, region };
     const centre = fromLatLng(region);
     // The library's setMapBoundaries does nothing on the new architecture.
     if (limits) {
@@ -129,11 +147,13 @@ export function MapCanvas({
   };
 
   useEffect(() => {
-    if (ready)
+    if (!ready) return;
+    if (left?.frame === frame) map.current?.animateToRegion(left.region, 0);
+    else
       map.current?.fitToCoordinates(corners(frame), {
         edgePadding: EDGE_PADDING,
       });
-  }, [ready, frame]);
+  }, [ready, frame, left]);
 
   return (
     <GoogleMap
@@ -142,7 +162,7 @@ export function MapCanvas({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       customMapStyle={style}
-      initialRegion={toRegion(frame)}
+      initialRegion={left?.region ?? toRegion(frame)}
       mapPadding={{ ...insets, left: 0, right: 0 }}
       minZoomLevel={limits ? LIMITED_MIN_ZOOM : undefined}
       maxZoomLevel={MAX_ZOOM}

@@ -91,6 +91,12 @@ export function MapSheet({
 
   useEffect(() => sheet.current?.snapToIndex(RESTING), [subject]);
 
+  // Mounted while the phone is busy, the sheet can miss its own first placing.
+  const isPlaced = useRef(false);
+  const place = (): void => {
+    if (!isPlaced.current) sheet.current?.snapToIndex(RESTING);
+  };
+
   // A tap does what a drag does, for those who cannot drag.
   const renderHandle = useCallback(
     () => (
@@ -141,10 +147,17 @@ export function MapSheet({
             accessibilityLabel={null}
             handleComponent={renderHandle}
             backgroundComponent={SheetGround}
-            onChange={index => setIsRaised(index === RAISED)}
+            onChange={index => {
+              isPlaced.current = true;
+              setIsRaised(index === RAISED);
+            }}
           >
             {/* Until measured, the sheet has no height, and a list would draw every row. */}
-            <View style={[styles.content, { maxHeight: height }]}>
+            <View
+              testID="sheet-content"
+              style={[styles.content, { maxHeight: height }]}
+              onLayout={place}
+            >
               {children}
             </View>
           </BottomSheet>

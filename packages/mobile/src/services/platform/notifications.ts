@@ -11,7 +11,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { SECOND } from '@sydney-transit/shared';
+import { HOUR, SECOND } from '@sydney-transit/shared';
 import { Platform } from 'react-native';
 import { newId } from '../../helpers/newId';
 import { themes } from '../../theme/palettes';
@@ -28,12 +28,26 @@ const CHANNELS = {
   stopTimer: {
     name: 'Loading zone timer',
     description: 'When it is time to leave a loading zone',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  },
+  countdown: {
+    name: 'Loading zone countdown',
+    description: 'The time left in a loading zone',
+    // Any lower, and Android may leave it off the lock screen.
+    importance: AndroidImportance.DEFAULT,
+    vibration: false,
   },
   alerts: {
     name: 'Service alerts',
     description: 'Disruptions on the lines that you follow',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
   },
 };
+
+/** A countdown runs on past zero, and then goes if the stop was forgotten. */
+const OVERRUN_SHOWN = HOUR;
 
 /** Raised when the shape of `data` changes: a notification can outlive an update. */
 const DATA_VERSION = '1';
@@ -49,19 +63,11 @@ function asPlainText(text: string): string {
 }
 
 /** Creates the channel too, since Android drops a notification without one. */
-async function prepare({
-  id,
-  channel,
-  title,
-  body,
-  target,
-}: AppNotification): Promise<Notification> {
-  await notifee.createChannel({
-    id: channel,
-    ...CHANNELS[channel],
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
+async function prepare(
+  { id, title, body, target }: AppNotification,
+  channel: keyof typeof CHANNELS
+): Promise<Notification> {
+  await notifee.createChannel({ id: channel, ...CHANNELS[channel] });
   const text = asPlainText(body);
   return {
     id,
@@ -81,7 +87,12 @@ async function prepare({
       // Notifee refuses this style without text.
       ...(text ? { style: { type: AndroidStyle.BIGTEXT, text } } : {}),
     },
-    ios: { sound: 'default', threadId: channel },
+    ios: {
+      sound: 'default',
+      threadId: channel,
+      // Driving Focus silences any other level.
+      interruptionLevel: channel === 'stopTimer' ? 'timeSensitive' : 'active',
+    },
   };
 }
 
@@ -91,7 +102,8 @@ const heardTaps = new Set<unknown>();
 function noteTap(notification: Notification | undefined): void {
   const data = notification?.data;
   if (data?.version !== DATA_VERSION || heardTaps.has(data.tapId)) return;
-  heardTaps.add(data.tapId);
+  // A countdown stays on show, to be tapped again.
+  if (!notification?.android?.ongoing) heardTaps.add(data.tapId);
   deliverTap(JSON.parse(data.target as string) as NotificationTarget);
 }
 
@@ -118,10 +130,11 @@ async function schedule(
   notification: AppNotification,
   at: number
 ): Promise<void> {
-  const prepared = await prepare(notification);
+  const prepared = await prepare(notification, notification.channel);
   // Notifee drops an exact alarm, with no error, when it is not allowed one.
+  // Doze may hold back any exact alarm but an alarm clock's.
   const type = (await firesOnTime())
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    ? AlarmType.SET_ALARM_CLOCK
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   // iOS keeps whole seconds, and never fires for one that has begun.
   if (at > Date.now() + SECOND) {
@@ -136,15 +149,40 @@ async function schedule(
   }
 }
 
+async function showCountdown(
+  notification: AppNotification,
+  until: number
+): Promise<void> {
+  const timeoutAfter = Math.round(until + OVERRUN_SHOWN - Date.now());
+  if (Platform.OS !== 'android' || timeoutAfter <= 0) return;
+  const prepared = await prepare(notification, 'countdown');
+  await notifee.displayNotification({
+    ...prepared,
+    android: {
+      ...prepared.android,
+      ongoing: true,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      showChronometer: true,
+      chronometerDirection: 'down',
+      timestamp: until,
+      timeoutAfter,
+    },
+  });
+}
+
 export const notifications: Notifications = {
   requestPermission: async () =>
     isAuthorised(await notifee.requestPermission()),
   isPermitted: async () =>
     isAuthorised(await notifee.getNotificationSettings()),
   async show(notification) {
-    await notifee.displayNotification(await prepare(notification));
+    await notifee.displayNotification(
+      await prepare(notification, notification.channel)
+    );
   },
   schedule,
+  showCountdown,
   firesOnTime,
   openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
   async cancel(ids) {

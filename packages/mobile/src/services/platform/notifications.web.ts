@@ -66,6 +66,7 @@ export const notifications: Notifications = {
     removers.set(notification.id, () => clearTimeout(timer));
     return Promise.resolve();
   },
+  showCountdown: () => Promise.resolve(),
   firesOnTime: () => Promise.resolve(true),
   openAlarmSettings: () => Promise.resolve(),
   cancel: ids => Promise.resolve(ids.forEach(remove)),

@@ -1,7 +1,7 @@
 // Hand-offs to other apps on the phone.
 import type { Point } from '@sydney-transit/shared';
-import { Linking, Platform } from 'react-native';
-import type { OpenDirections } from './types';
+import { Linking, Platform, Share } from 'react-native';
+import type { OpenDirections, ShareText } from './types';
 import { openGoogleDirections } from './webLinks';
 
 export { openLink } from './webLinks';
@@ -18,6 +18,10 @@ export const openDirections: OpenDirections = (point, label) =>
   Linking.openURL(navigationUrl(point, label)).catch(() =>
     openGoogleDirections(point)
   );
+
+export const shareText: ShareText = async (message, title) => {
+  await Share.share({ message, title }, { subject: title });
+};
 
 export function openAppSettings(): Promise<void> {
   return Linking.openSettings();
