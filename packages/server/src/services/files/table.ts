@@ -1,6 +1,6 @@
 // The one reader of CSV files as people save them: plain or gzipped, with any
 // usual delimiter, title rows above the header and blank rows anywhere.
-import { InputError } from '../../errors';
+import { InputError } from '../errors';
 import { isFilled, readCsvRows } from './csvRows';
 import { nearHeadingFault } from './nearHeadings';
 import type { TableColumns } from './tableHeader';
