@@ -34,6 +34,7 @@ const MAX_WALK_METRES = 3000;
 
 const legSchema = z.object({
   mode: z.enum([...TRANSIT_MODES, 'walk']),
+  replaces: transitMode.optional(),
   routeName: z.string(),
   headsign: z.string(),
   lineId: z.string().nullable(),

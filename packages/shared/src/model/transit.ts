@@ -47,6 +47,8 @@ export interface StopCall extends Point {
 
 export interface Leg {
   mode: LegMode;
+  /** On a replacement bus, the mode that it stands in for. */
+  replaces?: TransitMode;
   /** Empty on a walk, like `headsign`. */
   routeName: string;
   headsign: string;

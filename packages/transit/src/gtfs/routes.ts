@@ -4,7 +4,7 @@ import type { Route } from '../timetable/layout';
 import { NONE } from '../collections/packed';
 import { badCell, idIn, wholeNumberIn } from './cells';
 import type { Feed, FeedRow } from './feed';
-import { correctedMode, isHiddenRoute } from '../timetable/tfnsw';
+import { correctedMode, isHiddenRoute, replacedMode } from '../timetable/tfnsw';
 
 export type FeedRoute = Omit<Route, 'network'>;
 
@@ -123,6 +123,7 @@ export async function readRoutes(
       const longName = row.text('route_long_name');
       const name = row.text('route_short_name') || longName || gtfsId;
       const colour = /^#?([\dA-F]{6})$/i.exec(row.text('route_color'));
+      const replaces = kind[2] === 'bus' && replacedMode(name, type);
       const route = {
         gtfsId,
         agencyId,
@@ -131,6 +132,7 @@ export async function readRoutes(
         name,
         longName,
         mode: correctedMode(gtfsId, kind[2]),
+        ...(replaces && { replaces }),
         colour: colour && `#${colour[1].toUpperCase()}`,
       };
       if (isWanted(route)) positions.set(gtfsId, list.push(route) - 1);

@@ -83,6 +83,7 @@ function rideLegs(timetable: Timetable, data: RaptorData, ride: Ride): Leg[] {
     );
     return {
       mode: route.mode,
+      ...(route.replaces && { replaces: route.replaces }),
       routeName: route.name,
       headsign: headlineOfRun(timetable, run, from),
       lineId: route.lineId,

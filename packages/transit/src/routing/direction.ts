@@ -4,7 +4,13 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE, type PackedLists } from '../collections/packed';
 import type { Transfers } from './transfers';
-import { ARRIVAL, DEPARTURE, timeAt, type RaptorData } from './raptorData';
+import {
+  ARRIVAL,
+  DEPARTURE,
+  DISRUPTED,
+  timeAt,
+  type RaptorData,
+} from './raptorData';
 
 export type TimeSign = 1 | -1;
 
@@ -35,7 +41,11 @@ export class Direction {
   }
 
   allows(route: number): boolean {
-    return (this.data.routeKind[route] & ~this.kinds) === 0;
+    const kind = this.data.routeKind[route];
+    const matching = kind & this.kinds;
+    return (
+      matching > (kind & DISRUPTED) && ((kind ^ matching) & DISRUPTED) === 0
+    );
   }
 
   /** Of the range that `ranges` gives a route, the item met first. */

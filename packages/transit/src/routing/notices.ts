@@ -5,7 +5,7 @@ import {
   toWallTime,
   type Journey,
 } from '@sydney-transit/shared';
-import { modeBits, type Network } from '../timetable/layout';
+import { modeBits, routeModeBits, type Network } from '../timetable/layout';
 import { readPublicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 import type { JourneyEnd } from './accessEgress';
@@ -24,7 +24,7 @@ function networksAt(
   for (const stop of stops.keys()) {
     for (const { pattern } of timetable.patternsAt(stop)) {
       const route = timetable.routes[timetable.patternRoute(pattern)];
-      if (modes.includes(route.mode)) {
+      if (routeModeBits(route) & modeBits(modes)) {
         networks.add(timetable.networks[route.network]);
       }
     }

@@ -1,6 +1,9 @@
 // Plans journeys on one timetable. It knows nothing of HTTP, files or threads.
 import {
+  DEFAULT_WALK_LIMIT,
   MAX_JOURNEYS,
+  TIME_MODES,
+  TRANSIT_MODES,
   SECOND,
   fromWallTime,
   isJourneyCancelled,
@@ -8,7 +11,7 @@ import {
   toWallTime,
   type Journey,
 } from '@sydney-transit/shared';
-import { modeBits } from '../timetable/layout';
+import { modeBits, type StopIndex } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import { RaptorDataCache } from './raptorDataCache';
@@ -31,6 +34,7 @@ import { Walking, accessSeconds, walkMetres } from './walking';
 
 /** Cancelled journeys take the places of at most this many usable ones. */
 const MAX_CANCELLED = 2;
+const WARM_UP_PLANS = 4;
 
 export class Planner {
   private readonly walking: Walking;
@@ -45,6 +49,24 @@ export class Planner {
     this.transfers = findTransfers(timetable, this.walking, this.nodes);
     this.cache = new RaptorDataCache(timetable, this.nodes);
     this.search = new RangeSearch(this.nodes.count);
+  }
+
+  /** Builds the day's data and runs some plans, so that the first is quick. */
+  warmUp(time: number): void {
+    const { callStop } = this.timetable.data;
+    const stopAt = (share: number): StopIndex =>
+      callStop[Math.floor(share * callStop.length)] as StopIndex;
+    for (let i = 0; i < WARM_UP_PLANS; i++) {
+      const share = i / WARM_UP_PLANS / 2;
+      this.plan({
+        from: stopAt(share),
+        to: stopAt(share + 0.25),
+        time,
+        timeMode: TIME_MODES[i % 2],
+        modes: TRANSIT_MODES,
+        maxWalk: DEFAULT_WALK_LIMIT,
+      });
+    }
   }
 
   plan(request: PlanRequest, feeds: readonly LiveFeedData[] = []): Plan {

@@ -1,6 +1,6 @@
 // Stop patterns: the timetable's own, and those of runs that depart from them.
 import {
-  modeBits,
+  routeModeBits,
   type PatternIndex,
   type RouteIndex,
 } from '../timetable/layout';
@@ -67,6 +67,6 @@ export class StopPatterns {
   }
 
   private kindOf(route: RouteIndex): number {
-    return modeBits([this.timetable.routes[route].mode]);
+    return routeModeBits(this.timetable.routes[route]);
   }
 }

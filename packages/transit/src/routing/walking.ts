@@ -5,7 +5,7 @@ import {
   type Point,
 } from '@sydney-transit/shared';
 import KDBush from 'kdbush';
-import { modeBits, type StopIndex } from '../timetable/layout';
+import { modeBits, routeModeBits, type StopIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 import { crossesWater } from './water';
 
@@ -50,7 +50,7 @@ export class Walking {
   constructor(private readonly timetable: Timetable) {
     const { stopLat, stopLon, callStop, callPattern, patternRoute } =
       timetable.data;
-    const routeModes = timetable.routes.map(route => modeBits([route.mode]));
+    const routeModes = timetable.routes.map(routeModeBits);
     this.stopModes = new Uint8Array(timetable.stopCount);
     callStop.forEach((stop, call) => {
       const modes = routeModes[patternRoute[callPattern[call]]];

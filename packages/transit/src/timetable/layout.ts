@@ -36,6 +36,8 @@ export interface Route {
   name: string;
   longName: string;
   mode: TransitMode;
+  /** On a replacement bus, the mode that it stands in for. */
+  replaces?: TransitMode;
   /** `#RRGGBB`. */
   colour: string | null;
 }
@@ -46,6 +48,11 @@ export function modeBits(modes: readonly TransitMode[]): number {
     (bits, mode) => bits | (1 << TRANSIT_MODES.indexOf(mode)),
     0
   );
+}
+
+/** A replacement bus also counts as the mode that it replaces. */
+export function routeModeBits({ mode, replaces = mode }: Route): number {
+  return modeBits([mode, replaces]);
 }
 
 /** Bits of a call's flags. */

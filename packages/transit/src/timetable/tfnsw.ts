@@ -29,6 +29,25 @@ export function correctedMode(routeId: string, mode: TransitMode): TransitMode {
     : mode;
 }
 
+const REPLACEMENT_BUS_TYPE = 714;
+/** A replacement bus is named by a number and its line: 10T3, 1ABM, 11M. */
+const REPLACED_LINES: [RegExp, TransitMode][] = [
+  [/^\d\d?[A-Z]?(T\d|BM|CN|HU|SC|SH)$/, 'train'],
+  [/^\d\d?[A-Z]?M\d?$/, 'metro'],
+  [/^\d\d?[A-Z]?L\d$/, 'lightRail'],
+  [/^\d\d?[A-Z]?F\d+$/, 'ferry'],
+];
+
+/** Temporary country buses have the type too, under plain route numbers. */
+export function replacedMode(
+  name: string,
+  routeType: number
+): TransitMode | undefined {
+  const named = REPLACED_LINES.find(([line]) => line.test(name))?.[1];
+  const isRail = routeType === REPLACEMENT_BUS_TYPE && !/^\d+$/.test(name);
+  return named ?? (isRail ? 'train' : undefined);
+}
+
 /** The complete bundle wraps each lone bus stop in a station of its own. */
 export function isWrapperStation(stationId: string, stopId: string): boolean {
   return stationId === `G${stopId}`;
