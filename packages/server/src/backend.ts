@@ -15,6 +15,7 @@ import { pushDeleteEndpoint } from './routes/pushDelete';
 import { pushRegisterEndpoint } from './routes/pushRegister';
 import { restAreasEndpoint } from './routes/restAreas';
 import { stopsEndpoint } from './routes/stops';
+import { streetsEndpoint } from './routes/streets';
 import { tripProgressEndpoint } from './routes/tripProgress';
 import { tripsEndpoint } from './routes/trips';
 import { vehiclesEndpoint } from './routes/vehicles';
@@ -88,6 +89,7 @@ export async function openBackend(
     context,
     endpoints: [
       loadingZonesEndpoint(zones.current, clock),
+      streetsEndpoint(),
       placesEndpoint(places.search, clock),
       stopsEndpoint(timetables.stops, clock),
       tripsEndpoint(planners.current, liveSources, clock),

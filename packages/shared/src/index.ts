@@ -15,3 +15,4 @@ export * from './journeys';
 export * from './live';
 export * from './saved';
 export * from './zones';
+export * from './streets';

@@ -1,12 +1,15 @@
 // The loading zones, and where and when the driver is heading.
 import {
+  DAY,
   HOUR,
+  openStreets,
   type LoadingZone,
   type Place,
   type Point,
+  type StreetGraph,
 } from '@sydney-transit/shared';
 import { useEffect, useMemo } from 'react';
-import { zonesResource } from '../services/api/zones';
+import { streetsResource, zonesResource } from '../services/api/zones';
 import {
   setArrivalTime,
   useZoneSearchForm,
@@ -17,6 +20,12 @@ import { useResource, type ResourceState } from './useResource';
 
 export function useZones(): ResourceState<LoadingZone[]> {
   return useResource(zonesResource, { refreshMs: HOUR });
+}
+
+/** Null until it has been loaded once; distances are straight lines till then. */
+export function useStreets(): StreetGraph | null {
+  const { data } = useResource(streetsResource, { refreshMs: DAY });
+  return data && openStreets(data);
 }
 
 /** The instant that statuses are for. A driver who arrives late must not read the planned time's answer. */

@@ -1,10 +1,13 @@
 // GET /loading-zones: every zone, with its status if asked, or the nearest usable.
 import {
+  HANDS,
   PANEL_KINDS,
   READING_KINDS,
   VEHICLES,
   ZONE_STATES,
+  ZONE_WORDING,
   findZones,
+  isInCbd,
   toIso,
   zoneStatus,
   type IsoTime,
@@ -25,6 +28,7 @@ import {
 import { PreparedReply } from '../middleware/preparedReply';
 import { isoTime } from '../services/schemas';
 import { listOfRecords } from '../middleware/sharedRecords';
+import { bundledStreets } from '../services/streets/bundledStreets';
 import { polygonSchema } from '../services/zones/formats';
 import type { ZoneData } from '../services/zones/zoneStore';
 
@@ -40,6 +44,8 @@ interface StatusReply {
 interface ZoneReply extends LoadingZone {
   status?: StatusReply;
   distanceMetres?: number;
+  walkMetres?: number;
+  walkIsStraight?: boolean;
 }
 
 const sourcedFields = { source: z.string(), date: z.string().nullable() };
@@ -78,6 +84,18 @@ const zoneSchema = z.object({
   ),
   notices: z.array(z.object(sourcedFields)),
   dataDate: z.string().nullable(),
+  approach: z
+    .object({
+      bearing: z
+        .number()
+        .describe('of travel at the kerb, in degrees from north'),
+      from: z.string().nullable(),
+      hand: z.enum(HANDS),
+      oneWay: z.boolean(),
+      turnsAtEnd: z.boolean(),
+    })
+    .nullish()
+    .describe('null where no road reaches the zone'),
   status: z
     .object({
       state: z.enum(ZONE_STATES),
@@ -86,6 +104,11 @@ const zoneSchema = z.object({
     })
     .optional(),
   distanceMetres: z.number().optional(),
+  walkMetres: z.number().optional(),
+  walkIsStraight: z
+    .boolean()
+    .optional()
+    .describe('no way was found, so `walkMetres` is the straight line'),
 }) satisfies z.ZodType<ZoneReply>;
 
 const querySchema = z.object({
@@ -97,6 +120,8 @@ const querySchema = z.object({
   minutes: integerParameter(0, MAX_MINUTES).optional(),
   limit: integerParameter(1, MAX_LIMIT).optional(),
 });
+
+const toTenths = (metres: number): number => Math.round(metres * 10) / 10;
 
 function statusReply({ state, leaveBy, nextOpenAt }: ZoneStatus): StatusReply {
   return {
@@ -115,7 +140,7 @@ export function loadingZonesEndpoint(
     method: 'get',
     path: '/loading-zones',
     summary:
-      'The CBD loading zones; `at` or `vehicle` adds status, and `near` gives the usable ones, nearest first',
+      'The CBD loading zones; `at` or `vehicle` adds status, and `near` gives the usable ones, nearest on foot first',
     query: querySchema,
     data: z.array(zoneSchema),
     handle({ query }) {
@@ -128,23 +153,29 @@ export function loadingZonesEndpoint(
         minutes = 0,
         limit,
       } = query;
+      if (near && !isInCbd(near)) {
+        const notices = [ZONE_WORDING.outsideCbd];
+        return { data: [], meta: { ...meta, outsideCbd: true, notices } };
+      }
       if (near) {
-        const { outcome, message, usable } = findZones(zones, {
-          point: near,
-          vehicle,
-          at,
-          minutes,
-        });
-        if (outcome === 'outsideCbd') meta.outsideCbd = true;
+        const { message, usable } = findZones(
+          zones,
+          { point: near, vehicle, at, minutes },
+          bundledStreets()
+        );
         if (message) meta.notices = [message];
         const data = listOfRecords(
-          usable.slice(0, limit).map(({ zone, status, distanceMetres }) => [
-            zone,
-            {
-              status: statusReply(status),
-              distanceMetres: Math.round(distanceMetres * 10) / 10,
-            },
-          ])
+          usable
+            .slice(0, limit)
+            .map(({ zone, status, distanceMetres, travel }) => [
+              zone,
+              {
+                status: statusReply(status),
+                distanceMetres: toTenths(distanceMetres),
+                walkMetres: toTenths(travel.metres),
+                walkIsStraight: travel.isStraight,
+              },
+            ])
         );
         return { data, meta };
       }

@@ -96,11 +96,13 @@ describe('status', () => {
 describe('near', () => {
   const inZoneOne = '-33.87842,151.20986';
 
-  test('gives open zones, nearest first', async () => {
+  test('gives open zones, nearest on foot first', async () => {
     const { data } = await get({ near: inZoneOne, limit: 8 });
-    const metres = data.map(zone => zone.distanceMetres);
+    const metres = data.map(zone => zone.walkMetres);
     expect(data[0]).toMatchObject({ id: 'loading-1', distanceMetres: 0 });
     expect(metres).toEqual(metres.toSorted((a, b) => a - b));
+    for (const zone of data)
+      expect(zone.walkMetres).toBeGreaterThanOrEqual(zone.distanceMetres);
     expect(data.map(zone => zone.status.state)).toEqual(Array(8).fill('open'));
   });
 

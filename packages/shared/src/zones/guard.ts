@@ -1,5 +1,14 @@
 // Checks a zone read back from storage, so a damaged one is never shown open.
-import { isNumber, isText, listOf, oneOf, orNull, shaped } from '../guards';
+import {
+  isNumber,
+  isText,
+  listOf,
+  oneOf,
+  optional,
+  orNull,
+  shaped,
+} from '../guards';
+import { isApproach } from '../streets';
 import {
   PANEL_KINDS,
   READING_KINDS,
@@ -39,4 +48,5 @@ export const isLoadingZone = shaped<LoadingZone>({
   readings: listOf(isReading, 1),
   notices: listOf(shaped<Sourced>(sourced)),
   dataDate: orNull(isText),
+  approach: optional(isApproach),
 });

@@ -1,5 +1,6 @@
 // A loading zone, and everything that is known about its hours.
 import type { LatLon } from '../model/places';
+import type { Approach } from '../streets';
 import type { Vehicle } from './vehicles';
 
 /** Sets of days are bit masks: 1 is Monday, 64 is Sunday. */
@@ -85,4 +86,6 @@ export interface LoadingZone {
   notices: Sourced[];
   /** When the zone was recorded; null if its file was undated. */
   dataDate: string | null;
+  /** Null where no road reaches it; absent from zones that version 1.0 stored. */
+  approach?: Approach | null;
 }

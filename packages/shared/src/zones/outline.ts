@@ -1,13 +1,7 @@
 // Where zones are: the CBD's box, and distances to a zone's outline.
-import {
-  METRES_PER_DEGREE,
-  boundsCentre,
-  boundsContain,
-  boundsOf,
-  metresPerDegreeOfLongitude,
-  toPoint,
-} from '../geo';
+import { boundsCentre, boundsContain, boundsOf, toPoint } from '../geo';
 import type { Bounds, LatLon, Point } from '../model/places';
+import { distanceToPolygon } from '../polygon';
 
 export interface Outlined {
   polygon: LatLon[];
@@ -30,26 +24,7 @@ export function zoneCentre({ polygon }: Outlined): Point {
 
 /** Metres in a straight line; 0 from inside. */
 export function distanceToZone({ polygon }: Outlined, point: Point): number {
-  const lonScale = metresPerDegreeOfLongitude(point.lat);
-  let nearestSquared = Infinity;
-  let isInside = false;
-  // Each edge runs from a to b, in metres east and north of the point.
-  let previous = polygon[polygon.length - 1];
-  for (const corner of polygon) {
-    const ax = (previous[1] - point.lon) * lonScale;
-    const ay = (previous[0] - point.lat) * METRES_PER_DEGREE;
-    const by = (corner[0] - point.lat) * METRES_PER_DEGREE;
-    const dx = (corner[1] - previous[1]) * lonScale;
-    const dy = by - ay;
-    if (ay > 0 !== by > 0 && ax - (ay * dx) / dy > 0) isInside = !isInside;
-    const along = -(ax * dx + ay * dy) / (dx * dx + dy * dy || 1);
-    const share = Math.max(0, Math.min(1, along));
-    const x = ax + share * dx;
-    const y = ay + share * dy;
-    nearestSquared = Math.min(nearestSquared, x * x + y * y);
-    previous = corner;
-  }
-  return isInside ? 0 : Math.sqrt(nearestSquared);
+  return distanceToPolygon(polygon, point);
 }
 
 /** The zone that a tap means, if any is within reach. */

@@ -1,5 +1,10 @@
 // Finds the zones near a door that allow a stop of a given length.
-import type { Point } from '../model/places';
+import {
+  zoneRoutes,
+  type Door,
+  type StreetGraph,
+  type Travel,
+} from '../streets';
 import { HOUR, toWallTime } from '../time/sydney';
 import { holidayOn } from './holidays';
 import type { LoadingZone } from './model';
@@ -10,10 +15,14 @@ import { ZONE_WORDING } from './wording';
 
 export const DEFAULT_STOP_MIN = 15;
 const CLOSE_METRES = 250;
+/** As far as a door outside the CBD is served from a zone inside it. */
+const LONGEST_WALK_METRES = 500;
 const FALLBACKS_OF_A_KIND = 3;
 
 export interface ZoneQuery {
-  point: Point;
+  /** The door to walk to or, by `drive`, where the van is. */
+  point: Door;
+  by?: Travel['by'];
   vehicle: Vehicle;
   /** The arrival time. */
   at: number;
@@ -23,32 +32,48 @@ export interface ZoneQuery {
 export interface ZoneMatch {
   zone: LoadingZone;
   status: ZoneStatus;
+  /** In a straight line, to its outline. */
   distanceMetres: number;
+  travel: Travel;
 }
 
 export interface ZoneSearch {
   outcome: 'found' | 'noneClose' | 'notPermitted' | 'outsideCbd';
-  /** Why nothing close is usable; null when something is. */
+  /** Null with `found`. */
   message: string | null;
-  /** Only with `noneClose`: close zones worth knowing of. Listed first. */
+  /** Where nothing close is usable: close zones worth knowing of. Listed first. */
   fallbacks: ZoneMatch[];
-  /** Every open zone that allows the stop, nearest first. */
+  /** Every open zone that allows the stop, nearest first. Outside the CBD, those within a walk. */
   usable: ZoneMatch[];
 }
 
-/** Every zone with its status, nearest first. */
+/** Every zone with its status, nearest first; with no streets, in a straight line. */
 export function zonesByDistance(
   zones: readonly LoadingZone[],
-  { point, vehicle, at }: Omit<ZoneQuery, 'minutes'>
+  { point, by = 'walk', vehicle, at }: Omit<ZoneQuery, 'minutes'>,
+  streets: StreetGraph | null = null
 ): ZoneMatch[] {
+  const routes = zoneRoutes(streets, zones);
+  const { metres, isStraight } =
+    by === 'walk' ? routes.walksFrom(point) : routes.drivesFrom(point);
   return zones
-    .map(zone => ({
+    .map((zone, index) => ({
       zone,
       status: zoneStatus(zone, vehicle, at),
       distanceMetres: distanceToZone(zone, point),
+      travel: { by, metres: metres[index], isStraight: isStraight[index] > 0 },
     }))
-    .sort((a, b) => a.distanceMetres - b.distanceMetres);
+    .sort(
+      (a, b) =>
+        a.travel.metres - b.travel.metres || a.distanceMetres - b.distanceMetres
+    );
 }
+
+/** One-way streets make the shortest drive long, so a van's reach is a circle. */
+const isWithin =
+  (metres: number) =>
+  ({ travel, distanceMetres }: ZoneMatch): boolean =>
+    (travel.by === 'walk' ? travel.metres : distanceMetres) <= metres;
 
 const inState = (matches: ZoneMatch[], state: string): ZoneMatch[] =>
   matches.filter(({ status }) => status.state === state);
@@ -76,9 +101,12 @@ function fallbacksAmong(
 
 function whyNoneClose(
   close: ZoneMatch[],
-  { vehicle, at, minutes }: ZoneQuery
+  { vehicle, at, minutes }: ZoneQuery,
+  isOnFoot: boolean
 ): string {
-  const within = `within ${CLOSE_METRES} m`;
+  const within = isOnFoot
+    ? `within a ${CLOSE_METRES} m walk`
+    : `within ${CLOSE_METRES} m`;
   if (close.length === 0) return `There is no loading zone ${within}.`;
   const limit = Math.max(
     ...close.map(({ zone }) => stayLimitMin(zone, vehicle))
@@ -97,35 +125,37 @@ function whyNoneClose(
 
 export function findZones(
   zones: readonly LoadingZone[],
-  query: ZoneQuery
+  query: ZoneQuery,
+  streets: StreetGraph | null = null
 ): ZoneSearch {
-  const nothing = { fallbacks: [], usable: [] };
-  if (!isInCbd(query.point))
-    return {
-      outcome: 'outsideCbd',
-      message: ZONE_WORDING.outsideCbd,
-      ...nothing,
-    };
-  if (query.vehicle === 'passengerVehicle')
+  const isOutside = !isInCbd(query.point);
+  if (query.vehicle === 'passengerVehicle' && !isOutside)
     return {
       outcome: 'notPermitted',
       message: ZONE_WORDING.passenger,
-      ...nothing,
+      fallbacks: [],
+      usable: [],
     };
 
-  const matches = zonesByDistance(zones, query);
+  const all = zonesByDistance(zones, query, streets);
+  const matches = isOutside ? all.filter(isWithin(LONGEST_WALK_METRES)) : all;
   const usable = inState(matches, 'open').filter(
     ({ status }) => minutesAllowed(status, query.at) >= query.minutes
   );
-  const isClose = (match: ZoneMatch): boolean =>
-    match.distanceMetres <= CLOSE_METRES;
-  if (usable.some(isClose))
-    return { outcome: 'found', message: null, fallbacks: [], usable };
-  const close = matches.filter(isClose);
-  return {
-    outcome: 'noneClose',
-    message: whyNoneClose(close, query),
-    fallbacks: fallbacksAmong(close, query),
+  const close = matches.filter(isWithin(CLOSE_METRES));
+  const isFound = usable.some(isWithin(CLOSE_METRES));
+  const lists = {
+    fallbacks: isFound ? [] : fallbacksAmong(close, query),
     usable,
   };
+  if (isOutside)
+    return {
+      outcome: 'outsideCbd',
+      message: ZONE_WORDING.outsideCbd,
+      ...lists,
+    };
+  if (isFound) return { outcome: 'found', message: null, ...lists };
+  const isOnFoot = streets !== null && query.by !== 'drive';
+  const message = whyNoneClose(close, query, isOnFoot);
+  return { outcome: 'noneClose', message, ...lists };
 }

@@ -1,9 +1,15 @@
-// All the loading zones. The phone works out their status itself.
-import type { LoadingZone } from '@sydney-transit/shared';
+// All the loading zones, and the streets. The phone works out the rest itself.
+import type { LoadingZone, StreetData } from '@sydney-transit/shared';
 import { defineResource } from '../resource';
 
 export const zonesResource = defineResource<LoadingZone[]>(
   '/loading-zones',
   {},
   'zoneReplies'
+);
+
+export const streetsResource = defineResource<StreetData>(
+  '/streets',
+  {},
+  'streetReplies'
 );

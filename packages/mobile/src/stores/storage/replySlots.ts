@@ -4,6 +4,7 @@ import {
   TRANSIT_MODES,
   isLoadingZone,
   isNumber,
+  isStreetData,
   isText,
   isTime,
   listOf,
@@ -28,13 +29,13 @@ interface ReplySlot extends Slot<readonly StoredReply[]> {
 
 function replySlot(
   capacity: number,
-  isRow: Guard,
+  isData: Guard,
   holdsSamples = true
 ): ReplySlot {
   const isReply = shaped({
     id: isText,
     receivedAt: isNumber,
-    data: listOf(isRow),
+    data: isData,
     meta: shaped({ updatedAt: isTime, source: oneOf(DATA_SOURCES) }),
   });
   return { ...listSlot<StoredReply>(isReply, { holdsSamples }), capacity };
@@ -43,40 +44,49 @@ function replySlot(
 const located = { name: isText, lat: isNumber, lon: isNumber };
 
 export const REPLY_SLOTS = {
-  zoneReplies: replySlot(1, isLoadingZone, false),
+  zoneReplies: replySlot(1, listOf(isLoadingZone), false),
+  streetReplies: replySlot(1, isStreetData, false),
   boardReplies: replySlot(
     40,
-    shaped({
-      tripId: isText,
-      routeName: isText,
-      headsign: isText,
-      mode: oneOf(TRANSIT_MODES),
-      plannedTime: isTime,
-      estimatedTime: optional(isTime),
-    })
+    listOf(
+      shaped({
+        tripId: isText,
+        routeName: isText,
+        headsign: isText,
+        mode: oneOf(TRANSIT_MODES),
+        plannedTime: isTime,
+        estimatedTime: optional(isTime),
+      })
+    )
   ),
   alertReplies: replySlot(
     1,
-    shaped({
-      id: isText,
-      title: isText,
-      body: isText,
-      lines: listOf(isText),
-      lineNames: listOf(isText),
-      activeFrom: isTime,
-    })
+    listOf(
+      shaped({
+        id: isText,
+        title: isText,
+        body: isText,
+        lines: listOf(isText),
+        lineNames: listOf(isText),
+        activeFrom: isTime,
+      })
+    )
   ),
   fuelReplies: replySlot(
     3,
-    shaped({
-      ...located,
-      prices: listOf(shaped({ centsPerLitre: isNumber, lastUpdated: isTime })),
-    })
+    listOf(
+      shaped({
+        ...located,
+        prices: listOf(
+          shaped({ centsPerLitre: isNumber, lastUpdated: isTime })
+        ),
+      })
+    )
   ),
-  parkingReplies: replySlot(1, shaped({ ...located, id: isText })),
+  parkingReplies: replySlot(1, listOf(shaped({ ...located, id: isText }))),
   restAreaReplies: replySlot(
     2,
-    shaped({ ...located, facilities: listOf(isText) })
+    listOf(shaped({ ...located, facilities: listOf(isText) }))
   ),
 };
 

@@ -1,8 +1,13 @@
 // The zones in force: the bundled data, under whatever has been imported.
-import type { IsoTime, LoadingZone } from '@sydney-transit/shared';
+import {
+  approachTo,
+  type IsoTime,
+  type LoadingZone,
+} from '@sydney-transit/shared';
 import bundledEditionFile from '../../../assets/zones.json';
 import bundledCorrectionsFile from '../../../assets/zonesCorrections.json';
 import { StoredJson } from '../files/storedJson';
+import { bundledStreets } from '../streets/bundledStreets';
 import { applyCorrections } from './applyCorrections';
 import {
   CORRECTIONS_FORMAT,
@@ -38,7 +43,10 @@ function combine(edition: Edition, imported: Corrections | null): ZoneData {
     edition,
     imported,
     corrections,
-    zones: applyCorrections(edition.kerbs, corrections),
+    zones: applyCorrections(edition.kerbs, corrections).map(zone => ({
+      ...zone,
+      approach: approachTo(bundledStreets(), zone),
+    })),
     updatedAt:
       imported && imported.updatedAt > edition.updatedAt
         ? imported.updatedAt
