@@ -50,7 +50,7 @@ export {
 export { LiveTimes, type LiveFeedData } from './timetable/liveTimes';
 export {
   currentRun,
-  headlineOfRun,
+  headsignOfRun,
   publicTripId,
   readPublicTripId,
 } from './timetable/runs';

@@ -22,7 +22,7 @@ import { NONE } from '../collections/packed';
 import {
   currentRun,
   describeCall,
-  headlineOfRun,
+  headsignOfRun,
   publicTripId,
   routeOfRun,
   runDayStart,
@@ -169,7 +169,7 @@ class Rows {
     const { timetable, query } = this;
     if (!query.headsign) return true;
     const shown = row.run
-      ? headlineOfRun(timetable, row.run, row.position)
+      ? headsignOfRun(timetable, row.run, row.position)
       : timetable.headsign(row.trip as TripIndex, row.position);
     return isSameSign(shown, query.headsign);
   }
@@ -189,7 +189,7 @@ function describeRow(
     stopId: call.stopId,
     tripId: publicTripId(timetable, run),
     ...lineOfRun(timetable, run),
-    headsign: headlineOfRun(timetable, run, position),
+    headsign: headsignOfRun(timetable, run, position),
     plannedTime: call.plannedTime,
     estimatedTime: cancelled ? null : call.estimatedTime,
     platform: call.platform,

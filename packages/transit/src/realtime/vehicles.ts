@@ -9,7 +9,7 @@ import {
 import type { TripIndex } from '../timetable/layout';
 import type { LiveTimes, Run } from '../timetable/liveTimes';
 import { findTexts, NONE, textAt } from '../collections/packed';
-import { currentRun, headlineOfRun, publicTripId } from '../timetable/runs';
+import { currentRun, headsignOfRun, publicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 import { VEHICLE, type VehicleFeedData } from './applyVehiclePositions';
 import { delayAt, nextPosition, lineOfRun } from './progress';
@@ -67,7 +67,7 @@ function describe(
     tripId: publicTripId(timetable, run),
     routeName,
     colour,
-    headsign: headlineOfRun(timetable, run, next),
+    headsign: headsignOfRun(timetable, run, next),
     mode,
     lat: roundDegrees(fieldOf(vehicle, VEHICLE.lat)),
     lon: roundDegrees(fieldOf(vehicle, VEHICLE.lon)),

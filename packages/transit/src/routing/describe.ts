@@ -13,7 +13,7 @@ import {
 import { CAN_ALIGHT, CAN_BOARD, type StopIndex } from '../timetable/layout';
 import {
   describeCall,
-  headlineOfRun,
+  headsignOfRun,
   publicTripId,
   routeOfRun,
 } from '../timetable/runs';
@@ -85,7 +85,7 @@ function rideLegs(timetable: Timetable, data: RaptorData, ride: Ride): Leg[] {
       mode: route.mode,
       ...(route.replaces && { replaces: route.replaces }),
       routeName: route.name,
-      headsign: headlineOfRun(timetable, run, from),
+      headsign: headsignOfRun(timetable, run, from),
       lineId: route.lineId,
       colour: route.colour,
       tripId: publicTripId(timetable, run),

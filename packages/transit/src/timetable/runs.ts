@@ -48,7 +48,7 @@ export function runDayStart(timetable: Timetable, run: RunKey): number {
 }
 
 /** What the vehicle shows at one of `run.calls`. */
-export function headlineOfRun(
+export function headsignOfRun(
   timetable: Timetable,
   { trip, rerouted, calls }: Run,
   position: number

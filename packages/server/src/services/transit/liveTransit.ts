@@ -13,7 +13,7 @@ import {
 import {
   currentRun,
   departureBoard,
-  headlineOfRun,
+  headsignOfRun,
   networksAt,
   networksIn,
   nextPosition,
@@ -125,7 +125,7 @@ export class LiveTransit {
     const data: TripProgress = {
       tripId: publicTripId(timetable, run),
       ...lineOfRun(timetable, run),
-      headsign: headlineOfRun(timetable, run, next),
+      headsign: headsignOfRun(timetable, run, next),
       cancelled: run.cancelled,
       remainingStops: remainingStops(timetable, run, now),
       encodedShape: shapeBetween(timetable, run, 0, last),
