@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['packages/{shared,transit,server}/test/**/*.test.js'],
+    globalSetup: ['packages/server/test/support/buildWorkers.js'],
     setupFiles: ['packages/server/test/support/setup.js'],
     // The default leaves a core spare, which on two cores is half of them.
     maxWorkers: '100%',

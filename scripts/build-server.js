@@ -26,7 +26,7 @@ const { metafile } = await build({
   format: 'esm',
   // Inlines the planner's constants into its inner loops.
   minifySyntax: true,
-  external: ['better-sqlite3'],
+  external: ['better-sqlite3', 'piscina'],
   // The CommonJS libraries in the bundle expect require and __filename.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

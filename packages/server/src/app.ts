@@ -1,6 +1,7 @@
 // Builds the Express app around a backend's endpoints. It does not listen.
 import express, { type Express, type RequestHandler } from 'express';
 import type { Backend } from './backend';
+import { jsonBody, type Body } from './middleware/body';
 import type { Endpoint } from './middleware/endpoint';
 import { errorReplies, refuse } from './middleware/errorReplies';
 import {
@@ -11,22 +12,16 @@ import {
 import { handlerFor } from './middleware/handler';
 import { describeApi } from './middleware/openApi';
 import { RateLimits } from './middleware/rateLimits';
-import { SharedBody } from './middleware/sharedBody';
+import { openTurns } from './middleware/turns';
 import { previewRoutes } from './routes/preview';
 import { notFound } from './services/errors';
 
 const DESCRIPTION = { method: 'get', path: '/openapi.json' } as const;
 
 function descriptionOf(endpoints: Endpoint[]): RequestHandler {
-  let body: SharedBody | undefined;
-  return (request, response) => {
-    body ??= new SharedBody(
-      Buffer.from(JSON.stringify(describeApi(endpoints))),
-      'json',
-      'no-cache'
-    );
-    return body.send(request, response);
-  };
+  let body: Body | undefined;
+  return (_request, response) =>
+    (body ??= jsonBody(describeApi(endpoints), 'no-cache')).send(response);
 }
 
 /** No two endpoints share a path. */
@@ -49,8 +44,9 @@ export function createApp({ context, endpoints, headers }: Backend): Express {
 
   const perMinute = settings.RATE_LIMIT_PER_MINUTE;
   const limits = perMinute > 0 ? new RateLimits(perMinute, clock) : null;
+  const takeTurn = openTurns();
   for (const endpoint of endpoints)
-    app[endpoint.method](endpoint.path, handlerFor(endpoint, limits));
+    app[endpoint.method](endpoint.path, handlerFor(endpoint, limits, takeTurn));
   app.get(DESCRIPTION.path, descriptionOf(endpoints));
   for (const { method, path } of [...endpoints, DESCRIPTION])
     app.all(path, wrongMethod(method));

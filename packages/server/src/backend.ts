@@ -29,7 +29,7 @@ import type { Service } from './services/service';
 import { LiveFeeds } from './services/transit/liveFeeds';
 import { LiveTransit } from './services/transit/liveTransit';
 import type { LiveSources } from './services/transit/liveTrips';
-import { openPlanners } from './services/transit/planners';
+import { openPlanners } from './services/transit/pool';
 import { openTimetables } from './services/transit/timetables';
 import { openZones } from './services/zones/zones';
 import { openSample } from './standIn/standIn';
@@ -64,9 +64,10 @@ export async function openBackend(
   });
   const alerts = openAlerts(context, tfnsw, timetables.current);
   const feeds = new LiveFeeds(tfnsw, timetables.required, clock);
-  timetables.onSwap(() => feeds.close());
+  timetables.beforeSwap(next => feeds.prepare(next));
+  timetables.afterSwap(old => feeds.release(old));
   const transit = new LiveTransit(feeds, timetables.required, clock);
-  const planners = openPlanners(timetables);
+  const planners = openPlanners(timetables, clock);
   const liveSources: LiveSources = {
     liveTimesAtHand: timetable => feeds.liveTimesAtHand(timetable),
     liveTimesFor: (timetable, names) => feeds.liveTimes(timetable, names),
@@ -92,7 +93,7 @@ export async function openBackend(
       streetsEndpoint(),
       placesEndpoint(places.search, clock),
       stopsEndpoint(timetables.stops, clock),
-      tripsEndpoint(planners.current, liveSources, clock),
+      tripsEndpoint(planners.poolFor, liveSources, clock),
       tripProgressEndpoint(transit),
       departuresEndpoint(transit),
       vehiclesEndpoint(transit, tfnsw !== null),

@@ -1,14 +1,13 @@
-// Where the program finds its own files, built or run from source.
+// Where the program finds the files that were built with it.
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-const here = fileURLToPath(import.meta.url);
+/** A thread cannot load TypeScript, so even tests use the built workers. */
+const builtDir = import.meta.filename.endsWith('.ts')
+  ? path.resolve(import.meta.dirname, '../../../../dist')
+  : import.meta.dirname;
 
-export const runsFromSource = here.endsWith('.ts');
+export const previewDir = path.join(builtDir, 'preview');
 
-/** `src/` when run from source, `dist/` when built. */
-export const programDir = path.resolve(here, runsFromSource ? '../..' : '..');
-
-export const previewDir = runsFromSource
-  ? path.resolve(programDir, '../../../dist/preview')
-  : path.join(programDir, 'preview');
+/** The build of a script in `workers/`. */
+export const workerFile = (name: string): string =>
+  path.join(builtDir, `${name}.worker.js`);

@@ -1,15 +1,15 @@
 // `sync` on the command line, and the same once a day inside `serve`.
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import type { Worker } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@sydney-transit/shared';
 import { InputError, messageOf } from '../services/errors';
+import { workerFile } from '../config/paths';
 import type { ServerContext } from '../config/context';
 import { makeScratchFolder } from '../services/files/leftovers';
 import { StoredJson } from '../services/files/storedJson';
 import { TFNSW_KEY_FIX, type Providers } from '../services/providers/providers';
 import { SYNC_STATE, isSyncDue } from '../services/providers/syncState';
-import { startWorker } from '../services/startWorker';
 import type { JobContext } from './job';
 import { runSync } from './syncRun';
 import { SYNC_SOURCES } from './syncSources';
@@ -64,7 +64,7 @@ export function syncDaily(
         downloadDir,
         now: clock.now(),
       };
-      worker = startWorker('sync', { workerData: order });
+      worker = new Worker(workerFile('sync'), { workerData: order });
       worker.on('message', (line: string) => log.info({ job: 'sync' }, line));
       await once(worker, 'exit');
     });

@@ -9,6 +9,8 @@ export interface Call<Query, Body, Params> {
   params: Params;
   /** In lower case; empty on an endpoint that is `open`. */
   installId: string;
+  /** Whose share the work is charged to. Made-up install ids do not change it. */
+  caller: string;
   bearerToken: string | null;
   /**
    * A signal that aborts when the caller hangs up. As a getter, it would keep

@@ -3,7 +3,7 @@ import type { ErrorBody } from '@sydney-transit/shared';
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { ServiceError, type RefusalCode } from '../services/errors';
-import { sendJson } from './sendJson';
+import { jsonBody } from './body';
 
 const STATUSES: Record<RefusalCode, number> = {
   bad_request: 400,
@@ -12,6 +12,7 @@ const STATUSES: Record<RefusalCode, number> = {
   not_found: 404,
   not_configured: 503,
   provider_unavailable: 503,
+  busy: 503,
   planner_busy: 503,
 };
 
@@ -29,14 +30,14 @@ const INTERNAL: Refusal = {
   message: 'The server failed on this call',
 };
 
-export function errorJson({ code, message }: Refusal): string {
-  return JSON.stringify({ error: { code, message } } satisfies ErrorBody);
+export function errorBody({ code, message }: Refusal): ErrorBody {
+  return { error: { code, message } };
 }
 
 export function refuse(response: Response, refusal: Refusal): void {
   if (refusal.retryAfterSeconds)
     response.setHeader('Retry-After', refusal.retryAfterSeconds);
-  sendJson(response.status(refusal.status), Buffer.from(errorJson(refusal)));
+  jsonBody(errorBody(refusal)).send(response.status(refusal.status));
 }
 
 function refusalFor(error: unknown): Refusal | null {

@@ -3,14 +3,14 @@ import { INSTALL_ID_HEADER } from '@sydney-transit/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 import { badParameter } from '../services/errors';
+import { jsonBody } from './body';
 import type { Endpoint } from './endpoint';
 import { refuse } from './errorReplies';
 import { installIdParameter } from './parameters';
 import { PreparedReply } from './preparedReply';
-import type { RateLimits } from './rateLimits';
+import { networkOf, type RateLimits } from './rateLimits';
 import { bodyOf, queryOf } from './readRequest';
-import { sendJson } from './sendJson';
-import { serialise } from './sharedRecords';
+import type { TakeTurn } from './turns';
 
 const plainWording: z.core.$ZodErrorMap = issue =>
   issue.input === undefined ? 'is required' : undefined;
@@ -39,28 +39,40 @@ function hangUpSignal(response: Response): AbortSignal {
   return controller.signal;
 }
 
+async function answer(
+  endpoint: Endpoint,
+  response: Response,
+  who: { installId: string; caller: string }
+): Promise<void> {
+  const { req: request } = response;
+  const body = endpoint.body && (await bodyOf(request, response));
+  const reply = await endpoint.handle({
+    ...who,
+    params: validate(endpoint.params, request.params, 'path'),
+    query: validate(endpoint.query, queryOf(request), 'query'),
+    body: validate(endpoint.body, body, 'JSON body'),
+    bearerToken:
+      request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? null,
+    watchHangUp: () => hangUpSignal(response),
+  });
+  if (reply === null) response.status(204).end();
+  else if (reply instanceof PreparedReply) reply.body.send(response);
+  else jsonBody(reply).send(response);
+}
+
 export function handlerFor(
   endpoint: Endpoint,
-  limits: RateLimits | null
+  limits: RateLimits | null,
+  takeTurn: TakeTurn
 ): RequestHandler {
   return async (request, response) => {
     const installId = endpoint.open ? '' : installIdOf(request);
-    const refusal = installId && limits?.admit(installId, request.ip ?? '');
-    if (refusal) return refuse(response, refusal);
-
-    const body = endpoint.body && (await bodyOf(request, response));
-    const reply = await endpoint.handle({
-      installId,
-      params: validate(endpoint.params, request.params, 'path'),
-      query: validate(endpoint.query, queryOf(request), 'query'),
-      body: validate(endpoint.body, body, 'JSON body'),
-      bearerToken:
-        request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? null,
-      watchHangUp: () => hangUpSignal(response),
-    });
-    if (reply === null) response.status(204).end();
-    else if (reply instanceof PreparedReply)
-      await reply.send(request, response);
-    else sendJson(response, serialise(reply));
+    const network = networkOf(request.ip ?? '');
+    const caller =
+      limits && installId ? await limits.admit(installId, network) : network;
+    if (typeof caller !== 'string') return refuse(response, caller);
+    await takeTurn(caller, () =>
+      answer(endpoint, response, { installId, caller })
+    );
   };
 }

@@ -1,9 +1,11 @@
 // A reply that many callers share: serialised and compressed only once.
 import type { Envelope } from '@sydney-transit/shared';
-import { SharedBody } from './sharedBody';
+import { jsonBody, type Body } from './body';
 
-export class PreparedReply<Data> extends SharedBody {
+export class PreparedReply<Data> {
+  readonly body: Body;
+
   constructor(readonly envelope: Envelope<Data>) {
-    super(Buffer.from(JSON.stringify(envelope)), 'json', 'private, no-cache');
+    this.body = jsonBody(envelope, 'private, no-cache');
   }
 }

@@ -1,67 +1,64 @@
 // Limits each install, and each address at a ceiling that fits a carrier's.
 // An address has one allowance for installs that called in the previous minute
 // and one for the rest, so a flood of made-up ids leaves phones in use alone.
+import { hash } from 'node:crypto';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
-import { ipKeyGenerator } from 'express-rate-limit';
+import ipaddr from 'ipaddr.js';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Clock } from '../config/clock';
 import type { Refusal } from './errorReplies';
 
-/** An address's allowances, as multiples of one install's. */
-const NEW_INSTALLS_SHARE = 10;
-const KNOWN_INSTALLS_SHARE = 20;
+/** An address's allowance, as a multiple of one install's: 2,000 busy phones. */
+const ADDRESS_SHARE = 100;
 
-type Counts = Map<string, number>;
+/** An IPv6 subscriber is given a whole /56. */
+export function networkOf(address: string): string {
+  if (!ipaddr.IPv6.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.kind() === 'ipv4'
+    ? parsed.toString()
+    : Buffer.from(parsed.toByteArray().slice(0, 7)).toString('hex');
+}
 
 export class RateLimits {
-  private startedAt = -Infinity;
-  private byInstall: Counts = new Map();
-  private byAllowance: Counts = new Map();
-  private previousInstalls: Counts = new Map();
+  private readonly counts = new RateLimiterMemory({
+    points: 1,
+    duration: (2 * MINUTE) / SECOND,
+  });
 
   constructor(
     private readonly perInstall: number,
     private readonly clock: Clock
   ) {}
 
-  /** Null admits the call. A refused one is neither counted nor remembered. */
-  admit(installId: string, address: string): Refusal | null {
-    this.turnMinute();
-    const installCalls = this.byInstall.get(installId) ?? 0;
-    if (installCalls >= this.perInstall)
-      return this.refusal(this.perInstall, 'one install');
+  /** Gives the allowance that the call was counted against, or its refusal. */
+  async admit(installId: string, network: string): Promise<string | Refusal> {
+    const { counts, perInstall } = this;
+    const minute = Math.floor(this.clock.now() / MINUTE);
+    const keyOf = (who: string, when = minute): string =>
+      hash('sha256', `${when} ${who}`, 'base64url');
 
-    const isKnown = this.previousInstalls.has(installId);
-    const allowance = `${ipKeyGenerator(address)} ${isKnown}`;
-    const addressCalls = this.byAllowance.get(allowance) ?? 0;
-    const perAddress =
-      this.perInstall * (isKnown ? KNOWN_INSTALLS_SHARE : NEW_INSTALLS_SHARE);
-    if (addressCalls >= perAddress)
+    const isKnown = (await counts.get(keyOf(installId, minute - 1))) !== null;
+    const allowance = `${network} ${isKnown ? 'known' : 'new'}`;
+    // The address goes first, so that ids past its limit are not remembered.
+    const perAddress = perInstall * ADDRESS_SHARE;
+    const byAddress = await counts.penalty(keyOf(allowance));
+    if (byAddress.consumedPoints > perAddress)
       return this.refusal(perAddress, 'one address');
 
-    this.byInstall.set(installId, installCalls + 1);
-    this.byAllowance.set(allowance, addressCalls + 1);
-    return null;
-  }
-
-  private turnMinute(): void {
-    const now = this.clock.now();
-    const age = now - this.startedAt;
-    // The age is negative after the system's clock has been set back.
-    if (age >= 0 && age < MINUTE) return;
-    this.previousInstalls =
-      age < 2 * MINUTE ? this.byInstall : new Map<string, number>();
-    this.byInstall = new Map();
-    this.byAllowance = new Map();
-    this.startedAt = now;
+    const byInstall = await counts.penalty(keyOf(installId));
+    if (byInstall.consumedPoints <= perInstall) return allowance;
+    await counts.reward(keyOf(allowance));
+    return this.refusal(perInstall, 'one install');
   }
 
   private refusal(limit: number, who: string): Refusal {
-    const left = this.startedAt + MINUTE - this.clock.now();
+    const left = MINUTE - (this.clock.now() % MINUTE);
     return {
       status: 429,
       code: 'rate_limited',
       message: `Over the limit of ${limit} calls a minute for ${who}`,
-      retryAfterSeconds: Math.max(1, Math.ceil(left / SECOND)),
+      retryAfterSeconds: Math.ceil(left / SECOND),
     };
   }
 }

@@ -2,7 +2,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { SECOND } from '@sydney-transit/shared';
-import { errorJson, type Refusal } from './errorReplies';
+import { errorBody, type Refusal } from './errorReplies';
 
 export const MAX_URL_BYTES = 8 * 1024;
 export const MAX_BODY_BYTES = 16 * 1024;
@@ -49,7 +49,7 @@ export function refuseUnreadable(
   if (!refusal) return void socket.destroy();
   // Each further packet of a refused request is reported again.
   if (!socket.writable) return;
-  const body = errorJson(refusal);
+  const body = JSON.stringify(errorBody(refusal));
   const lines = [
     `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`,
     'Content-Type: application/json; charset=utf-8',

@@ -14,7 +14,6 @@ import type { Clock } from '../config/clock';
 import { liveDataUnavailable, notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { numberParameter, pointParameter } from '../middleware/parameters';
-import { listOfRecords } from '../middleware/sharedRecords';
 import { FUEL_KEY_FIX } from '../services/drive/drive';
 import type { FuelPrices } from '../services/drive/fuelPrices';
 import { stationRecordSchema } from '../services/drive/fuelStore';
@@ -58,12 +57,10 @@ export function fuelEndpoint(
         clock.now()
       );
       return {
-        data: listOfRecords(
-          offers.map(({ station: { item, distanceMetres } }) => [
-            item,
-            { distanceMetres },
-          ])
-        ),
+        data: offers.map(({ station: { item, distanceMetres } }) => ({
+          ...item,
+          distanceMetres,
+        })),
         meta: {
           updatedAt: toIso(snapshot.seenAt),
           source: 'live',

@@ -27,7 +27,6 @@ import {
 } from '../middleware/parameters';
 import { PreparedReply } from '../middleware/preparedReply';
 import { isoTime } from '../services/schemas';
-import { listOfRecords } from '../middleware/sharedRecords';
 import { bundledStreets } from '../services/streets/bundledStreets';
 import { polygonSchema } from '../services/zones/formats';
 import type { ZoneData } from '../services/zones/zoneStore';
@@ -164,32 +163,24 @@ export function loadingZonesEndpoint(
           bundledStreets()
         );
         if (message) meta.notices = [message];
-        const data = listOfRecords(
-          usable
-            .slice(0, limit)
-            .map(({ zone, status, distanceMetres, travel }) => [
-              zone,
-              {
-                status: statusReply(status),
-                distanceMetres: toTenths(distanceMetres),
-                walkMetres: toTenths(travel.metres),
-                walkIsStraight: travel.isStraight,
-              },
-            ])
-        );
+        const data = usable
+          .slice(0, limit)
+          .map(({ zone, status, distanceMetres, travel }) => ({
+            ...zone,
+            status: statusReply(status),
+            distanceMetres: toTenths(distanceMetres),
+            walkMetres: toTenths(travel.metres),
+            walkIsStraight: travel.isStraight,
+          }));
         return { data, meta };
       }
       for (const name of ['minutes', 'limit'] as const)
         if (query[name] !== undefined) throw badParameter(name, 'needs near');
       if (query.at !== undefined || query.vehicle) {
-        const data = listOfRecords(
-          zones.map(zone => [
-            zone,
-            {
-              status: statusReply(zoneStatus(zone, vehicle, at)),
-            },
-          ])
-        );
+        const data = zones.map(zone => ({
+          ...zone,
+          status: statusReply(zoneStatus(zone, vehicle, at)),
+        }));
         return { data, meta };
       }
       if (plainList?.envelope.data !== zones)

@@ -1,11 +1,10 @@
 // Serves the browser preview, and the data folder's base map if it has one.
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import compression from 'compression';
 import express, { type RequestHandler, type Router } from 'express';
 import { previewDir } from '../config/paths';
 import { notConfigured } from '../services/errors';
-import { SharedBody } from '../middleware/sharedBody';
+import { Body } from '../middleware/body';
 
 const NO_BASEMAP = { type: 'FeatureCollection', features: [] };
 
@@ -13,24 +12,24 @@ const NO_BASEMAP = { type: 'FeatureCollection', features: [] };
 const FOR_EVER = 'public, max-age=31536000, immutable';
 
 function assetsIn(folder: string): RequestHandler<{ name: string }> {
-  const loaded = new Map<string, SharedBody>();
-  return async (request, response, next) => {
+  const loaded = new Map<string, Body>();
+  return (request, response, next) => {
     const { name } = request.params;
     let asset = loaded.get(name);
     if (!asset) {
       if (!readdirSync(folder).includes(name)) return next();
       const bytes = readFileSync(path.join(folder, name));
-      asset = new SharedBody(bytes, path.extname(name), FOR_EVER);
+      asset = new Body(bytes, path.extname(name), FOR_EVER);
       loaded.set(name, asset);
     }
-    await asset.send(request, response);
+    asset.send(response);
   };
 }
 
 export function previewRoutes(dataDir: string): Router {
   const router = express.Router();
   router.get('/', (_request, response) => response.redirect('app/'));
-  router.get('/app/basemap.geojson', compression(), (_request, response) => {
+  router.get('/app/basemap.geojson', (_request, response) => {
     response.sendFile(
       'basemap.geojson',
       { root: path.resolve(dataDir) },
@@ -44,6 +43,6 @@ export function previewRoutes(dataDir: string): Router {
     throw notConfigured('The preview is not built. Run `npm run build`.');
   });
   router.get('/app/assets/:name', assetsIn(path.join(previewDir, 'assets')));
-  router.use('/app', compression(), express.static(previewDir));
+  router.use('/app', express.static(previewDir));
   return router;
 }

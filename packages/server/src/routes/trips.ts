@@ -93,7 +93,7 @@ function endOf(
 }
 
 export function tripsEndpoint(
-  currentPool: () => PlannerPool,
+  poolFor: (caller: string) => PlannerPool,
   sources: LiveSources,
   clock: Clock
 ): Endpoint {
@@ -103,12 +103,12 @@ export function tripsEndpoint(
     summary: 'Up to six journeys between two points or stops',
     query: querySchema,
     data: z.array(journeySchema),
-    handle({ query }) {
+    handle({ query, caller }) {
       const now = clock.now();
       const time = query.time ?? now;
       const problem = planTimeProblem(time, now);
       if (problem) throw new ServiceError('time_out_of_range', problem);
-      const pool = currentPool();
+      const pool = poolFor(caller);
       const request = {
         from: endOf(pool.timetable, 'from', query.from, query.fromStop),
         to: endOf(pool.timetable, 'to', query.to, query.toStop),

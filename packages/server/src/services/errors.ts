@@ -10,6 +10,7 @@ export type RefusalCode =
   | 'not_found'
   | 'not_configured'
   | 'provider_unavailable'
+  | 'busy'
   | 'planner_busy';
 
 /** A call that cannot be answered. The middleware gives each code its status. */

@@ -1,16 +1,14 @@
 // A thread that plans journeys on the timetable that it was started with.
-import { parentPort, workerData } from 'node:worker_threads';
-import {
-  Planner,
-  Timetable,
-  type TimetableData,
-} from '@sydney-transit/transit';
-import type { PlanOrder } from '../services/transit/pool';
-import { releaseSharedMemorySoon } from '../services/releaseSharedMemory';
+import { Planner, Timetable, type Plan } from '@sydney-transit/transit';
+import { Piscina } from 'piscina';
+import type { PlanOrder, PlannerSetup } from '../services/transit/pool';
 
-const planner = new Planner(new Timetable(workerData as TimetableData));
+const setup = Piscina.workerData as PlannerSetup;
+const planner = new Planner(new Timetable(setup.timetable));
 
-parentPort?.on('message', ({ request, feeds }: PlanOrder) => {
-  parentPort?.postMessage(planner.plan(request, feeds));
-  if (feeds.length > 0) releaseSharedMemorySoon();
-});
+/** Answers once the lines above have run. */
+export function ready(): void {}
+
+export default function plan({ request, feeds }: PlanOrder): Plan {
+  return planner.plan(request, feeds);
+}

@@ -1,20 +1,16 @@
-// The thread that lays large realtime feeds over one timetable, in turn.
-import { parentPort, workerData } from 'node:worker_threads';
+// A thread that applies realtime feeds to the timetable that it was started with.
 import {
   applyFeed,
   Timetable,
+  type FeedKind,
+  type FeedSnapshots,
   type RawFeed,
   type TimetableData,
 } from '@sydney-transit/transit';
-import { releaseSharedMemorySoon } from '../services/releaseSharedMemory';
+import { Piscina } from 'piscina';
 
-const timetable = new Timetable(workerData as TimetableData);
+const timetable = new Timetable(Piscina.workerData as TimetableData);
 
-parentPort?.on('message', (feed: RawFeed) => {
-  try {
-    parentPort?.postMessage(applyFeed(timetable, feed));
-  } catch {
-    parentPort?.postMessage(null);
-  }
-  releaseSharedMemorySoon();
-});
+export default function apply(feed: RawFeed): FeedSnapshots[FeedKind] {
+  return applyFeed(timetable, feed);
+}

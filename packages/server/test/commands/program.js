@@ -11,7 +11,7 @@ import { WEDNESDAY_NINE } from '../support/testApi';
 
 const ROOT = path.resolve(import.meta.dirname, '../../../..');
 
-/** Under node_modules, where the bundle finds the one library left out of it. */
+/** Under node_modules, where the bundle finds the libraries left out of it. */
 export const buildDir = path.join(ROOT, 'node_modules/.cache', randomUUID());
 
 beforeAll(() => {

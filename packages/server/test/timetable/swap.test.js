@@ -1,19 +1,22 @@
 // A running server takes up an import, and survives a stored file going bad.
-import { readFileSync, writeFileSync } from 'node:fs';
-import { expect, onTestFinished, test } from 'vitest';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
+import { Piscina } from 'piscina';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { withSyncLock } from '../../src/services/files/syncLock';
 import {
   hasTimetable,
   openTimetables,
 } from '../../src/services/transit/timetables';
 import { networkPath } from '../../src/services/transit/networkFiles';
 import { importFeeds } from '../support/gtfs';
-import { testContext } from '../support/testApi';
+import { testClock, testContext } from '../support/testApi';
 import { tripIdsOf } from './support';
 
 const feedWith = id => ({ trips: { [id]: 'A 08:00, B 08:10' } });
 
-async function open(dataDir) {
-  const timetables = await openTimetables(testContext({ dataDir }));
+async function open(dataDir, clock) {
+  const timetables = await openTimetables(testContext({ dataDir, clock }));
   onTestFinished(() => timetables.close());
   return timetables;
 }
@@ -24,9 +27,8 @@ test('starts empty, says what to do, and notices the first import', async () => 
   expect(hasTimetable(dataDir)).toBe(false);
   expect(timetables.searchStops('a')).toEqual([]);
   expect(() => timetables.required()).toThrow(/import gtfs/);
-  const swapped = new Promise(resolve => timetables.onSwap(resolve));
   await importFeeds({ metro: feedWith('first') }, dataDir);
-  expect(await swapped).toBe(timetables.required());
+  await expect.poll(timetables.current).not.toBeNull();
   expect(timetables.missingSetup()).toEqual([]);
   expect(timetables.health()).toEqual({
     timetables: [
@@ -40,36 +42,62 @@ test('swaps once for each change, leaving the old timetable readable', async () 
   const timetables = await open(dataDir);
   const old = timetables.current();
   const seen = [];
-  timetables.onSwap(() => {
+  timetables.beforeSwap(() => {
     throw new Error('A listener failed');
   });
-  timetables.onSwap(timetable => seen.push(tripIdsOf(timetable)));
+  timetables.beforeSwap(timetable => seen.push(tripIdsOf(timetable)));
   await importFeeds({ metro: feedWith('new') }, dataDir);
   await Promise.all([timetables.refresh(), timetables.refresh()]);
   expect(seen).toEqual([['new']]);
   expect(tripIdsOf(old)).toEqual(['old']);
 });
 
-test('loads a large timetable on another thread, into shared memory', async () => {
-  const stops = Object.fromEntries(
-    Array.from({ length: 3000 }, (_, i) => [
-      i,
-      { at: [-33, 151], name: 'x'.repeat(400) },
-    ])
-  );
-  const timetables = await open(
-    await importFeeds({
-      big: {
-        ...feedWith('t'),
-        stops: { ...stops, A: [-33, 151], B: [-34, 151] },
-      },
-    })
-  );
-  expect(timetables.required().stopCount).toBe(3002);
+test('shares the timetable with other threads, and serves none once all are deleted', async () => {
+  const dataDir = await importFeeds({ metro: feedWith('t') });
+  const timetables = await open(dataDir);
   expect(timetables.required().data.timings.buffer).toBeInstanceOf(
     SharedArrayBuffer
   );
-  expect(timetables.searchStops('b').map(stop => stop.id)).toEqual(['B']);
+  rmSync(networkPath(dataDir, 'metro'));
+  await timetables.refresh();
+  expect(() => timetables.required()).toThrow(/import gtfs/);
+});
+
+test("takes up all of a sync's files at its end, and only once readied for", async () => {
+  const dataDir = await importFeeds({ metro: feedWith('old') });
+  const timetables = await open(dataDir);
+  const swaps = [];
+  timetables.beforeSwap(async next => {
+    await setImmediate();
+    swaps.push([timetables.current(), next].map(tripIdsOf));
+  });
+  await withSyncLock(dataDir, async () => {
+    for (const network of ['ferry', 'metro']) {
+      await importFeeds({ [network]: feedWith(network) }, dataDir);
+      await timetables.refresh();
+    }
+    await expect(withSyncLock(dataDir, async () => {})).rejects.toThrow(
+      'under way'
+    );
+  });
+  await timetables.refresh();
+  expect(swaps).toEqual([[['old'], ['ferry', 'metro']]]);
+});
+
+test('a loader that crashed is named, and tried again', async () => {
+  const dataDir = await importFeeds({ metro: feedWith('t') });
+  const clock = testClock();
+  const run = vi.spyOn(Piscina.prototype, 'run');
+  onTestFinished(() => run.mockRestore());
+  run.mockRejectedValueOnce(new Error('out of memory'));
+  const timetables = await open(dataDir, clock);
+  expect(timetables.problems()).toEqual([
+    expect.stringMatching(/tried again: out of memory/),
+  ]);
+  clock.advance(10_000);
+  await timetables.refresh();
+  expect(tripIdsOf(timetables.required())).toEqual(['t']);
+  expect(timetables.problems()).toEqual([]);
 });
 
 test.each([

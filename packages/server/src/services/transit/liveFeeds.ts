@@ -13,7 +13,7 @@ import type { Clock } from '../../config/clock';
 import type { FeedSource } from '../providers/feedSource';
 import { realtimeFeedsOf, type RealtimeFeeds } from '../providers/networks';
 import type { Feed, FeedTiming } from '../providers/sharedFeed';
-import { LayingThread } from './layingThread';
+import { RealtimeWorkers } from './realtimeWorkers';
 
 export const FEED_TIMINGS: Record<
   FeedKind,
@@ -81,7 +81,7 @@ function freshnessOf(
 }
 
 export class LiveFeeds {
-  private readonly thread = new LayingThread();
+  private readonly workers = new RealtimeWorkers();
   private readonly feeds: {
     [Kind in FeedKind]: Map<RealtimeFeeds, Feed<Copy<Kind>>>;
   } = { tripUpdates: new Map(), vehicles: new Map() };
@@ -131,8 +131,24 @@ export class LiveFeeds {
     };
   }
 
+  /** Fits the copies at hand to a timetable that is about to come into use. */
+  async prepare(timetable: Timetable): Promise<void> {
+    const feeds: Feed<Copy<FeedKind>>[] = [
+      ...this.feeds.tripUpdates.values(),
+      ...this.feeds.vehicles.values(),
+    ];
+    const copies = feeds.flatMap(feed => feed.peek() ?? []);
+    await Promise.allSettled(
+      copies.map(({ value }) => this.fit(value, timetable))
+    );
+  }
+
+  release(timetable: Timetable): void {
+    this.workers.release(timetable);
+  }
+
   close(): void {
-    this.thread.retire();
+    this.workers.release();
   }
 
   private async readAll<Kind extends FeedKind>(
@@ -170,11 +186,11 @@ export class LiveFeeds {
     const networks = timetable.networks
       .map(({ name }) => name)
       .filter(name => realtimeFeedsOf(name)?.name === raw.feedName);
-    const laying =
+    const applying =
       snapshots.get(timetable) ??
-      this.thread.lay(timetable, { ...raw, networks });
-    snapshots.set(timetable, laying);
-    const snapshot = await laying;
+      this.workers.apply(timetable, { ...raw, networks });
+    snapshots.set(timetable, applying);
+    const snapshot = await applying;
     snapshots.set(timetable, snapshot);
     return snapshot;
   }

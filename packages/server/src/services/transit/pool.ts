@@ -1,33 +1,51 @@
-// Runs plans for one timetable on a few threads, behind a short queue.
+// Plans on the machine's cores, which callers share fairly.
 import { availableParallelism } from 'node:os';
-import type { Worker } from 'node:worker_threads';
+import { SECOND } from '@sydney-transit/shared';
 import type {
   LiveFeedData,
   Plan,
   PlanRequest,
   Timetable,
+  TimetableData,
 } from '@sydney-transit/transit';
+import type { Clock } from '../../config/clock';
 import { ServiceError } from '../errors';
-import { startWorker } from '../startWorker';
+import { FairQueue } from '../fairQueue';
+import type { Service } from '../service';
+import { openThreads, type Threads } from '../threads';
+import type { Timetables } from './timetables';
 
-/** One core is left for the main thread; memory sets the upper limit. */
-const THREADS = Math.max(1, Math.min(2, availableParallelism() - 1));
-const MAX_WAITING = 32;
+const MAX_THREADS = availableParallelism();
+export const MAX_WAITING_PLANS = Math.max(32, 16 * MAX_THREADS);
+
 /** A plan needs little heap, and with a low ceiling garbage goes sooner. */
 const RESOURCE_LIMITS = {
   maxYoungGenerationSizeMb: 3,
   maxOldGenerationSizeMb: 512,
 };
 
+/** Time for the calls that hold a replaced timetable to end. */
+const RETIRE_AFTER_MS = 10 * SECOND;
+
 export interface PlanOrder {
   request: PlanRequest;
   feeds: readonly LiveFeedData[];
 }
 
-interface Task {
-  order: PlanOrder;
-  resolve(plan: Plan): void;
-  reject(error: unknown): void;
+/** What `workers/planner.ts` is started with. */
+export interface PlannerSetup {
+  timetable: TimetableData;
+  now: number;
+}
+
+export interface PlannerPool {
+  timetable: Timetable;
+  plan(order: PlanOrder): Promise<Plan>;
+}
+
+export interface Planners extends Service {
+  /** For the timetable in use, charged to that caller's share. */
+  poolFor: (caller: string) => PlannerPool;
 }
 
 function plannerBusy(): ServiceError {
@@ -35,65 +53,56 @@ function plannerBusy(): ServiceError {
   return new ServiceError('planner_busy', message, 1);
 }
 
-export class PlannerPool {
-  /** Each thread, with the task that it is on. */
-  private readonly threads = new Map<Worker, Task | null>();
-  private readonly waiting: Task[] = [];
-  private isRetired = false;
+export function openPlanners(timetables: Timetables, clock: Clock): Planners {
+  const pools = new Map<Timetable, Threads<PlanOrder | null, Plan>>();
+  const queue = new FairQueue({
+    slots: MAX_THREADS,
+    maxWaiting: MAX_WAITING_PLANS,
+    refusal: plannerBusy,
+  });
 
-  /** One thread starts now, and the others when plans first overlap. */
-  constructor(readonly timetable: Timetable) {
-    this.startThread();
+  /** Starts as many threads as have been needed; more start as plans overlap. */
+  function threadsFor(timetable: Timetable): Threads<PlanOrder | null, Plan> {
+    const inUse = [...pools.values()].map(({ threads }) => threads.length);
+    const setup: PlannerSetup = { timetable: timetable.data, now: clock.now() };
+    const threads =
+      pools.get(timetable) ??
+      openThreads('planner', {
+        workerData: setup,
+        minThreads: Math.max(1, ...inUse),
+        maxThreads: MAX_THREADS,
+        resourceLimits: RESOURCE_LIMITS,
+      });
+    pools.set(timetable, threads);
+    return threads;
   }
 
-  plan(order: PlanOrder): Promise<Plan> {
-    return new Promise((resolve, reject) => {
-      if (this.waiting.length >= MAX_WAITING) throw plannerBusy();
-      this.waiting.push({ order, resolve, reject });
-      this.dispatch();
-    });
+  function retire(timetable: Timetable): void {
+    void pools.get(timetable)?.close();
+    pools.delete(timetable);
   }
 
-  /** Plans under way are finished, but no thread is kept idle. */
-  retire(): void {
-    this.isRetired = true;
-    this.dispatch();
-  }
+  const loaded = timetables.current();
+  if (loaded) threadsFor(loaded);
+  timetables.beforeSwap(next => {
+    const pool = threadsFor(next);
+    const ready = (): Promise<unknown> => pool.run(null, { name: 'ready' });
+    return Promise.all(pool.threads.map(ready));
+  });
+  timetables.afterSwap(old => setTimeout(retire, RETIRE_AFTER_MS, old).unref());
 
-  private dispatch(): void {
-    for (const [thread, task] of this.threads) {
-      if (!task) this.giveWork(thread);
-    }
-    while (this.waiting.length > 0 && this.threads.size < THREADS) {
-      this.giveWork(this.startThread());
-    }
-  }
-
-  private giveWork(thread: Worker): void {
-    const task = this.waiting.shift() ?? null;
-    this.threads.set(thread, task);
-    if (task) thread.postMessage(task.order);
-    else if (this.isRetired) {
-      this.threads.delete(thread);
-      void thread.terminate();
-    }
-  }
-
-  private startThread(): Worker {
-    const thread = startWorker('planner', {
-      workerData: this.timetable.data,
-      resourceLimits: RESOURCE_LIMITS,
-    });
-    thread.on('message', (plan: Plan) => {
-      this.threads.get(thread)?.resolve(plan);
-      this.giveWork(thread);
-    });
-    thread.on('error', error => {
-      this.threads.get(thread)?.reject(error);
-      this.threads.delete(thread);
-      this.dispatch();
-    });
-    this.threads.set(thread, null);
-    return thread;
-  }
+  return {
+    poolFor(caller) {
+      const timetable = timetables.required();
+      const threads = threadsFor(timetable);
+      return {
+        timetable,
+        plan: order => queue.run(caller, () => threads.run(order)),
+      };
+    },
+    async close() {
+      await Promise.all([...pools.values()].map(pool => pool.destroy()));
+      pools.clear();
+    },
+  };
 }

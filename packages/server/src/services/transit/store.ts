@@ -1,55 +1,50 @@
 // Holds the timetable in use, and swaps in a new one when its files change.
-import { once } from 'node:events';
+import { SECOND } from '@sydney-transit/shared';
 import { Timetable } from '@sydney-transit/transit';
-import type { Logger } from 'pino';
+import type { ServerContext } from '../../config/context';
 import { messageOf } from '../errors';
-import { releaseSharedMemorySoon } from '../releaseSharedMemory';
-import { startWorker } from '../startWorker';
-import { loadNetworks, type Loaded } from './load';
-import { listNetworkFiles, type NetworkFile } from './networkFiles';
 import { StopFinder } from '../search/stopFinder';
+import { openThreads } from '../threads';
+import type { Loaded } from './load';
+import { listNetworkFiles, type NetworkFile } from './networkFiles';
+import { isSyncUnderWay } from '../files/syncLock';
 
-/** Less than this loads sooner than a thread starts. */
-const MAX_INLINE_BYTES = 1024 * 1024;
+const RETRY_AFTER_MS = 10 * SECOND;
 
 export interface LoadedTimetable {
   timetable: Timetable;
   stops: StopFinder;
 }
 
+export type SwapListener = (timetable: Timetable) => unknown;
+
 async function load(files: NetworkFile[]): Promise<Loaded> {
-  const bytes = files.reduce((sum, file) => sum + file.size, 0);
-  if (bytes <= MAX_INLINE_BYTES) return loadNetworks(files);
-  const worker = startWorker('loadTimetable', {
-    workerData: files,
+  if (files.length === 0) return { contents: null, problems: [] };
+  const loader = openThreads<NetworkFile[], Loaded>('loadTimetable', {
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
-  const [loaded] = (await once(worker, 'message')) as [Loaded];
-  return loaded;
+  return loader.run(files).finally(() => loader.destroy());
 }
 
 export class TimetableStore {
-  edition: LoadedTimetable | null = null;
+  loaded: LoadedTimetable | null = null;
   /** Why any stored network is not in use. */
   problems: string[] = [];
+  /** Given the next timetable, which waits for them before it comes into use. */
+  readonly preparers: SwapListener[] = [];
+  /** Given the timetable that has just gone out of use. */
+  readonly releasers: SwapListener[] = [];
   private stamps = '';
+  private crashedAt = -Infinity;
   private queue = Promise.resolve();
-  private readonly listeners = new Set<(timetable: Timetable) => unknown>();
 
-  constructor(
-    private readonly dataDir: string,
-    private readonly log: Logger
-  ) {}
-
-  onSwap(listener: (timetable: Timetable) => unknown): void {
-    this.listeners.add(listener);
-  }
+  constructor(private readonly context: ServerContext) {}
 
   /** Resolves once the files as they are now have been tried. Never rejects. */
   refresh(): Promise<void> {
     return (this.queue = this.queue
       .then(() => this.swapIfChanged())
-      .catch(error => this.complain(error)));
+      .catch((error: unknown) => this.noteCrash(error)));
   }
 
   settled(): Promise<void> {
@@ -57,29 +52,55 @@ export class TimetableStore {
   }
 
   private async swapIfChanged(): Promise<void> {
-    const files = listNetworkFiles(this.dataDir);
+    const { dataDir, clock, log } = this.context;
+    if (Math.abs(clock.now() - this.crashedAt) < RETRY_AFTER_MS) return;
+    const files = listNetworkFiles(dataDir);
     const stamps = files.map(file => file.stamp).join('\n');
     if (stamps === this.stamps) return;
-    this.stamps = stamps;
+    // A sync replaces dozens of files, which are taken up together at its end.
+    if (this.loaded && isSyncUnderWay(dataDir)) return;
+
     const { contents, problems } = await load(files);
+    this.stamps = stamps;
     this.problems = problems;
-    for (const problem of problems) this.log.error(problem);
-    if (!contents) return;
-    if (this.edition) releaseSharedMemorySoon();
-    const timetable = new Timetable(contents.timetable);
-    const stops = new StopFinder(timetable, contents.stops);
-    this.edition = { timetable, stops };
-    // All are told in this turn, so that no request sees a mix of editions.
+    for (const problem of problems) log.error(problem);
+    // What is in memory outlasts damaged files, but not deleted ones.
+    if (!contents && files.length > 0) return;
+    await this.swapTo(contents);
+  }
+
+  private async swapTo(contents: Loaded['contents']): Promise<void> {
+    let next: LoadedTimetable | null = null;
+    if (contents) {
+      const timetable = new Timetable(contents.timetable);
+      next = { timetable, stops: new StopFinder(timetable, contents.stops) };
+      await this.tell(this.preparers, timetable);
+    }
+    const old = this.loaded;
+    this.loaded = next;
+    if (old) await this.tell(this.releasers, old.timetable);
+  }
+
+  private async tell(
+    listeners: SwapListener[],
+    timetable: Timetable
+  ): Promise<void> {
     await Promise.all(
-      [...this.listeners].map(listener =>
-        new Promise(resolve => resolve(listener(timetable))).catch(error =>
-          this.complain(error)
-        )
+      listeners.map(listener =>
+        Promise.resolve(timetable)
+          .then(listener)
+          .catch((error: unknown) =>
+            this.context.log.error(`Changing timetables: ${messageOf(error)}`)
+          )
       )
     );
   }
 
-  private complain(error: unknown): void {
-    this.log.error(`Changing timetables failed: ${messageOf(error)}`);
+  private noteCrash(error: unknown): void {
+    const problem = `Loading the timetables failed, and will be tried again: ${messageOf(error)}`;
+    if (this.problems[0] !== problem) this.context.log.error(problem);
+    this.problems = [problem];
+    this.stamps = 'unknown';
+    this.crashedAt = this.context.clock.now();
   }
 }

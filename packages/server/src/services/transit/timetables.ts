@@ -11,7 +11,11 @@ import { notConfigured } from '../errors';
 import type { StopFinder } from '../search/stopFinder';
 import type { Service } from '../service';
 import { listNetworkFiles } from './networkFiles';
-import { TimetableStore, type LoadedTimetable } from './store';
+import {
+  TimetableStore,
+  type LoadedTimetable,
+  type SwapListener,
+} from './store';
 import type { ServerContext } from '../../config/context';
 
 const CHECK_INTERVAL = SECOND;
@@ -22,8 +26,10 @@ export interface Timetables extends Service {
   /** Like `current`, but throws `not_configured`. */
   required: () => Timetable;
   stops: () => StopFinder;
-  /** Called as each later timetable comes into use. */
-  onSwap(listener: (timetable: Timetable) => unknown): void;
+  /** The next timetable comes into use once the listener has readied for it. */
+  beforeSwap(listener: SwapListener): void;
+  /** The listener is given each timetable as it goes out of use. */
+  afterSwap(listener: SwapListener): void;
   /** Takes up an import now, rather than within the second. */
   refresh(): Promise<void>;
   /** Best first, and empty with no timetable. */
@@ -36,40 +42,39 @@ export function hasTimetable(dataDir: string): boolean {
   return listNetworkFiles(dataDir).length > 0;
 }
 
-export async function openTimetables({
-  dataDir,
-  log,
-  settings,
-}: ServerContext): Promise<Timetables> {
-  const store = new TimetableStore(dataDir, log);
+export async function openTimetables(
+  context: ServerContext
+): Promise<Timetables> {
+  const store = new TimetableStore(context);
   await store.refresh();
   const timer = setInterval(() => void store.refresh(), CHECK_INTERVAL).unref();
-  const bySync = settings.TFNSW_API_KEY
+  const bySync = context.settings.TFNSW_API_KEY
     ? 'Run `sync` or wait for one under way'
     : 'Set TFNSW_API_KEY and run `sync`';
   const fix = `No timetable is loaded. ${bySync}, or run \`import gtfs FILE --network NAME\`.`;
   const missingSetup = (): string[] =>
-    store.edition || store.problems.length > 0 ? store.problems : [fix];
-  const edition = (): LoadedTimetable => {
-    if (!store.edition) throw notConfigured(missingSetup()[0]);
-    return store.edition;
+    store.loaded || store.problems.length > 0 ? store.problems : [fix];
+  const loaded = (): LoadedTimetable => {
+    if (!store.loaded) throw notConfigured(missingSetup()[0]);
+    return store.loaded;
   };
   return {
-    stops: () => edition().stops,
-    current: () => store.edition?.timetable ?? null,
-    required: () => edition().timetable,
-    onSwap: listener => store.onSwap(listener),
+    stops: () => loaded().stops,
+    current: () => store.loaded?.timetable ?? null,
+    required: () => loaded().timetable,
+    beforeSwap: listener => store.preparers.push(listener),
+    afterSwap: listener => store.releasers.push(listener),
     refresh: () => store.refresh(),
-    searchStops: (query, near) =>
-      store.edition?.stops.search(query, near) ?? [],
+    searchStops: (query, near) => store.loaded?.stops.search(query, near) ?? [],
     health: () => ({
-      timetables: (store.edition?.timetable.networks ?? []).map(network => ({
+      timetables: (store.loaded?.timetable.networks ?? []).map(network => ({
         network: network.name,
         firstDay: isoDate(network.firstDay),
         lastDay: isoDate(network.lastDay),
       })),
     }),
     missingSetup,
+    problems: () => store.problems,
     async close() {
       clearInterval(timer);
       await store.settled();
