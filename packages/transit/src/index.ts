@@ -2,7 +2,7 @@
 export { packLists, sharedCopy, type PackedLists } from './collections/packed';
 export { departureBoard } from './departures/board';
 export { networksAt } from './departures/boardingPoints';
-export { runsOn } from './gtfs/calendar';
+export { countTrips } from './gtfs/countTrips';
 export {
   compileFeed,
   NoWantedRoutes,

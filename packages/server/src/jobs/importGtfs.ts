@@ -3,9 +3,10 @@ import { formatCount, formatDate, toWallTime } from '@sydney-transit/shared';
 import {
   compileFeed,
   routesMissingFrom,
-  runsOn,
+  countTrips,
   type CompiledNetwork,
 } from '@sydney-transit/transit';
+import { HeldBack, holdBackIfShrunk } from '../services/providers/holdBack';
 import { FeedReader } from '../services/transit/feedReader';
 import { withFeed, type FeedSource } from '../services/transit/source';
 import {
@@ -17,16 +18,14 @@ import {
 import type { JobContext } from './job';
 
 export interface ImportOptions {
-  /** Store nothing if the feed has ended, or would cost today its service. */
-  mustCoverToday?: boolean;
+  /** Hold back a feed that has ended, or that lacks much of the stored service. */
+  mustKeepService?: boolean;
   /** Add only the operators that no other stored network has. */
   skipAgenciesOfOtherNetworks?: boolean;
 }
 
 export interface ImportSummary {
   network: string;
-  /** False when `mustCoverToday` held it back. Try it again another day. */
-  stored: boolean;
   firstDay: number;
   lastDay: number;
   stops: number;
@@ -36,9 +35,6 @@ export interface ImportSummary {
   warnings: string[];
 }
 
-/** A new bundle's first day may hold a mere handful of its trips. */
-const MIN_SHARE_OF_TODAY = 0.5;
-
 async function storedNetworks(
   dataDir: string,
   isWanted: (file: string) => boolean
@@ -47,35 +43,29 @@ async function storedNetworks(
   return (await readNetworks(files)).networks;
 }
 
-function tripsOn(
-  { services, tripService }: CompiledNetwork,
-  day: number
-): number {
-  return tripService.filter(service => runsOn(services[service], day)).length;
-}
-
-async function coversToday(
+async function holdBackLesserService(
   network: CompiledNetwork,
-  target: string,
+  isWanted: Parameters<typeof countTrips>[2],
   { dataDir, clock }: JobContext
-): Promise<boolean> {
+): Promise<void> {
   const today = toWallTime(clock.now()).day;
-  if (network.lastDay < today) return false;
-  // Its first day may be yesterday, for the sake of trips after midnight.
-  if (network.firstDay < today - 1) return true;
-  const previous = await storedNetworks(dataDir, file => file === target);
-  return previous.every(
-    old => tripsOn(network, today) >= tripsOn(old, today) * MIN_SHARE_OF_TODAY
-  );
+  if (network.lastDay < today)
+    throw new HeldBack(`it ended on ${formatDate(network.lastDay)}`);
+  const target = networkPath(dataDir, network.name);
+  const week = Array.from({ length: 7 }, (_, ahead) => today + ahead);
+  const spans = { 'trips today': [today], 'trips this week': week };
+  for (const stored of await storedNetworks(dataDir, file => file === target))
+    for (const [what, days] of Object.entries(spans))
+      holdBackIfShrunk(
+        what,
+        countTrips(stored, days, isWanted),
+        countTrips(network, days, isWanted)
+      );
 }
 
 function reportOn(summary: ImportSummary, job: JobContext): void {
   const { network, firstDay, lastDay } = summary;
   const days = `${formatDate(firstDay)} to ${formatDate(lastDay)}`;
-  if (!summary.stored)
-    return job.report(
-      `${network}: not stored, because it runs from ${days} and does not cover today.`
-    );
   for (const warning of summary.warnings) job.report(`Warning: ${warning}`);
   job.report(
     `${network}: ${formatCount(summary.trips, 'trip')} on ${formatCount(summary.routes, 'route')} and ${formatCount(summary.stops, 'stop')}, from ${days}.`
@@ -101,12 +91,11 @@ export async function importFeed(
   const network = await compileFeed(feed, name, isWanted).finally(() =>
     progress.finish()
   );
-  const stored =
-    !options.mustCoverToday || (await coversToday(network, target, job));
-  if (stored) await writeNetwork(target, network);
+  if (options.mustKeepService)
+    await holdBackLesserService(network, isWanted, job);
+  await writeNetwork(target, network);
   const summary = {
     network: name,
-    stored,
     firstDay: network.firstDay,
     lastDay: network.lastDay,
     stops: network.stops.length,

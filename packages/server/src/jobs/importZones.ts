@@ -4,19 +4,22 @@ import { isDeepStrictEqual } from 'node:util';
 import { toIso } from '@sydney-transit/shared';
 import { removedIds } from '../services/zones/applyCorrections';
 import { describeChanges } from '../services/zones/changes';
+import type { Kerb } from '../services/zones/formats';
 import { matchKerbs } from '../services/zones/matchKerbs';
 import { BUNDLED_EDITION, ZoneStore } from '../services/zones/zoneStore';
 import { readZonesFile } from '../services/zones/zonesFile';
 import type { JobContext } from './job';
 
-/** The file's name does not matter, so it may be a download. */
+/** The file's name does not matter, so it may be a download. `vet` may throw to refuse it. */
 export async function importZones(
   file: string,
-  job: JobContext
+  job: JobContext,
+  vet?: (stored: Kerb[], offered: Kerb[]) => void
 ): Promise<void> {
   const incoming = await readZonesFile(file, line => job.report(line));
   const store = new ZoneStore(job.dataDir);
   const { edition, corrections, zones } = store.read();
+  vet?.(edition.kerbs, incoming);
   const known = [...edition.kerbs, ...edition.retired];
   const kerbs = matchKerbs(
     incoming,

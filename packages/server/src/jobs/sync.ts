@@ -55,7 +55,7 @@ export function syncDaily(
   let isStopped = false;
 
   async function runIfDue(): Promise<void> {
-    if (!isSyncDue(state.read(), clock.now())) return;
+    if (!isSyncDue(state.readIfSound(), clock.now())) return;
     await withDownloadDir(async downloadDir => {
       if (isStopped) return;
       const order: SyncOrder = {

@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sydney-transit/shared';
 import { InputError, messageOf } from '../services/errors';
 import { StoredJson } from '../services/files/storedJson';
+import { HeldBack } from '../services/providers/holdBack';
 import {
   ProviderError,
   type FailureKind,
@@ -51,6 +52,7 @@ class SyncRun {
   private readonly stored: StoredJson<SyncState>;
   private readonly state: SyncState;
   private readonly outcomes = new Map<string, Outcome>();
+  private readonly heldBack: Record<string, string> = {};
   private hopelessInARow = 0;
   private retriedInVain = 0;
 
@@ -60,7 +62,7 @@ class SyncRun {
     private readonly plan: SyncPlan
   ) {
     this.stored = new StoredJson(job.dataDir, SYNC_STATE);
-    this.state = this.stored.read() ?? { editions: {}, lastRun: null };
+    this.state = this.stored.readIfSound() ?? { editions: {}, lastRun: null };
   }
 
   async run(): Promise<void> {
@@ -72,7 +74,11 @@ class SyncRun {
       this.outcomes.set(source.name, outcome);
     }
     const failed = this.namesThatWere('failed');
-    this.state.lastRun = { endedAt: this.job.clock.now(), failed };
+    this.state.lastRun = {
+      endedAt: this.job.clock.now(),
+      failed,
+      heldBack: this.heldBack,
+    };
     await this.stored.write(this.state);
     this.conclude(failed);
   }
@@ -119,8 +125,14 @@ class SyncRun {
         : 0;
       if (isOfKind(error, WORTH_RETRYING)) this.retriedInVain += 1;
       // Bus contracts end, and their bundles go with them.
-      const outcome = isOfKind(error, ['missing']) ? 'not published' : 'failed';
+      let outcome: Outcome = isOfKind(error, ['missing'])
+        ? 'not published'
+        : 'failed';
       const cause = messageOf(error).replaceAll(file, path.basename(file));
+      if (error instanceof HeldBack) {
+        outcome = 'held back';
+        this.heldBack[source.name] = cause;
+      }
       this.job.report(`${label}: ${outcome}: ${cause}`);
       return outcome;
     } finally {
@@ -136,7 +148,7 @@ class SyncRun {
     const { editions } = this.state;
     if (await this.isUnchanged(source)) return 'unchanged';
     const edition = await this.download(source, file, label);
-    if (!(await source.import(file, this.job))) return 'held back';
+    await source.import(file, this.job);
     if (!(source.name in editions)) {
       for (const { name, fillsGaps } of this.plan.sources) {
         if (fillsGaps) delete editions[name];

@@ -1,6 +1,7 @@
 // What `sync` downloads, in order, and how each download is imported.
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { tidyRecordedHours } from '@sydney-transit/shared';
 import { NoWantedRoutes } from '@sydney-transit/transit';
 import {
   COMPLETE_BUNDLE,
@@ -8,6 +9,8 @@ import {
   type Network,
 } from '../services/providers/networks';
 import { networkPath } from '../services/transit/networkFiles';
+import { holdBackIfShrunk } from '../services/providers/holdBack';
+import type { Kerb } from '../services/zones/formats';
 import { importGtfs } from './importGtfs';
 import { importZones } from './importZones';
 import type { JobContext } from './job';
@@ -19,8 +22,8 @@ export interface SyncSource {
   fillsGaps?: boolean;
   /** Whether its last import has since been deleted. */
   isLost?(dataDir: string): boolean;
-  /** False when the file is sound, but not yet fit to replace what is stored. */
-  import(file: string, job: JobContext): Promise<boolean>;
+  /** Throws `HeldBack` rather than replace good data with worse. */
+  import(file: string, job: JobContext): Promise<void>;
 }
 
 function timetable(
@@ -28,7 +31,7 @@ function timetable(
   fillsGaps = false
 ): SyncSource {
   const options = {
-    mustCoverToday: true,
+    mustKeepService: true,
     skipAgenciesOfOtherNetworks: fillsGaps,
   };
   return {
@@ -38,23 +41,35 @@ function timetable(
     isLost: dataDir => !existsSync(networkPath(dataDir, name)),
     async import(file, job) {
       try {
-        return (await importGtfs(file, name, job, options)).stored;
+        await importGtfs(file, name, job, options);
       } catch (error) {
         if (!(error instanceof NoWantedRoutes)) throw error;
         // An earlier copy would now list those operators' trips twice.
         await rm(networkPath(job.dataDir, name), { force: true });
         job.report(`${name}: the other networks have all of its operators.`);
-        return true;
       }
     },
   };
+}
+
+function holdBackLesserEdition(stored: Kerb[], offered: Kerb[]): void {
+  holdBackIfShrunk('zones', stored.length, offered.length);
+  for (const part of ['weekday', 'weekend'] as const) {
+    const readable = (kerbs: Kerb[]): number =>
+      kerbs.filter(kerb => tidyRecordedHours(kerb[part] ?? '', part)).length;
+    holdBackIfShrunk(
+      `zones with readable ${part} hours`,
+      readable(stored),
+      readable(offered)
+    );
+  }
 }
 
 export const SYNC_SOURCES: readonly SyncSource[] = [
   {
     name: 'loading-zones',
     path: '/v1/roads/static/loadingzones',
-    import: (file, job) => importZones(file, job).then(() => true),
+    import: (file, job) => importZones(file, job, holdBackLesserEdition),
   },
   ...NETWORKS.map(network => timetable(network)),
   timetable(COMPLETE_BUNDLE, true),

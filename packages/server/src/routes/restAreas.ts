@@ -8,14 +8,12 @@ import {
   type RestArea,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
-import { notConfigured } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import {
   integerParameter,
   listParameter,
   pointParameter,
 } from '../middleware/parameters';
-import { REST_AREAS_FIX } from '../services/drive/drive';
 import {
   restAreaRecordSchema,
   type RestAreaList,
@@ -50,9 +48,7 @@ function noticesFor(
   return isStated(shown, 'water') ? ['Water may not be drinkable'] : undefined;
 }
 
-export function restAreasEndpoint(
-  readList: () => RestAreaList | null
-): Endpoint {
+export function restAreasEndpoint(readList: () => RestAreaList): Endpoint {
   return defineEndpoint({
     method: 'get',
     path: '/rest-areas',
@@ -65,7 +61,6 @@ export function restAreasEndpoint(
     data: z.array(restAreaSchema),
     handle({ query: { near, facilities, limit } }) {
       const list = readList();
-      if (!list) throw notConfigured(REST_AREAS_FIX);
       const matching = list.areas.filter(area =>
         hasFacilities(area, facilities)
       );

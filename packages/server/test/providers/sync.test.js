@@ -1,26 +1,33 @@
 // `sync`, against a loopback TfNSW with the real importers.
-import { readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { syncDaily, syncOnce } from '../../src/jobs/sync';
 import { runSync } from '../../src/jobs/syncRun';
 import { SYNC_SOURCES } from '../../src/jobs/syncSources';
 import { isSyncDue } from '../../src/services/providers/syncState';
 import { networkPath } from '../../src/services/transit/networkFiles';
+import { BUNDLED_EDITION } from '../../src/services/zones/zoneStore';
 import { TEST_KEY, openFakeProvider } from '../support/fakeProvider';
 import { feedFiles, loadTimetable } from '../support/gtfs';
 import { scratchDir } from '../support/scratch';
-import { testContext, testJob } from '../support/testApi';
+import { openApi, testContext, testJob } from '../support/testApi';
+import { esriFeature, served } from '../zones/zoneFiles';
 
 const METRO = '/v2/gtfs/schedule/metro';
 const TRAINS = '/v1/gtfs/schedule/sydneytrains';
 const COMPLETE = '/v1/publictransport/timetables/complete/gtfs';
 
-function bundle(agency, edition, daily = {}) {
+function bundle(agency, edition, daily = {}, tripCount = 1) {
   const files = feedFiles({
     agency,
     services: { daily },
-    trips: { t: 'A 08:00, B 08:10' },
+    trips: Object.fromEntries(
+      Array.from({ length: tripCount }, (_, trip) => [
+        `t${trip}`,
+        'A 08:00, B 08:10',
+      ])
+    ),
   });
   const entries = Object.entries(files).map(([name, text]) => [
     name,
@@ -93,6 +100,58 @@ test('the old bundle stays until the new one covers today', async () => {
   expect((await networks())[0].firstDay).toBe(firstDay);
   clock.set('2027-01-14T05:00:00+11:00');
   expect(await sync()).toContain('metro: imported');
+});
+
+test('a bundle that has shrunk is held back, and /health says so', async () => {
+  const { sync, dataDir } = await open({
+    [METRO]: bundle('SMNW', 'Monday', {}, 200),
+  });
+  await sync();
+  fake.answer(METRO, bundle('SMNW', 'Tuesday'));
+  const cause = 'it has 1 trips today, against 200 stored';
+  expect(await sync()).toContain(`metro: held back: ${cause}`);
+  const api = await openApi({ dataDir });
+  onTestFinished(api.close);
+  const { data } = (await api.get('/health')).body;
+  expect(data.sync).toEqual({
+    endedAt: '2027-01-12T22:00:00.000Z',
+    failed: [],
+    heldBack: { metro: cause },
+  });
+  expect(data.problems).toEqual([expect.stringContaining(cause)]);
+  fake.answer(METRO, bundle('SMNW', 'Wednesday', {}, 180));
+  expect(await sync()).toContain('metro: imported');
+});
+
+test.each([
+  ['it has 3 zones,', 3, {}],
+  [
+    'it has 0 zones with readable weekday hours',
+    Infinity,
+    { HRS_OPERATION_WEEKDAY: undefined },
+  ],
+  [
+    'it has 0 zones with readable weekend hours',
+    Infinity,
+    { HRS_OPERATION_WEEKEND: 'see sign' },
+  ],
+])('zones are held back when %s', async (cause, count, attributes) => {
+  const features = BUNDLED_EDITION.kerbs
+    .slice(0, count)
+    .map(({ id }) => esriFeature(Number(id.split('-')[1]), attributes));
+  const context = await open({
+    [SYNC_SOURCES[0].path]: JSON.stringify({ features }),
+  });
+  const before = served(context);
+  expect(await context.sync()).toContain(`held back: ${cause}`);
+  expect(served(context)).toEqual(before);
+});
+
+test('a damaged sync.json is kept, and the sync runs', async () => {
+  const { sync, dataDir } = await open({ [METRO]: bundle('SMNW', 'Monday') });
+  writeFileSync(`${dataDir}/sync.json`, '{"vers');
+  expect(await sync()).toContain('metro: imported');
+  expect(readdirSync(dataDir)).toContain('sync.json.damaged');
 });
 
 test('a failing network does not stop the rest, and the complete bundle is redone when it arrives', async () => {
@@ -177,6 +236,7 @@ test('inside the server it runs on a thread, logs its lines and can be stopped',
 test.each([
   ['2027-01-13T04:40', [], '2027-01-14T04:29', false],
   ['2027-01-13T04:40', [], '2027-01-14T04:30', true],
+  ['2031-01-13T04:40', [], '2027-01-13T05:00', true],
   ['2027-01-13T04:40', ['metro'], '2027-01-13T07:39', false],
   ['2027-01-13T04:40', ['metro'], '2027-01-13T07:40', true],
 ])(

@@ -1,13 +1,14 @@
 // The options that `sync` imports with.
 import { describe, expect, test } from 'vitest';
 import { importGtfs } from '../../src/jobs/importGtfs';
+import { HeldBack } from '../../src/services/providers/holdBack';
 import { importFeeds, loadTimetable, writeFeed } from '../support/gtfs';
 import { testJob } from '../support/testApi';
 import { tripIdsOf } from './support';
 
 const trips = { t1: 'A 08:00, B 08:10', t2: 'B 09:00, A 09:30' };
 
-describe('mustCoverToday, on 13 January 2027', () => {
+describe('mustKeepService, on 13 January 2027', () => {
   test.each([
     ['that has ended', { to: '20240101' }, false, false],
     [
@@ -23,21 +24,22 @@ describe('mustCoverToday, on 13 January 2027', () => {
       true,
     ],
     ['that starts today', { from: '20270113' }, true, true],
-    ['that never runs on Wednesdays', { days: '0000011' }, true, true],
+    ['that never runs on Wednesdays', { days: '0000011' }, true, false],
+    ['that ends tomorrow', { to: '20270114' }, true, false],
   ])('judges a bundle %s', async (_, daily, hasPrevious, stored) => {
     const dataDir = await importFeeds(
-      hasPrevious ? { metro: { trips: { old: trips.t1 } } } : {}
+      hasPrevious ? { metro: { trips: { old: trips.t1, old2: trips.t2 } } } : {}
     );
-    const summary = await importGtfs(
+    const outcome = await importGtfs(
       writeFeed({ trips, services: { daily } }),
       'metro',
       testJob({ dataDir }),
-      { mustCoverToday: true }
-    );
-    expect(summary.stored).toBe(stored);
+      { mustKeepService: true }
+    ).catch(error => error);
+    expect(outcome instanceof HeldBack).toBe(!stored);
     if (stored || hasPrevious)
       expect(tripIdsOf(await loadTimetable(dataDir))).toEqual(
-        stored ? ['t1', 't2'] : ['old']
+        stored ? ['t1', 't2'] : ['old', 'old2']
       );
   });
 });

@@ -1,5 +1,5 @@
-// The state's fuel prices: asked for once an hour at most, restarts included,
-// and kept through a provider failure.
+// The state's fuel prices: asked for once an hour, restarts included, and kept
+// through a provider failure.
 import {
   FUEL_REFRESH_MS,
   MINUTE,
@@ -10,23 +10,36 @@ import { messageOf } from '../errors';
 import type { ServerContext } from '../../config/context';
 import { StoredJson } from '../files/storedJson';
 import type { FuelCheck } from '../providers/fuelCheckClient';
+import { holdBackIfShrunk, HeldBack } from '../providers/holdBack';
 import { withinPatience, type FeedHealth } from '../providers/sharedFeed';
 import { readFuelCheckPrices } from './fuelCheckPrices';
-import { FUEL_LAST_CALL, FUEL_PRICES, type FuelSnapshot } from './fuelStore';
+import {
+  FUEL_LAST_CALL,
+  FUEL_PRICES,
+  type FuelCall,
+  type FuelSnapshot,
+} from './fuelStore';
 
 /** Allows for the hourly call being under way. */
 const LIVE_FOR_MS = FUEL_REFRESH_MS + 5 * MINUTE;
 
+const pauseAfter = (failures: number): number =>
+  Math.min(MINUTE * 2 ** (failures - 1), FUEL_REFRESH_MS);
+
+const priceCount = (snapshot: FuelSnapshot | null): number =>
+  snapshot?.stations.flatMap(station => station.prices).length ?? 0;
+
 export class FuelPrices {
   private readonly stored: StoredJson<FuelSnapshot>;
-  private readonly lastCall: StoredJson<{ calledAt: number }>;
+  private readonly storedCall: StoredJson<FuelCall>;
   private readonly closing = new AbortController();
   private readonly timer: NodeJS.Timeout;
   private snapshot: FuelSnapshot | null;
-  private calledAt: number;
+  private lastCall: FuelCall;
   private signInFailures = 0;
   private retryAt = -Infinity;
   private failure: string | null = null;
+  private heldBack: string | null = null;
   private refreshing: Promise<void> | null = null;
   private worthWaitingFor: Promise<unknown> | null = null;
 
@@ -35,9 +48,12 @@ export class FuelPrices {
     private readonly context: ServerContext
   ) {
     this.stored = new StoredJson(context.dataDir, FUEL_PRICES);
-    this.lastCall = new StoredJson(context.dataDir, FUEL_LAST_CALL);
-    this.snapshot = this.stored.read();
-    this.calledAt = this.lastCall.read()?.calledAt ?? -Infinity;
+    this.storedCall = new StoredJson(context.dataDir, FUEL_LAST_CALL);
+    this.snapshot = this.stored.readIfSound();
+    this.lastCall = this.storedCall.readIfSound() ?? {
+      calledAt: this.snapshot?.seenAt ?? -Infinity,
+      inVain: 0,
+    };
     this.timer = setInterval(() => this.refreshIfDue(), MINUTE).unref();
     this.refreshIfDue();
   }
@@ -62,6 +78,18 @@ export class FuelPrices {
     };
   }
 
+  problems(): string[] {
+    return [
+      ...this.stored.problems(),
+      ...this.storedCall.problems(),
+      ...(this.heldBack
+        ? [
+            `The fuel list was held back: ${this.heldBack}. If that is right, delete ${FUEL_PRICES.fileName} and restart.`,
+          ]
+        : []),
+    ];
+  }
+
   async close(): Promise<void> {
     clearInterval(this.timer);
     this.closing.abort();
@@ -70,8 +98,11 @@ export class FuelPrices {
 
   private refreshIfDue(): void {
     const now = this.context.clock.now();
+    const { calledAt, inVain } = this.lastCall;
+    // With nothing to show, it is worth a few more of the month's calls.
+    const pause = this.snapshot ? FUEL_REFRESH_MS : pauseAfter(inVain);
     // A call stamped in the future, by a clock since put back, must not block.
-    const isDue = Math.abs(now - this.calledAt) >= FUEL_REFRESH_MS;
+    const isDue = Math.abs(now - calledAt) >= pause;
     if (this.refreshing || !isDue || now < this.retryAt) return;
     this.refreshing = this.refresh()
       .catch((error: unknown) => this.noteFailure(error))
@@ -83,13 +114,16 @@ export class FuelPrices {
     const { clock } = this.context;
     await this.signIn();
     // Recorded first, so that a crash during the call cannot repeat it.
-    this.calledAt = clock.now();
-    await this.lastCall.write({ calledAt: this.calledAt });
+    const inVain = this.snapshot ? 0 : this.lastCall.inVain + 1;
+    this.lastCall = { calledAt: clock.now(), inVain };
+    await this.storedCall.save(this.lastCall);
     const bytes = await this.fuelCheck.fetchPrices(this.closing.signal);
     const seenAt = clock.now();
-    this.snapshot = { seenAt, stations: readFuelCheckPrices(bytes, seenAt) };
-    this.failure = null;
-    await this.stored.write(this.snapshot);
+    const offered = { seenAt, stations: readFuelCheckPrices(bytes, seenAt) };
+    holdBackIfShrunk('prices', priceCount(this.snapshot), priceCount(offered));
+    this.snapshot = offered;
+    this.failure = this.heldBack = null;
+    await this.stored.save(offered);
   }
 
   /** A failed sign-in leaves the hour's call unspent, so a mended key works at once. */
@@ -98,9 +132,8 @@ export class FuelPrices {
       await this.fuelCheck.signIn(this.closing.signal);
       this.signInFailures = 0;
     } catch (error) {
-      const pause = MINUTE * 2 ** this.signInFailures++;
       this.retryAt =
-        this.context.clock.now() + Math.min(pause, FUEL_REFRESH_MS);
+        this.context.clock.now() + pauseAfter(++this.signInFailures);
       throw error;
     }
   }
@@ -108,6 +141,7 @@ export class FuelPrices {
   private noteFailure(error: unknown): void {
     if (this.closing.signal.aborted) return;
     this.failure = messageOf(error);
+    if (error instanceof HeldBack) this.heldBack = this.failure;
     this.context.log.warn(
       { feed: 'fuel', failure: this.failure },
       'Feed failed'

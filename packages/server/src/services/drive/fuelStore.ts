@@ -38,8 +38,14 @@ export const FUEL_PRICES: JsonFormat<FuelSnapshot> = {
   }),
 };
 
-export const FUEL_LAST_CALL: JsonFormat<{ calledAt: number }> = {
+export interface FuelCall {
+  calledAt: number;
+  /** Calls in a row, this one included, that have brought no prices. */
+  inVain: number;
+}
+
+export const FUEL_LAST_CALL: JsonFormat<FuelCall> = {
   fileName: 'fuel-last-call.json',
   version: 1,
-  schema: z.object({ calledAt: z.number() }),
+  schema: z.object({ calledAt: z.number(), inVain: z.number().default(0) }),
 };

@@ -1,11 +1,11 @@
 // A JSON file in the data folder that states its format, is written atomically
 // and is read again whenever another process replaces it.
-import { readFileSync, statSync } from 'node:fs';
+import { copyFileSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
-import { InputError } from '../errors';
+import { InputError, messageOf } from '../errors';
 
 export interface JsonFormat<Content> {
   fileName: string;
@@ -19,7 +19,8 @@ const versioned = z.object({ version: z.number(), content: z.unknown() });
 
 export class StoredJson<Content> {
   private readonly file: string;
-  private last: { stamp: string; content: Content } | null = null;
+  private last: { stamp: string; content: Content | InputError } | null = null;
+  private saveFailure: string | null = null;
 
   constructor(
     dataDir: string,
@@ -30,16 +31,40 @@ export class StoredJson<Content> {
 
   /** Null when there is no file. The same object until the file changes. */
   read(): Content | null {
-    const stats = statSync(this.file, { throwIfNoEntry: false });
-    if (!stats) return null;
-    const stamp = `${stats.ino} ${stats.mtimeMs} ${stats.size}`;
-    if (stamp !== this.last?.stamp)
-      this.last = { stamp, content: this.parse() };
-    return this.last.content;
+    const content = this.load();
+    if (content instanceof InputError) throw content;
+    return content;
   }
 
-  write(content: Content): Promise<void> {
-    return writeFileAtomic(this.file, this.textOf(content));
+  /** Like `read`, but a damaged file counts as none, and `problems` names it. */
+  readIfSound(): Content | null {
+    const content = this.load();
+    return content instanceof InputError ? null : content;
+  }
+
+  /** What is wrong with the file, or with the last `save`, and the fix. */
+  problems(): string[] {
+    const content = this.load();
+    return [
+      ...(content instanceof InputError ? [content.message] : []),
+      ...(this.saveFailure ? [this.saveFailure] : []),
+    ];
+  }
+
+  /** A damaged file is first kept beside the new one, as `NAME.damaged`. */
+  async write(content: Content): Promise<void> {
+    if (this.load() instanceof InputError)
+      copyFileSync(this.file, `${this.file}.damaged`);
+    await writeFileAtomic(this.file, this.textOf(content));
+  }
+
+  /** Like `write`, for what the server can do without: a failure is only a problem. */
+  async save(content: Content): Promise<void> {
+    this.saveFailure = await this.write(content).then(
+      () => null,
+      (error: unknown) =>
+        `${this.format.fileName} cannot be saved (${messageOf(error)}); free some space in the data folder, or make it writable`
+    );
   }
 
   /**
@@ -63,19 +88,32 @@ export class StoredJson<Content> {
     return JSON.stringify({ version: this.format.version, content });
   }
 
-  private parse(): Content {
+  private load(): Content | InputError | null {
+    const stats = statSync(this.file, { throwIfNoEntry: false });
+    if (!stats) return null;
+    const stamp = `${stats.ino} ${stats.ctimeMs} ${stats.size}`;
+    if (stamp !== this.last?.stamp)
+      this.last = { stamp, content: this.parse() };
+    return this.last.content;
+  }
+
+  private parse(): Content | InputError {
     const { fileName, version, schema } = this.format;
-    const text = readFileSync(this.file, 'utf8');
-    let cause = 'is damaged';
+    const fault = (cause: string): InputError =>
+      new InputError(`${fileName} in the data folder ${cause}`);
     try {
-      const stored = versioned.parse(JSON.parse(text));
-      if (stored.version === version) return schema.parse(stored.content);
-      cause = `has format ${stored.version}, and this program reads format ${version}`;
-    } catch {
-      // Reported below, as damage.
+      const stored = versioned.parse(
+        JSON.parse(readFileSync(this.file, 'utf8'))
+      );
+      return stored.version === version
+        ? schema.parse(stored.content)
+        : fault(
+            `has format ${stored.version}, and this program reads format ${version}; run the version that wrote it`
+          );
+    } catch (error) {
+      return error instanceof Error && 'syscall' in error
+        ? fault(`cannot be read (${error.message})`)
+        : fault('is damaged; restore it, delete it or import it again');
     }
-    throw new InputError(
-      `${fileName} in the data folder ${cause}; delete it or import it again`
-    );
   }
 }

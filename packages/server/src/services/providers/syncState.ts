@@ -11,7 +11,12 @@ const stateSchema = z.object({
   /** For each source imported, its `Last-Modified`; null when none was given. */
   editions: z.record(z.string(), z.string().nullable()),
   lastRun: z
-    .object({ endedAt: z.number(), failed: z.array(z.string()) })
+    .object({
+      endedAt: z.number(),
+      failed: z.array(z.string()),
+      /** Each source's cause. */
+      heldBack: z.record(z.string(), z.string()).default({}),
+    })
     .nullable(),
 });
 
@@ -26,6 +31,8 @@ export const SYNC_STATE: JsonFormat<SyncState> = {
 export function isSyncDue(state: SyncState | null, now: number): boolean {
   if (!state?.lastRun) return true;
   const { endedAt, failed } = state.lastRun;
+  // A run dated in the future was made by a clock since put back.
+  if (endedAt > now) return true;
   if (failed.length > 0 && now - endedAt >= RETRY_AFTER_MS) return true;
   const { day, minute } = toWallTime(now);
   const latestDay = minute < DAILY_AT_MINUTE ? day - 1 : day;
