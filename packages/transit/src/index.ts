@@ -22,6 +22,7 @@ export {
   entitiesOf,
   readFeedTimestamp,
 } from './realtime/feedMessage';
+export { startDayOf, startSecondsOf } from './realtime/feedIndex';
 export * as gtfsRealtime from './realtime/generated/gtfsRealtime';
 export {
   applyFeed,

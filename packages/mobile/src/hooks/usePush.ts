@@ -1,6 +1,6 @@
 // Keeps the relay told of the followed lines, and announces what it sends.
 import { useEffect } from 'react';
-import { announceAlert } from '../services/push/announceAlert';
+import { announceAlerts } from '../services/push/announceAlerts';
 import { relayChannel } from '../services/push/relayChannel';
 import { keepTrying } from '../services/push/retry';
 import { useIsForeground, useIsOffline } from '../stores/connection';
@@ -26,7 +26,9 @@ export function usePush(): void {
   useEffect(
     // A notification that the phone will not show is still in the list.
     () =>
-      relayChannel.onAlert(alert => void announceAlert(alert).catch(() => {})),
+      relayChannel.onAlert(
+        alerts => void announceAlerts(alerts).catch(() => {})
+      ),
     []
   );
 

@@ -36,15 +36,20 @@ export const stopCallSchema = z.object({
   cancelled: z.boolean(),
 }) satisfies z.ZodType<StopCall>;
 
-export const alertSchema = z.object({
+const alertPeriod = z.object({
+  activeFrom: isoTime,
+  activeTo: isoTime.nullable(),
+});
+
+export const alertSchema = alertPeriod.extend({
   id: z.string(),
   severity: z.enum(ALERT_SEVERITIES),
   lines: z.array(z.string()),
   lineNames: z.array(z.string()),
   title: z.string(),
   body: z.string(),
-  activeFrom: isoTime,
-  activeTo: isoTime.nullable(),
+  url: z.string().optional(),
+  laterPeriods: z.array(alertPeriod).optional(),
   cause: z.enum(ALERT_CAUSES),
 }) satisfies z.ZodType<Alert>;
 

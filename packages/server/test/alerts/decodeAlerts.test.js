@@ -13,6 +13,10 @@ test.each([
   ],
   ['<h2>Plan</h2><script>x()</script><style>p{}</style><img alt="a">', 'Plan'],
   ['<table><tr><td>T1</td><td>Buses</td></tr></table>', 'T1 Buses'],
+  [
+    'See <a href="/trip">the planner</a>',
+    'See the planner (https://transportnsw.info/trip)',
+  ],
   ['<b>Never closed', 'Never closed'],
 ])('%j reads as %j', (wording, text) => {
   expect(plainText(wording)).toBe(text);
@@ -26,6 +30,24 @@ test('very long or deeply nested wording is cut short', () => {
 test.each([
   ['Changed services', { cause: 'maintenance' }, 'warning', 'trackwork'],
   ['The 08:12 to Hornsby is cancelled', {}, 'severe', 'change'],
+  [
+    'Cancelled',
+    { effect: 'noService', about: [{ tripId: 't' }] },
+    'warning',
+    'change',
+  ],
+  ['Trains are no longer suspended', {}, 'info', 'change'],
+  ['Ferries have resumed after cancellations', {}, 'info', 'change'],
+  ['Trains not running until power has been restored', {}, 'severe', 'change'],
+  ['Trains not running due to a fire in the car park', {}, 'severe', 'change'],
+  ['Buses running to a Sunday timetable', {}, 'warning', 'change'],
+  [
+    'Hunter Line',
+    { text: 'services are running to a changed timetable.' },
+    'warning',
+    'change',
+  ],
+  ['Platforms may change', {}, 'info', 'other'],
   ['Signal repairs', { effect: 'significantDelays' }, 'severe', 'delay'],
   ['Allow extra travel time', {}, 'warning', 'delay'],
   ['Route 333 via Oxford St', { effect: 'detour' }, 'warning', 'change'],

@@ -1,3 +1,4 @@
+export * from './announcement';
 export * from './following';
 export * from './listing';
 export * from './quietHours';

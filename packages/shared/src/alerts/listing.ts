@@ -1,5 +1,9 @@
 // Which alerts are current, their order, and how their periods and lines read.
-import { ALERT_SEVERITIES, type Alert } from '../model/transit';
+import {
+  ALERT_SEVERITIES,
+  type Alert,
+  type AlertPeriod,
+} from '../model/transit';
 import { formatClock, formatDate, formatDay } from '../time/format';
 import { DAY, toWallTime } from '../time/sydney';
 
@@ -11,7 +15,7 @@ export function gravityOf({ severity }: Pick<Alert, 'severity'>): number {
   return ALERT_SEVERITIES.indexOf(severity);
 }
 
-export function hasAlertEnded({ activeTo }: Alert, now: number): boolean {
+export function hasAlertEnded({ activeTo }: AlertPeriod, now: number): boolean {
   return activeTo !== null && Date.parse(activeTo) <= now;
 }
 
@@ -44,18 +48,11 @@ function formatMoment(instant: number, now: number): string {
 }
 
 /** "From 21:40 today to 02:00 Mon 18 Jan", "Since …" or "Ended …". */
-export function formatAlertPeriod(alert: Alert, now: number): string {
+export function formatAlertPeriod(alert: AlertPeriod, now: number): string {
   const start = Date.parse(alert.activeFrom);
   const from = formatMoment(start, now);
   if (alert.activeTo === null)
     return `${start > now ? 'From' : 'Since'} ${from}, until further notice`;
   const to = formatMoment(Date.parse(alert.activeTo), now);
   return hasAlertEnded(alert, now) ? `Ended ${to}` : `From ${from} to ${to}`;
-}
-
-/** "T1, T9", or "T1, T2, T3 and 4 more" past `most`. Empty with no lines. */
-export function formatAlertLines({ lineNames }: Alert, most: number): string {
-  const named = lineNames.slice(0, most).join(', ');
-  const others = lineNames.length - most;
-  return others > 0 ? `${named} and ${others} more` : named;
 }

@@ -128,7 +128,13 @@ export interface TripProgress extends LineLabel {
 export const ALERT_SEVERITIES = ['info', 'warning', 'severe'] as const;
 export const ALERT_CAUSES = ['trackwork', 'delay', 'change', 'other'] as const;
 
-export interface Alert {
+export interface AlertPeriod {
+  activeFrom: IsoTime;
+  activeTo: IsoTime | null;
+}
+
+/** Its own period is the one in force, or else the next. */
+export interface Alert extends AlertPeriod {
   id: string;
   severity: (typeof ALERT_SEVERITIES)[number];
   /** Line ids. */
@@ -136,10 +142,11 @@ export interface Alert {
   /** The same lines as they are signed, without repeats. */
   lineNames: string[];
   title: string;
-  /** Plain text. */
+  /** Plain text, with any link's address in brackets after it. */
   body: string;
-  activeFrom: IsoTime;
-  activeTo: IsoTime | null;
+  /** The provider's own page about it. */
+  url?: string;
+  laterPeriods?: AlertPeriod[];
   cause: (typeof ALERT_CAUSES)[number];
 }
 

@@ -19,7 +19,7 @@ export interface DatedTrip {
   msAhead: number;
 }
 
-function startSecondsOf({ startTime }: TripDescriptor): number | null {
+export function startSecondsOf({ startTime }: TripDescriptor): number | null {
   const parts = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(startTime);
   return parts && +parts[1] * 3600 + +parts[2] * 60 + +parts[3];
 }

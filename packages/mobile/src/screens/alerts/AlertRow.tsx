@@ -1,5 +1,9 @@
 // An alert in a list, or on a leg of a journey.
-import { formatAlertPeriod, type Alert } from '@sydney-transit/shared';
+import {
+  formatAlertPeriod,
+  formatCount,
+  type Alert,
+} from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -17,7 +21,11 @@ export function AlertRow({ alert, onPress }: Props): ReactElement {
     <Row testID="alert" onPress={onPress}>
       <AlertTags alert={alert} mostLines={3} />
       <Text variant="strong">{alert.title}</Text>
-      <Text variant="detail">{formatAlertPeriod(alert, now)}</Text>
+      <Text variant="detail">
+        {formatAlertPeriod(alert, now)}
+        {alert.laterPeriods &&
+          `, and ${formatCount(alert.laterPeriods.length, 'more time')}`}
+      </Text>
       {alert.body !== '' && (
         <Text variant="detail" tone="muted" numberOfLines={2}>
           {alert.body.replace(/\s+/g, ' ')}

@@ -9,6 +9,6 @@ export interface PushChannel {
    * phone. After a rejection a later call finishes the job, across restarts too.
    */
   unregister(): Promise<void>;
-  /** Returns the function that removes the handler. */
-  onAlert(handler: (alert: Alert) => void): () => void;
+  /** Alerts that come together are heard together. Returns the handler's remover. */
+  onAlert(handler: (alerts: Alert[]) => void): () => void;
 }

@@ -8,7 +8,7 @@ import { Failure } from '../failure';
 import type { PushChannel } from './pushChannel';
 import { keepTrying, pause } from './retry';
 
-const handlers = new Set<(alert: Alert) => void>();
+const handlers = new Set<(alerts: Alert[]) => void>();
 /** Aborted by the next `register` or `unregister`, after which it writes nothing. */
 let session = new AbortController();
 let lastChange: Promise<unknown> = Promise.resolve();
@@ -94,7 +94,7 @@ async function receiveBatch(
   try {
     const { alerts, cursor } = await awaitAlerts(identity, after, signal);
     if (signal.aborted) return;
-    alerts.forEach(alert => handlers.forEach(handler => handler(alert)));
+    if (alerts.length > 0) handlers.forEach(handler => handler(alerts));
     if (cursor !== after)
       setStored('pushRegistration', { pushToken: identity.pushToken, cursor });
     // Something on the way that cuts polls short must not make the phone spin.

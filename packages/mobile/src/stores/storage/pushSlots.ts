@@ -25,7 +25,7 @@ export const PUSH_SLOTS = {
     value => !Array.isArray(value) && hasRegistrationFields(value),
     { holdsSamples: true }
   ),
-  /** Newest last. */
+  /** Newest last, each as `id severity`. */
   heardAlertIds: listSlot<string>(isText, { holdsSamples: true }),
   pendingUnregistrations: listSlot<RelayIdentity>(
     shaped({ installId: isText, pushToken: optional(isText) })

@@ -27,6 +27,7 @@ const hasTimeLeft = (draft: Draft, now: number): boolean =>
 /** A notice with no start of its own began when it was first seen. */
 function settled(draft: Draft, id: string, firstSeenAt: number): Notice {
   return {
+    ...draft,
     summary: { ...draft.summary, id },
     occurrences: draft.occurrences.map(({ periods, subjects }) => ({
       subjects,

@@ -1,8 +1,13 @@
 // Reads TfNSW's GTFS-Realtime alerts into plain text, periods and selectors.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { SECOND, type Alert } from '@sydney-transit/shared';
-import { entitiesOf, type gtfsRealtime } from '@sydney-transit/transit';
-import { classify } from './classify';
+import {
+  entitiesOf,
+  startDayOf,
+  startSecondsOf,
+  type gtfsRealtime,
+} from '@sydney-transit/transit';
+import { classify, type Classified } from './classify';
 import type { Period } from './notice';
 import { plainText } from './plainText';
 
@@ -17,12 +22,14 @@ export interface Selector {
   routeId: string;
   tripId: string;
   stopId: string;
+  directionId?: number;
+  startDay: number | null;
+  startSeconds: number | null;
 }
 
-export interface FeedAlert extends Pick<
-  Alert,
-  'title' | 'body' | 'severity' | 'cause'
-> {
+export interface FeedAlert
+  extends Classified, Pick<Alert, 'title' | 'body' | 'url'> {
+  isAboutTrips: boolean;
   entityId: string;
   /** `from` is -Infinity where the provider gives no start. */
   periods: Period[];
@@ -44,6 +51,9 @@ function selectorOf(selector: gtfsRealtime.EntitySelector): Selector {
     routeId: routeId || (trip?.routeId ?? ''),
     tripId: trip?.tripId ?? '',
     stopId,
+    directionId: selector.hasDirectionId ? selector.directionId : undefined,
+    startDay: trip ? startDayOf(trip) : null,
+    startSeconds: trip ? startSecondsOf(trip) : null,
   };
 }
 
@@ -67,13 +77,20 @@ function feedAlertOf(alert: gtfsRealtime.Alert, entityId: string): FeedAlert {
     .slice(0, MAX_TITLE_LENGTH);
   const periods =
     activePeriods.length > 0 ? activePeriods.map(periodOf) : [ALWAYS];
+  const selectors = alert.informedEntities.map(selectorOf);
+  const isAboutTrips =
+    selectors.length > 0 && selectors.every(({ tripId }) => tripId);
   return {
     entityId,
+    isAboutTrips,
+    url: alert.url?.translations
+      .map(({ text }) => text)
+      .find(text => /^https:\/\/\S+$/.test(text)),
     title,
     body,
-    ...classify({ cause, effect, title, body }),
+    ...classify({ cause, effect, title, body, isAboutTrips }),
     periods: periods.filter(({ from, to }) => from < Math.min(to, NO_REAL_END)),
-    selectors: alert.informedEntities.map(selectorOf),
+    selectors,
   };
 }
 

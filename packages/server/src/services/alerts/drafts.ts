@@ -1,9 +1,11 @@
-// Merges the provider's repeats of one notice, and finds the lines it is about.
+// Regroups the provider's alerts, so that each holds true for every line it names.
 import { createHash } from 'node:crypto';
-import { ALERT_SEVERITIES } from '@sydney-transit/shared';
+import { gravityOf } from '@sydney-transit/shared';
 import type { FeedAlert } from './decodeAlerts';
 import type { Lines } from './lines';
-import type { Notice } from './notice';
+import { periodsOf, type Notice, type Subject } from './notice';
+import { subjectsOf } from './subjects';
+import { wordingForTrips } from './tripWording';
 
 /** A notice whose id holds only if the log does not know it by another. */
 export interface Draft extends Notice {
@@ -13,54 +15,109 @@ export interface Draft extends Notice {
   postedAt?: number;
 }
 
+/** What one of the provider's alerts says of one line, or of no line. */
+interface Mention {
+  alert: FeedAlert;
+  lineId: string;
+  subjects: Subject[];
+}
+
 function digest(...parts: string[]): string {
   const hash = createHash('sha256').update(JSON.stringify(parts));
   return hash.digest('hex').slice(0, 20);
 }
 
-const gravityOf = ({ severity }: FeedAlert): number =>
-  ALERT_SEVERITIES.indexOf(severity);
+function grouped<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string
+): Item[][] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return [...groups.values()];
+}
 
-function draftOf(
-  wordingKey: string,
-  repeats: FeedAlert[],
-  lines: Lines | null
-): Draft {
-  const { title, body, severity, cause } = repeats.reduce((worst, other) =>
-    gravityOf(other) > gravityOf(worst) ? other : worst
-  );
-  const occurrences = repeats.map(({ periods, selectors }) => ({
-    periods,
-    subjects: selectors.flatMap(selector => lines?.subjectsOf(selector) ?? []),
+function mentionsIn(alert: FeedAlert, lines: Lines | null): Mention[] {
+  const all = lines ? subjectsOf(alert.selectors, lines) : [];
+  if (all.length === 0) return [{ alert, lineId: '', subjects: [] }];
+  return grouped(all, ({ lineId = '' }) => lineId).map(subjects => ({
+    alert,
+    lineId: subjects[0].lineId ?? '',
+    subjects,
   }));
-  const subjects = occurrences.flatMap(occurrence => occurrence.subjects);
-  const lineIds = [...new Set(subjects.flatMap(({ lineId }) => lineId ?? []))];
+}
+
+const occurrenceOf = ({ alert: { periods }, subjects }: Mention) => ({
+  periods,
+  subjects,
+});
+
+/** The same words about other trips are news. */
+const wordingKeyOf = ({ alert }: Mention): string =>
+  digest(
+    'wording',
+    alert.title,
+    alert.body,
+    alert.isAboutTrips ? alert.entityId : ''
+  );
+
+function draftOf(mentions: Mention[], lines: Lines | null): Draft {
+  const alerts = [...new Set(mentions.map(({ alert }) => alert))];
+  const { title, body, severity, cause, isAdvice, url } = alerts.reduce(
+    (worst, other) => (gravityOf(other) > gravityOf(worst) ? other : worst)
+  );
+  const lineIds = [...new Set(mentions.map(({ lineId }) => lineId))].filter(
+    Boolean
+  );
+  const trips = mentions.flatMap(({ subjects }) =>
+    subjects.flatMap(({ trip }) => trip ?? [])
+  );
   // An edited body is the same alert; a new title is news.
-  const entityKeys = repeats.map(({ entityId }) => digest(entityId, title));
-  const keys = [wordingKey, ...entityKeys.sort()];
+  const entityKeys = alerts.map(({ entityId }) => digest(entityId, title));
+  const keys = [
+    digest(wordingKeyOf(mentions[0]), [...lineIds].sort()[0]),
+    ...entityKeys.sort(),
+  ];
+  const isNamed = alerts[0].isAboutTrips && trips.length > 0;
   return {
     keys,
-    occurrences,
+    isAdvice,
+    fragment: isNamed ? { title, body } : undefined,
+    occurrences: mentions.map(occurrenceOf),
     summary: {
       id: digest(...keys),
       severity,
       lines: lineIds,
       lineNames: lines?.namesOf(lineIds) ?? [],
-      title,
-      body,
+      ...(isNamed ? wordingForTrips({ title, body }, trips) : { title, body }),
       cause,
+      ...(url && { url }),
     },
   };
+}
+
+/** Lines share a notice only where they share its dates, and never its trips. */
+function sharingKeyOf(ofLine: Mention[]): string {
+  const [{ alert, lineId }] = ofLine;
+  if (alert.isAboutTrips) return lineId;
+  return periodsOf({ occurrences: ofLine.map(occurrenceOf) })
+    .map(({ from, to }) => `${from} ${to}`)
+    .join();
 }
 
 export function draftsOf(
   alerts: readonly FeedAlert[],
   lines: Lines | null
 ): Draft[] {
-  const byWording = new Map<string, FeedAlert[]>();
-  for (const alert of alerts) {
-    const key = digest('wording', alert.title, alert.body);
-    byWording.set(key, [...(byWording.get(key) ?? []), alert]);
-  }
-  return [...byWording].map(([key, repeats]) => draftOf(key, repeats, lines));
+  const mentions = alerts.flatMap(alert => mentionsIn(alert, lines));
+  return grouped(mentions, wordingKeyOf)
+    .flatMap(repeats =>
+      grouped(
+        grouped(repeats, ({ lineId }) => lineId),
+        sharingKeyOf
+      )
+    )
+    .map(sharing => draftOf(sharing.flat(), lines));
 }

@@ -2,7 +2,6 @@
 import { TRANSIT_MODES, type Line } from '@sydney-transit/shared';
 import type { Route, Timetable } from '@sydney-transit/transit';
 import type { Selector } from './decodeAlerts';
-import type { Subject } from './notice';
 
 const MAX_LINES_FOUND = 100;
 
@@ -50,7 +49,7 @@ export class Lines {
   /** By mode, then as signed. */
   private readonly listings: Listing[];
 
-  constructor(private readonly timetable: Timetable) {
+  constructor(readonly timetable: Timetable) {
     this.byLineId = groupRoutes(timetable.routes, 'lineId');
     this.byRouteId = groupRoutes(timetable.routes, 'gtfsId');
     this.byAgency = groupRoutes(timetable.routes, 'agencyId');
@@ -86,17 +85,7 @@ export class Lines {
       .map(({ line }) => line);
   }
 
-  /** Empty when the timetable has nothing that the selector names. */
-  subjectsOf(selector: Selector): Subject[] {
-    const { routeId, tripId, stopId } = selector;
-    const stopIds = stopId ? this.stopIdsWithin(stopId) : undefined;
-    if (stopIds && !routeId && !tripId) return [{ stopIds }];
-    const lineIds = new Set(this.routesOf(selector).map(route => route.lineId));
-    const gtfsTripId = tripId || undefined;
-    return [...lineIds].map(lineId => ({ lineId, stopIds, gtfsTripId }));
-  }
-
-  private routesOf({ agencyId, routeId, tripId }: Selector): Route[] {
+  routesOf({ agencyId, routeId, tripId }: Selector): Route[] {
     const { timetable } = this;
     if (!routeId && !tripId)
       return (agencyId && this.byAgency.get(agencyId)) || [];
@@ -106,13 +95,6 @@ export class Lines {
     // Ids are private to a feed, so the agency settles a clash between two.
     const ofAgency = named.filter(route => route.agencyId === agencyId);
     return ofAgency.length > 0 ? ofAgency : named;
-  }
-
-  private stopIdsWithin(stopId: string): string[] {
-    const { timetable } = this;
-    const stop = timetable.findStop(stopId);
-    if (stop === undefined) return [stopId];
-    return timetable.stopsWithin(stop).map(within => timetable.stopId(within));
   }
 }
 

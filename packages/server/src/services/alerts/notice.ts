@@ -1,5 +1,5 @@
 // A provider's notice, with the periods and places that an `Alert` leaves out.
-import { toIso, type Alert } from '@sydney-transit/shared';
+import { toIso, type Alert, type AlertPeriod } from '@sydney-transit/shared';
 
 /** Instants. `to` is Infinity until further notice. */
 export interface Period {
@@ -7,12 +7,22 @@ export interface Period {
   to: number;
 }
 
+export interface NamedTrip {
+  gtfsId: string;
+  /** The service day; null where the provider gives none. */
+  day: number | null;
+  /** Seconds into that day. */
+  start: number;
+  name: string;
+}
+
 /** What a notice is about. A leg must match every field that is present. */
 export interface Subject {
   lineId?: string;
   /** A stop and, for a station, its platforms. */
   stopIds?: string[];
-  gtfsTripId?: string;
+  directionId?: number;
+  trip?: NamedTrip;
 }
 
 /** One of the provider's repeats of a notice. */
@@ -22,20 +32,29 @@ export interface Occurrence {
 }
 
 export interface Notice {
-  summary: Omit<Alert, 'activeFrom' | 'activeTo'>;
+  summary: Omit<Alert, keyof AlertPeriod>;
+  /** It reports no change to a service or a facility. */
+  isAdvice?: boolean;
+  /** The provider's words, where the summary has added its trips' names. */
+  fragment?: Pick<Alert, 'title' | 'body'>;
   occurrences: Occurrence[];
 }
 
-export function alertDuring({ summary }: Notice, { from, to }: Period): Alert {
+function alertPeriodOf({ from, to }: Period): AlertPeriod {
   return {
-    ...summary,
     activeFrom: toIso(from),
     activeTo: to === Infinity ? null : toIso(to),
   };
 }
 
+export function alertDuring({ summary }: Notice, period: Period): Alert {
+  return { ...summary, ...alertPeriodOf(period) };
+}
+
 /** In order, with those that touch or overlap joined. */
-export function periodsOf({ occurrences }: Notice): Period[] {
+export function periodsOf({
+  occurrences,
+}: Pick<Notice, 'occurrences'>): Period[] {
   const joined: Period[] = [];
   const periods = occurrences.flatMap(occurrence => occurrence.periods);
   for (const period of periods.sort((a, b) => a.from - b.from)) {
@@ -48,8 +67,13 @@ export function periodsOf({ occurrences }: Notice): Period[] {
 
 /** Over the period in force or else the next; undefined once all have ended. */
 export function alertAt(notice: Notice, now: number): Alert | undefined {
-  const period = periodsOf(notice).find(({ to }) => to > now);
-  return period && alertDuring(notice, period);
+  const [period, ...later] = periodsOf(notice).filter(({ to }) => to > now);
+  return (
+    period && {
+      ...alertDuring(notice, period),
+      ...(later.length > 0 && { laterPeriods: later.map(alertPeriodOf) }),
+    }
+  );
 }
 
 export function noticeOf({ activeFrom, activeTo, ...summary }: Alert): Notice {

@@ -3,6 +3,7 @@ import { compile } from 'html-to-text';
 
 const MAX_INPUT_LENGTH = 50_000;
 const MAX_TEXT_LENGTH = 5000;
+const PROVIDER_SITE = 'https://transportnsw.info';
 const MARKUP = /<\/?[a-z][^<>]*>|&#?\w+;/i;
 const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
@@ -10,7 +11,14 @@ const htmlToText = compile({
   wordwrap: false,
   limits: { maxDepth: 50 },
   selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
+    {
+      selector: 'a',
+      options: {
+        baseUrl: PROVIDER_SITE,
+        linkBrackets: ['(', ')'],
+        hideLinkHrefIfSameAsText: true,
+      },
+    },
     { selector: 'img', format: 'skip' },
     { selector: 'script', format: 'skip' },
     { selector: 'style', format: 'skip' },

@@ -60,7 +60,7 @@ function addAlerts(timetable: Timetable, index: AlertIndex, leg: Leg): void {
     stopIds: stops
       .flatMap(stop => [stop, timetable.stationOf(stop)])
       .map(stop => timetable.stopId(stop)),
-    gtfsTripId: readPublicTripId(timetable, leg.tripId)?.gtfsId,
+    trip: readPublicTripId(timetable, leg.tripId),
     from: Date.parse(leg.estimatedDep ?? leg.plannedDep),
     to: Date.parse(leg.estimatedArr ?? leg.plannedArr),
   });
