@@ -24,6 +24,7 @@ import { linesOf } from './services/alerts/lines';
 import { openDrive } from './services/drive/drive';
 import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';
+import { openSyncStatus } from './services/providers/syncStatus';
 import { openPlaces } from './services/search/places';
 import type { Service } from './services/service';
 import { LiveFeeds } from './services/transit/liveFeeds';
@@ -52,7 +53,8 @@ export async function openBackend(
 ): Promise<Backend> {
   const { dataDir, clock } = context;
   const { tfnsw } = providers;
-  await mkdir(dataDir, { recursive: true });
+  // On a read-only disk, each service that must write says so.
+  await mkdir(dataDir, { recursive: true }).catch(() => {});
   await removeUnfinishedWrites(dataDir);
 
   const zones = openZones({ ...context, dataDir: zonesDir });
@@ -85,6 +87,7 @@ export async function openBackend(
     timetables,
     zones,
     providers,
+    openSyncStatus(dataDir),
   ];
   return {
     context,
