@@ -14,6 +14,7 @@ import { pushAlertsEndpoint } from './routes/pushAlerts';
 import { pushDeleteEndpoint } from './routes/pushDelete';
 import { pushRegisterEndpoint } from './routes/pushRegister';
 import { restAreasEndpoint } from './routes/restAreas';
+import { ridesEndpoint } from './routes/rides';
 import { stopsEndpoint } from './routes/stops';
 import { streetsEndpoint } from './routes/streets';
 import { tripProgressEndpoint } from './routes/tripProgress';
@@ -97,6 +98,7 @@ export async function openBackend(
       placesEndpoint(places.search, clock),
       stopsEndpoint(timetables.stops, clock),
       tripsEndpoint(planners.poolFor, liveSources, clock),
+      ridesEndpoint(timetables.required, liveSources, clock),
       tripProgressEndpoint(transit),
       departuresEndpoint(transit),
       vehiclesEndpoint(transit, tfnsw !== null),

@@ -48,6 +48,7 @@ export {
   type TimetableData,
   type TripIndex,
 } from './timetable/layout';
+export { describeRide, findCall, stopsAt } from './timetable/rides';
 export { LiveTimes, type LiveFeedData } from './timetable/liveTimes';
 export {
   currentRun,

@@ -13,10 +13,10 @@ const BY_TIME: Record<TimeMode, (a: Journey, b: Journey) => number> = {
 };
 
 /** Earliest departure or latest arrival first, and cancelled ones last. */
-export function orderJourneys(
-  journeys: readonly Journey[],
+export function orderJourneys<Item extends Journey>(
+  journeys: readonly Item[],
   timeMode: TimeMode
-): Journey[] {
+): Item[] {
   return [...journeys]
     .sort(
       (a, b) =>

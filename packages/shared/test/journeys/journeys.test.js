@@ -49,7 +49,10 @@ test('keeps the six nearest the time asked for', () => {
 
 test.each([
   [[ride(null)], 'scheduled'],
-  [[ride(null), ride('08:00:59')], 'on time'],
+  [[ride('08:00:00'), ride('08:00:59')], 'on time'],
+  [[ride(null), ride('08:00:00')], 'scheduled'],
+  [[{ ...ride('08:00:00'), estimatedArr: at('08:45:00') }], '+15 min'],
+  [[{ ...ride('08:00:00'), estimatedArr: at('08:25:00') }], 'on time'],
   [[ride('08:02:00'), ride('08:05:00'), ride('07:50:00')], '+5 min'],
   [[ride('08:05:00'), ride(null, true)], 'cancelled'],
   [[{ mode: 'walk' }], undefined],
@@ -70,8 +73,8 @@ test.each([
 test('a journey at its planned times lasts as long as they read', () => {
   const leg = { ...ride('08:05:00'), plannedDep: at('08:00:50'), stops: [] };
   expect(journeyAsScheduled({ legs: [leg] })).toMatchObject({
-    departAt: at('08:00:50'),
-    arriveAt: at('08:30:00'),
+    departAt: '2027-01-12T21:00:50.000Z',
+    arriveAt: '2027-01-12T21:30:00.000Z',
     durationMin: 30,
   });
 });

@@ -10,16 +10,10 @@ import {
   type Leg,
   type PlaceRef,
 } from '@sydney-transit/shared';
-import { CAN_ALIGHT, CAN_BOARD, type StopIndex } from '../timetable/layout';
-import {
-  describeCall,
-  headsignOfRun,
-  publicTripId,
-  routeOfRun,
-} from '../timetable/runs';
+import type { StopIndex } from '../timetable/layout';
+import { describeRide, stopsAt } from '../timetable/rides';
 import { shapeBetween } from '../timetable/shapes';
 import type { Timetable } from '../timetable/timetable';
-import { placeOfStop } from './accessEgress';
 import { runOf, type Ride, type RaptorData } from './raptorData';
 import type { Itinerary } from './optimiseTransfers';
 import { accessSeconds, walkMetres, walkSeconds } from './walking';
@@ -73,38 +67,13 @@ function walkLeg(
 function rideLegs(timetable: Timetable, data: RaptorData, ride: Ride): Leg[] {
   return ride.map(({ from, to, ...segment }, i) => {
     const run = runOf(timetable, data, segment.run);
-    const route = routeOfRun(timetable, run);
-    const boarding = describeCall(timetable, run, from, 'Departure');
-    const alighting = describeCall(timetable, run, to, 'Arrival');
-    const stops = run.calls.flatMap(({ flags }, position) =>
-      position > from && position < to && flags & (CAN_BOARD | CAN_ALIGHT)
-        ? describeCall(timetable, run, position, 'Departure')
-        : []
-    );
     return {
-      mode: route.mode,
-      ...(route.replaces && { replaces: route.replaces }),
-      routeName: route.name,
-      headsign: headsignOfRun(timetable, run, from),
-      lineId: route.lineId,
-      colour: route.colour,
-      tripId: publicTripId(timetable, run),
-      fromStop: placeOfStop(timetable, run.calls[from].stop),
-      toStop: placeOfStop(timetable, run.calls[to].stop),
-      plannedDep: boarding.plannedTime,
-      estimatedDep: boarding.estimatedTime,
-      plannedArr: alighting.plannedTime,
-      estimatedArr: alighting.estimatedTime,
-      platform: boarding.platform,
-      arrivalPlatform: alighting.platform,
+      ...describeRide(timetable, run, from, to),
       cancelled:
-        (i === 0 && boarding.cancelled) ||
-        (i === ride.length - 1 && alighting.cancelled),
+        (i === 0 && !stopsAt(run, from)) ||
+        (i === ride.length - 1 && !stopsAt(run, to)),
       staysAboard: i > 0,
-      walkMetres: 0,
-      stops,
       encodedShape: shapeBetween(timetable, run, from, to),
-      alerts: [],
     };
   });
 }

@@ -18,7 +18,7 @@ import type { Freshness, LiveReading } from './liveFeeds';
 import type { PlannerPool } from './pool';
 
 /** Feeds predict little beyond this, so a later plan spends no quota. */
-const LIVE_HORIZON = 3 * HOUR;
+export const LIVE_HORIZON = 3 * HOUR;
 
 export interface LiveSources {
   liveTimesAtHand(timetable: Timetable): LiveTimes;
@@ -50,7 +50,11 @@ async function planLive(
   return { ...plan, ...freshness };
 }
 
-function addAlerts(timetable: Timetable, index: AlertIndex, leg: Leg): void {
+export function addAlerts(
+  timetable: Timetable,
+  index: AlertIndex,
+  leg: Leg
+): void {
   if (leg.lineId === null || leg.tripId === null) return;
   const stops = [leg.fromStop, leg.toStop].flatMap(
     ({ stopId = '' }) => timetable.findStop(stopId) ?? []
