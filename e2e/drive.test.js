@@ -48,7 +48,8 @@ test('stored fuel prices show offline until they are a day old', async ({
   await openTab(app, 'Drive');
   await expect(rows(app, 'fuel').first()).toContainText('Cheapest');
   await app.clock.fastForward('24:05:00');
-  await expect(shown(app, 'No current prices here')).toBeVisible();
+  await expect(shown(app, 'You are offline')).toBeVisible();
+  await expect(rows(app, 'fuel')).toHaveCount(0);
 });
 
 test('check 7: Full car park', async ({ app, backend }) => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   fitLabel,
   labelProblem,
+  repeatTime,
   withFavouriteBus,
   withFavouriteStop,
   withRecentDestination,
@@ -53,6 +54,9 @@ describe('recent things', () => {
     fromPlace: point(from),
     toPlace: point(to),
     fromCurrentLocation: true,
+    timeMode: 'depart',
+    modes: ['bus'],
+    automatic: true,
   });
 
   it('keeps the 20 latest trips', () => {
@@ -65,6 +69,31 @@ describe('recent things', () => {
       trip(2, 9),
       trip(1),
     ]);
+  });
+
+  it('keeps a saved trip through later searches, its own among them', () => {
+    const saved = { ...trip(99), automatic: false };
+    const searches = [trip(99), ...many(25, trip)];
+    const trips = searches.reduce(withRecentTrip, [saved]);
+    expect(trips).toHaveLength(20);
+    expect(trips.at(-1)).toEqual(saved);
+  });
+
+  it.each([{ modes: ['ferry'] }, { timeMode: 'arrive' }])(
+    'keeps the same ends apart when searched with %j',
+    change => {
+      expect(withRecentTrip([trip(1)], { ...trip(1), ...change })).toHaveLength(
+        2
+      );
+    }
+  );
+
+  it.each([
+    ['2027-01-13T08:00+11:00', '2027-01-13T09:00+11:00'],
+    ['2027-01-13T09:00+11:00', '2027-01-14T09:00+11:00'],
+  ])('at %s, repeats Arrive By 09:00 for %s', (now, time) => {
+    const arriving = { timeMode: 'arrive', arriveMinute: 540 };
+    expect(repeatTime(arriving, Date.parse(now))).toBe(Date.parse(time));
   });
 
   it('keeps two destinations of one name apart', () => {

@@ -1,5 +1,9 @@
 // How each mode of transport is named and offered.
-import { TRANSIT_MODES, type LegMode } from '@sydney-transit/shared';
+import {
+  TRANSIT_MODES,
+  type LegMode,
+  type TransitMode,
+} from '@sydney-transit/shared';
 
 export const MODE_NAMES: Record<LegMode, string> = {
   metro: 'Metro',
@@ -17,6 +21,17 @@ export const MODE_OPTIONS = TRANSIT_MODES.map(mode => ({
   label: MODE_NAMES[mode],
   icon: mode,
 }));
+
+/** "Train and ferry only" or "No bus", whichever is shorter; null for every mode. */
+export function describeModes(modes: readonly TransitMode[]): string | null {
+  const others = TRANSIT_MODES.filter(mode => !modes.includes(mode));
+  if (others.length === 0) return null;
+  const names = (list: readonly TransitMode[]): string[] =>
+    list.map(mode => MODE_NAMES[mode].toLowerCase());
+  if (others.length < modes.length) return `No ${names(others).join(' or ')}`;
+  const only = `${names(modes).join(' and ')} only`;
+  return only[0].toUpperCase() + only.slice(1);
+}
 
 const BOARDING_PLACES: Partial<Record<LegMode, string>> = {
   bus: 'Stand',

@@ -1,91 +1,73 @@
-// Journeys for a query, and one journey kept up to date.
+// The journeys for a query: planned once, then followed until one has gone or broken.
 import {
-  BOARD_REFRESH_MS,
-  MINUTE,
-  floorToMinute,
-  journeyAsScheduled,
-  planTimeProblem,
+  breakageOf,
+  hasJourneyGone,
   type Journey,
-  type Leg,
 } from '@sydney-transit/shared';
-import { useState } from 'react';
-import { tripsResource, type TripQuery } from '../services/api/trips';
+import { useEffect, useState } from 'react';
+import type { PlacedQuery } from '../helpers/tripQuery';
+import { tripsResource } from '../services/api/trips';
 import { useStored } from '../stores/stored';
-import { useNow } from './useNow';
 import {
-  useResource,
-  type ResourceState,
-  type ResourceStatus,
-} from './useResource';
+  useFollowedJourneys,
+  type FollowedJourney,
+} from './useFollowedJourneys';
+import { useNow } from './useNow';
+import { useResource, type ResourceState } from './useResource';
 
-export function useJourneys(query: TripQuery | null): ResourceState<Journey[]> {
+const ANYWHERE = { lat: 0, lon: 0, name: '' };
+
+/** A walk is no new query: the next plan starts from the new position, and until then the last stands. */
+function usePlan(query: PlacedQuery | null): ResourceState<Journey[]> {
   const { maxWalk } = useStored('preferences');
-  const journeys = useResource(query && tripsResource(query, maxWalk), {
-    refreshMs: BOARD_REFRESH_MS,
-  });
-  return journeys.isOld && journeys.data
-    ? { ...journeys, data: journeys.data.map(journeyAsScheduled) }
-    : journeys;
+  const resource = query && {
+    ...tripsResource(query, maxWalk),
+    id: tripsResource(
+      {
+        ...query,
+        from: query.fromCurrentLocation ? ANYWHERE : query.from,
+        to: query.toCurrentLocation ? ANYWHERE : query.to,
+      },
+      maxWalk
+    ).id,
+  };
+  return useResource(resource, { once: true });
 }
 
-interface FollowedJourney {
-  journey: Journey;
-  /** The planner has stopped offering it, as when a connection will be missed. */
-  isWithdrawn: boolean;
-  resource: ResourceStatus;
-}
-
-/** The same for a journey whose times or platforms have changed; empty for a walk. */
-const ridesOf = ({ legs }: Journey): string =>
-  legs.flatMap(leg => leg.tripId ?? []).join(' ');
-
-const firstRideOf = ({ legs }: Journey): Leg =>
-  legs.find(leg => leg.tripId) ?? legs[0];
-
-/**
- * Plans again from just before the journey leaves, and finds it among the
- * answers. That earlier start may catch the same service at another stop, so
- * the original query is asked too when it does not offer this journey.
- */
-export function useJourney(opened: Journey, query: TripQuery): FollowedJourney {
+export function useJourneys(
+  query: PlacedQuery | null
+): ResourceState<FollowedJourney[]> {
   const now = useNow();
-  const rides = ridesOf(opened);
-  const time =
-    floorToMinute(
-      Math.min(
-        Date.parse(opened.departAt),
-        Date.parse(opened.legs[0].plannedDep)
-      )
-    ) - MINUTE;
-  const canFollow = rides !== '' && planTimeProblem(time, now) === null;
-  const { fromStop, estimatedDep, plannedDep } = firstRideOf(opened);
-  const hasBoarded = Date.parse(estimatedDep ?? plannedDep) < now;
-  // A stop's name outlasts a change of platform.
-  const isOpened = (journey: Journey): boolean =>
-    ridesOf(journey) === rides &&
-    (hasBoarded || firstRideOf(journey).fromStop.name === fromStop.name);
+  const plan = usePlan(query);
+  const followed = useFollowedJourneys(plan);
+  const [isPulled, setIsPulled] = useState(false);
+  if (isPulled && !plan.refreshing) setIsPulled(false);
 
-  const resource = useJourneys(
-    canFollow ? { ...query, timeMode: 'depart', time } : null
-  );
-  const followed = resource.data?.find(isOpened);
-  const original = useJourneys(
-    resource.data && !followed && !hasBoarded
-      ? { ...query, time: query.time ?? Date.parse(opened.departAt) }
-      : null
-  );
-  const current = followed ?? original.data?.find(isOpened);
-  const isLoading = resource.loading || original.loading;
-  const [wasOffered, setWasOffered] = useState(false);
-  if (current && !wasOffered) setWasOffered(true);
+  // Each asks for one new plan, even if the planner then offers it again.
+  const lapsed = followed.data
+    ?.filter(
+      (journey, index) =>
+        (query?.time === null && hasJourneyGone(journey, now)) ||
+        (journey.breakage && plan.data && !breakageOf(plan.data[index]))
+    )
+    .map(({ id }) => id)
+    .join();
+  const { refresh: planAgain } = plan;
+  useEffect(() => {
+    if (lapsed) planAgain();
+  }, [lapsed, planAgain]);
+
+  const notices = plan.meta?.notices;
   return {
-    journey: current ?? (isLoading ? opened : journeyAsScheduled(opened)),
-    isWithdrawn:
-      wasOffered &&
-      !current &&
-      !isLoading &&
-      resource.data !== null &&
-      Date.parse(opened.departAt) > now,
-    resource,
+    ...followed,
+    meta: followed.meta && { ...followed.meta, notices },
+    failure: plan.failure ?? followed.failure,
+    loading: plan.loading || (followed.isOld && followed.loading),
+    refreshing: isPulled,
+    refresh() {
+      setIsPulled(true);
+      planAgain();
+      followed.refresh();
+    },
   };
 }

@@ -30,6 +30,8 @@ export interface ResourceState<Data> extends ResourceStatus {
 
 interface Options<Data> {
   refreshMs?: number;
+  /** Once answered, is not loaded again on return to the screen or the network. */
+  once?: boolean;
   /** Waits this long before loading a changed resource, as for typing. */
   debounceMs?: number;
   /** Shows the last resource's reply until the new one has answered. */
@@ -63,24 +65,35 @@ function storedReply<Data>(
 }
 
 /** True on return to a screen whose polling had stopped for a while. */
-function isOverdue({ receivedAt }: StoredReply, refreshMs = Infinity): boolean {
+export function isOverdue(
+  { receivedAt }: Pick<StoredReply, 'receivedAt'>,
+  refreshMs = Infinity
+): boolean {
   return now() - receivedAt > 2 * refreshMs;
 }
 
 /** A null resource loads nothing. Each poll waits for the one before it. */
 export function useResource<Data>(
   resource: Resource<Data> | null,
-  { refreshMs, debounceMs = 0, keepPrevious, acceptsStored }: Options<Data> = {}
+  {
+    refreshMs,
+    once,
+    debounceMs = 0,
+    keepPrevious,
+    acceptsStored,
+  }: Options<Data> = {}
 ): ResourceState<Data> {
   const offline = useIsOffline();
   const active = useIsShowing() && !offline;
   const [outcome, setOutcome] = useState<Outcome<Data> | null>(null);
   const [attempt, setAttempt] = useState(0);
   const id = resource?.id;
+  const current = outcome?.id === id ? outcome : null;
+  const isSettled = once && current?.attempt === attempt && !current.failure;
   const load = useEffectEvent((signal: AbortSignal) => resource?.load(signal));
 
   useEffect(() => {
-    if (id === undefined || !active) return;
+    if (id === undefined || !active || isSettled) return;
     const controller = new AbortController();
     const { signal } = controller;
     const poll = async (): Promise<void> => {
@@ -109,9 +122,8 @@ export function useResource<Data>(
       controller.abort();
       clearTimeout(timer);
     };
-  }, [id, active, attempt, refreshMs, debounceMs]);
+  }, [id, active, isSettled, attempt, refreshMs, debounceMs]);
 
-  const current = outcome?.id === id ? outcome : null;
   const previous =
     keepPrevious && resource && !current && !offline ? outcome : null;
   const loaded = (current ?? previous)?.reply ?? null;

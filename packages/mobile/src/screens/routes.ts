@@ -4,11 +4,11 @@ import type {
   Alert,
   FavouriteBus,
   FuelStation,
-  Journey,
-  PlaceRef,
+  Page,
   Point,
 } from '@sydney-transit/shared';
-import type { TripQuery } from '../services/api/trips';
+import type { PlacedQuery, TripQuery } from '../helpers/tripQuery';
+import type { Planned } from '../hooks/useFollowedJourneys';
 
 export interface PickOptions {
   title: string;
@@ -20,13 +20,10 @@ export interface PickOptions {
 
 export type Routes = {
   Plan: undefined;
-  /** A null `from` is the current location. */
-  TripResults: Omit<TripQuery, 'from'> & { from: PlaceRef | null };
-  JourneyDetail: {
-    journey: Journey;
-    query: TripQuery;
-    fromCurrentLocation: boolean;
-  };
+  /** A `page` moves the results earlier or later than the query's own time. */
+  TripResults: { query: TripQuery; page?: Page };
+  /** `planned` holds the one journey. */
+  JourneyDetail: { planned: Planned; query: PlacedQuery };
   Saved: undefined;
 
   Map: undefined;

@@ -2,6 +2,8 @@
 // refused, or null.
 import {
   fitLabel,
+  isAutomaticLabel,
+  placeReplacedBy,
   toIso,
   withFavouriteBus,
   withFavouriteStop,
@@ -14,9 +16,10 @@ import {
   type SavedPlaceKind,
 } from '@sydney-transit/shared';
 import { newId } from '../helpers/newId';
-import { KIND_NAMES } from '../helpers/savedPlaces';
+import { KIND_NAMES, placeOfSaved } from '../helpers/savedPlaces';
 import { now } from './clock';
 import type { Stored } from './storage/schema';
+import { redirectTrips } from './recentTrips';
 import { getStored, setStored, updateStored } from './stored';
 
 export type SavedListName = 'savedPlaces' | 'favouriteStops' | 'favouriteBuses';
@@ -31,18 +34,20 @@ function apply<Name extends SavedListName>(
   return null;
 }
 
-/** `moving` is the saved place that takes the new position and keeps its name. */
+/** `moving` is the saved place that takes the new position, and keeps a name that the user gave it. */
 export function draftSavedPlace(
   kind: SavedPlaceKind,
   place: Place,
   moving?: SavedPlace
 ): SavedPlace {
+  const automatic = kind === 'other' ? fitLabel(place.name) : KIND_NAMES[kind];
   return {
     id: moving?.id ?? newId(),
     kind,
     label:
-      moving?.label ??
-      (kind === 'other' ? fitLabel(place.name) : KIND_NAMES[kind]),
+      moving && !isAutomaticLabel(moving.label, moving.address)
+        ? moving.label
+        : automatic,
     address: [place.name, place.detail].filter(Boolean).join(', '),
     lat: place.lat,
     lon: place.lon,
@@ -52,7 +57,11 @@ export function draftSavedPlace(
 }
 
 export function savePlace(place: SavedPlace): string | null {
-  return apply('savedPlaces', withSavedPlace(getStored('savedPlaces'), place));
+  const places = getStored('savedPlaces');
+  const old =
+    places.find(({ id }) => id === place.id) ?? placeReplacedBy(places, place);
+  if (old) redirectTrips(placeOfSaved(old), placeOfSaved(place));
+  return apply('savedPlaces', withSavedPlace(places, place));
 }
 
 export function addFavouriteStop(
@@ -94,13 +103,26 @@ export function renameSaved(
   item: SavedItem,
   label: string
 ): void {
-  changeList(name, items =>
-    items.map(other =>
-      other === item ? { ...other, label: label.trim() } : other
-    )
-  );
+  const renamed = { ...item, label: label.trim() };
+  if ('kind' in renamed) savePlace(renamed);
+  else
+    changeList(name, items =>
+      items.map(other => (other === item ? renamed : other))
+    );
 }
 
-export function deleteSaved(name: SavedListName, item: SavedItem): void {
+/** Returns the function that undoes it. */
+export function deleteSaved(name: SavedListName, item: SavedItem): () => void {
+  const before: readonly SavedItem[] = getStored(name);
   changeList(name, items => items.filter(other => other !== item));
+  const restore = (): void => changeList(name, () => [...before]);
+  if (!('kind' in item)) return restore;
+  // Trips to it keep their destination, but not a name that may be used again.
+  const named = placeOfSaved(item);
+  const unnamed = { ...named, name: item.address, detail: undefined };
+  redirectTrips(named, unnamed);
+  return () => {
+    restore();
+    redirectTrips(unnamed, named);
+  };
 }

@@ -1,12 +1,11 @@
 // What is filled in on Plan.
-import type { PlaceRef, TimeMode, TransitMode } from '@sydney-transit/shared';
+import type { TimeMode, TransitMode } from '@sydney-transit/shared';
+import type { TripEnd } from '../helpers/tripQuery';
 import { createInstallStore } from './perInstall';
-import { getStored } from './stored';
 
 interface TripForm {
-  /** Null is the current location. */
-  from: PlaceRef | null;
-  to: PlaceRef | null;
+  from: TripEnd;
+  to: TripEnd | null;
   timeMode: TimeMode;
   /** Null is now. */
   time: number | null;
@@ -15,14 +14,9 @@ interface TripForm {
 }
 
 export const useTripForm = createInstallStore<TripForm>({
-  from: null,
+  from: 'here',
   to: null,
   timeMode: 'depart',
   time: null,
   modes: null,
 });
-
-export function chosenModes(): TransitMode[] {
-  const { modes } = useTripForm.getState();
-  return modes?.length ? modes : getStored('preferences').defaultModes;
-}

@@ -22,8 +22,13 @@ export interface RecentTrip {
   toPlace: PlaceRef;
   /** The trip began wherever the user was, and does so again when reused. */
   fromCurrentLocation: boolean;
+  toCurrentLocation?: boolean;
   timeMode: TimeMode;
+  /** Of an Arrive By trip: minutes since midnight, Sydney time. */
+  arriveMinute?: number;
   modes: TransitMode[];
+  /** Remembered from a search, and not saved by the user. */
+  automatic?: boolean;
   usedAt: IsoTime;
 }
 

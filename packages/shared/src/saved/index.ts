@@ -1,2 +1,3 @@
 export * from './labels';
 export * from './lists';
+export * from './recentTrips';

@@ -19,3 +19,10 @@ export function fitLabel(name: string): string {
     .join('')
     .trimEnd()}…`;
 }
+
+/** Whether the label is just the name that the place came with, which opens its address. */
+export function isAutomaticLabel(label: string, address: string): boolean {
+  return label.endsWith('…')
+    ? address.startsWith(label.slice(0, -1))
+    : address === label || address.startsWith(`${label}, `);
+}

@@ -4,7 +4,6 @@ import { formatPoint } from '../geo';
 import type {
   FavouriteBus,
   FavouriteStop,
-  RecentTrip,
   SavedPlace,
 } from '../model/personal';
 import type { Place } from '../model/places';
@@ -12,7 +11,6 @@ import type { Place } from '../model/places';
 const MAX_OTHER_PLACES = 30;
 const MAX_FAVOURITE_STOPS = 30;
 const MAX_FAVOURITE_BUSES = 10;
-const MAX_RECENT_TRIPS = 20;
 const MAX_RECENT_DESTINATIONS = 20;
 
 export type Addition<Item> = { items: Item[] } | { refusal: string };
@@ -66,32 +64,6 @@ export function withFavouriteBus(
   return { items: [...buses, bus] };
 }
 
-function withLatest<Item>(
-  items: readonly Item[],
-  latest: Item,
-  keyOf: (item: Item) => string,
-  cap: number
-): Item[] {
-  return [latest, ...items.filter(item => keyOf(item) !== keyOf(latest))].slice(
-    0,
-    cap
-  );
-}
-
-/** Two trips between the same ends are the same recent trip. */
-export function recentTripKey(
-  trip: Pick<RecentTrip, 'fromPlace' | 'toPlace' | 'fromCurrentLocation'>
-): string {
-  return `${trip.fromCurrentLocation ? 'here' : formatPoint(trip.fromPlace)} ${formatPoint(trip.toPlace)}`;
-}
-
-export function withRecentTrip(
-  trips: readonly RecentTrip[],
-  trip: RecentTrip
-): RecentTrip[] {
-  return withLatest(trips, trip, recentTripKey, MAX_RECENT_TRIPS);
-}
-
 export function placeKey(place: Place): string {
   return `${place.name} ${formatPoint(place)}`;
 }
@@ -100,5 +72,6 @@ export function withRecentDestination(
   places: readonly Place[],
   place: Place
 ): Place[] {
-  return withLatest(places, place, placeKey, MAX_RECENT_DESTINATIONS);
+  const others = places.filter(other => placeKey(other) !== placeKey(place));
+  return [place, ...others].slice(0, MAX_RECENT_DESTINATIONS);
 }

@@ -2,6 +2,7 @@
 import {
   MAX_SEARCH_LENGTH,
   placeKey,
+  placesOfTrips,
   type Place,
   type PlaceKind,
 } from '@sydney-transit/shared';
@@ -59,17 +60,17 @@ export function PlaceSearchScreen({
   const [text, setText] = useState('');
   const search = usePlaceSearch(text, near);
   const saved = useStored('savedPlaces');
-  const recent = useStored('recentDestinations');
+  const destinations = useStored('recentDestinations');
+  const trips = useStored('recentTrips');
 
+  const asRecent = (place: Place): Suggestion => ({ place, icon: 'clock' });
   const own: Suggestion[] = [
-    ...(offersDestinations ? recent : []).map(place => ({
-      place,
-      icon: 'clock' as const,
-    })),
+    ...(offersDestinations ? destinations : []).map(asRecent),
     ...saved.map(item => ({
       place: placeOfSaved(item),
       icon: SAVED_PLACE_ICONS[item.kind],
     })),
+    ...(offersDestinations ? [] : placesOfTrips(trips, saved)).map(asRecent),
   ].filter(({ place }) => matches(place, text));
   const found = (search.data ?? []).map(place => ({
     place,

@@ -7,7 +7,6 @@ import { Field } from '../../components/Field';
 import { Inline } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import {
-  deleteSaved,
   renameSaved,
   type SavedItem,
   type SavedListName,
@@ -26,8 +25,9 @@ export function EditSavedDialog({
   item,
   label,
   onMove,
+  onDelete,
   onClose,
-}: Editing & { onClose: () => void }): ReactElement {
+}: Editing & { onDelete: () => void; onClose: () => void }): ReactElement {
   const [name, setName] = useState(fitLabel(label));
   const problem = labelProblem(name);
   const rename = (): void => {
@@ -36,7 +36,7 @@ export function EditSavedDialog({
     onClose();
   };
   const remove = (): void => {
-    deleteSaved(list, item);
+    onDelete();
     onClose();
   };
   const move = (): void => {

@@ -2,31 +2,29 @@
 import polyline from '@mapbox/polyline';
 import {
   boundsOf,
-  recentTripKey,
-  toIso,
+  changesOf,
   toPoint,
-  withRecentTrip,
   type Journey,
   type Bounds,
 } from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
+import { Fragment, useState, type ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
-import { DataBanners } from '../../components/DataBanners';
+import { DataBanners, Notices } from '../../components/DataBanners';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { LinePill, PinMarker, StopDot } from '../../components/map/markers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { Stack } from '../../components/Stack';
-import { newId } from '../../helpers/newId';
-import { useJourney } from '../../hooks/useJourneys';
+import { onwardQuery } from '../../helpers/tripQuery';
+import { useFollowedJourneys } from '../../hooks/useFollowedJourneys';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../routes';
 import { useIsOffline } from '../../stores/connection';
-import { updateStored, useStored } from '../../stores/stored';
+import { setTripSaved, useIsTripSaved } from '../../stores/recentTrips';
 import { lineColour } from '../../theme/transitColours';
+import { BrokenJourney } from './BrokenJourney';
 import { JourneySummary } from './JourneySummary';
-import { RideEntries, WalkEntries } from './LegEntries';
+import { ChangeEntry, RideEntries, WalkEntries } from './LegEntries';
 
 function extentOf({ legs }: Journey): Bounds {
   return boundsOf(
@@ -42,30 +40,15 @@ export function JourneyDetailScreen({
   navigation,
   route,
 }: ScreenProps<'JourneyDetail'>): ReactElement {
-  const { query, fromCurrentLocation } = route.params;
+  const { query, planned } = route.params;
   const now = useNow();
   const offline = useIsOffline();
-  const { journey, isWithdrawn, resource } = useJourney(
-    route.params.journey,
-    query
-  );
+  const isSaved = useIsTripSaved(query);
+  const followed = useFollowedJourneys(planned);
+  const [journey] = followed.data ?? [];
   const [frame] = useState(() => extentOf(journey));
-  const { legs } = journey;
-
-  const trip = {
-    fromPlace: query.from,
-    toPlace: query.to,
-    fromCurrentLocation,
-    timeMode: query.timeMode,
-    modes: query.modes,
-  };
-  const isSaved = useStored('recentTrips').some(
-    other => recentTripKey(other) === recentTripKey(trip)
-  );
-  const save = (): void =>
-    updateStored('recentTrips', trips =>
-      withRecentTrip(trips, { ...trip, id: newId(), usedAt: toIso(now) })
-    );
+  const { legs, breakage } = journey;
+  const changes = changesOf(journey);
 
   return (
     <MapSheet
@@ -76,9 +59,9 @@ export function JourneyDetailScreen({
         <Chip
           floating
           icon={isSaved ? 'check' : 'bookmark'}
-          label={isSaved ? 'Saved to recent trips' : 'Save trip'}
+          label={isSaved ? 'Trip saved' : 'Save trip'}
           selected={isSaved}
-          onPress={save}
+          onPress={() => setTripSaved(query, !isSaved)}
         />
       }
       overlays={
@@ -91,7 +74,7 @@ export function JourneyDetailScreen({
               dotted={leg.mode === 'walk'}
             />
           ))}
-          <StopDot point={query.from} colour={lineColour('walk')} />
+          <StopDot point={legs[0].fromStop} colour={lineColour('walk')} />
           {legs
             .filter(leg => leg.mode !== 'walk')
             .map((leg, index) => (
@@ -108,27 +91,29 @@ export function JourneyDetailScreen({
                 />
               </MapMarker>
             ))}
-          <PinMarker point={query.to} label={query.to.name} />
+          <PinMarker
+            point={legs[legs.length - 1].toStop}
+            label={query.to.name}
+          />
         </>
       }
     >
+      <DataBanners pinned resource={followed} />
       <SheetScroll>
         <JourneySummary journey={journey} now={now} />
-        <DataBanners resource={resource} />
-        {isWithdrawn && (
-          <Banner
-            tone="caution"
-            icon="warning"
-            text="Live times have changed, and this journey is no longer advised."
-            actions={[
-              { label: 'See others', onPress: () => navigation.goBack() },
-            ]}
+        <Notices resource={followed} />
+        {breakage && (
+          <BrokenJourney
+            breakage={breakage}
+            onward={onwardQuery(query, journey, breakage, now)}
+            onOpen={params => navigation.push('JourneyDetail', params)}
           />
         )}
         <Stack gap="none" testID="timeline">
           {legs.map((leg, index) => {
             const { tripId } = leg;
             const isLast = index === legs.length - 1;
+            const change = changes.find(({ joined }) => joined === leg);
             return leg.mode === 'walk' ? (
               <WalkEntries
                 key={index}
@@ -137,23 +122,25 @@ export function JourneyDetailScreen({
                 endName={isLast ? query.to.name : undefined}
               />
             ) : (
-              <RideEntries
-                key={index}
-                leg={leg}
-                isLast={isLast}
-                onTrack={
-                  tripId && !offline
-                    ? () =>
-                        navigation.navigate('Tracking', {
-                          tripId,
-                          stopName: leg.fromStop.name,
-                        })
-                    : undefined
-                }
-                onOpenAlert={alert =>
-                  navigation.navigate('AlertDetail', { alert })
-                }
-              />
+              <Fragment key={index}>
+                {change && <ChangeEntry change={change} />}
+                <RideEntries
+                  leg={leg}
+                  isLast={isLast}
+                  onTrack={
+                    tripId && !offline
+                      ? () =>
+                          navigation.navigate('Tracking', {
+                            tripId,
+                            stopName: leg.fromStop.name,
+                          })
+                      : undefined
+                  }
+                  onOpenAlert={alert =>
+                    navigation.navigate('AlertDetail', { alert })
+                  }
+                />
+              </Fragment>
             );
           })}
         </Stack>

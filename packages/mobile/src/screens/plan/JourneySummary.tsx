@@ -1,5 +1,6 @@
 // A journey at a glance: its times, its legs and whether it is running to time.
 import {
+  changesOf,
   formatClock,
   formatClockFrom,
   formatCount,
@@ -7,7 +8,8 @@ import {
   formatDuration,
   isJourneyCancelled,
   journeyBadge,
-  type Journey,
+  leavingOf,
+  legDeparture,
   type Leg,
 } from '@sydney-transit/shared';
 import { Fragment, type ReactElement } from 'react';
@@ -17,15 +19,49 @@ import { Inline, Stack } from '../../components/Stack';
 import { LineTag, Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { platformAfter } from '../../helpers/modes';
+import type { FollowedJourney } from '../../hooks/useFollowedJourneys';
 import { useTheme } from '../../theme/useTheme';
 
 /** "10:01 from Martin Place Station, Platform 2". */
 function describeBoarding(ride: Leg): string {
   const { name } = ride.fromStop;
-  const clock = formatClock(Date.parse(ride.estimatedDep ?? ride.plannedDep));
+  const clock = formatClock(legDeparture(ride));
   return [`${clock} from ${name}`, platformAfter(name, ride)]
     .filter(Boolean)
     .join(', ');
+}
+
+const LEAVING_TONES = {
+  later: 'muted',
+  soon: undefined,
+  hurry: 'caution',
+  left: 'bad',
+} as const;
+
+/** What a rider should know before choosing this journey. */
+function Warnings({ journey }: { journey: FollowedJourney }): ReactElement {
+  const cause = journey.breakage?.cause;
+  const states = changesOf(journey).map(({ state }) => state);
+  const cautions = [
+    cause === 'doubtful' && 'Connection in doubt',
+    journey.legs.some(leg => leg.replaces) && 'Replacement bus',
+    states.includes('tight') && 'Tight change',
+    states.includes('longWait') && 'Long wait',
+    journey.legs.some(leg => leg.alerts.length > 0) && 'Alert',
+  ];
+  return (
+    <>
+      {cause === 'missed' && (
+        <Tag tone="bad" icon="warning" label="Connection lost" />
+      )}
+      {cautions.map(
+        label =>
+          label && (
+            <Tag key={label} tone="caution" icon="warning" label={label} />
+          )
+      )}
+    </>
+  );
 }
 
 export function JourneySummary({
@@ -33,7 +69,7 @@ export function JourneySummary({
   now,
   showsBoarding,
 }: {
-  journey: Journey;
+  journey: FollowedJourney;
   now: number;
   /** Says where the first ride starts, where no timeline does. */
   showsBoarding?: boolean;
@@ -51,10 +87,15 @@ export function JourneySummary({
     `${formatDistance(walkMetres)} walk`,
   ];
   const badge = journeyBadge(journey);
+  const isCancelled = isJourneyCancelled(journey);
+  const leaving = leavingOf(journey, now);
+  // On its own screen, a journey that has left is one that the rider is on.
+  const showsLeaving =
+    !isCancelled && (showsBoarding || leaving.state !== 'left');
   return (
     <Stack>
       <Inline wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="title" struck={isJourneyCancelled(journey)}>
+        <Text variant="title" struck={isCancelled}>
           {formatClockFrom(Date.parse(departAt), now)} –{' '}
           {formatClock(Date.parse(arriveAt))}
         </Text>
@@ -78,11 +119,14 @@ export function JourneySummary({
             )}
           </Fragment>
         ))}
-        {legs.some(leg => leg.alerts.length > 0) && (
-          <Tag tone="caution" icon="warning" label="Alert" />
-        )}
+        <Warnings journey={journey} />
       </Inline>
       <Stack gap="hair">
+        {showsLeaving && leaving.label && (
+          <Text variant="strong" tone={LEAVING_TONES[leaving.state]}>
+            {leaving.label}
+          </Text>
+        )}
         {showsBoarding && firstRide && (
           <Text variant="detail">{describeBoarding(firstRide)}</Text>
         )}

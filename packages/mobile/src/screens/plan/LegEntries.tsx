@@ -1,11 +1,15 @@
 // One leg of a journey, as entries of the timeline.
 import {
-  MINUTE,
+  arrivalBadge,
+  journeyMinutes,
+  legArrival,
   legBadge,
+  legDeparture,
   formatCount,
   formatDistance,
   formatDuration,
   type Alert,
+  type Change,
   type Leg,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -21,16 +25,43 @@ import { Text } from '../../components/Text';
 import { TimelineEntry } from '../../components/Timeline';
 import { lineColour } from '../../theme/transitColours';
 
-function durationOf({
-  plannedDep,
-  estimatedDep,
-  plannedArr,
-  estimatedArr,
-}: Leg): string {
-  const elapsed =
-    Date.parse(estimatedArr ?? plannedArr) -
-    Date.parse(estimatedDep ?? plannedDep);
-  return formatDuration(Math.max(1, Math.round(elapsed / MINUTE)));
+function durationOf(leg: Leg): string {
+  return formatDuration(
+    Math.max(1, journeyMinutes(legDeparture(leg), legArrival(leg)))
+  );
+}
+
+function describeChange({ left, joined, state }: Change): string {
+  const time = formatDuration(
+    journeyMinutes(legArrival(left), legDeparture(joined))
+  );
+  return {
+    easy: `${time} to change`,
+    tight: `Tight change: ${time}`,
+    longWait: `Long wait: ${time}`,
+    lost: `The ${joined.routeName} leaves before you can reach it`,
+  }[state];
+}
+
+const CHANGE_TONES = {
+  easy: 'muted',
+  tight: 'caution',
+  longWait: 'caution',
+  lost: 'bad',
+} as const;
+
+export function ChangeEntry({ change }: { change: Change }): ReactElement {
+  const { state } = change;
+  return (
+    <TimelineEntry colour={lineColour('walk')} dot="none" onward="dotted">
+      <Text
+        variant={state === 'easy' ? 'detail' : 'tag'}
+        tone={CHANGE_TONES[state]}
+      >
+        {describeChange(change)}
+      </Text>
+    </TimelineEntry>
+  );
 }
 
 interface WalkProps {
@@ -90,6 +121,7 @@ export function RideEntries({
   const [showsStops, setShowsStops] = useState(false);
   const { mode, routeName, cancelled, stops, platform, arrivalPlatform } = leg;
   const colour = lineColour(mode, leg.colour);
+  const [boarding, arrival] = [legBadge(leg), arrivalBadge(leg)];
   const length = `${formatCount(stops.length + 1, 'stop')} · ${durationOf(leg)}`;
   return (
     <>
@@ -130,7 +162,12 @@ export function RideEntries({
             to {leg.headsign}
           </Text>
         </Inline>
-        <DelayStatus punctuality={legBadge(leg)} />
+        {leg.replaces && (
+          <Text variant="tag" tone="caution">
+            Replacement bus
+          </Text>
+        )}
+        <DelayStatus punctuality={boarding} />
         {leg.alerts.map(alert => (
           <Banner
             key={alert.id}
@@ -192,6 +229,9 @@ export function RideEntries({
           stopName={leg.toStop.name}
           platform={arrivalPlatform}
         />
+        {arrival.label !== boarding.label && (
+          <DelayStatus punctuality={arrival} />
+        )}
       </TimelineEntry>
     </>
   );

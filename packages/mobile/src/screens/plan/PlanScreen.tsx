@@ -1,10 +1,5 @@
 // Plan: where from, where to and when, with Home, Work and recent trips a tap away.
-import {
-  toIso,
-  planTimeProblem,
-  withRecentTrip,
-  type RecentTrip,
-} from '@sydney-transit/shared';
+import { planTimeProblem } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -13,23 +8,23 @@ import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
 import { Row, Titled } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { Inline, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import {
   HOME_AND_WORK,
   KIND_NAMES,
   placeOfSaved,
 } from '../../helpers/savedPlaces';
+import { HERE_NAME, type TripEnd } from '../../helpers/tripQuery';
 import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../routes';
 import { useIsOffline } from '../../stores/connection';
-import { updateStored, useStored } from '../../stores/stored';
+import { useStored } from '../../stores/stored';
 import { useTripForm } from '../../stores/tripForm';
 import { pickPlace } from '../places/pickPlace';
 import { EndsCard } from './EndsCard';
 import { planTripTo } from './planTripTo';
+import { RecentTrips } from './RecentTrips';
 import { TripOptions } from './TripOptions';
 
 export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
@@ -37,51 +32,36 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   const offline = useIsOffline();
   const { status, point } = useLocation();
   const places = useStored('savedPlaces');
-  const recentTrips = useStored('recentTrips');
   const { defaultModes } = useStored('preferences');
   const { from, to, timeMode, time, ...form } = useTripForm();
   const modes = form.modes ?? defaultModes;
 
   const canLocate = point !== null || status === 'locating';
-  const here = status === 'sample' ? 'Sample position' : 'Current location';
-  const start = from ?? (point && { ...point, name: 'My location' });
+  const here = status === 'sample' ? 'Sample position' : HERE_NAME;
+  const nameOf = (end: TripEnd | null): string | null =>
+    end === 'here' ? (canLocate ? here : null) : (end?.name ?? null);
   const problem =
     modes.length === 0
       ? 'Choose at least one mode.'
       : time !== null && planTimeProblem(time, now);
 
-  const pickFrom = (): void =>
+  const pick = (end: 'from' | 'to'): void =>
     pickPlace(navigation, {
-      title: 'From',
-      onPlace: place => useTripForm.setState({ from: place }),
-      onCurrentLocation: canLocate
-        ? () => useTripForm.setState({ from: null })
-        : undefined,
-    });
-  const pickTo = (): void =>
-    pickPlace(navigation, {
-      title: 'To',
-      onPlace: place => useTripForm.setState({ to: place }),
+      title: end === 'from' ? 'From' : 'To',
+      onPlace: place => useTripForm.setState({ [end]: place }),
+      onCurrentLocation:
+        canLocate && (end === 'from' ? to : from) !== 'here'
+          ? () => useTripForm.setState({ [end]: 'here' })
+          : undefined,
     });
 
   const search = (): void => {
-    if (!from && !canLocate) pickFrom();
-    else if (!to) pickTo();
+    if (!nameOf(from)) pick('from');
+    else if (!to || !nameOf(to)) pick('to');
     else
-      navigation.navigate('TripResults', { from, to, timeMode, time, modes });
-  };
-
-  const repeat = (trip: RecentTrip): void => {
-    updateStored('recentTrips', trips =>
-      withRecentTrip(trips, { ...trip, usedAt: toIso(now) })
-    );
-    navigation.navigate('TripResults', {
-      from: trip.fromCurrentLocation ? null : trip.fromPlace,
-      to: trip.toPlace,
-      timeMode,
-      time,
-      modes: trip.modes,
-    });
+      navigation.navigate('TripResults', {
+        query: { from, to, timeMode, time, modes },
+      });
   };
 
   return (
@@ -106,15 +86,10 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
         <DataBanners />
         <LocationBanner />
         <EndsCard
-          from={{
-            name: from?.name ?? (canLocate ? here : null),
-            onPress: pickFrom,
-          }}
-          to={{ name: to?.name ?? null, onPress: pickTo }}
+          from={{ name: nameOf(from), onPress: () => pick('from') }}
+          to={{ name: nameOf(to), onPress: () => pick('to') }}
           onSwap={
-            start && to
-              ? () => useTripForm.setState({ from: to, to: start })
-              : undefined
+            to ? () => useTripForm.setState({ from: to, to: from }) : undefined
           }
         />
         <Inline>
@@ -149,38 +124,16 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
           disabled={offline || !!problem}
           onPress={search}
         />
-        <Section title="Recent trips">
-          {recentTrips.length === 0 && (
-            <Text tone="muted">
-              No recent trips yet. Open a journey and tap Save trip.
-            </Text>
-          )}
-          {recentTrips.map(trip => (
-            <Row
-              key={trip.id}
-              testID="recent-trip"
-              disabled={offline}
-              onPress={() => repeat(trip)}
-              actions={
-                <IconButton
-                  icon="close"
-                  label={`Forget the trip to ${trip.toPlace.name}`}
-                  onPress={() =>
-                    updateStored('recentTrips', trips =>
-                      trips.filter(({ id }) => id !== trip.id)
-                    )
-                  }
-                />
-              }
-            >
-              <Titled
-                icon="clock"
-                title={trip.toPlace.name}
-                detail={`From ${trip.fromCurrentLocation ? 'current location' : trip.fromPlace.name}`}
-              />
-            </Row>
-          ))}
-        </Section>
+        <RecentTrips
+          disabled={offline}
+          onPlan={query =>
+            navigation.navigate('TripResults', {
+              // A time set above is meant for whichever trip is chosen.
+              query:
+                time === null || problem ? query : { ...query, timeMode, time },
+            })
+          }
+        />
       </Scroll>
     </Screen>
   );

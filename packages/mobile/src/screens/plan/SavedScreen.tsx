@@ -1,6 +1,7 @@
 // Saved: Home, Work, other places, and favourite stops and buses.
 import type { SavedPlace, SavedPlaceKind } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DataBanners } from '../../components/DataBanners';
 import { Favourites } from '../../components/Favourites';
@@ -8,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row, Titled } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { usePlaceSaver } from '../../components/usePlaceSaver';
 import {
@@ -17,8 +19,12 @@ import {
   placeOfSaved,
 } from '../../helpers/savedPlaces';
 import type { ScreenProps } from '../routes';
-import { draftSavedPlace } from '../../stores/saved';
-import { useStored } from '../../stores/stored';
+import {
+  deleteSaved,
+  draftSavedPlace,
+  type SavedListName,
+} from '../../stores/saved';
+import { getStored, useStored } from '../../stores/stored';
 import { pickPlace } from '../places/pickPlace';
 import { EditSavedDialog, type Editing } from './EditSavedDialog';
 import { planTripTo } from './planTripTo';
@@ -29,6 +35,18 @@ export function SavedScreen({
   const places = useStored('savedPlaces');
   const saver = usePlaceSaver();
   const [editing, setEditing] = useState<Editing | null>(null);
+  const [deleted, setDeleted] = useState<{
+    list: SavedListName;
+    label: string;
+    /** The list just after; undoing is offered until it changes again. */
+    left: unknown;
+    undo: () => void;
+  } | null>(null);
+  const canUndo = useStored(deleted?.list ?? 'savedPlaces') === deleted?.left;
+  const remove = ({ list, item, label }: Editing): void => {
+    const undo = deleteSaved(list, item);
+    setDeleted({ list, label, undo, left: getStored(list) });
+  };
   const others = places.filter(({ kind }) => kind === 'other');
 
   const choose = (
@@ -72,6 +90,16 @@ export function SavedScreen({
 
   return (
     <Screen title="Saved" onBack={() => navigation.goBack()}>
+      {deleted && canUndo && (
+        <Stack pinned>
+          <Banner
+            tone="neutral"
+            icon="bin"
+            text={`Deleted ${deleted.label}`}
+            actions={[{ label: 'Undo', onPress: deleted.undo }]}
+          />
+        </Stack>
+      )}
       <Scroll>
         <DataBanners />
         <Section title="Home and Work">
@@ -117,7 +145,11 @@ export function SavedScreen({
         />
       </Scroll>
       {editing && (
-        <EditSavedDialog {...editing} onClose={() => setEditing(null)} />
+        <EditSavedDialog
+          {...editing}
+          onDelete={() => remove(editing)}
+          onClose={() => setEditing(null)}
+        />
       )}
       {saver.dialog}
     </Screen>

@@ -1,7 +1,6 @@
 // When to travel, and by which modes.
 import {
-  HOUR,
-  MINUTE,
+  firstArriveBy,
   planTimeProblem,
   type TimeMode,
   type TransitMode,
@@ -20,7 +19,6 @@ const TIME_MODE_OPTIONS = (['depart', 'arrive'] as const).map(value => ({
   value,
   label: TIME_MODE_NAMES[value],
 }));
-const QUARTER_HOUR = 15 * MINUTE;
 
 export function TripOptions({
   now,
@@ -33,14 +31,10 @@ export function TripOptions({
   const [isPicking, setIsPicking] = useState(false);
   const [suggested, setSuggested] = useState<number | null>(null);
 
-  // Nobody can arrive by now, so Arrive By starts an hour ahead.
   const changeMode = (mode: TimeMode): void => {
     if (time !== null && time !== suggested)
       return useTripForm.setState({ timeMode: mode });
-    const start =
-      mode === 'arrive'
-        ? Math.ceil((now + HOUR) / QUARTER_HOUR) * QUARTER_HOUR
-        : null;
+    const start = mode === 'arrive' ? firstArriveBy(now) : null;
     setSuggested(start);
     useTripForm.setState({ timeMode: mode, time: start });
   };

@@ -1,52 +1,94 @@
-// Trip Results: up to six journeys.
-import type { PlaceRef } from '@sydney-transit/shared';
-import type { ReactElement } from 'react';
+// Trip Results: six journeys at a time.
+import { orderJourneys, pageBeside } from '@sydney-transit/shared';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { LocationBanner } from '../../components/LocationBanner';
 import { Empty, Loading, Placeholder } from '../../components/Placeholder';
-import { Row, Titled } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { TIME_MODE_NAMES, formatPickedTime } from '../../helpers/pickedTime';
+import {
+  placeQuery,
+  returnTrip,
+  type TripQuery,
+} from '../../helpers/tripQuery';
 import { useJourneys } from '../../hooks/useJourneys';
-import { useLocation, useSteadyPoint } from '../../hooks/useLocation';
+import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
-import type { ScreenProps } from '../routes';
+import { useIsOffline } from '../../stores/connection';
+import { rememberTrip } from '../../stores/recentTrips';
+import { getStored } from '../../stores/stored';
 import { pickPlace } from '../places/pickPlace';
-import { JourneySummary } from './JourneySummary';
+import type { ScreenProps } from '../routes';
+import { JourneyRow } from './JourneyRow';
+import { ResultsHeading } from './ResultsHeading';
 
-const REPLAN_AFTER_METRES = 150;
+const SIDE_NAMES = { earlier: 'Earlier', later: 'Later' };
 
 export function TripResultsScreen({
   navigation,
   route,
 }: ScreenProps<'TripResults'>): ReactElement {
-  const { to, timeMode, time } = route.params;
+  const { query, page } = route.params;
   const now = useNow();
+  const offline = useIsOffline();
   const { status, point } = useLocation();
-  const here = useSteadyPoint(point, REPLAN_AFTER_METRES);
-  const from: PlaceRef | null =
-    route.params.from ?? (here && { ...here, name: 'Current location' });
-  const query = from && { ...route.params, from };
-  const journeys = useJourneys(query);
+  // A position lost in a tunnel must not take the results with it.
+  const [position, setPosition] = useState(point);
+  if (point && point !== position) setPosition(point);
+  const placed = placeQuery(query, position);
+  const journeys = useJourneys(placed && { ...placed, ...page });
 
-  const pickFrom = (): void =>
+  const hasFound = !!journeys.data?.length;
+  const remember = useEffectEvent(() => placed && rememberTrip(placed));
+  useEffect(() => {
+    if (hasFound) remember();
+  }, [hasFound, query]);
+
+  const search = (next: TripQuery): void =>
+    navigation.setParams({ query: next, page: undefined });
+  const missing = query.from === 'here' ? 'from' : 'to';
+  const pickMissing = (): void =>
     pickPlace(navigation, {
-      title: 'From',
-      onPlace: place => navigation.setParams({ from: place }),
+      title: missing === 'from' ? 'From' : 'To',
+      onPlace: place => search({ ...query, [missing]: place }),
     });
 
-  const withoutStart =
-    status === 'locating' ? (
-      <Loading />
-    ) : (
-      <Empty
-        icon="locate"
-        title="Where are you starting from?"
-        action={{ label: 'Search for a start', onPress: pickFrom }}
+  const pageButton = (side: 'earlier' | 'later'): ReactElement | undefined => {
+    const next = pageBeside(journeys.data ?? [], side, now);
+    if (!next || offline) return undefined;
+    return (
+      <Button
+        kind="plain"
+        label={SIDE_NAMES[side]}
+        onPress={() => navigation.setParams({ page: next })}
       />
     );
+  };
+  const isLatestFirst = query.timeMode === 'arrive';
+
+  let placeholder = (
+    <Placeholder
+      resource={journeys}
+      empty={{
+        icon: 'plan',
+        title: 'No journeys found',
+        hint: 'Try another time, more modes, or a longer walk in Settings.',
+      }}
+    />
+  );
+  if (!placed)
+    placeholder =
+      status === 'locating' ? (
+        <Loading />
+      ) : (
+        <Empty
+          icon="locate"
+          title="Where are you?"
+          action={{ label: 'Search for the place', onPress: pickMissing }}
+        />
+      );
   return (
     <Screen
       title="Trip Results"
@@ -56,55 +98,42 @@ export function TripResultsScreen({
       }
     >
       <List
+        key={page?.time}
         resource={journeys}
-        items={journeys.data}
+        items={journeys.data && orderJourneys(journeys.data, query.timeMode)}
         keyOf={journey => journey.id}
         refreshing={journeys.refreshing}
         onRefresh={journeys.refresh}
         header={
           <>
-            <Titled
-              title={from ? `${from.name} to ${to.name}` : `To ${to.name}`}
-              detail={
-                time === null
-                  ? 'Leaving now'
-                  : `${TIME_MODE_NAMES[timeMode]} ${formatPickedTime(time, now)}`
+            <ResultsHeading
+              query={query}
+              page={page}
+              onChange={search}
+              onReturn={
+                placed && !offline
+                  ? () =>
+                      search(returnTrip(placed, getStored('savedPlaces'), now))
+                  : undefined
               }
             />
-
-            {!from && <LocationBanner />}
+            {!placed && <LocationBanner />}
             <Notices resource={journeys} />
+            {pageButton(isLatestFirst ? 'later' : 'earlier')}
           </>
         }
+        footer={pageButton(isLatestFirst ? 'earlier' : 'later')}
         renderRow={journey => (
-          <Row
-            testID="journey"
-            onPress={() =>
-              query &&
-              navigation.navigate('JourneyDetail', {
-                journey,
-                query,
-                fromCurrentLocation: !route.params.from,
-              })
+          <JourneyRow
+            journey={journey}
+            source={journeys}
+            onOpen={planned =>
+              placed &&
+              navigation.navigate('JourneyDetail', { planned, query: placed })
             }
-          >
-            <JourneySummary showsBoarding journey={journey} now={now} />
-          </Row>
+          />
         )}
-        placeholder={
-          from ? (
-            <Placeholder
-              resource={journeys}
-              empty={{
-                icon: 'plan',
-                title: 'No journeys found',
-                hint: 'Try another time, more modes, or a longer walk in Settings.',
-              }}
-            />
-          ) : (
-            withoutStart
-          )
-        }
+        placeholder={placeholder}
       />
     </Screen>
   );

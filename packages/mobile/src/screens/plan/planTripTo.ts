@@ -1,17 +1,14 @@
-// Plans a trip in one tap: from here, leaving now.
+// Plans a trip in one tap: from here, leaving now, by the default modes.
 import type { PlaceRef } from '@sydney-transit/shared';
 import type { ScreenProps } from '../routes';
-import { chosenModes } from '../../stores/tripForm';
+import { getStored } from '../../stores/stored';
 
 export function planTripTo(
   navigation: Pick<ScreenProps<'Plan'>['navigation'], 'navigate'>,
   to: PlaceRef
 ): void {
+  const modes = getStored('preferences').defaultModes;
   navigation.navigate('TripResults', {
-    from: null,
-    to,
-    timeMode: 'depart',
-    time: null,
-    modes: chosenModes(),
+    query: { from: 'here', to, timeMode: 'depart', time: null, modes },
   });
 }

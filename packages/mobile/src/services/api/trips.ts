@@ -1,40 +1,32 @@
-// Journeys from the backend's planner.
+// Journeys from the backend's planner, and the live state of their rides.
 import {
   TRANSIT_MODES,
   formatPoint,
   toIso,
   type Journey,
   type PlaceRef,
-  type TimeMode,
-  type TransitMode,
+  type RideUpdate,
 } from '@sydney-transit/shared';
+import type { TripQuery } from '../../helpers/tripQuery';
 import { defineResource, type Resource } from '../resource';
 
-export interface TripQuery {
-  from: PlaceRef;
-  to: PlaceRef;
-  timeMode: TimeMode;
-  /** Null is now. */
-  time: number | null;
-  modes: TransitMode[];
-}
-
-function endOf(end: 'from' | 'to', place: PlaceRef): Record<string, string> {
-  return place.stopId
-    ? { [`${end}Stop`]: place.stopId }
-    : { [end]: formatPoint(place) };
-}
-
 export function tripsResource(
-  { from, to, timeMode, time, modes }: TripQuery,
+  { from, to, timeMode, time, modes }: TripQuery<PlaceRef>,
   maxWalk: number
 ): Resource<Journey[]> {
   return defineResource('/trips', {
-    ...endOf('from', from),
-    ...endOf('to', to),
+    // The point stands in for a stop whose id a new timetable has changed.
+    from: formatPoint(from),
+    fromStop: from.stopId,
+    to: formatPoint(to),
+    toStop: to.stopId,
     timeMode,
     time: time === null ? undefined : toIso(time),
     modes: modes.length < TRANSIT_MODES.length ? modes.join(',') : undefined,
     maxWalk,
   });
+}
+
+export function ridesResource(keys: string[]): Resource<RideUpdate[]> {
+  return defineResource('/rides', { keys: keys.join(',') });
 }
