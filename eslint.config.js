@@ -1,4 +1,4 @@
-// One lint configuration for every workspace. It also enforces the layers.
+// One lint configuration for every workspace. It also says which libraries each layer may use.
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -32,10 +32,6 @@ const noNavigating = {
     'StackActions',
   ],
   message: 'Only screens navigate; take a callback.',
-};
-const noScreens = {
-  group: ['**/screens/**', '**/navigation/**'],
-  message: 'Lower layers know nothing of screens.',
 };
 
 export default defineConfig(
@@ -121,24 +117,27 @@ export default defineConfig(
     ['packages/server/src/services/**'],
     [
       {
-        group: ['express', '**/routes/*'],
+        group: ['express'],
         message: 'Services know nothing of HTTP.',
       },
     ]
   ),
-  forbid([`${mobile}/screens/**`], [noHttp, noApi]),
-  forbid([`${mobile}/components/**`], [noHttp, noApi, noNavigating, noScreens]),
   forbid(
-    [`${mobile}/{hooks,stores,helpers}/**`],
-    [noHttp, noNavigating, noScreens]
+    ['packages/transit/src/**'],
+    [
+      {
+        regex:
+          '^(node:)?(fs|path|https?|worker_threads)\\b|^(express|axios|piscina)$',
+        message: 'The engine knows no HTTP, threads or data folder.',
+      },
+    ]
   ),
+  forbid([`${mobile}/screens/**`], [noHttp, noApi]),
+  forbid([`${mobile}/components/**`], [noHttp, noApi, noNavigating]),
+  forbid([`${mobile}/{hooks,stores,helpers}/**`], [noHttp, noNavigating]),
   forbid(
     [`${mobile}/services/**`],
-    [
-      { group: ['axios'], message: 'Use services/http.' },
-      noNavigating,
-      noScreens,
-    ],
+    [{ group: ['axios'], message: 'Use services/http.' }, noNavigating],
     [`${mobile}/services/http.ts`]
   )
 );

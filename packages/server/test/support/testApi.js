@@ -22,6 +22,8 @@ const REFERENCE_DATA = path.resolve(
 
 /** Real captures live outside the repository; their tests skip without them. */
 export const hasReferenceData = existsSync(REFERENCE_DATA);
+if (process.env.CI && !hasReferenceData)
+  throw new Error(`CI must run on the real captures, in ${REFERENCE_DATA}`);
 export const referenceFile = name => path.join(REFERENCE_DATA, name);
 
 /** A clock that stands still until it is moved. */
