@@ -55,6 +55,7 @@ body {
   color: light-dark(#111, #fff);
   font: 16px Inter-Regular;
   text-align: left;
+  white-space: pre-line;
 }
 .notification strong {
   display: block;

@@ -1,5 +1,6 @@
 // Shows pushed alerts as one notification, and none in quiet hours.
 import {
+  SECOND,
   alertsOnLines,
   announcementOf,
   isQuietTime,
@@ -10,6 +11,19 @@ import { getStored, setStored } from '../../stores/stored';
 import { notifications } from '../platform/notifications';
 
 const IDS_REMEMBERED = 500;
+/** A burst may take a few polls to arrive. Its notification is then replaced. */
+const BURST_GAP = 5 * SECOND;
+
+let burst = { alerts: [] as Alert[], lastAt: 0, installId: '' };
+
+function joinBurst(news: Alert[], installId: string): Alert[] {
+  const goesOn =
+    burst.installId === installId && now() - burst.lastAt < BURST_GAP;
+  const all = [...(goesOn ? burst.alerts : []), ...news];
+  const alerts = [...new Map(all.map(alert => [alert.id, alert])).values()];
+  burst = { alerts, lastAt: now(), installId };
+  return alerts;
+}
 
 /** The relay sends an alert again when it grows more severe. */
 const heardAs = ({ id, severity }: Alert): string => `${id} ${severity}`;
@@ -32,15 +46,18 @@ export async function announceAlerts(alerts: Alert[]): Promise<void> {
   if (isQuietTime(preferences, now())) return;
 
   const installId = getStored('installId');
-  const id = `alert-${news[0].id}`;
-  const { title, body } = announcementOf(news, followed, now());
+  const shown = joinBurst(news, installId);
+  const id = `alert-${shown[0].id}`;
+  const { title, body } = announcementOf(shown, followed, now());
   await notifications.show({
     id,
     channel: 'alerts',
     title,
     body: getStored('onStandIn') ? `Sample data · ${body}` : body,
     target:
-      news.length > 1 ? { kind: 'alerts' } : { kind: 'alert', alert: news[0] },
+      shown.length > 1
+        ? { kind: 'alerts' }
+        : { kind: 'alert', alert: shown[0] },
   });
   // The user's data was deleted while this was on its way.
   if (installId !== getStored('installId')) await notifications.cancel([id]);
