@@ -34,7 +34,9 @@ export function DataBanners({ resource, pinned }: Props): ReactElement | null {
       : undefined;
   const isSample = resource ? resource.meta?.source === 'sample' : onStandIn;
   const isDegraded =
-    resource?.meta && (resource.failure || resource.meta.liveUnavailable);
+    resource?.meta &&
+    (resource.meta.liveUnavailable ||
+      (resource.failure && resource.meta.source !== 'published'));
   const retry = {
     label: 'Retry',
     onPress: () => {

@@ -6,10 +6,9 @@ import {
   nearestFirst,
   rankFuelOffers,
   type CarPark,
-  type Facility,
   type FuelOffer,
   type Point,
-  type RestArea,
+  type RestAreaRecord,
 } from '@sydney-transit/shared';
 import {
   fuelResource,
@@ -17,13 +16,13 @@ import {
   parkingResource,
   restAreasResource,
 } from '../services/api/drive';
-import { useFuelChoice } from '../stores/fuelChoice';
+import { useStored } from '../stores/stored';
 import { useNow } from './useNow';
 import { useResource, type ResourceState } from './useResource';
 
 export function useFuelOffers(point: Point | null): ResourceState<FuelOffer[]> {
   const now = useNow();
-  const { fuelType, radiusKm } = useFuelChoice();
+  const { fuelType, radiusKm } = useStored('fuelChoice');
   const search = point && { near: point, fuelType, radiusKm };
   const stations = useResource(search && fuelResource(search), {
     refreshMs: FUEL_REFRESH_MS,
@@ -44,9 +43,6 @@ export function useCarParks(point: Point | null): ResourceState<CarPark[]> {
     : carParks;
 }
 
-export function useRestAreas(
-  point: Point | null,
-  facilities: readonly Facility[]
-): ResourceState<RestArea[]> {
-  return useResource(point && restAreasResource(point, facilities));
+export function useRestAreas(): ResourceState<RestAreaRecord[]> {
+  return useResource(restAreasResource, { once: true });
 }

@@ -39,14 +39,16 @@ export interface Area {
 
 const AREA_STEP_METRES = 200;
 
-/** The position, else the area last picked or left on a map. */
+/** The area picked, else the position, else where a map was last left. */
 export function useArea(): Area {
   const { status, point } = useLocation();
+  const picked = useStored('driveArea');
   const centre = useStored('mapCentre');
-  const locating = status === 'locating';
-  const fallback = point || locating ? null : centre;
+  const locating = !picked && status === 'locating';
+  const fallback = picked ?? (point || locating ? null : centre);
+  const position = useSteadyPoint(point, AREA_STEP_METRES);
   return {
-    point: useSteadyPoint(point ?? fallback, AREA_STEP_METRES),
+    point: fallback ?? position,
     locating,
     fallbackName: fallback && (fallback.name ?? 'the last map centre'),
   };

@@ -1,11 +1,10 @@
-// GET /rest-areas: the nearest rest areas, however far away they are.
+// GET /rest-areas: the nearest rest areas, however far away, or all of them.
 import {
-  nearestFirst,
   FACILITIES,
-  FACILITY_NOT_PUBLISHED,
+  REST_AREAS_LISTED,
   hasFacilities,
+  searchRestAreas,
   type Facility,
-  type RestArea,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
@@ -17,15 +16,13 @@ import {
 import {
   restAreaRecordSchema,
   type RestAreaList,
-  type RestAreaRecord,
 } from '../services/drive/restAreaStore';
 
-const DEFAULT_LIMIT = 50;
 const MAX_LIMIT = 1000;
 
 const restAreaSchema = restAreaRecordSchema.extend({
-  distanceMetres: z.number(),
-}) satisfies z.ZodType<RestArea>;
+  distanceMetres: z.number().optional(),
+});
 
 const facilitiesParameter = z.union(
   [
@@ -35,44 +32,32 @@ const facilitiesParameter = z.union(
   `expected any of ${FACILITIES.join(', ')}`
 );
 
-function noticesFor(
-  all: RestAreaRecord[],
-  shown: RestArea[],
-  wanted: Facility[]
-): string[] | undefined {
-  const isStated = (areas: RestAreaRecord[], facility: Facility): boolean =>
-    areas.some(area => area.facilities.includes(facility));
-  if (!wanted.every(facility => isStated(all, facility))) {
-    return [FACILITY_NOT_PUBLISHED];
-  }
-  return isStated(shown, 'water') ? ['Water may not be drinkable'] : undefined;
-}
-
 export function restAreasEndpoint(readList: () => RestAreaList): Endpoint {
   return defineEndpoint({
     method: 'get',
     path: '/rest-areas',
     summary: 'Rest areas with every facility asked for, nearest first',
     query: z.object({
-      near: pointParameter,
+      near: pointParameter.optional(),
       facilities: facilitiesParameter.default([]),
-      limit: integerParameter(1, MAX_LIMIT).default(DEFAULT_LIMIT),
+      limit: integerParameter(1, MAX_LIMIT).default(REST_AREAS_LISTED),
     }),
     data: z.array(restAreaSchema),
     handle({ query: { near, facilities, limit } }) {
       const list = readList();
-      const matching = list.areas.filter(area =>
-        hasFacilities(area, facilities)
+      const meta = { updatedAt: list.importedAt, source: 'published' } as const;
+      if (!near)
+        return {
+          data: list.areas.filter(area => hasFacilities(area, facilities)),
+          meta,
+        };
+      const { areas, notices } = searchRestAreas(
+        list.areas,
+        near,
+        facilities,
+        limit
       );
-      const data = nearestFirst(matching, near, { limit });
-      return {
-        data,
-        meta: {
-          updatedAt: list.importedAt,
-          source: 'published',
-          notices: noticesFor(list.areas, data, facilities),
-        },
-      };
+      return { data: areas, meta: { ...meta, notices } };
     },
   });
 }

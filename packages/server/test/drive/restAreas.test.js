@@ -1,5 +1,5 @@
 // GET /rest-areas and `import rest-areas`.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { importRestAreas } from '../../src/jobs/importRestAreas';
@@ -66,9 +66,10 @@ test('a filter needs every facility, and says when one is not published', async 
   await load(CSV);
   expect(await ids({ facilities: 'toilets,bbq' })).toEqual(['1']);
   expect(await ids({ facilities: '' })).toHaveLength(3);
-  expect(
-    (await ask({ facilities: 'bbq,shelter' })).meta.notices
-  ).toBeUndefined();
+  expect((await ask({ facilities: 'bbq' })).meta.notices).toEqual([
+    'Left out: 1 site with no record either way. The nearest is Gum Flat, 64 km away.',
+  ]);
+  expect((await ask({ facilities: 'toilets' })).meta.notices).toBeUndefined();
   for (const facilities of ['water', 'toilets,overnight']) {
     expect(await ask({ facilities })).toMatchObject({
       data: [],
@@ -78,6 +79,17 @@ test('a filter needs every facility, and says when one is not published', async 
   expect((await ask({ facilities: 'pool' })).error.message).toMatch(
     /^facilities: expected any of toilets/
   );
+});
+
+test('a list from the first release opens, and its filter admits to gaps', async () => {
+  await load(CSV);
+  const file = path.join(api.dataDir, 'rest-areas.json');
+  const text = readFileSync(file, 'utf8');
+  writeFileSync(file, text.replace(/"unrecorded":\[[^\]]*\],/g, ''));
+  expect(await ask({ facilities: 'toilets' })).toMatchObject({
+    data: [{ id: '3' }, { id: '1' }],
+    meta: { notices: ['Sites with no record of this are left out.'] },
+  });
 });
 
 test("a spreadsheet's save reads the same as the clean file", async () => {
@@ -134,6 +146,7 @@ describe.skipIf(!hasReferenceData)('on real data', () => {
       referenceFile(`drive/rest-areas/${name}`),
       testJob(api)
     );
+    expect((await api.get('/rest-areas')).body.data).toHaveLength(counts['']);
     for (const [facilities, count] of Object.entries(counts)) {
       expect(await ids({ facilities, limit: 1000 }), facilities).toHaveLength(
         count

@@ -69,15 +69,20 @@ export const FACILITIES = [
 ] as const;
 export type Facility = (typeof FACILITIES)[number];
 
-export interface RestArea extends Point {
+export interface RestAreaRecord extends Point {
   id: string;
   name: string;
   roadName: string;
   /** Only those that the source states. */
   facilities: Facility[];
+  /** Those that it leaves blank. Absent from a list that an earlier release imported. */
+  unrecorded?: Facility[];
   /** "Northbound", "Both directions"; null when not stated. */
   direction: string | null;
   heavyVehiclesOnly: boolean;
   closed: boolean;
+}
+
+export interface RestArea extends RestAreaRecord {
   distanceMetres: number;
 }

@@ -62,4 +62,6 @@ export interface Preferences {
   /** `HH:mm`, Sydney time. */
   quietStart: string | null;
   quietEnd: string | null;
+  /** The times that quiet hours had when they were switched off. */
+  lastQuietHours?: Pick<Preferences, 'quietStart' | 'quietEnd'>;
 }

@@ -18,7 +18,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useFuelOffers } from '../../hooks/useDrive';
 import { useNow } from '../../hooks/useNow';
-import { useFuelChoice } from '../../stores/fuelChoice';
+import { setStored, useStored } from '../../stores/stored';
 import { NearbyList, type NearbyProps } from './NearbyList';
 
 const TYPE_OPTIONS = FUEL_TYPES.map(value => ({ value, label: value }));
@@ -88,7 +88,7 @@ export function FuelList({
   ...nearby
 }: Props): ReactElement {
   const now = useNow();
-  const { fuelType, radiusKm } = useFuelChoice();
+  const { fuelType, radiusKm } = useStored('fuelChoice');
   const offers = useFuelOffers(nearby.area.point);
   return (
     <NearbyList
@@ -111,7 +111,9 @@ export function FuelList({
               label="Fuel type"
               options={TYPE_OPTIONS}
               value={fuelType}
-              onChange={chosen => useFuelChoice.setState({ fuelType: chosen })}
+              onChange={chosen =>
+                setStored('fuelChoice', { fuelType: chosen, radiusKm })
+              }
             />
           </ChipLine>
           <ChipLine>
@@ -127,7 +129,9 @@ export function FuelList({
               label="Radius"
               options={RADIUS_OPTIONS}
               value={radiusKm}
-              onChange={chosen => useFuelChoice.setState({ radiusKm: chosen })}
+              onChange={chosen =>
+                setStored('fuelChoice', { fuelType, radiusKm: chosen })
+              }
             />
           </ChipLine>
         </>

@@ -6,21 +6,25 @@ import {
   type FuelOffer,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetList } from '../../components/map/MapSheet';
 import { MyPositionMarker, Pill } from '../../components/map/markers';
 import { Placeholder } from '../../components/Placeholder';
 import { Section } from '../../components/Section';
+import type { MapView } from '../../helpers/mapTypes';
 import { useFuelOffers } from '../../hooks/useDrive';
 import { useArea } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../routes';
-import { useFuelChoice } from '../../stores/fuelChoice';
+import { useStored } from '../../stores/stored';
+import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { FuelRow, NO_FUEL } from './FuelList';
+import { offersWithRoom } from './fuelPills';
 
-/** Dearer stations stay in the list; their pills would only hide the cheap ones. */
+/** Dearer stations stay in the list. */
 const MOST_MARKERS = 80;
 
 export function FuelMapScreen({
@@ -29,16 +33,20 @@ export function FuelMapScreen({
   const { colours, tones } = useTheme();
   const now = useNow();
   const { point, fallbackName } = useArea();
-  const { fuelType, radiusKm } = useFuelChoice();
+  const { fuelType, radiusKm } = useStored('fuelChoice');
   const offers = useFuelOffers(point);
   const [frame] = useState(() =>
     boundsAround(point ?? SYDNEY_CENTRE, radiusKm * 1000)
   );
+  const [view, setView] = useState<MapView | null>(null);
+  const marked = offers.data?.slice(0, MOST_MARKERS) ?? [];
+  const priced = view ? offersWithRoom(marked, view.metresPerPoint) : [];
   const open = ({ station }: FuelOffer): void =>
     navigation.navigate('FuelStation', { station });
   return (
     <MapSheet
       frame={frame}
+      onViewChange={setView}
       restingShare={0.34}
       onBack={() => navigation.goBack()}
       buttons={
@@ -51,7 +59,8 @@ export function FuelMapScreen({
       }
       overlays={
         <>
-          {offers.data?.slice(0, MOST_MARKERS).map((offer, rank) => {
+          {marked.map((offer, rank) => {
+            const hasRoom = priced.includes(offer);
             const { station, isCheapest } = offer;
             const price = formatFuelPrice(offer.price);
             return (
@@ -59,12 +68,22 @@ export function FuelMapScreen({
                 key={station.code}
                 testID="fuel-marker"
                 point={station}
-                look={`${price} ${isCheapest}`}
+                look={`${price} ${isCheapest} ${hasRoom}`}
                 label={`${station.name}, ${price} cents a litre`}
-                layer={MOST_MARKERS - rank}
+                layer={hasRoom ? MOST_MARKERS - rank : 0}
                 onPress={() => open(offer)}
               >
-                {isCheapest ? (
+                {!hasRoom ? (
+                  <View
+                    style={[
+                      styles.dot,
+                      {
+                        backgroundColor: colours.muted,
+                        borderColor: colours.card,
+                      },
+                    ]}
+                  />
+                ) : isCheapest ? (
                   <Pill
                     ground={tones.good.solid}
                     ink={tones.good.onSolid}
@@ -99,3 +118,7 @@ export function FuelMapScreen({
     </MapSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.round },
+});

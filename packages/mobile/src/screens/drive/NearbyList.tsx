@@ -1,6 +1,5 @@
 // A list of things near the user, which asks for an area when there is no position.
 import type { ReactElement, ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
 import { Notices } from '../../components/DataBanners';
 import { List, type ListProps } from '../../components/List';
 import { LocationBanner } from '../../components/LocationBanner';
@@ -12,6 +11,7 @@ import {
 } from '../../components/Placeholder';
 import type { Area } from '../../hooks/useLocation';
 import type { ResourceState } from '../../hooks/useResource';
+import { useStored } from '../../stores/stored';
 
 export interface NearbyProps {
   area: Area;
@@ -34,6 +34,7 @@ export function NearbyList<Item>({
   ...rows
 }: Props<Item>): ReactElement {
   const pick = { label: 'Pick an area', onPress: onPickArea };
+  const isPicked = useStored('driveArea') !== null;
   const needsArea = !area.point && !area.locating;
   let placeholder = <Placeholder resource={resource} empty={empty} />;
   if (area.locating) placeholder = <Loading />;
@@ -58,14 +59,7 @@ export function NearbyList<Item>({
         <>
           {controls}
 
-          <LocationBanner />
-          {area.fallbackName ? (
-            <Banner
-              icon="pin"
-              text={`Near ${area.fallbackName}`}
-              actions={[pick]}
-            />
-          ) : null}
+          {!isPicked && <LocationBanner />}
           <Notices resource={resource} />
         </>
       }

@@ -6,10 +6,13 @@ import {
   formatDistance,
   toWallTime,
   type CarPark,
+  type CarParkKind,
   type CarParkLabel,
 } from '@sydney-transit/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChipChoice } from '../../components/Chip';
+import { DirectionsButton } from '../../components/DirectionsButton';
 import { Row, Titled } from '../../components/Row';
 import { Inline } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
@@ -26,6 +29,11 @@ const LABEL_TONES: Record<CarParkLabel, Tone> = {
   'Nearly full': 'warning',
   'Not live': 'neutral',
 };
+
+const KINDS = [
+  { value: 'parkAndRide', label: 'Park&Ride' },
+  { value: 'garage', label: 'Garages' },
+] as const;
 
 function OccupancyBar({
   occupancy,
@@ -78,7 +86,11 @@ function CarParkRow({
   ];
   const isCurrent = !isFull && !labels.includes('Not live');
   return (
-    <Row testID="car-park" greyed={isFull}>
+    <Row
+      testID="car-park"
+      greyed={isFull}
+      actions={<DirectionsButton iconOnly to={carPark} />}
+    >
       <Titled
         title={name}
         muted={isFull}
@@ -114,14 +126,25 @@ function CarParkRow({
 
 export function ParkingList(nearby: NearbyProps): ReactElement {
   const now = useNow();
+  const [kind, setKind] = useState<CarParkKind>('parkAndRide');
+  const carParks = useCarParks(nearby.area.point);
+  const data = carParks.data?.filter(each => each.kind === kind) ?? null;
   return (
     <NearbyList
       {...nearby}
-      resource={useCarParks(nearby.area.point)}
+      resource={{ ...carParks, data }}
+      controls={
+        <ChipChoice
+          label="Kind of car park"
+          options={KINDS}
+          value={kind}
+          onChange={setKind}
+        />
+      }
       empty={{
         icon: 'parking',
         title: 'No car parks',
-        hint: 'None is listed just now. Pull down to look again.',
+        hint: 'None of this kind is listed just now. Try the other, or pull down to look again.',
       }}
       keyOf={carPark => carPark.id}
       renderRow={carPark => <CarParkRow carPark={carPark} now={now} />}

@@ -4,17 +4,20 @@ import {
   FACILITY_LABELS,
   formatDistance,
   restAreaWarnings,
+  searchRestAreas,
   type Facility,
   type RestArea,
+  type RestAreaRecord,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { ChipFilter, ChipLine } from '../../components/Chip';
+import { DirectionsButton } from '../../components/DirectionsButton';
 import type { IconName } from '../../components/iconPaths';
 import { Row, Titled } from '../../components/Row';
 import { Inline } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useRestAreas } from '../../hooks/useDrive';
+import type { ResourceState } from '../../hooks/useResource';
 import { NearbyList, type NearbyProps } from './NearbyList';
 
 const ICONS: Record<Facility, IconName> = {
@@ -34,7 +37,11 @@ const OPTIONS = FACILITIES.map(value => ({
 
 function RestAreaRow({ area }: { area: RestArea }): ReactElement {
   return (
-    <Row testID="rest-area" greyed={area.closed}>
+    <Row
+      testID="rest-area"
+      greyed={area.closed}
+      actions={<DirectionsButton iconOnly to={area} />}
+    >
       <Titled
         title={area.name}
         muted={area.closed}
@@ -59,12 +66,23 @@ function RestAreaRow({ area }: { area: RestArea }): ReactElement {
   );
 }
 
-export function RestAreaList(nearby: NearbyProps): ReactElement {
+interface Props extends NearbyProps {
+  all: ResourceState<RestAreaRecord[]>;
+}
+
+export function RestAreaList({ all, ...nearby }: Props): ReactElement {
   const [facilities, setFacilities] = useState<Facility[]>([]);
+  const { point } = nearby.area;
+  const found =
+    point && all.data && searchRestAreas(all.data, point, facilities);
   return (
     <NearbyList
       {...nearby}
-      resource={useRestAreas(nearby.area.point, facilities)}
+      resource={{
+        ...all,
+        data: found && found.areas,
+        meta: all.meta && { ...all.meta, notices: found?.notices },
+      }}
       empty={{
         icon: 'restArea',
         title: 'No rest areas match',

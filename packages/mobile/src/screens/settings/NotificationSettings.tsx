@@ -81,12 +81,13 @@ function QuietTime({ label, clock, onChange }: TimeProps): ReactElement {
 }
 
 export function NotificationSettings(): ReactElement {
-  const { notificationsOn, quietStart, quietEnd } = useStored('preferences');
+  const { notificationsOn, quietStart, quietEnd, lastQuietHours } =
+    useStored('preferences');
   return (
     <Section title="Notifications">
       <SwitchRow
         title="Alerts on my lines"
-        detail="They arrive while the app is running. Any you miss are caught up when you open it."
+        detail="They arrive while the app is on screen. Any you miss are caught up when you open it."
         on={notificationsOn}
         onChange={on => {
           changePreferences({ notificationsOn: on });
@@ -99,7 +100,11 @@ export function NotificationSettings(): ReactElement {
         detail="Alerts are listed but not notified. A loading zone timer still sounds."
         on={Boolean(quietStart && quietEnd)}
         onChange={on =>
-          changePreferences(on ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS)
+          changePreferences(
+            on
+              ? (lastQuietHours ?? DEFAULT_QUIET_HOURS)
+              : { ...NO_QUIET_HOURS, lastQuietHours: { quietStart, quietEnd } }
+          )
         }
       />
       {quietStart && quietEnd ? (

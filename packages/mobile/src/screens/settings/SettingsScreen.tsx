@@ -49,6 +49,9 @@ function TripSettings(): ReactElement {
           value={maxWalk}
           onChange={metres => changePreferences({ maxWalk: metres })}
         />
+        <Text variant="detail" tone="muted">
+          This applies to each walk of a journey, not to their total.
+        </Text>
       </Section>
     </>
   );

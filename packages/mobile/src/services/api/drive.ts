@@ -2,12 +2,10 @@
 import {
   formatPoint,
   type CarPark,
-  type Facility,
   type FuelSearch,
   type FuelStation,
   type FuelType,
-  type Point,
-  type RestArea,
+  type RestAreaRecord,
 } from '@sydney-transit/shared';
 import { defineResource, queryOf, type Resource } from '../resource';
 
@@ -41,13 +39,9 @@ export const parkingResource = defineResource<CarPark[]>(
   'parkingReplies'
 );
 
-export function restAreasResource(
-  near: Point,
-  facilities: readonly Facility[]
-): Resource<RestArea[]> {
-  return defineResource(
-    '/rest-areas',
-    { facilities: facilities.join(',') || undefined, near: formatPoint(near) },
-    'restAreaReplies'
-  );
-}
+/** All of them, so that the nearest can be found where there is no signal. */
+export const restAreasResource = defineResource<RestAreaRecord[]>(
+  '/rest-areas',
+  {},
+  'restAreaReplies'
+);

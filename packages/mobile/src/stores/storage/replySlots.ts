@@ -85,7 +85,7 @@ export const REPLY_SLOTS = {
   ),
   parkingReplies: replySlot(1, listOf(shaped({ ...located, id: isText }))),
   restAreaReplies: replySlot(
-    2,
+    1,
     listOf(shaped({ ...located, facilities: listOf(isText) }))
   ),
 };

@@ -1,6 +1,10 @@
 // Everything that the app stores. Nothing else may write to the phone's storage.
 import {
+  DEFAULT_FUEL_RADIUS_KM,
+  DEFAULT_FUEL_TYPE,
   DEFAULT_WALK_LIMIT,
+  FUEL_RADII_KM,
+  FUEL_TYPES,
   SAVED_PLACE_KINDS,
   TIME_MODES,
   TRANSIT_MODES,
@@ -17,8 +21,10 @@ import {
   type FavouriteBus,
   type FavouriteStop,
   type FollowedLine,
+  type FuelSearch,
   type LatLon,
   type Place,
+  type PlaceRef,
   type Point,
   type Preferences,
   type RecentTrip,
@@ -69,9 +75,18 @@ export const SLOTS = {
       notificationsOn: isFlag,
       quietStart: optional(isText),
       quietEnd: optional(isText),
+      lastQuietHours: optional(
+        shaped({ quietStart: isText, quietEnd: isText })
+      ),
     })
   ),
-  /** Where a map was last left, or the area last picked; named if picked. */
+  /** Where Drive's lists look in place of the position, until it is cleared. */
+  driveArea: valueSlot<PlaceRef | null>(null, isPlace),
+  fuelChoice: valueSlot<Omit<FuelSearch, 'near'>>(
+    { fuelType: DEFAULT_FUEL_TYPE, radiusKm: DEFAULT_FUEL_RADIUS_KM },
+    shaped({ fuelType: oneOf(FUEL_TYPES), radiusKm: oneOf(FUEL_RADII_KM) })
+  ),
+  /** Where a map was last left. The first release also kept a picked area here, with its name. */
   mapCentre: valueSlot<(Point & { name?: string }) | null>(
     null,
     shaped({ ...point, name: optional(isText) })

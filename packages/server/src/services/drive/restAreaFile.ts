@@ -1,9 +1,12 @@
 // Reads TfNSW's rest areas CSV, in its current edition or that of 2019.
-import { FACILITIES, type Facility } from '@sydney-transit/shared';
+import {
+  FACILITIES,
+  type Facility,
+  type RestAreaRecord,
+} from '@sydney-transit/shared';
 import { readList } from '../files/importedList';
 import type { TableRow } from '../files/table';
 import { displayName, streetName } from '../search/words';
-import type { RestAreaRecord } from './restAreaStore';
 
 const COLUMNS = {
   id: ['rest_area_number'],
@@ -49,6 +52,16 @@ function facilitiesOf(row: Row): Facility[] {
   return FACILITIES.filter(facility => stated[facility]);
 }
 
+/** The column that says whether a site has each facility. */
+const FACILITY_COLUMNS: Record<Facility, Column> = {
+  toilets: 'toilets',
+  water: 'water',
+  bbq: 'bbq',
+  shelter: 'shelter',
+  truckParking: 'vehicles',
+  overnight: 'overnight',
+};
+
 function directionOf(row: Row): string | null {
   const text = row.text('direction').toLowerCase();
   if (text.startsWith('both')) return 'Both directions';
@@ -57,12 +70,17 @@ function directionOf(row: Row): string | null {
 
 function restAreaOf(row: Row): RestAreaRecord {
   const roadName = streetName(row.text('road'));
+  const facilities = facilitiesOf(row);
   return {
     id: row.text('id'),
     name: row.text('name') || `${roadName} rest area`.trim(),
     roadName,
     ...row.point('lat', 'lon'),
-    facilities: facilitiesOf(row),
+    facilities,
+    unrecorded: FACILITIES.filter(
+      each =>
+        !facilities.includes(each) && row.text(FACILITY_COLUMNS[each]) === ''
+    ),
     direction: directionOf(row),
     heavyVehiclesOnly: /^heavy(?!.*light)/i.test(row.text('vehicles')),
     closed: /closed/i.test(row.text('status')),

@@ -2,13 +2,11 @@
 import {
   FACILITIES,
   type IsoTime,
-  type RestArea,
+  type RestAreaRecord,
 } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { isoTime, pointFields } from '../schemas';
 import type { JsonFormat } from '../files/storedJson';
-
-export type RestAreaRecord = Omit<RestArea, 'distanceMetres'>;
 
 export const restAreaRecordSchema = z.object({
   id: z.string(),
@@ -16,6 +14,7 @@ export const restAreaRecordSchema = z.object({
   roadName: z.string(),
   ...pointFields,
   facilities: z.array(z.enum(FACILITIES)),
+  unrecorded: z.array(z.enum(FACILITIES)).optional(),
   direction: z.string().nullable(),
   heavyVehiclesOnly: z.boolean(),
   closed: z.boolean(),
