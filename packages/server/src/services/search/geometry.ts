@@ -2,6 +2,8 @@
 import {
   boundsAround,
   distanceMetres,
+  METRES_PER_DEGREE,
+  metresPerDegreeOfLongitude,
   nearestWithin,
   type Bounds,
   type Point,
@@ -61,4 +63,25 @@ export function boundsOverlap(a: Bounds, b: Bounds): boolean {
     a.west <= b.east &&
     a.east >= b.west
   );
+}
+
+export function offsetMetres(
+  point: Point,
+  from: Point
+): [east: number, north: number] {
+  return [
+    (point.lon - from.lon) * metresPerDegreeOfLongitude(from.lat),
+    (point.lat - from.lat) * METRES_PER_DEGREE,
+  ];
+}
+
+export function nearestOnLine(line: Point[], point: Point): Point {
+  const feet = line.slice(1).map((end, index) => {
+    const start = line[index];
+    const [east, north] = offsetMetres(end, start);
+    const [x, y] = offsetMetres(point, start);
+    const share = (x * east + y * north) / (east ** 2 + north ** 2 || 1);
+    return pointBetween(start, end, Math.min(1, Math.max(0, share)));
+  });
+  return closestPair([point], feet)?.b ?? line[0];
 }

@@ -1,0 +1,62 @@
+// Finds a building's door: where it fronts the street that its address names.
+import {
+  boundsAround,
+  boundsOf,
+  distanceMetres,
+  type Bounds,
+  type Point,
+} from '@sydney-transit/shared';
+import { boundsOverlap, nearestOnLine, pointBetween } from './geometry';
+import { nameKey } from './words';
+
+export interface StreetLine {
+  name: string;
+  points: Point[];
+}
+
+/** From a street's centre line to its building line, in a narrow street. */
+const SETBACK_METRES = 7;
+/** The middle of the deepest block. */
+const FARTHEST_STREET_METRES = 150;
+
+export class Frontages {
+  private readonly lines: (StreetLine & { key: string; bounds: Bounds })[];
+
+  constructor(lines: StreetLine[]) {
+    this.lines = lines.map(line => ({
+      ...line,
+      key: nameKey(line.name),
+      bounds: boundsOf(line.points),
+    }));
+  }
+
+  /** On the nearest street if the named one is not there; none off the map. */
+  doorOf(building: Point, street: string): Point | undefined {
+    const kerb =
+      this.nearest(building, nameKey(street)) ?? this.nearest(building);
+    if (!kerb) return undefined;
+    const share = Math.min(1, SETBACK_METRES / kerb.metres);
+    const { lat, lon } = pointBetween(kerb.point, building, share);
+    return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) };
+  }
+
+  nearestStreet(building: Point): string | undefined {
+    return this.nearest(building)?.name;
+  }
+
+  private nearest(
+    building: Point,
+    key?: string
+  ): { name: string; point: Point; metres: number } | undefined {
+    const reach = boundsAround(building, FARTHEST_STREET_METRES);
+    return this.lines
+      .filter(line => !key || line.key === key)
+      .filter(line => boundsOverlap(line.bounds, reach))
+      .map(({ name, points }) => {
+        const point = nearestOnLine(points, building);
+        return { name, point, metres: distanceMetres(point, building) };
+      })
+      .filter(({ metres }) => metres <= FARTHEST_STREET_METRES)
+      .sort((a, b) => a.metres - b.metres)[0];
+  }
+}
