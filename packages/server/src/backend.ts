@@ -4,6 +4,7 @@ import type { ServerContext } from './config/context';
 import type { Endpoint } from './middleware/endpoint';
 import { alertsEndpoint } from './routes/alerts';
 import { departuresEndpoint } from './routes/departures';
+import { docketsEndpoint } from './routes/dockets';
 import { fuelEndpoint } from './routes/fuel';
 import { healthEndpoint } from './routes/health';
 import { linesEndpoint } from './routes/lines';
@@ -21,12 +22,11 @@ import { tripProgressEndpoint } from './routes/tripProgress';
 import { tripsEndpoint } from './routes/trips';
 import { vehiclesEndpoint } from './routes/vehicles';
 import { openAlerts, type Alerts } from './services/alerts/alerts';
-import { linesOf } from './services/alerts/lines';
 import { openDrive } from './services/drive/drive';
 import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';
 import { openSyncStatus } from './services/providers/syncStatus';
-import { openPlaces } from './services/search/places';
+import { PlaceSearch } from './services/search/placeSearch';
 import type { Service } from './services/service';
 import { LiveFeeds } from './services/transit/liveFeeds';
 import { LiveTransit } from './services/transit/liveTransit';
@@ -60,10 +60,9 @@ export async function openBackend(
 
   const zones = openZones({ ...context, dataDir: zonesDir });
   const timetables = await openTimetables(context);
-  const places = openPlaces({
+  const places = new PlaceSearch({
     dataDir,
-    zones: () => zones.current().zones,
-    searchStops: timetables.searchStops,
+    stops: () => timetables.current() && timetables.stops(),
   });
   const alerts = openAlerts(context, tfnsw, timetables.current);
   const feeds = new LiveFeeds(tfnsw, timetables.required, clock);
@@ -95,7 +94,8 @@ export async function openBackend(
     endpoints: [
       loadingZonesEndpoint(zones.current, clock),
       streetsEndpoint(),
-      placesEndpoint(places.search, clock),
+      placesEndpoint(places, clock),
+      docketsEndpoint(places, clock),
       stopsEndpoint(timetables.stops, clock),
       tripsEndpoint(planners.poolFor, liveSources, clock),
       ridesEndpoint(timetables.required, liveSources, clock),
@@ -103,7 +103,7 @@ export async function openBackend(
       departuresEndpoint(transit),
       vehiclesEndpoint(transit, tfnsw !== null),
       alertsEndpoint(alerts.board, clock),
-      linesEndpoint(() => linesOf(timetables.required()), clock),
+      linesEndpoint(timetables.required, clock),
       pushRegisterEndpoint(alerts.registrations, alerts.board, clock),
       pushAlertsEndpoint(alerts.relay, clock),
       pushDeleteEndpoint(alerts.relay),

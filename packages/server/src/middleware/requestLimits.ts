@@ -5,7 +5,8 @@ import { SECOND } from '@sydney-transit/shared';
 import { errorBody, type Refusal } from './errorReplies';
 
 export const MAX_URL_BYTES = 8 * 1024;
-export const MAX_BODY_BYTES = 16 * 1024;
+/** Holds a whole run's dockets. */
+export const MAX_BODY_BYTES = 64 * 1024;
 const MAX_HEADER_BYTES = 16 * 1024;
 const ARRIVAL_SECONDS = 20;
 

@@ -1,11 +1,12 @@
 // GET /lines: the lines that can be followed.
 import { toIso, type Line } from '@sydney-transit/shared';
+import type { Timetable } from '@sydney-transit/transit';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { searchParameter } from '../middleware/parameters';
 import { transitMode } from '../services/schemas';
-import type { Lines } from '../services/alerts/lines';
+import { findLines } from '../services/search/lineFinder';
 
 const lineSchema = z.object({
   lineId: z.string(),
@@ -15,7 +16,10 @@ const lineSchema = z.object({
   description: z.string(),
 }) satisfies z.ZodType<Line>;
 
-export function linesEndpoint(lines: () => Lines, clock: Clock): Endpoint {
+export function linesEndpoint(
+  timetable: () => Timetable,
+  clock: Clock
+): Endpoint {
   return defineEndpoint({
     method: 'get',
     path: '/lines',
@@ -26,7 +30,7 @@ export function linesEndpoint(lines: () => Lines, clock: Clock): Endpoint {
     }),
     data: z.array(lineSchema),
     handle: ({ query }) => ({
-      data: lines().search(query.q ?? ''),
+      data: findLines(timetable(), query.q ?? ''),
       meta: { updatedAt: toIso(clock.now()), source: 'scheduled' },
     }),
   });

@@ -5,18 +5,19 @@ import type { Clock } from '../config/clock';
 import { badParameter } from '../services/errors';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { pointParameter, searchParameter } from '../middleware/parameters';
-import { placeRefSchema } from '../services/schemas';
+import { placeRefSchema, pointFields } from '../services/schemas';
 import type { PlaceSearch } from '../services/search/placeSearch';
 
-const placeSchema = placeRefSchema.extend({
+export const placeSchema = placeRefSchema.extend({
   kind: z.enum(PLACE_KINDS),
   detail: z.string().optional(),
   approximate: z.boolean().optional(),
   note: z.string().optional(),
+  door: z.object(pointFields).optional(),
 }) satisfies z.ZodType<Place>;
 
 const NO_ADDRESSES =
-  'This server has no address list, so it finds only CBD streets, corners and stops.';
+  'This server has no address list for the state, so it finds only the CBD, suburbs and stops.';
 
 export function placesEndpoint(places: PlaceSearch, clock: Clock): Endpoint {
   return defineEndpoint({
@@ -27,12 +28,16 @@ export function placesEndpoint(places: PlaceSearch, clock: Clock): Endpoint {
     query: z.object({
       q: searchParameter.optional(),
       near: pointParameter.optional(),
+      purpose: z.literal('delivery').describe('prefers the CBD').optional(),
     }),
     data: z.array(placeSchema),
-    handle({ query: { q, near } }) {
-      const data = q ? places.search(q, near) : near && [places.name(near)];
+    handle({ query: { q, near, purpose } }) {
+      const viewpoint = { near, isDelivery: purpose === 'delivery' };
+      const data = q
+        ? places.search(q, viewpoint)
+        : near && [places.name(near)];
       if (!data) throw badParameter('q', 'give q, near or both');
-      const isUnexplained = data.length === 0 && !places.imported();
+      const isUnexplained = data.length === 0 && !places.hasImport;
       return {
         data,
         meta: {

@@ -15,6 +15,7 @@ const stopSchema = z.object({
   name: z.string(),
   ...pointFields,
   modes: z.array(transitMode),
+  services: z.string().optional(),
   distanceMetres: z.number().optional(),
 }) satisfies z.ZodType<Stop>;
 

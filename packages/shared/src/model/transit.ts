@@ -22,6 +22,8 @@ export interface Stop extends Point {
   id: string;
   name: string;
   modes: TransitMode[];
+  /** For a stop with no platforms: "389 to Bondi Junction". */
+  services?: string;
   /** Present when the stop was asked for near a point. */
   distanceMetres?: number;
 }

@@ -3,14 +3,14 @@ import {
   boundsAround,
   distanceMetres,
   type Bounds,
-  type Point,
 } from '@sydney-transit/shared';
-import { PROMINENCE, type Entry, type NewEntry } from './entry';
+import { PROMINENCE, type Entry } from './entry';
 import {
   boundsOverlap,
   closestPair,
   grownBounds,
   pointBetween,
+  pointBounds,
 } from './geometry';
 import { crossing, lineThrough } from './streetLines';
 import type { Gazetteer } from './gazetteer';
@@ -21,29 +21,9 @@ const MOST_DOORS = 400;
 /** Doors within this of a corner show which way their street runs. */
 const RUN_METRES = 250;
 
-/** About 45°: a few doors, on either side, give only a rough line. */
-const LEAST_SINE = 0.7;
-
 const isLane = ({ south, west, north, east }: Bounds): boolean =>
   distanceMetres({ lat: south, lon: west }, { lat: north, lon: east }) <=
   FARTHEST_DOORS_METRES;
-
-export function cornerEntry(
-  streets: string[],
-  { lat, lon }: Point,
-  { suburb, postcode }: Pick<NewEntry, 'suburb' | 'postcode'>
-): NewEntry {
-  return {
-    kind: 'corner',
-    name: streets.join(' & '),
-    suburb,
-    postcode,
-    about: '',
-    prominence: PROMINENCE.corner,
-    lat,
-    lon,
-  };
-}
 
 function closestDoors(
   a: Entry,
@@ -64,7 +44,7 @@ export function cornerOfStreets(
   a: Entry,
   b: Entry,
   gazetteer: Gazetteer
-): NewEntry | null {
+): Entry | null {
   const doors = a.name !== b.name && closestDoors(a, b, gazetteer);
   if (!doors || doors.metres > FARTHEST_DOORS_METRES) return null;
   const between = pointBetween(doors.a, doors.b);
@@ -79,10 +59,15 @@ export function cornerOfStreets(
     (first || isLane(a)) &&
     (second || isLane(b));
   const point =
-    first && second
-      ? crossing(first, second, LEAST_SINE)
-      : isLaneEnd && between;
-  return point && distanceMetres(point, between) <= FARTHEST_DOORS_METRES
-    ? cornerEntry([a.name, b.name], point, a.suburb ? a : b)
-    : null;
+    first && second ? crossing(first, second) : isLaneEnd && between;
+  if (!point || distanceMetres(point, between) > FARTHEST_DOORS_METRES)
+    return null;
+  return {
+    ...(a.suburb ? a : b),
+    kind: 'corner',
+    name: `${a.name} & ${b.name}`,
+    prominence: PROMINENCE.corner,
+    ...point,
+    ...pointBounds(point),
+  };
 }

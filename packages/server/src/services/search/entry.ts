@@ -4,7 +4,7 @@ import { JOINING_WORDS, wordsOf } from './words';
 
 /** A street has one entry for each suburb; its addresses hang from that. */
 export interface NewEntry extends Point {
-  kind: PlaceKind;
+  kind: PlaceKind | 'line';
   name: string;
   suburb: string;
   postcode: string;
@@ -18,15 +18,7 @@ export interface Entry extends NewEntry, Bounds {
   id: number;
 }
 
-export const PROMINENCE = {
-  station: 1,
-  wharf: 0.9,
-  lightRailStop: 0.6,
-  building: 0.35,
-  zoneStreet: 0.35,
-  corner: 0.2,
-  busStop: 0.05,
-};
+export const PROMINENCE = { building: 0.35, tenant: 0.2, corner: 0.2 };
 
 const LANDMARK_PROMINENCE: [RegExp, number][] = [
   [/airport|tourist attraction/i, 0.85],
@@ -78,15 +70,11 @@ export function placeOf(entry: NewEntry): Place {
   const { kind, name, about, lat, lon } = entry;
   const detail = [about, areaOf(entry)].filter(Boolean).join(', ');
   return {
-    kind,
+    kind: kind as PlaceKind,
     name,
     lat,
     lon,
     ...(detail && { detail }),
-    ...(kind === 'corner' && {
-      approximate: true,
-      note: 'Corner estimated from the kerbs nearby',
-    }),
   };
 }
 

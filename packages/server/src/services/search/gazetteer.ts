@@ -4,12 +4,13 @@ import type { Database, Statement } from 'better-sqlite3';
 import type { HouseNumber } from './address';
 import type { Entry } from './entry';
 import type { Totals } from './gazetteerWriter';
+import { MOST_ALTERNATIVES, Vocabulary } from './vocabulary';
 import { RANK_STEP } from './wordIndex';
 import { nameKey } from './words';
 
 export type Address = HouseNumber & Point;
 
-const MOST_WORDS = 24;
+type Summary = Totals & { importedAt: number };
 
 const OVERLAPPING = `
   SELECT entries.* FROM entry_bounds AS box CROSS JOIN entries USING (id)
@@ -19,8 +20,12 @@ const ADDRESSES = 'SELECT label, first, last, lat, lon FROM addresses';
 
 export class Gazetteer {
   private readonly statements = new Map<string, Statement>();
+  private words?: Vocabulary;
 
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    readonly origin: 'import' | 'bundle' | 'timetable'
+  ) {}
 
   /** The best known entries that match an FTS5 expression. */
   matching(expression: string, limit: number): Entry[] {
@@ -33,28 +38,24 @@ export class Gazetteer {
     );
   }
 
+  entry(id: number): Entry | undefined {
+    return this.rows<Entry>('SELECT * FROM entries WHERE id = ?', id)[0];
+  }
+
   /** The commonest words that begin so. */
   wordsStarting(start: string): string[] {
-    return this.words(
-      `SELECT word FROM words WHERE word >= :start AND word < :start || '~'`,
+    return this.rows<{ word: string }>(
+      `SELECT word FROM words WHERE word >= :start AND word < :start || '~'
+       ORDER BY uses DESC LIMIT ${MOST_ALTERNATIVES}`,
       { start }
-    );
+    ).map(row => row.word);
   }
 
-  /** The commonest words with one of these skeletons, or that begin with one. */
-  wordsShaped(skeletons: Iterable<string>, orBeginning: boolean): string[] {
-    const fits = orBeginning ? "BETWEEN value AND value || '~'" : '= value';
-    return this.words(
-      `SELECT DISTINCT word FROM json_each(?) CROSS JOIN words ON skeleton ${fits}`,
-      JSON.stringify([...skeletons])
-    );
-  }
-
-  knownAmong(words: string[]): string[] {
-    return this.words(
-      'SELECT word FROM json_each(?) CROSS JOIN words ON word = value',
-      JSON.stringify(words)
-    );
+  /** As it was when first asked for. */
+  vocabulary(): Vocabulary {
+    return (this.words ??= new Vocabulary(
+      this.rows('SELECT word, skeleton AS key FROM words ORDER BY uses DESC')
+    ));
   }
 
   within(bounds: Bounds): Entry[] {
@@ -94,21 +95,9 @@ export class Gazetteer {
     );
   }
 
-  summary(): Totals & { importedAt: number } {
-    return this.rows<Totals & { importedAt: number }>(
-      'SELECT * FROM summary'
-    )[0];
-  }
-
-  close(): void {
-    this.db.close();
-  }
-
-  private words(sql: string, ...parameters: unknown[]): string[] {
-    return this.rows<{ word: string }>(
-      `${sql} ORDER BY uses DESC LIMIT ${MOST_WORDS}`,
-      ...parameters
-    ).map(row => row.word);
+  /** Undefined once the only import has been undone. */
+  summary(): Summary | undefined {
+    return this.rows<Summary>('SELECT * FROM summary')[0];
   }
 
   private rows<Row>(sql: string, ...parameters: unknown[]): Row[] {

@@ -1,9 +1,8 @@
 // The gazetteer on disk. An import is one transaction in a write-ahead log, so
 // a running server sees all of it or none, even if the import is killed.
-import { existsSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import type { Clock } from '../../config/clock';
-import { Gazetteer } from './gazetteer';
 import { GazetteerWriter, type Totals } from './gazetteerWriter';
 import { explained, gazetteerFile, hasTables } from './schema';
 
@@ -51,21 +50,5 @@ export async function updateGazetteer(
     throw explained(error, file);
   } finally {
     db?.close();
-  }
-}
-
-/** Null while nothing has been imported. */
-export function openGazetteer(dataDir: string): Gazetteer | null {
-  const file = gazetteerFile(dataDir);
-  if (!existsSync(file)) return null;
-  let db: Database.Database | undefined;
-  try {
-    db = new Database(file, { readonly: true });
-    if (hasTables(db)) return new Gazetteer(db);
-    db.close();
-    return null;
-  } catch (error) {
-    db?.close();
-    throw explained(error, file);
   }
 }

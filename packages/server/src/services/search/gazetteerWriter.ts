@@ -1,6 +1,6 @@
 // Adds addresses and named places to a gazetteer, merging those it already has.
 import { boundsCentre, type Point } from '@sydney-transit/shared';
-import type { Database, Statement } from 'better-sqlite3';
+import Database, { type Statement } from 'better-sqlite3';
 import type { HouseNumber } from './address';
 import {
   streetProminence,
@@ -50,7 +50,7 @@ export class GazetteerWriter {
   private readonly putAddress: Statement;
   private readonly offerAddress: Statement;
 
-  constructor(private readonly db: Database) {
+  constructor(private readonly db: Database.Database) {
     if (!hasTables(db)) createTables(db);
     this.entries = db.prepare<[], Entry>('SELECT * FROM entries').all();
     for (const entry of this.entries) this.namesakesOf(entry).push(entry);
@@ -60,15 +60,20 @@ export class GazetteerWriter {
   }
 
   /** Of two records of one place, the better known wins, and then the later. */
-  addPlace(place: NewEntry, bounds = pointBounds(place)): void {
+  addPlace(place: NewEntry): void {
     const entry = this.entryFor(place);
     if (place.prominence >= entry.prominence) {
-      Object.assign(entry, place, bounds, {
+      Object.assign(entry, place, pointBounds(place), {
         suburb: place.suburb || entry.suburb,
         postcode: place.postcode || entry.postcode,
       });
       this.changed.add(entry);
     }
+  }
+
+  /** For lists whose namesakes are different places. */
+  addDistinct(place: NewEntry): void {
+    this.changed.add(this.newEntry(place));
   }
 
   /** Returns the address's street. */
@@ -113,10 +118,15 @@ export class GazetteerWriter {
       entry => metresToBounds(place, entry) <= sameWithinMetres(place)
     );
     if (known) return known;
+    const entry = this.newEntry(place);
+    namesakes.push(entry);
+    return entry;
+  }
+
+  private newEntry(place: NewEntry): Entry {
     const id = this.entries.length + 1;
     const entry = { id, ...place, ...pointBounds(place) };
     this.entries.push(entry);
-    namesakes.push(entry);
     return entry;
   }
 
@@ -206,4 +216,16 @@ export class GazetteerWriter {
       putBounds.run(entry);
     }
   }
+}
+
+export function writeInMemory(
+  fill: (writer: GazetteerWriter) => void
+): Database.Database {
+  const db = new Database(':memory:');
+  db.transaction(() => {
+    const writer = new GazetteerWriter(db);
+    fill(writer);
+    writer.finish(0);
+  })();
+  return db;
 }

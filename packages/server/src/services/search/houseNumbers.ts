@@ -5,11 +5,6 @@ import { addressPlace, type Entry } from './entry';
 import { grownBounds, pointBetween } from './geometry';
 import type { Address, Gazetteer } from './gazetteer';
 
-export interface NumberAnswer {
-  place: Place;
-  precision: 'exact' | 'estimated';
-}
-
 interface Located extends Address {
   street: Entry;
 }
@@ -21,8 +16,8 @@ const WIDEST_GAP_METRES = 1500;
 /** How far past the last known number another is still placed beside it. */
 const NUMBERS_PAST_END = 10;
 
-/** Wider than this, an unknown range is a flat and its number: "5-200". */
-const WIDEST_RANGE = 100;
+/** Wider than this, or across the road, an unknown range is a flat and its number: "5-200". */
+const WIDEST_RANGE = 40;
 
 const isSameSide = (a: HouseNumber, b: HouseNumber): boolean =>
   a.first % 2 === b.first % 2;
@@ -53,14 +48,13 @@ function neighboursOf(
   }
 }
 
-function estimated(place: Place, note: string): NumberAnswer {
-  return {
-    place: { ...place, approximate: true, note },
-    precision: 'estimated',
-  };
-}
+const estimated = (place: Place, note: string): Place => ({
+  ...place,
+  approximate: true,
+  note,
+});
 
-function estimate(number: HouseNumber, known: Located[]): NumberAnswer | null {
+function estimate(number: HouseNumber, known: Located[]): Place | null {
   const gapTo = (at: Located): number => Math.abs(at.first - number.first);
   const neighbours = neighboursOf(number, known);
   if (neighbours) {
@@ -81,12 +75,9 @@ function estimate(number: HouseNumber, known: Located[]): NumberAnswer | null {
     : null;
 }
 
-function found(number: HouseNumber, holder: Located): NumberAnswer {
+function found(number: HouseNumber, holder: Located): Place {
   if (holder.label === number.label || holder.last > holder.first)
-    return {
-      place: addressPlace(holder.label, holder.street, holder),
-      precision: 'exact',
-    };
+    return addressPlace(holder.label, holder.street, holder);
   return estimated(
     addressPlace(number.label, holder.street, holder),
     `Placed at ${holder.label}, the nearest known number`
@@ -98,7 +89,7 @@ export function findHouseNumber(
   number: HouseNumber,
   street: Entry,
   gazetteer: Gazetteer
-): NumberAnswer | null {
+): Place | null {
   const on = (stretch: Entry): Located[] =>
     gazetteer
       .addressesAround(stretch, number.first)
@@ -107,8 +98,9 @@ export function findHouseNumber(
   const ownHolder = holderOf(number, own);
   if (ownHolder?.label === number.label) return found(number, ownHolder);
 
+  const span = number.last - number.first;
   const afterFlat =
-    number.last - number.first > WIDEST_RANGE &&
+    (span > WIDEST_RANGE || span % 2 === 1) &&
     readHouseNumber(number.label.replace('-', '/'));
   if (afterFlat) return findHouseNumber(afterFlat, street, gazetteer);
 

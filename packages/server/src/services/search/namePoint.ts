@@ -5,7 +5,7 @@ import {
   type Place,
   type Point,
 } from '@sydney-transit/shared';
-import { addressPlace, placeOf } from './entry';
+import { addressPlace, placeOf, PROMINENCE } from './entry';
 import type { Gazetteer } from './gazetteer';
 
 /** Within this a point is at a place; beyond it, only near. */
@@ -20,7 +20,9 @@ function placesAround(
 ): Place[] {
   const bounds = boundsAround(point, metres);
   return gazetteer.within(bounds).flatMap(entry => {
-    if (entry.kind === 'suburb') return [];
+    const isTenant =
+      entry.kind === 'landmark' && entry.prominence <= PROMINENCE.tenant;
+    if (entry.kind === 'suburb' || isTenant) return [];
     if (entry.kind !== 'street') return placeOf(entry);
     return gazetteer
       .addressesWithin(entry, bounds)

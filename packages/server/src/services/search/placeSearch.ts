@@ -1,98 +1,136 @@
-// Place search over the imported gazetteer, the zones' streets and the stops.
+// Place search over the operator's import, the bundled places and the stops.
 import {
   isInCbd,
-  type LoadingZone,
+  toIso,
+  type DocketMatch,
   type Place,
   type Point,
-  type Stop,
 } from '@sydney-transit/shared';
+import type { Service } from '../service';
+import { readAddressLine } from './address';
+import { answer } from './answer';
+import { bundle } from './bundle';
+import { judged } from './dockets';
 import type { Gazetteer } from './gazetteer';
-import { openGazetteer } from './gazetteerFile';
+import { ImportedGazetteer } from './importedGazetteer';
 import { namePoint } from './namePoint';
-import { withPartialAnswers, type Find } from './partialAnswers';
-import { readQuery } from './query';
-import { bestPlaces, Viewpoint } from './ranking';
-import { searchGazetteer, searchStreets, type Search } from './searchGazetteer';
-import { stopResults } from './stopResults';
-import { zoneGazetteer } from './zoneGazetteer';
+import { readQuery, type Query } from './query';
+import { bestResults } from './ranking';
+import type { Result } from './result';
+import { Search, type Viewpoint } from './search';
+import type { StopFinder } from './stopFinder';
 
+const MOST_RESULTS = 10;
 /** As map apps copy them, within the state's range. */
-const COORDINATES = /^\(?(-[23]\d\.\d+)[ ,]+(1[45]\d\.\d+)\)?$/;
+const COORDINATES = /(-[23]\d\.\d{3,})[ ,]+(1[45]\d\.\d{3,})/;
+const FIX =
+  'No addresses are imported, so search finds only the CBD, suburbs and stops. Run `import places GNAF_CORE.psv`; see docs/places.md.';
 
 export interface PlaceSources {
   dataDir: string;
-  /** The same array until the zones change. */
-  zones(): LoadingZone[];
-  searchStops(text: string, near: Point): Stop[];
+  /** Null with no timetable. */
+  stops?: () => StopFinder | null;
 }
 
-/** The zones name no suburb, and nor do some address lists. */
-function withArea(place: Place): Place {
-  return place.detail === undefined && isInCbd(place)
-    ? { ...place, detail: 'Sydney CBD' }
-    : place;
+function withDoor({ place, entry }: Result): Place {
+  if (place.kind !== 'address' && place.kind !== 'landmark') return place;
+  const street =
+    place.kind === 'address'
+      ? entry.name
+      : readAddressLine(entry.about.replace(/.*, /, '')).rest;
+  const { lat, lon } = place;
+  const door =
+    bundle().frontages.doorOf(place, street) ??
+    (isInCbd(place) && { lat, lon });
+  return door ? { ...place, door } : place;
 }
 
-export class PlaceSearch {
-  private onDisk: Gazetteer | null = null;
-  private fromZones?: { zones: LoadingZone[]; gazetteer: Gazetteer };
+export class PlaceSearch implements Service {
+  private readonly imported: ImportedGazetteer;
 
   constructor(private readonly sources: PlaceSources) {
-    // Now, so that no search waits for them and a bad file stops the start.
-    this.gazetteers();
+    this.imported = new ImportedGazetteer(sources.dataDir);
   }
 
-  /** Null until `import places` has run. Later imports show through by themselves. */
-  imported(): Gazetteer | null {
-    return (this.onDisk ??= openGazetteer(this.sources.dataDir));
+  get hasImport(): boolean {
+    return this.imported.use(Boolean);
   }
 
-  search(text: string, near?: Point): Place[] {
-    const [, lat, lon] = COORDINATES.exec(text) ?? [];
-    if (lat) return [this.name({ lat: Number(lat), lon: Number(lon) })];
-    const query = readQuery(text);
-    if (query.terms.length === 0) return [];
-    const viewpoint = new Viewpoint(near);
-    const stops = this.sources.searchStops(text, viewpoint.point);
-    const find = this.finder(viewpoint);
-    const results = [
-      ...stopResults(stops, query.terms, viewpoint),
-      ...find.places(query),
-    ];
-    return bestPlaces(withPartialAnswers(results, { text, query }, find)).map(
-      withArea
+  /** Best first. */
+  search(text: string, viewpoint: Viewpoint = {}): Place[] {
+    const point = this.pointIn(text);
+    if (point) return [point];
+    return this.results(readQuery(text), viewpoint).map(result =>
+      this.placeOf(result)
     );
   }
 
+  findDocket(text: string): DocketMatch {
+    const point = this.pointIn(text);
+    if (point) return { status: 'sure', place: point };
+    const results = this.results(readQuery(text, true), { isDelivery: true });
+    if (results.length === 0) return { status: 'notFound', place: null };
+    const place = this.placeOf(judged(results));
+    return { status: place.approximate ? 'guess' : 'sure', place };
+  }
+
   name(point: Point): Place {
-    return withArea(namePoint(point, this.gazetteers()));
+    return this.withGazetteers(gazetteers => namePoint(point, gazetteers));
   }
 
-  close(): void {
-    this.onDisk?.close();
-    this.fromZones?.gazetteer.close();
-  }
-
-  private finder(viewpoint: Viewpoint): Find {
-    const searches = this.gazetteers().map((gazetteer): Search => ({
-      gazetteer,
-      viewpoint,
-      streetsFound: new Map(),
-    }));
+  health(): Record<string, unknown> {
+    const summary = this.imported.use(gazetteer => gazetteer?.summary());
     return {
-      places: query => searches.flatMap(one => searchGazetteer(query, one)),
-      streets: terms => searches.flatMap(one => searchStreets(terms, one)),
+      places: summary
+        ? { ...summary, importedAt: toIso(summary.importedAt) }
+        : null,
     };
   }
 
-  private gazetteers(): Gazetteer[] {
-    const zones = this.sources.zones();
-    if (this.fromZones?.zones !== zones) {
-      const gazetteer = zoneGazetteer(zones);
-      this.fromZones?.gazetteer.close();
-      this.fromZones = { zones, gazetteer };
-    }
-    const imported = this.imported();
-    return [...(imported ? [imported] : []), this.fromZones.gazetteer];
+  missingSetup(): string[] {
+    return this.hasImport || this.imported.problem ? [] : [FIX];
+  }
+
+  problems(): string[] {
+    return this.hasImport || !this.imported.problem
+      ? []
+      : [this.imported.problem];
+  }
+
+  close(): void {
+    this.imported.close();
+  }
+
+  private pointIn(text: string): Place | null {
+    const [, lat, lon] = COORDINATES.exec(text) ?? [];
+    return lat ? this.name({ lat: Number(lat), lon: Number(lon) }) : null;
+  }
+
+  private results(query: Query, viewpoint: Viewpoint): Result[] {
+    const stops = this.sources.stops?.();
+    return this.withGazetteers(places => {
+      const all = stops ? [...places, stops.gazetteer] : places;
+      const results = answer(query, new Search(all, viewpoint));
+      return bestResults(
+        [...(stops?.numbered(query.text) ?? []), ...results],
+        MOST_RESULTS
+      );
+    });
+  }
+
+  private placeOf(result: Result): Place {
+    const stops = this.sources.stops?.();
+    return result.gazetteer === stops?.gazetteer
+      ? stops.placeOf(result)
+      : withDoor(result);
+  }
+
+  private withGazetteers<Answer>(
+    ask: (gazetteers: Gazetteer[]) => Answer
+  ): Answer {
+    const { gazetteer } = bundle();
+    return this.imported.use(imported =>
+      ask(imported ? [imported, gazetteer] : [gazetteer])
+    );
   }
 }

@@ -1,35 +1,81 @@
-// What counts as a typo: doubled letters got wrong, and one slip besides.
+// How well a typed word fits a word of a name, forgiving typos.
+import { synonymsOf } from './words';
 
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
-const SHORTEST_CORRECTED = 3;
-const LONGEST_CORRECTED = 24;
+export interface TypedWord {
+  text: string;
+  /** The word and every other way to write it. */
+  forms: string[];
+  key: string;
+  /** The last word, which may still be being typed. */
+  isUnfinished: boolean;
+}
+
+export const FIT = {
+  exact: 1,
+  spacedOtherwise: 0.92,
+  beingTyped: 0.88,
+  alias: 0.85,
+  shortened: 0.72,
+  /** By the number of edits between the normalised keys. */
+  typo: [0.78, 0.64, 0.54],
+  typoBeingTyped: 0.5,
+};
 
 /** An unfinished word shorter than this resembles too many others. */
-export const SHORTEST_CORRECTED_START = 5;
+const SHORTEST_CORRECTED_START = 5;
 
-/** "woolloomooloo" and "wooloomoloo" share one skeleton. */
-export function skeletonOf(word: string): string {
+/** Without doubled letters, so "woolloomooloo" and "wooloomoloo" share one. */
+export function normalisedKey(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
 }
 
-/** The word's skeleton, with and without a letter added, lost, changed or swapped. */
-export function slipsOf(word: string): Set<string> {
-  const slips = new Set<string>();
-  const skeleton = skeletonOf(word);
-  if (skeleton.length < SHORTEST_CORRECTED || word.length > LONGEST_CORRECTED)
-    return slips;
-  if (/[^a-z]/.test(word)) return slips;
-  for (let cut = 0; cut <= skeleton.length; cut++) {
-    const head = skeleton.slice(0, cut);
-    const tail = skeleton.slice(cut);
-    const rest = tail.slice(1);
-    if (skeleton.length > SHORTEST_CORRECTED)
-      slips.add(skeletonOf(head + rest));
-    slips.add(
-      skeletonOf(head + rest.charAt(0) + tail.charAt(0) + rest.slice(1))
+/** One in a word of four letters, two from eight. Below 0 it must be as typed. */
+export function editsAllowed({ text, forms, key }: TypedWord): number {
+  const isFixed = key.length < 3 || forms.length > 1 || /[^a-z]/.test(text);
+  return isFixed ? -1 : Math.min(2, Math.min(text.length, key.length + 1) >> 2);
+}
+
+export const mayBeMistypedStart = (typed: TypedWord): boolean =>
+  typed.isUnfinished && typed.text.length >= SHORTEST_CORRECTED_START;
+
+/** An edit is a letter added, lost or changed, or two swapped. */
+function isWithinEdits(
+  typed: string,
+  word: string,
+  edits: number,
+  asStart: boolean
+): boolean {
+  function from(i: number, j: number, left: number): boolean {
+    for (; i < typed.length && typed[i] === word[j]; j++) i++;
+    if (i >= typed.length) return asStart || word.length - j <= left;
+    if (left === 0) return false;
+    const isSwap = typed[i] === word[j + 1] && typed[i + 1] === word[j];
+    return (
+      (isSwap && from(i + 2, j + 2, left - 1)) ||
+      from(i + 1, j + 1, left - 1) ||
+      from(i + 1, j, left - 1) ||
+      from(i, j + 1, left - 1)
     );
-    for (const letter of LETTERS)
-      slips.add(head + letter + tail).add(head + letter + rest);
   }
-  return slips;
+  return from(0, 0, edits);
+}
+
+export function typoFit(typed: TypedWord, key: string): number {
+  const hasSameInitial = typed.key[0] === key[0];
+  const most = Math.min(editsAllowed(typed), hasSameInitial ? 2 : 1);
+  for (let edits = 0; edits <= most; edits++)
+    if (isWithinEdits(typed.key, key, edits, false)) return FIT.typo[edits];
+  const mayStart = most > 0 && hasSameInitial && mayBeMistypedStart(typed);
+  return mayStart && isWithinEdits(typed.key, key, 1, true)
+    ? FIT.typoBeingTyped
+    : 0;
+}
+
+export function fitOf(typed: TypedWord, word: string): number {
+  const { text, forms, isUnfinished } = typed;
+  if (forms.includes(word)) return FIT.exact;
+  if (isUnfinished && synonymsOf(word).some(form => form.startsWith(text)))
+    return FIT.beingTyped;
+  if (word.startsWith(text) && /\D{3}/.test(text)) return FIT.shortened;
+  return typoFit(typed, normalisedKey(word));
 }

@@ -4,7 +4,7 @@ import {
   metresPerDegreeOfLongitude,
   type Point,
 } from '@sydney-transit/shared';
-import { meanOf } from './geometry';
+import { meanOf, offsetMetres } from './geometry';
 
 interface Line {
   through: Point;
@@ -12,18 +12,8 @@ interface Line {
   angle: number;
 }
 
-/** Streets that meet at under 25° give no trustworthy crossing. */
-const LEAST_SINE = 0.42;
-
-function offsetMetres(
-  point: Point,
-  from: Point
-): [east: number, north: number] {
-  return [
-    (point.lon - from.lon) * metresPerDegreeOfLongitude(from.lat),
-    (point.lat - from.lat) * METRES_PER_DEGREE,
-  ];
-}
+/** About 45°: a few doors, on either side, give only a rough line. */
+const LEAST_SINE = 0.7;
 
 /** The line of best fit, unless the points are too bunched to show one. */
 export function lineThrough(points: Point[]): Line | null {
@@ -41,13 +31,9 @@ export function lineThrough(points: Point[]): Line | null {
     : { through, angle: Math.atan2(product, difference) / 2 };
 }
 
-export function crossing(
-  a: Line,
-  b: Line,
-  leastSine = LEAST_SINE
-): Point | null {
+export function crossing(a: Line, b: Line): Point | null {
   const sine = Math.sin(b.angle - a.angle);
-  if (Math.abs(sine) < leastSine) return null;
+  if (Math.abs(sine) < LEAST_SINE) return null;
   const [east, north] = offsetMetres(b.through, a.through);
   const along = (east * Math.sin(b.angle) - north * Math.cos(b.angle)) / sine;
   const { lat, lon } = a.through;
@@ -55,9 +41,4 @@ export function crossing(
     lat: lat + (along * Math.sin(a.angle)) / METRES_PER_DEGREE,
     lon: lon + (along * Math.cos(a.angle)) / metresPerDegreeOfLongitude(lat),
   };
-}
-
-export function metresAlong({ through, angle }: Line, point: Point): number {
-  const [east, north] = offsetMetres(point, through);
-  return east * Math.cos(angle) + north * Math.sin(angle);
 }

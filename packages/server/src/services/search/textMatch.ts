@@ -1,27 +1,52 @@
-// Scores how well a query's words fit a name, whichever source it came from.
-import { isInCbd } from '@sydney-transit/shared';
+// Scores how well terms fit an entry: a place, a stop or a line.
 import { aliasOf, contextWordsOf, type NewEntry } from './entry';
-import type { Term } from './query';
-import { FIT, WordClaims } from './wordClaims';
+import { FIT } from './spelling';
+import type { Term } from './terms';
+import { WordClaims } from './wordClaims';
 import { isStreetType, JOINING_WORDS, wordsOf } from './words';
 
+export interface TextMatch {
+  /** About 136 for a name typed whole. */
+  score: number;
+  /** How many terms fit, up to the first that is about something else. */
+  length: number;
+  /** How many terms lead up to the last that is in the name. */
+  nameLength: number;
+  /** Every word that tells this name from others was typed. */
+  isWhole: boolean;
+  /** No word of the name was misspelt, cut short or out of order. */
+  isExact: boolean;
+  hasTypo: boolean;
+  lacksStreetType: boolean;
+}
+
+/** A word of the suburb or address counts for less than one of the name. */
 const CONTEXT_SHARE = 0.9;
-const LEAST_MEAN_FIT = 0.4;
 const POINTS = {
   fit: 100,
   wholeName: 30,
   firstWord: 6,
   optionalWord: 6,
-  streetAndSuburb: 40,
+  streetAndSuburb: 44,
   streetTypeUnsaid: -8,
-  otherPostcode: -45,
+  outOfOrder: -12,
+};
+
+/** For a match by something other than the name. */
+export const WHOLE_MATCH: TextMatch = {
+  score: POINTS.fit + POINTS.wholeName,
+  length: 1,
+  nameLength: 1,
+  isWhole: true,
+  isExact: true,
+  hasTypo: false,
+  lacksStreetType: false,
 };
 
 /** People leave these out: "Central" for "Central Railway Station". */
-const UNSAID = new Set(['station', 'railway', 'wharf', 'sydney']);
-const POSTCODE = /^2\d{3}$/;
-const CBD_POSTCODE = '2000';
-const STATE = new Set(['new', 'south', 'wales']);
+const UNSAID = /^(station|railway|wharf|sydney|hotel|pty|ltd)$/;
+const STATE = /^(new|south|wales)$/;
+const COMPASS = /^(north|south|east|west)$/;
 
 const mean = (values: number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -31,9 +56,9 @@ function tellingWords({ kind }: NewEntry, words: string[]): number[] {
   function isUnsaid(word: string, at: number): boolean {
     if (JOINING_WORDS.has(word)) return true;
     if (kind === 'street' || kind === 'corner')
-      return at > 0 && isStreetType(word);
+      return at > 0 && (isStreetType(word) || (at > 1 && COMPASS.test(word)));
     if (kind === 'suburb') return false;
-    return UNSAID.has(word) || (STATE.has(word) && words.includes('wales'));
+    return UNSAID.test(word) || (STATE.test(word) && words.includes('wales'));
   }
   const all = [...words.keys()];
   const telling = all.filter(at => !isUnsaid(words[at], at));
@@ -41,84 +66,101 @@ function tellingWords({ kind }: NewEntry, words: string[]): number[] {
 }
 
 interface Fits {
-  needed: number[];
+  inName: number[];
+  inContext: number[];
   optional: number;
-  /** The best fit of a needed term outside the name. */
-  context: number;
-  /** The needed terms that fit nothing. */
-  unmatched: string[];
+  /** A word after a comma that only begins a suburb may be a person's name. */
+  namesSuburb: boolean;
+  length: number;
+  nameLength: number;
 }
 
 function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
-  const fits: Fits = { needed: [], optional: 0, context: 0, unmatched: [] };
-  for (let index = 0; index < terms.length; index++) {
-    const [term, next] = [terms[index], terms[index + 1]];
-    if (name.claimJoined(term, next) || context.claimJoined(term, next)) {
-      fits.needed.push(FIT.spacedOtherwise, FIT.spacedOtherwise);
-      index++;
-      continue;
-    }
-    const toBeat = index === 0 ? 0 : context.bestFit(term) * CONTEXT_SHARE ** 2;
-    const inName = name.claim(term, toBeat);
-    const inContext = inName > 0 ? 0 : context.claim(term) * CONTEXT_SHARE;
-    if (term.isOptional) fits.optional += inName + inContext;
+  const fits: Fits = {
+    inName: [],
+    inContext: [],
+    optional: 0,
+    namesSuburb: false,
+    length: 0,
+    nameLength: 0,
+  };
+  while (fits.length < terms.length) {
+    const [term, next] = terms.slice(fits.length);
+    const isFirst = fits.length === 0;
+    const isOptional = term.isOptional && !isFirst;
+    const joined = [name, context].find(words => words.claimJoined(term, next));
+    // The "South" of "NSW" is not that of Hay South.
+    const isSpare = isOptional && STATE.test(term.text) && !name.has('wales');
+    const floor = isSpare ? FIT.exact : isOptional ? FIT.shortened : 0;
+    const toBeat = isFirst ? 0 : context.bestFit(term) * CONTEXT_SHARE ** 2;
+    const words = joined ?? name;
+    const first = joined
+      ? FIT.spacedOtherwise
+      : name.claim(term, Math.max(floor, toBeat));
+    const isInName = first > 0 && words === name;
+    // The "St" of "George St" is not the George Hotel's address.
+    const isStray = isStreetType(term.text) && fits.nameLength === fits.length;
+    const fit = first || (isStray ? 0 : context.claim(term, floor));
+    if (fit === 0 && !isOptional) break;
+
+    fits.length += joined ? 2 : 1;
+    if (isInName) fits.nameLength = fits.length;
+    if (isOptional) fits.optional += fit;
+    else if (isInName) fits.inName.push(fit);
     else {
-      fits.needed.push(inName + inContext);
-      if (inName + inContext === 0) fits.unmatched.push(term.text);
-      fits.context = Math.max(fits.context, inContext);
+      fits.inContext.push(fit * CONTEXT_SHARE);
+      if (fit >= FIT.spacedOtherwise || !term.opensPhrase)
+        fits.namesSuburb = true;
     }
   }
   return fits;
 }
 
-/** The zones name no postcode, and nor do some address lists. */
-function isInOtherPostcode(terms: Term[], entry: NewEntry): boolean {
-  const typed = terms.findLast(
-    ({ text, isOptional }) => isOptional && POSTCODE.test(text)
-  )?.text;
-  if (!typed || entry.name.includes(typed)) return false;
-  return (entry.postcode || (isInCbd(entry) ? CBD_POSTCODE : typed)) !== typed;
-}
-
-/** The typed words that `textScore` passed over. */
-export function unmatchedWords(terms: Term[], entry: NewEntry): string {
-  const name = new WordClaims(wordsOf(entry.name));
-  return fitsOf(
-    terms,
-    name,
-    new WordClaims(contextWordsOf(entry))
-  ).unmatched.join(' ');
-}
-
-/** About 136 for a name typed whole. Null when the entry is not what was meant. */
-export function textScore(
-  terms: Term[],
-  entry: NewEntry,
-  alias = aliasOf(entry)
-): number | null {
-  if (terms.length === 1 && terms[0].text === alias.toLowerCase())
-    return POINTS.fit * FIT.alias + POINTS.wholeName;
-
+/** Null when the entry is not what the first terms mean. */
+export function matchText(terms: Term[], entry: NewEntry): TextMatch | null {
+  if (terms[0].text === aliasOf(entry)) {
+    const score = POINTS.fit * FIT.alias + POINTS.wholeName;
+    const end = terms.findIndex((term, at) => at > 0 && !term.isOptional);
+    const length = end < 0 ? terms.length : end;
+    return { ...WHOLE_MATCH, score, length, isExact: false };
+  }
+  const isStreet = entry.kind === 'street';
   const words = wordsOf(entry.name);
-  const name = new WordClaims(words);
+  const name = new WordClaims(words, entry.kind);
   const fits = fitsOf(terms, name, new WordClaims(contextWordsOf(entry)));
   const shares = tellingWords(entry, words).map(at => name.typedShare[at]);
-  const wholeness = mean(shares);
-  if (wholeness === 0 || mean(fits.needed) < LEAST_MEAN_FIT) return null;
-  // Words left over are forgiven only after a name typed in full.
-  if (fits.needed.includes(0) && wholeness < 1) return null;
+  const typedCount = shares.filter(Boolean).length;
   // A corner is meant only when both of its streets are.
-  if (entry.kind === 'corner' && shares.filter(Boolean).length < 2) return null;
+  if (typedCount < (entry.kind === 'corner' ? 2 : 1)) return null;
 
-  // A suburb after a street's whole name outweighs any distance.
-  const isWholeStreet = entry.kind === 'street' && !name.typedShare.includes(0);
-  return (
-    POINTS.fit * mean(fits.needed) +
-    POINTS.wholeName * wholeness +
-    POINTS.optionalWord * fits.optional +
-    (shares[0] > 0 || entry.kind === 'corner' ? POINTS.firstWord : 0) +
-    (isWholeStreet ? POINTS.streetAndSuburb * fits.context : 0) +
-    (isInOtherPostcode(terms, entry) ? POINTS.otherPostcode : 0) +
-    (entry.kind === 'street' && !isWholeStreet ? POINTS.streetTypeUnsaid : 0)
-  );
+  const isWhole = typedCount === shares.length;
+  const isWholeStreet = isStreet && !name.typedShare.includes(0);
+  const isInOrder = name.isInOrder || entry.kind === 'corner';
+  const isExact =
+    isInOrder && fits.inName.every(fit => fit >= FIT.spacedOtherwise);
+  // A scrap of a name, in the right street or suburb, is mere coincidence.
+  const isScrap = !isWhole && !(isExact && shares[0] > 0);
+  if (isScrap && fits.inContext.length > 0) return null;
+  return {
+    score:
+      POINTS.fit * mean([...fits.inName, ...(isStreet ? [] : fits.inContext)]) +
+      POINTS.wholeName * mean(shares) +
+      (isInOrder ? 0 : POINTS.outOfOrder) +
+      POINTS.optionalWord * fits.optional +
+      (shares[0] > 0 || entry.kind === 'corner' ? POINTS.firstWord : 0) +
+      // A suburb after a street's whole name outweighs any distance.
+      (isWholeStreet && fits.namesSuburb ? POINTS.streetAndSuburb : 0) +
+      (isStreet && !isWholeStreet ? POINTS.streetTypeUnsaid : 0),
+    length: fits.length,
+    nameLength: fits.nameLength,
+    isWhole,
+    isExact,
+    hasTypo: fits.inName.some(fit => FIT.typo.includes(fit)),
+    lacksStreetType:
+      isStreet &&
+      words.some((word, at) => at > 0 && isStreetType(word)) &&
+      !words.some(
+        (word, at) => at > 0 && isStreetType(word) && name.typedShare[at] > 0
+      ),
+  };
 }

@@ -1,56 +1,43 @@
-// Matches typed words to the words of a name, each word at most once.
-import type { Term } from './query';
-import { SHORTEST_CORRECTED_START, skeletonOf } from './spelling';
-import { synonymsOf } from './words';
+// Matches terms to the words of a name, each word at most once.
+import type { NewEntry } from './entry';
+import { FIT, fitOf } from './spelling';
+import type { Term } from './terms';
+import { isStreetType, synonymsOf } from './words';
 
-/** How well a typed word fits, by the way in which it does. */
-export const FIT = {
-  exact: 1,
-  spacedOtherwise: 0.92,
-  beingTyped: 0.88,
-  alias: 0.85,
-  shortened: 0.72,
-  typo: 0.7,
-  typoBeingTyped: 0.55,
-};
+const SHARE_OF_SHORTENED = 0.6;
 
-function fitOf(term: Term, word: string): number {
-  const { text, slips } = term;
-  if (term.synonyms.includes(word)) return FIT.exact;
-  if (term.isLast && synonymsOf(word).some(form => form.startsWith(text)))
-    return FIT.beingTyped;
-  if (word.startsWith(text) && /\D{3}/.test(text)) return FIT.shortened;
-  if (slips.size === 0) return 0;
-  const skeleton = skeletonOf(word);
-  if (slips.has(skeleton)) return FIT.typo;
-  if (!term.isLast || text.length < SHORTEST_CORRECTED_START) return 0;
-  const lengths = [text.length - 1, text.length, text.length + 1];
-  return lengths.some(length => slips.has(skeleton.slice(0, length)))
-    ? FIT.typoBeingTyped
-    : 0;
-}
-
-/** Hands out each word to one term, and records how much of it was typed. */
 export class WordClaims {
+  /** How much of each word has been typed, from 0 to 1. */
   readonly typedShare: number[];
+  isInOrder = true;
+  private last = -1;
 
-  constructor(private readonly words: string[]) {
+  constructor(
+    private readonly words: string[],
+    private readonly kind?: NewEntry['kind']
+  ) {
     this.typedShare = words.map(() => 0);
   }
 
   /** Takes the free word, or run of two, that fits best and better than `floor`. */
   claim(term: Term, floor = 0): number {
+    // A street type belongs to the word before it: "York St" is not York Lane.
+    const isType = this.last >= 0 && isStreetType(term.text);
     let best = { fit: floor, at: -1, count: 0 };
     this.words.forEach((word, at) => {
       if (this.typedShare[at] > 0) return;
+      if (this.kind === 'street' && at < this.last) return;
+      if (this.kind === 'corner' && isType && at !== this.last + 1) return;
       const fit = fitOf(term, word);
       if (fit > best.fit) best = { fit, at, count: 1 };
       if (best.fit < FIT.spacedOtherwise && this.runsOn(term, at))
         best = { fit: FIT.spacedOtherwise, at, count: 2 };
     });
     if (best.at < 0) return 0;
-    const share =
-      best.fit === FIT.beingTyped || best.fit === FIT.shortened ? 0.6 : 1;
+    this.isInOrder &&= best.at > this.last || term.isOptional;
+    this.last = best.at + best.count - 1;
+    const isShort = best.fit === FIT.beingTyped || best.fit === FIT.shortened;
+    const share = isShort ? SHARE_OF_SHORTENED : 1;
     this.typedShare.fill(share, best.at, best.at + best.count);
     return best.fit;
   }
@@ -60,6 +47,10 @@ export class WordClaims {
     const at = next ? this.words.indexOf(term.text + next.text) : -1;
     if (at >= 0) this.typedShare[at] = 1;
     return at >= 0;
+  }
+
+  has(word: string): boolean {
+    return this.words.includes(word);
   }
 
   bestFit(term: Term): number {

@@ -3,12 +3,11 @@
 import {
   distanceMetres,
   SYDNEY_CENTRE,
-  type PlaceKind,
   type Point,
 } from '@sydney-transit/shared';
 import type { Database } from 'better-sqlite3';
 import { aliasOf, contextWordsOf, type Entry } from './entry';
-import { skeletonOf } from './spelling';
+import { normalisedKey } from './spelling';
 import { wordsOf } from './words';
 
 /** A row's number is its rank times this, plus the entry's id. */
@@ -18,7 +17,7 @@ export const RANK_STEP = 2 ** 26;
 const GRID_SIZES = [0.03, 0.3];
 
 // Tags open with a sign that no word has, so no typed prefix reaches them.
-export const kindTag = (kind: PlaceKind): string => `§${kind}`;
+export const kindTag = (kind: Entry['kind']): string => `§${kind}`;
 
 function squareTag({ lat, lon }: Point, grid: number): string {
   const [row, column] = [lat + 90, lon + 180].map(degrees =>
@@ -69,5 +68,6 @@ export function rebuildWordIndex(db: Database, entries: Entry[]): void {
   db.exec(`INSERT INTO entry_words (entry_words) VALUES ('optimize')`);
 
   const addWord = db.prepare('INSERT INTO words VALUES (?, ?, ?)');
-  for (const [word, count] of uses) addWord.run(word, skeletonOf(word), count);
+  for (const [word, count] of uses)
+    addWord.run(word, normalisedKey(word), count);
 }

@@ -77,6 +77,18 @@ export function synonymsOf(word: string): string[] {
   return SYNONYMS.get(word) ?? [word];
 }
 
+/** Words that people say for another, which are not spellings of it. */
+const SAID_FOR = new Map([
+  ['key', ['quay']],
+  ['railway', ['train']],
+  ['rail', ['railway', 'train']],
+  ['train', ['railway']],
+]);
+
+export function typedFormsOf(word: string): string[] {
+  return [...synonymsOf(word), ...(SAID_FOR.get(word) ?? [])];
+}
+
 export function isStreetType(word: string): boolean {
   return STREET_TYPES.has(word);
 }

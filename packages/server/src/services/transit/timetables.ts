@@ -1,11 +1,5 @@
 // The merged timetable, kept in step with the data folder, and stop search.
-import {
-  DAY,
-  SECOND,
-  toIso,
-  type Point,
-  type Stop,
-} from '@sydney-transit/shared';
+import { DAY, SECOND, toIso } from '@sydney-transit/shared';
 import type { Timetable } from '@sydney-transit/transit';
 import { notConfigured } from '../errors';
 import type { StopFinder } from '../search/stopFinder';
@@ -32,8 +26,6 @@ export interface Timetables extends Service {
   afterSwap(listener: SwapListener): void;
   /** Takes up an import now, rather than within the second. */
   refresh(): Promise<void>;
-  /** Best first, and empty with no timetable. */
-  searchStops: (query: string, near?: Point) => Stop[];
 }
 
 const isoDate = (day: number): string => toIso(day * DAY).slice(0, 10);
@@ -65,7 +57,6 @@ export async function openTimetables(
     beforeSwap: listener => store.preparers.push(listener),
     afterSwap: listener => store.releasers.push(listener),
     refresh: () => store.refresh(),
-    searchStops: (query, near) => store.loaded?.stops.search(query, near) ?? [],
     health: () => ({
       timetables: (store.loaded?.timetable.networks ?? []).map(network => ({
         network: network.name,
