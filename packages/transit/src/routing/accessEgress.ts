@@ -4,8 +4,13 @@ import type { StopIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 import type { Nodes } from './nodes';
 import type { AccessEgress } from './raptor';
-import type { TripEnd } from './request';
-import { accessSeconds, type WalkEnd, type Walking } from './walking';
+import type { PlanRequest } from './request';
+import {
+  accessSeconds,
+  walkMetres,
+  type WalkEnd,
+  type Walking,
+} from './walking';
 
 export interface JourneyEnd {
   place: PlaceRef;
@@ -22,21 +27,36 @@ export function placeOfStop(timetable: Timetable, stop: StopIndex): PlaceRef {
   };
 }
 
-/** `name` is used where the end is a bare point. */
-export function findEnd(
+export function findEnds(
   timetable: Timetable,
   walking: Walking,
-  end: TripEnd,
-  { name, maxWalk }: { name: string; maxWalk: number }
-): JourneyEnd {
-  const isStop = typeof end === 'number';
-  const spot = isStop ? walking.spotOf(end) : end;
-  const stops = new Map(
-    walking.walksFrom(spot, maxWalk).map(({ stop, metres }) => [stop, metres])
-  );
-  if (!isStop) return { place: { name, ...end }, spot, stops };
-  for (const stop of timetable.stopsWithin(end)) stops.set(stop, 0);
-  return { place: placeOfStop(timetable, end), spot, stops };
+  { from, to, maxWalk }: PlanRequest
+): JourneyEnd[] {
+  return [from, to].map((end, i) => {
+    const isStop = typeof end === 'number';
+    const spot = isStop ? walking.spotOf(end) : end;
+    const stops = walking.metresToStops(spot, maxWalk);
+    const name = i === 0 ? 'Start' : 'Destination';
+    if (!isStop) return { place: { name, ...end }, spot, stops };
+    for (const stop of timetable.stopsWithin(end)) stops.set(stop, 0);
+    return { place: placeOfStop(timetable, end), spot, stops };
+  });
+}
+
+/** The walk the whole way, if within the limit. Zero for the same place. */
+export function plainWalkMetres(
+  timetable: Timetable,
+  walking: Walking,
+  [{ spot: from }, { spot: to }]: JourneyEnd[],
+  maxWalk: number
+): number | undefined {
+  const [a, b] = [from.stop, to.stop];
+  if (a !== undefined && b !== undefined) {
+    if (timetable.stationOf(a) === b || timetable.stationOf(b) === a) return 0;
+  }
+  const metres = walkMetres(from, to);
+  const isWalkable = metres <= maxWalk && walking.isPossible(from, to, metres);
+  return isWalkable ? metres : undefined;
 }
 
 /** By node. */

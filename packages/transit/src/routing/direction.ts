@@ -20,14 +20,14 @@ export class Direction {
   readonly boardSlot: number;
   readonly alightSlot: number;
   readonly transfers: PackedLists;
-  /** For each run, the one that it carries on as. Empty without blocks. */
+  /** For each run, the one that it carries on as, or NONE. */
   readonly onward: Int32Array;
 
   constructor(
     readonly data: RaptorData,
     transfers: Transfers,
     readonly sign: TimeSign,
-    /** The bits of `routeKind` that may be used. */
+    /** The `modeBits` that may be used, with DISRUPTED if those may too. */
     private readonly kinds: number,
     readonly maxWalk: number
   ) {
@@ -42,10 +42,8 @@ export class Direction {
 
   allows(route: number): boolean {
     const kind = this.data.routeKind[route];
-    const matching = kind & this.kinds;
-    return (
-      matching > (kind & DISRUPTED) && ((kind ^ matching) & DISRUPTED) === 0
-    );
+    const isExcluded = (kind & DISRUPTED & ~this.kinds) !== 0;
+    return !isExcluded && (kind & this.kinds & ~DISRUPTED) !== 0;
   }
 
   /** Of the range that `ranges` gives a route, the item met first. */

@@ -1,6 +1,5 @@
-// What a search knows: for each round and node, the best time so far.
-// Round 0 is the first ride.
-import { Marks } from '../collections/marks';
+// For each round and node, the best time so far. Round 0 is the first ride.
+import { Marks } from './marks';
 
 export const MAX_RIDES = 8;
 
@@ -10,14 +9,11 @@ export const NEVER = 0x2000_0000;
 export class Labels {
   /** A time for each node. One round's lie together, to stay in the cache. */
   readonly rounds: Int32Array[];
-  /** The nodes whose times the round under way has lowered. */
+  /** The marked stops: those whose times the current round has lowered. */
   readonly marks: Marks;
+  private roundCount = MAX_RIDES;
 
-  /** `isReused` if a search may start again without clearing them. */
-  constructor(
-    nodeCount: number,
-    private readonly isReused: boolean
-  ) {
+  constructor(nodeCount: number) {
     this.rounds = Array.from(
       { length: MAX_RIDES },
       () => new Int32Array(nodeCount)
@@ -25,8 +21,9 @@ export class Labels {
     this.marks = new Marks(nodeCount);
   }
 
-  clear(): void {
-    for (const times of this.rounds) times.fill(NEVER);
+  reset(roundCount: number): void {
+    this.roundCount = roundCount;
+    for (const times of this.rounds.slice(0, roundCount)) times.fill(NEVER);
   }
 
   /**
@@ -36,16 +33,11 @@ export class Labels {
   endRound(round: number): number {
     const { marks, rounds } = this;
     const count = marks.list();
-    if (count === 0) return 0;
     marks.clear();
     const { items } = marks;
     const times = rounds[round];
-    for (let later = round + 1; later < MAX_RIDES; later++) {
+    for (let later = round + 1; later < this.roundCount; later++) {
       const laterTimes = rounds[later];
-      if (!this.isReused) {
-        laterTimes.set(times);
-        continue;
-      }
       for (let i = 0; i < count; i++) {
         const node = items[i];
         laterTimes[node] = Math.min(laterTimes[node], times[node]);
@@ -56,7 +48,7 @@ export class Labels {
 
   /** With any number of rides. */
   best(node: number): number {
-    return this.rounds[MAX_RIDES - 1][node];
+    return this.rounds[this.roundCount - 1][node];
   }
 
   /** The first round whose time is no later than `time`, or MAX_RIDES. */

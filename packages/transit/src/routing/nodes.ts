@@ -9,9 +9,6 @@ import type {
 } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 
-/** Transfers at a stop grow with the square of its nodes. */
-const MAX_NODES_AT_STOP = 64;
-
 export interface NodeKey {
   stop: StopIndex;
   route?: RouteIndex;
@@ -25,24 +22,29 @@ export function endsOfRule(rule: TransferRule): [NodeKey, NodeKey] {
   ];
 }
 
+const textOf = ({ stop, route, trip }: NodeKey): string =>
+  `${stop} ${route} ${trip}`;
+
 export class Nodes {
-  /** The trips that have a node of their own somewhere. */
   readonly tripsWithNodes = new Set<number>();
+  /** For each of the timetable's calls, its node unless the trip has its own. */
+  readonly ofCalls: Int32Array;
   private readonly extraKeys: NodeKey[] = [];
-  private readonly extrasAt = new Map<number, number[]>();
+  private readonly extras = new Map<string, number>();
+  private readonly nodesAt = new Map<number, number[]>();
 
   constructor(private readonly timetable: Timetable) {
-    for (const end of timetable.data.transfers.flatMap(endsOfRule)) {
-      const { trip } = end;
-      const route =
-        trip === undefined
-          ? end.route
-          : timetable.patternRoute(timetable.tripPattern(trip));
-      if (route === undefined) continue;
-      for (const stop of timetable.stopsWithin(end.stop)) {
-        this.add({ stop, route, trip });
-      }
-    }
+    const { transfers, callStop, callPattern, patternRoute } = timetable.data;
+    for (const end of transfers.flatMap(endsOfRule)) this.addNodesFor(end);
+    this.ofCalls =
+      this.extras.size === 0
+        ? callStop
+        : callStop.map((stop, call) =>
+            this.forCall(
+              stop as StopIndex,
+              patternRoute[callPattern[call]] as RouteIndex
+            )
+          );
   }
 
   get count(): number {
@@ -55,31 +57,36 @@ export class Nodes {
   }
 
   at(stop: StopIndex): number[] {
-    return [stop, ...(this.extrasAt.get(stop) ?? [])];
+    return this.nodesAt.get(stop) ?? [stop];
   }
 
-  forCall(stop: number, route: RouteIndex, trip?: TripIndex): number {
-    if (!this.extrasAt.has(stop)) return stop;
-    return this.find(stop, route, trip) ?? this.find(stop, route) ?? stop;
+  forCall(stop: StopIndex, route: RouteIndex, trip?: TripIndex): number {
+    if (!this.nodesAt.has(stop)) return stop;
+    return (
+      this.extras.get(textOf({ stop, route, trip })) ??
+      this.extras.get(textOf({ stop, route })) ??
+      stop
+    );
   }
 
-  private find(
-    stop: number,
-    route?: RouteIndex,
-    trip?: TripIndex
-  ): number | undefined {
-    return this.extrasAt.get(stop)?.find(node => {
-      const key = this.keyOf(node);
-      return key.route === route && key.trip === trip;
-    });
+  /** Transfers grow with the square of nodes, so a trip gets few. */
+  private addNodesFor({ stop: named, route, trip }: NodeKey): void {
+    const { timetable } = this;
+    for (const stop of timetable.stopsWithin(named)) {
+      if (trip !== undefined) {
+        const pattern = timetable.tripPattern(trip);
+        if (!timetable.patternsAt(stop).some(at => at.pattern === pattern))
+          continue;
+        this.add({ stop, route: timetable.patternRoute(pattern), trip });
+        this.tripsWithNodes.add(trip);
+      } else if (route !== undefined) this.add({ stop, route });
+    }
   }
 
   private add(key: NodeKey): void {
-    const extras = this.extrasAt.get(key.stop) ?? [];
-    const isKnown = this.find(key.stop, key.route, key.trip) !== undefined;
-    if (isKnown || extras.length >= MAX_NODES_AT_STOP) return;
-    this.extrasAt.set(key.stop, [...extras, this.count]);
+    if (this.extras.has(textOf(key))) return;
+    this.extras.set(textOf(key), this.count);
+    this.nodesAt.set(key.stop, [...this.at(key.stop), this.count]);
     this.extraKeys.push(key);
-    if (key.trip !== undefined) this.tripsWithNodes.add(key.trip);
   }
 }

@@ -1,76 +1,55 @@
-// The sentences that explain an empty or partial plan, and what a plan touches.
+// The sentences that explain an empty or partial plan.
 import {
+  TRANSIT_MODES,
   formatDate,
   formatDistance,
   toWallTime,
   type Journey,
+  type TransitMode,
 } from '@sydney-transit/shared';
 import { modeBits, routeModeBits, type Network } from '../timetable/layout';
-import { readPublicTripId } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 import type { JourneyEnd } from './accessEgress';
 import type { PlanRequest } from './request';
 import type { Walking } from './walking';
 
-/** More networks than this are counted rather than named. */
+/** More networks or modes than this are not named one by one. */
 const MAX_NAMED = 3;
+/** The longer walk that is tried, to see whether the limit is to blame. */
+const LONG_WALK_METRES = 2000;
 
-function networksAt(
-  timetable: Timetable,
-  { stops }: JourneyEnd,
-  { modes }: PlanRequest
-): Set<Network> {
-  const networks = new Set<Network>();
-  for (const stop of stops.keys()) {
-    for (const { pattern } of timetable.patternsAt(stop)) {
-      const route = timetable.routes[timetable.patternRoute(pattern)];
-      if (routeModeBits(route) & modeBits(modes)) {
-        networks.add(timetable.networks[route.network]);
-      }
-    }
-  }
-  return networks;
+/** "regional train or bus". */
+function modeNames(modes: readonly TransitMode[]): string {
+  return modes
+    .map(mode => mode.replace(/[A-Z]/, letter => ` ${letter.toLowerCase()}`))
+    .join(' or ');
 }
 
-/**
- * Those ridden, and those that serve both ends, where a late service could be
- * the better one. With no journey, those that serve either end.
- */
-export function networksTouched(
-  timetable: Timetable,
-  request: PlanRequest,
-  ends: JourneyEnd[],
-  journeys: Journey[]
-): string[] {
-  const [first, last] = ends.map(end => networksAt(timetable, end, request));
-  const nearby =
-    journeys.length === 0
-      ? [...first, ...last]
-      : [...first].filter(network => last.has(network));
-  const ridden = journeys
-    .flatMap(journey => journey.legs)
-    .flatMap(
-      leg => readPublicTripId(timetable, leg.tripId ?? '')?.network ?? []
-    );
-  return [...new Set([...ridden, ...nearby.map(network => network.name)])];
+/** Those with a wanted mode. */
+function networksFor(timetable: Timetable, { modes }: PlanRequest): Network[] {
+  const wanted = modeBits(modes);
+  return timetable.networks.filter((_, i) =>
+    timetable.routes.some(
+      route => route.network === i && routeModeBits(route) & wanted
+    )
+  );
 }
 
-/** For each network with a wanted mode whose timetable misses the day. */
+/** A network's days are those of its own time zone. */
+function covers(timetable: Timetable, network: Network, time: number): boolean {
+  return (
+    time >= timetable.dayStart(network, network.firstDay) &&
+    time < timetable.dayStart(network, network.lastDay + 1)
+  );
+}
+
 export function coverageNotices(
   timetable: Timetable,
-  { time, modes }: PlanRequest
+  request: PlanRequest
 ): string[] {
-  // A network's days are those of its own time zone.
-  const hasStarted = (network: Network): boolean =>
-    time >= timetable.dayStart(network, network.firstDay);
-  const hasEnded = (network: Network): boolean =>
-    time >= timetable.dayStart(network, network.lastDay + 1);
-  const missing = timetable.networks.filter(
-    (network, i) =>
-      (!hasStarted(network) || hasEnded(network)) &&
-      timetable.routes.some(
-        route => route.network === i && modes.includes(route.mode)
-      )
+  const { time } = request;
+  const missing = networksFor(timetable, request).filter(
+    network => !covers(timetable, network, time)
   );
   if (missing.length > MAX_NAMED) {
     return [
@@ -79,32 +58,74 @@ export function coverageNotices(
   }
   return missing.map(network => {
     const { name, firstDay, lastDay } = network;
-    const limit = hasEnded(network)
-      ? `ends on ${formatDate(lastDay)}`
-      : `starts on ${formatDate(firstDay)}`;
+    const limit =
+      time < timetable.dayStart(network, firstDay)
+        ? `starts on ${formatDate(firstDay)}`
+        : `ends on ${formatDate(lastDay)}`;
     return `The ${name} timetable ${limit}, so its services are missing.`;
   });
 }
 
-/** Why there is no journey. */
+export function longWalkNotices(
+  journeys: Journey[],
+  { maxWalk }: PlanRequest
+): string[] {
+  const longest = Math.max(
+    ...journeys.flatMap(journey => journey.legs).map(leg => leg.walkMetres)
+  );
+  if (longest <= maxWalk) return [];
+  // Rounded up, so that it never reads the same as the limit.
+  const walk = formatDistance(Math.ceil(longest / 5) * 5);
+  return [
+    `These journeys include a walk of ${walk}, which is over your ${formatDistance(maxWalk)} walking limit.`,
+  ];
+}
+
+/** Why there is no journey. `wouldFind` tries the request with a change. */
 export function emptyNotices(
   timetable: Timetable,
   walking: Walking,
   request: PlanRequest,
-  ends: JourneyEnd[]
+  ends: JourneyEnd[],
+  wouldFind: (change: Partial<PlanRequest>) => boolean
 ): string[] {
-  const modes = modeBits(request.modes);
-  const limit = formatDistance(request.maxWalk);
-  const outOfReach = ends.flatMap((end, i) => {
-    if (networksAt(timetable, end, request).size > 0) return [];
-    const nearest = walking.nearest(end.spot, modes);
-    if (!nearest) return [];
+  const { modes, maxWalk, time, timeMode } = request;
+  const isEveryMode = TRANSIT_MODES.every(mode => modes.includes(mode));
+  const named = modes.length <= MAX_NAMED && modeNames(modes);
+  const by = named || 'the chosen modes';
+  const networks = networksFor(timetable, request);
+  if (networks.length === 0) return [`The timetable has no services by ${by}.`];
+  // Here coverageNotices has said it all.
+  if (!networks.some(network => covers(timetable, network, time))) return [];
+
+  const wanted = modeBits(modes);
+  const limit = `your ${formatDistance(maxWalk)} walking limit`;
+  const stop = isEveryMode
+    ? 'stop'
+    : named
+      ? `${named} stop`
+      : `stop for ${by}`;
+  const outOfReach = ends.flatMap(({ spot, stops }, i) => {
+    if ([...stops.keys()].some(near => walking.stopModes[near] & wanted))
+      return [];
+    const nearest = walking.nearest(spot, wanted);
+    const sentence = `No ${stop} is within ${limit} of the ${i === 0 ? 'start' : 'destination'}.`;
+    if (!nearest) return sentence;
     const name = timetable.stopName(timetable.stationOf(nearest.stop));
-    return `No stop is within your ${limit} walking limit of the ${i === 0 ? 'start' : 'destination'}. The nearest is ${name}, a ${formatDistance(nearest.metres)} walk away.`;
+    return `${sentence} The nearest is ${name}, a ${formatDistance(nearest.metres)} walk away.`;
   });
   if (outOfReach.length > 0) return outOfReach;
-  const days = request.timeMode === 'depart' ? 'the next' : 'the day before';
-  return [
-    `No journeys were found for that day or ${days}. Try more modes or a longer walk.`,
-  ];
+
+  const days = `that day or the ${timeMode === 'depart' ? 'next' : 'day before'}`;
+  if (!isEveryMode && wouldFind({ modes: TRANSIT_MODES })) {
+    return [
+      `No journeys by ${by} alone on ${days}. There are some by other modes.`,
+    ];
+  }
+  if (maxWalk < LONG_WALK_METRES && wouldFind({ maxWalk: LONG_WALK_METRES })) {
+    return [
+      `No journeys keep within ${limit}. There are some with a longer walk.`,
+    ];
+  }
+  return [`No journeys link these places on ${days}.`];
 }

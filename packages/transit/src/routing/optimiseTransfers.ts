@@ -2,7 +2,7 @@
 // stops that a person would use: less walking, and easier changes.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
 import { NONE, listAt } from '../collections/packed';
-import { transferSeconds, type Transfers } from './transfers';
+import { findTransfer, type Transfers } from './transfers';
 import type { AccessEgress } from './raptor';
 import {
   arrivalAt,
@@ -104,10 +104,12 @@ function chooseTransferStops(
   for (const off of optionsOn(data, left, CAN_ALIGHT)) {
     for (const on of boardings) {
       if (on.time < off.time) continue;
-      const needed = transferSeconds(transfers, off.node, on.node, maxWalk);
-      if (needed === undefined || on.time - off.time < needed) continue;
-      const spare = Math.min(on.time - off.time - needed, AMPLE_SECONDS);
-      const cost = needed - spare / 4;
+      const transfer = findTransfer(transfers, off.node, on.node);
+      if (!transfer || transfer.metres > maxWalk) continue;
+      const spare = on.time - off.time - transfer.seconds;
+      if (spare < 0) continue;
+      const effort = transfer.seconds + walkSeconds(transfer.metres) / 2;
+      const cost = effort - Math.min(spare, AMPLE_SECONDS) / 4;
       if (cost >= bestCost) continue;
       [bestCost, left.to, joined.from] = [cost, off.position, on.position];
     }
@@ -123,14 +125,14 @@ function takeFirstService(
   left: TripSegment,
   found: TripSegment
 ): TripSegment {
-  const { data, maxWalk } = forwards;
+  const { data } = forwards;
   const { callNode, callFlags, callRoute, routeCalls, nodeCalls } = data;
   const off = callNode[callOf(data, left.run, left.to)];
   const on = callNode[callOf(data, found.run, found.from)];
   const goal = callNode[callOf(data, found.run, found.to)];
   const ready =
     arrivalAt(data, left.run, left.to) +
-    (transferSeconds(transfers, off, on, maxWalk) ?? 0);
+    (findTransfer(transfers, off, on)?.seconds ?? 0);
   let best = found;
   for (const call of listAt(nodeCalls, on)) {
     const route = callRoute[call];

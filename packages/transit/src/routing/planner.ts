@@ -2,10 +2,9 @@
 import {
   DEFAULT_WALK_LIMIT,
   MAX_JOURNEYS,
+  SECOND,
   TIME_MODES,
   TRANSIT_MODES,
-  SECOND,
-  fromWallTime,
   isJourneyCancelled,
   orderJourneys,
   toWallTime,
@@ -14,53 +13,46 @@ import {
 import { modeBits, type StopIndex } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { RaptorDataCache } from './raptorDataCache';
-import { findTransfers, type Transfers } from './transfers';
-import { chooseItineraries, withWalk } from './choose';
+import { findEnds, plainWalkMetres, type JourneyEnd } from './accessEgress';
+import { withWalk } from './choose';
 import { describeItinerary, describeWalk } from './describe';
-import { accessEgressOf, findEnd, type JourneyEnd } from './accessEgress';
+import { ItineraryFinder } from './itineraries';
+import { networksTouched } from './networks';
 import { Nodes } from './nodes';
-import { coverageNotices, emptyNotices, networksTouched } from './notices';
-import { RangeSearch } from './range';
-import type { Plan, PlanRequest } from './request';
+import { coverageNotices, emptyNotices, longWalkNotices } from './notices';
 import { DISRUPTED, type RaptorData } from './raptorData';
-import {
-  optimiseTransfers,
-  type Itinerary,
-  type TransferContext,
-} from './optimiseTransfers';
-import { Direction, type TimeSign } from './direction';
-import { Walking, accessSeconds, walkMetres } from './walking';
+import { RaptorDataCache } from './raptorDataCache';
+import type { Plan, PlanRequest } from './request';
+import { Walking, accessSeconds } from './walking';
 
 /** Cancelled journeys take the places of at most this many usable ones. */
 const MAX_CANCELLED = 2;
-const WARM_UP_PLANS = 4;
+const WARM_UP_PLANS = 6;
 
 export class Planner {
   private readonly walking: Walking;
-  private readonly nodes: Nodes;
-  private readonly transfers: Transfers;
-  private readonly search: RangeSearch;
+  private readonly finder: ItineraryFinder;
   private readonly cache: RaptorDataCache;
 
   constructor(private readonly timetable: Timetable) {
+    const nodes = new Nodes(timetable);
     this.walking = new Walking(timetable);
-    this.nodes = new Nodes(timetable);
-    this.transfers = findTransfers(timetable, this.walking, this.nodes);
-    this.cache = new RaptorDataCache(timetable, this.nodes);
-    this.search = new RangeSearch(this.nodes.count);
+    this.finder = new ItineraryFinder(timetable, this.walking, nodes);
+    this.cache = new RaptorDataCache(timetable, nodes);
   }
 
   /** Builds the day's data and runs some plans, so that the first is quick. */
   warmUp(time: number): void {
-    const { callStop } = this.timetable.data;
+    const { stopCalls, callStop } = this.timetable.data;
+    const calls = stopCalls.items;
+    // Calls in order of stop, so the two ends are near enough to be linked.
     const stopAt = (share: number): StopIndex =>
-      callStop[Math.floor(share * callStop.length)] as StopIndex;
+      callStop[calls[Math.floor(share * calls.length)]] as StopIndex;
     for (let i = 0; i < WARM_UP_PLANS; i++) {
       const share = i / WARM_UP_PLANS / 2;
       this.plan({
         from: stopAt(share),
-        to: stopAt(share + 0.25),
+        to: stopAt(share + 0.1),
         time,
         timeMode: TIME_MODES[i % 2],
         modes: TRANSIT_MODES,
@@ -71,44 +63,30 @@ export class Planner {
 
   plan(request: PlanRequest, feeds: readonly LiveFeedData[] = []): Plan {
     const { timetable, walking } = this;
-    const { from, to, maxWalk } = request;
-    const ends = [
-      findEnd(timetable, walking, from, { name: 'Start', maxWalk }),
-      findEnd(timetable, walking, to, { name: 'Destination', maxWalk }),
-    ];
-    const metres = this.plainWalkMetres(ends, maxWalk);
-    if (metres === 0) {
+    const ends = findEnds(timetable, walking, request);
+    if (plainWalkMetres(timetable, walking, ends, 0) === 0) {
       const notices = ['The start and the destination are the same place.'];
       return { journeys: [], notices, networks: [] };
     }
     const data = this.cache.get(toWallTime(request.time).day, feeds);
-    const journeys = this.findJourneys(request, data, ends, metres);
+    const journeys = this.findJourneys(request, data, ends);
+    const wouldFind = (change: Partial<PlanRequest>): boolean => {
+      const other = { ...request, ...change };
+      return (
+        this.findJourneys(other, data, findEnds(timetable, walking, other))
+          .length > 0
+      );
+    };
     return {
       journeys: orderJourneys(journeys, request.timeMode),
       notices: [
         ...coverageNotices(timetable, request),
         ...(journeys.length === 0
-          ? emptyNotices(timetable, walking, request, ends)
-          : []),
+          ? emptyNotices(timetable, walking, request, ends, wouldFind)
+          : longWalkNotices(journeys, request)),
       ],
       networks: networksTouched(timetable, request, ends, journeys),
     };
-  }
-
-  private plainWalkMetres(
-    [{ spot: from }, { spot: to }]: JourneyEnd[],
-    maxWalk: number
-  ): number | undefined {
-    const { timetable } = this;
-    if (from.stop !== undefined && to.stop !== undefined) {
-      const [a, b] = [from.stop, to.stop];
-      if (timetable.stationOf(a) === b || timetable.stationOf(b) === a)
-        return 0;
-    }
-    const metres = walkMetres(from, to);
-    const isWalkable =
-      metres <= maxWalk && this.walking.isPossible(from, to, metres);
-    return isWalkable ? metres : undefined;
   }
 
   /**
@@ -116,80 +94,29 @@ export class Planner {
    * cancellation and is the answer; otherwise it shows what has been lost.
    */
   private findJourneys(
-    request: PlanRequest,
+    { time, timeMode, modes, maxWalk }: PlanRequest,
     data: RaptorData,
-    ends: JourneyEnd[],
-    plainWalk: number | undefined
+    ends: JourneyEnd[]
   ): Journey[] {
+    const { timetable, walking } = this;
     const places = ends.map(end => end.place);
-    const seconds = plainWalk && accessSeconds(plainWalk);
-    const find = (kinds: number): Journey[] =>
-      chooseItineraries(
-        this.itineraries(request, data, ends, kinds),
-        seconds
-      ).map(found => describeItinerary(this.timetable, data, places, found));
-
-    const modes = modeBits(request.modes);
-    const asPlanned = find(modes | DISRUPTED);
-    const lost = asPlanned.filter(isJourneyCancelled).slice(0, MAX_CANCELLED);
-    let usable = lost.length > 0 ? find(modes) : asPlanned;
-    if (plainWalk && seconds) {
-      const early = request.timeMode === 'arrive' ? seconds * SECOND : 0;
-      const walk = describeWalk(places, plainWalk, request.time - early);
-      usable = withWalk(walk, usable);
-    }
-    return [...usable.slice(0, MAX_JOURNEYS - lost.length), ...lost];
-  }
-
-  /** Best first: by earliest arrival, or for Arrive By, latest departure. */
-  private *itineraries(
-    { time, timeMode, maxWalk }: PlanRequest,
-    data: RaptorData,
-    ends: JourneyEnd[],
-    kinds: number
-  ): Generator<Itinerary> {
-    const { transfers } = this;
-    const sign: TimeSign = timeMode === 'depart' ? 1 : -1;
-    const [access, egress] = ends.map(e => accessEgressOf(this.nodes, e));
-    const forwards = new Direction(
-      data,
-      transfers,
-      1,
-      kinds & ~DISRUPTED,
-      maxWalk
-    );
-    const context: TransferContext = { forwards, transfers, access, egress };
-    const searchTime = (instant: number): number =>
-      Math.ceil((sign * (instant - data.origin)) / SECOND) | 0;
-    // To the end of the next day, or back to the start of the day before.
-    const day = toWallTime(time).day + (sign === 1 ? 2 : -1);
-    const earliest = searchTime(time);
-    const found = this.search.journeys({
-      forward: new Direction(data, transfers, sign, kinds, maxWalk),
-      reverse: new Direction(
-        data,
-        transfers,
-        -sign as TimeSign,
-        kinds,
-        maxWalk
-      ),
-      origin: [...(sign === 1 ? access : egress).values()],
-      target: [...(sign === 1 ? egress : access).values()],
-      earliest,
-      latest: searchTime(fromWallTime({ day, minute: 0 })),
-    });
-    let best: number | undefined;
-    for (const { arrival, rides } of found) {
-      best ??= arrival;
-      // The earliest arrival of all is never traded for a shorter walk.
-      const latest = arrival === best ? best : Infinity;
-      yield optimiseTransfers(
-        context,
-        rides,
-        sign === 1
-          ? { earliest, latest }
-          : { earliest: -Infinity, latest: -earliest }
+    const sign = timeMode === 'depart' ? 1 : -1;
+    const find = (kinds: number): Journey[] => {
+      const { itineraries, plainWalk } = this.finder.find({
+        ...{ data, time, kinds, ends, maxWalk },
+        sign,
+        plainWalk: plainWalkMetres(timetable, walking, ends, maxWalk),
+      });
+      const journeys = itineraries.map(found =>
+        describeItinerary(timetable, data, places, found)
       );
-    }
+      if (!plainWalk) return journeys;
+      const early = sign === 1 ? 0 : accessSeconds(plainWalk) * SECOND;
+      return withWalk(describeWalk(places, plainWalk, time - early), journeys);
+    };
+    const asPlanned = find(modeBits(modes) | DISRUPTED);
+    const lost = asPlanned.filter(isJourneyCancelled).slice(0, MAX_CANCELLED);
+    const usable = lost.length > 0 ? find(modeBits(modes)) : asPlanned;
+    return [...usable.slice(0, MAX_JOURNEYS - lost.length), ...lost];
   }
 }

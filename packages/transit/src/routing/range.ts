@@ -1,17 +1,21 @@
-// Finds the journeys that nothing beats on departure, arrival and changes, in
+// Finds the journeys that nothing beats on departure, arrival and rides, in
 // order of arrival. A heuristic search from the origin gives the first arrival
-// and shows what is within reach. Range RAPTOR then works back from each later
-// arrival in turn, keeping its labels, for as long as more journeys are wanted.
+// and shows what is within reach. The main search, range RAPTOR, then works back
+// from each later arrival in turn, for as long as more journeys are wanted.
 // For Arrive By all of this is mirrored: see direction.ts.
-import { DAY, SECOND } from '@sydney-transit/shared';
-import { NONE } from '../collections/packed';
-import { NEVER } from './labels';
+import { NONE, listAt } from '../collections/packed';
+import { MAX_RIDES, NEVER } from './labels';
+import { CrowFlies, RideCounts } from './lowerBounds';
+import type { Nodes } from './nodes';
+import type { Timetable } from '../timetable/timetable';
 import { Raptor, type AccessEgress } from './raptor';
 import type { Ride } from './raptorData';
 import type { Direction } from './direction';
 
 /** How much time is worth giving up to save changes, in seconds. */
 export const ARRIVAL_SLACK = 40 * 60;
+/** What rides beyond the usual number must save, in seconds. */
+export const EXTRA_RIDE_SAVING = 30 * 60;
 /** How many seconds of arrivals are listed at once. */
 const BATCH = 15 * 60;
 /** This many seconds of arrivals with no journey are a gap in service. */
@@ -26,6 +30,10 @@ interface RangeQuery {
   /** The first and last departures wanted, on the forward clock. */
   earliest: number;
   latest: number;
+  /** Few rides prune hardest, so more are searched only where they pay. */
+  usualRides: number;
+  /** Ends the search. It is asked of each arrival, in order. */
+  isTooLate(arrival: number): boolean;
 }
 
 /** Times are on the forward clock. */
@@ -35,89 +43,169 @@ export interface ParetoJourney {
   rides: Ride[];
 }
 
+/** A call from which the target is a walk away. */
+interface TargetCall {
+  call: number;
+  route: number;
+  position: number;
+  walk: AccessEgress;
+}
+
+function targetCallsOf({ reverse, target }: RangeQuery): TargetCall[] {
+  const { nodeCalls, callRoute, callFlags, routeCalls } = reverse.data;
+  return target.flatMap(walk =>
+    listAt(nodeCalls, walk.node).flatMap(call => {
+      const route = callRoute[call];
+      const isUsable =
+        reverse.allows(route) && callFlags[call] & reverse.boardFlag;
+      return isUsable
+        ? { call, route, position: call - routeCalls[route], walk }
+        : [];
+    })
+  );
+}
+
 export class RangeSearch {
   private readonly heuristic: Raptor;
   private readonly main: Raptor;
 
-  constructor(nodeCount: number) {
-    this.heuristic = new Raptor(nodeCount, null);
-    this.main = new Raptor(nodeCount, this.heuristic);
+  private readonly rideCounts: RideCounts;
+
+  private readonly crowFlies: CrowFlies;
+  private targetCalls: TargetCall[] = [];
+
+  constructor(timetable: Timetable, nodes: Nodes) {
+    const nodeCount = nodes.count;
+    this.crowFlies = new CrowFlies(timetable, nodes);
+    this.heuristic = new Raptor(nodeCount, true);
+    this.main = new Raptor(nodeCount, false);
+    this.rideCounts = new RideCounts(nodeCount);
   }
 
   /** Only the generator made last may be used. */
   *journeys(query: RangeQuery): Generator<ParetoJourney> {
+    this.targetCalls = targetCallsOf(query);
+    if (this.targetCalls.length === 0) return;
+    const targetNodes = query.target.map(walk => walk.node);
+    this.rideCounts.search(query.reverse, targetNodes);
+    for (let floor = query.earliest; floor <= query.latest;) {
+      floor = yield* this.journeysUntilGap(query, floor);
+    }
+  }
+
+  /** Returns the departure from which to search after the gap, or NEVER. */
+  private *journeysUntilGap(
+    query: RangeQuery,
+    earliest: number
+  ): Generator<ParetoJourney, number> {
     const { heuristic, main } = this;
-    main.reset(query.reverse, query.origin);
+    let from = this.runHeuristic(query, earliest, query.usualRides);
+    const maxRides = this.ridesNeeded(query, earliest, from);
+    if (maxRides > query.usualRides) {
+      from = this.runHeuristic(query, earliest, maxRides);
+    }
+    if (from === NEVER) return NEVER;
+    const { reverse: direction, origin: target } = query;
+    main.reset({ direction, target, maxRides, bounds: heuristic });
     const found: ParetoJourney[] = [];
-    let heuristicFrom = query.earliest;
-    let from = this.runHeuristic(query, heuristicFrom);
-    let floor = query.earliest;
-    let idleSince = from;
-    while (from < NEVER && floor <= query.latest) {
+    let floor = earliest;
+    let heuristicFloor = earliest;
+    for (let gapFrom = from; from < gapFrom + SERVICE_GAP;) {
       for (const [arrival, walks] of this.arrivalsFrom(query, from)) {
+        if (query.isTooLate(arrival)) return NEVER;
         floor = floorAt(found, arrival, floor);
         main.tightenBound(1 - floor);
         for (const { time, rides } of main.run(0 - arrival, walks)) {
           const journey = { departure: 0 - time, arrival, rides };
           found.push(journey);
-          idleSince = arrival;
+          gapFrom = arrival;
           if (journey.departure <= query.latest) yield journey;
         }
       }
       from += BATCH;
       floor = floorAt(found, from, floor);
-      // A new heuristic search skips a gap in service, and prunes harder.
-      const isIdle = from > idleSince + SERVICE_GAP;
-      if (isIdle || main.effort > 2 * heuristic.effort) {
-        if (floor > heuristicFrom) {
-          from = Math.max(
-            from,
-            this.runHeuristic(query, (heuristicFrom = floor))
-          );
-          idleSince = from;
-          main.effort = 0;
-        } else if (isIdle && from > query.latest + DAY / SECOND) return;
+      if (floor > query.latest || query.isTooLate(from)) return NEVER;
+      // From a later floor, the heuristic prunes harder.
+      if (floor > heuristicFloor && main.effort > heuristic.effort) {
+        from = Math.max(from, this.runHeuristic(query, floor, maxRides));
+        heuristicFloor = floor;
+        main.effort = 0;
       }
     }
+    return floorAt(found, NEVER, floor + 1);
   }
 
   /** Returns the first arrival at the target, or NEVER. */
-  private runHeuristic(query: RangeQuery, time: number): number {
-    this.heuristic.reset(query.forward, []);
-    this.heuristic.run(time, query.origin);
-    return query.target.reduce(
+  private runHeuristic(
+    { forward: direction, origin, target }: RangeQuery,
+    time: number,
+    maxRides: number
+  ): number {
+    const { heuristic, rideCounts: bounds } = this;
+    heuristic.reset({ direction, target: [], maxRides, bounds });
+    heuristic.run(time, origin);
+    return target.reduce(
       (first, { node, seconds }) =>
-        Math.min(first, this.heuristic.alighted.best(node) + seconds),
+        Math.min(first, heuristic.alighted.best(node) + seconds),
       NEVER
     );
   }
 
+  /** `usualArrival` is the first with no more than the usual rides. */
+  private ridesNeeded(
+    { forward: direction, reverse, origin, target, usualRides }: RangeQuery,
+    time: number,
+    usualArrival: number
+  ): number {
+    const { main, crowFlies: bounds } = this;
+    let needed = usualRides;
+    let bound =
+      1 + this.lastArrivalBy(reverse, usualArrival - EXTRA_RIDE_SAVING);
+    if (bound <= time) return needed;
+    bounds.aim(
+      direction,
+      target.map(walk => walk.node),
+      bound
+    );
+    main.reset({ direction, target, maxRides: MAX_RIDES, bounds });
+    main.tightenBound(bound);
+    for (const arrival of main.run(time, origin)) {
+      if (arrival.time >= bound) continue;
+      needed = arrival.rides.length;
+      bound = arrival.time - EXTRA_RIDE_SAVING;
+    }
+    return needed;
+  }
+
+  /** When a service last gets to the target by then, from anywhere. */
+  private lastArrivalBy(reverse: Direction, time: number): number {
+    let last = -NEVER;
+    for (const { route, position, walk } of this.targetCalls) {
+      const run = reverse.earliestRun(route, position, walk.seconds - time);
+      if (run === NONE) continue;
+      last = Math.max(last, walk.seconds - reverse.departure(run, position));
+    }
+    return last;
+  }
+
   /** One batch of the times at which a service and a walk reach the target. */
   private arrivalsFrom(
-    { reverse, target }: RangeQuery,
+    { reverse }: RangeQuery,
     from: number
   ): [number, AccessEgress[]][] {
-    const { nodeCalls, callRoute, routeCalls, routeRuns } = reverse.data;
     const arrivals = new Map<number, AccessEgress[]>();
-    for (const walk of target) {
-      const { node, seconds } = walk;
-      const reached = this.heuristic.alighted.best(node);
-      const first = Math.max(from - seconds, reached);
-      const last = from + BATCH - 1 - seconds;
-      if (first > last) continue;
-      for (let i = nodeCalls.start[node]; i < nodeCalls.start[node + 1]; i++) {
-        const route = callRoute[nodeCalls.items[i]];
-        const position = nodeCalls.items[i] - routeCalls[route];
-        if (!reverse.allows(route)) continue;
-        const end = reverse.endOf(routeRuns, route);
-        let run = reverse.earliestRun(route, position, 0 - last);
-        for (; run !== NONE && run !== end; run += reverse.sign) {
-          const time = 0 - reverse.departure(run, position);
-          if (time < first) break;
-          const walks = arrivals.get(time + seconds);
-          if (walks) walks.push(walk);
-          else arrivals.set(time + seconds, [walk]);
-        }
+    for (const { call, route, position, walk } of this.targetCalls) {
+      const last = from + BATCH - 1 - walk.seconds;
+      const isReached = (time: number): boolean =>
+        this.heuristic.afterCall(call, 0 - time) < MAX_RIDES;
+      if (!isReached(last)) continue;
+      const end = reverse.endOf(reverse.data.routeRuns, route);
+      let run = reverse.earliestRun(route, position, 0 - last);
+      for (; run !== NONE && run !== end; run += reverse.sign) {
+        const time = 0 - reverse.departure(run, position);
+        const arrival = time + walk.seconds;
+        if (arrival < from || !isReached(time)) break;
+        if (!arrivals.get(arrival)?.push(walk)) arrivals.set(arrival, [walk]);
       }
     }
     return [...arrivals].sort(([a], [b]) => a - b);

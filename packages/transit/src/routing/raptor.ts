@@ -3,9 +3,10 @@
 import { NONE } from '../collections/packed';
 import { TRANSFER } from './transfers';
 import { Labels, MAX_RIDES, NEVER } from './labels';
-import { Marks } from '../collections/marks';
+import type { LowerBounds } from './lowerBounds';
+import { Marks } from './marks';
 import { ReachedTrips } from './reachedTrips';
-import { routeOf, type Ride } from './raptorData';
+import { CARRIES_ON, routeOf, type Ride } from './raptorData';
 import { Parents } from './parents';
 import type { Direction } from './direction';
 
@@ -26,16 +27,26 @@ export interface TargetArrival {
   rides: Ride[];
 }
 
-export class Raptor {
+export interface RaptorQuery {
+  direction: Direction;
+  target: AccessEgress[];
+  maxRides: number;
+  bounds: LowerBounds;
+}
+
+/** A finished search gives lower bounds to one in the opposite direction. */
+export class Raptor implements LowerBounds {
   /** When one can board, and step off: apart, so that no walk follows another. */
   readonly ready: Labels;
   readonly alighted: Labels;
   /** For each round, the arrival at the target that is to be beaten. */
-  private readonly targetBound = new Int32Array(MAX_RIDES);
+  private readonly targetBound = new Int32Array(2 * MAX_RIDES);
   /** Calls scanned so far: a measure of effort that needs no clock. */
   effort = 0;
 
   private direction!: Direction;
+  private bounds!: LowerBounds;
+  private maxRides = MAX_RIDES;
   private round = 0;
   private readonly parents = new Parents();
   /** For each marked node, its entry in `parents`. */
@@ -52,26 +63,37 @@ export class Raptor {
   private boardedRun = NONE;
   private boardedPosition = 0;
 
-  /**
-   * A heuristic search labels all that it can reach. It runs from the main
-   * search's target, and shows which nodes and runs can lead there.
-   */
+  /** A heuristic search runs once for each reset, and keeps no parents. */
   constructor(
     nodeCount: number,
-    private readonly heuristic: Raptor | null
+    private readonly isHeuristic: boolean
   ) {
-    this.ready = new Labels(nodeCount, heuristic !== null);
-    this.alighted = new Labels(nodeCount, heuristic !== null);
+    this.ready = new Labels(nodeCount);
+    this.alighted = new Labels(nodeCount);
     this.readyStep = new Int32Array(nodeCount);
     this.alightedStep = new Int32Array(nodeCount);
   }
 
-  reset(direction: Direction, target: AccessEgress[]): void {
+  afterCall(call: number, time: number): number {
+    return this.reached.firstRoundBy(call, 0 - time);
+  }
+
+  afterBoarding(node: number, time: number): number {
+    return this.alighted.firstRoundBy(node, 0 - time);
+  }
+
+  afterAlighting(node: number, time: number): number {
+    return this.ready.firstRoundBy(node, 0 - time);
+  }
+
+  reset({ direction, target, maxRides, bounds }: RaptorQuery): void {
     this.direction = direction;
+    this.bounds = bounds;
+    this.maxRides = maxRides;
     this.effort = 0;
-    this.ready.clear();
-    this.alighted.clear();
-    this.targetBound.fill(NEVER);
+    this.ready.reset(maxRides);
+    this.alighted.reset(maxRides);
+    this.targetBound.fill(NEVER).fill(-NEVER, maxRides);
     this.target = target;
     if (this.joined.length < direction.onward.length) {
       this.joined = new Uint8Array(direction.onward.length);
@@ -103,7 +125,7 @@ export class Raptor {
       ready.marks.add(node);
       this.readyStep[node] = NONE;
     }
-    for (let round = 0; round < MAX_RIDES; round++) {
+    for (let round = 0; round < this.maxRides; round++) {
       this.round = round;
       const readyCount = ready.endRound(round);
       if (readyCount === 0) break;
@@ -112,21 +134,20 @@ export class Raptor {
       const arrival = this.reachTarget();
       if (arrival) arrivals.push(arrival);
       const alightedCount = alighted.endRound(round);
-      if (round + 1 < MAX_RIDES) this.considerTransfers(alightedCount);
+      if (round + 1 < this.maxRides) this.considerTransfers(alightedCount);
     }
     return arrivals;
   }
 
   private queueRoutes(nodeCount: number): void {
-    const { heuristic, round, boardings, reached } = this;
+    const { bounds, round, boardings, reached } = this;
     const { start, items } = this.direction.data.nodeCalls;
     const nodes = this.ready.marks.items;
     const ready = this.ready.rounds[round];
     for (let i = 0; i < nodeCount; i++) {
       const node = nodes[i];
       const time = ready[node];
-      if (heuristic && !this.isPromising(heuristic.alighted, node, time))
-        continue;
+      if (!this.isPromising(bounds.afterBoarding(node, time), time)) continue;
       const end = start[node + 1];
       for (let at = start[node]; at < end; at++) {
         const call = items[at];
@@ -136,10 +157,13 @@ export class Raptor {
     }
   }
 
-  /** Whether no run that leaves the call from `time` on leads to the target. */
+  /** Whether that many more rides, from `time` on, might beat the target bound. */
+  private isPromising(moreRides: number, time: number): boolean {
+    return time < this.targetBound[this.round + moreRides];
+  }
+
   private isDeadEnd(call: number, time: number): boolean {
-    const { heuristic } = this;
-    return heuristic !== null && heuristic.reached.arrivals[call] > 0 - time;
+    return !this.isPromising(this.bounds.afterCall(call, time), time);
   }
 
   private scanRoutes(): void {
@@ -161,7 +185,7 @@ export class Raptor {
    * that beats the trips already reached. Returns the last call that it dealt with.
    */
   private scanRoute(call: number): number {
-    const { direction, heuristic, round, reached } = this;
+    const { direction, isHeuristic, round, reached } = this;
     const { data, sign, boardFlag, alightFlag } = direction;
     const { routeCalls, routeRuns, callNode, callFlags } = data;
     const route = data.callRoute[call];
@@ -186,13 +210,12 @@ export class Raptor {
         run = this.board(route, call, run);
         continue;
       }
-      if (heuristic && this.isDeadEnd(call, direction.departure(run, position)))
-        return call;
+      if (this.isDeadEnd(call, direction.departure(run, position))) return call;
       reached.note(call, round, run, deadline);
       call += sign;
       position += sign;
       const time = direction.arrival(run, position);
-      if (!heuristic) reached.arrive(call, time);
+      if (isHeuristic) reached.arrive(call, round, time);
       const node = callNode[call];
       if (time < alighted[node] && (callFlags[call] & alightFlag) !== 0) {
         this.alight(node, time, run, position);
@@ -202,7 +225,7 @@ export class Raptor {
       if (known !== NONE && Math.imul(run - known, sign) >= 0)
         return call - sign;
     }
-    if (direction.onward.length > 0) this.stayAboard(route, run);
+    if (data.routeKind[route] & CARRIES_ON) this.stayAboard(route, run);
     return lastCall;
   }
 
@@ -260,7 +283,7 @@ export class Raptor {
       const time = direction.arrival(run, position);
       // An earlier run has been this way, and does better from here on.
       if (time > this.reached.arrivals[call]) break;
-      if (!this.heuristic) this.reached.arrive(call, time);
+      if (this.isHeuristic) this.reached.arrive(call, round, time);
       if ((callFlags[call] & direction.alightFlag) === 0) continue;
       if (time < this.alighted.rounds[round][callNode[call]]) {
         this.alight(callNode[call], time, run, position);
@@ -269,16 +292,10 @@ export class Raptor {
     return true;
   }
 
-  /** Whether the target might be reached sooner than is known, from here. */
-  private isPromising(heuristic: Labels, node: number, time: number): boolean {
-    const lastRound = this.round + heuristic.firstRoundBy(node, 0 - time);
-    return lastRound < MAX_RIDES && time < this.targetBound[lastRound];
-  }
-
   private alight(node: number, time: number, run: number, at: number): void {
     this.alighted.rounds[this.round][node] = time;
     this.alighted.marks.add(node);
-    if (!this.heuristic) return;
+    if (this.isHeuristic) return;
     this.alightedStep[node] = this.parents.add(
       this.boardedStep,
       this.boardedRun,
@@ -307,7 +324,7 @@ export class Raptor {
   }
 
   private considerTransfers(nodeCount: number): void {
-    const { heuristic, round, readyStep } = this;
+    const { bounds, round, readyStep } = this;
     const { maxWalk } = this.direction;
     const { start, items } = this.direction.transfers;
     const { marks } = this.ready;
@@ -317,8 +334,8 @@ export class Raptor {
     for (let i = 0; i < nodeCount; i++) {
       const from = nodes[i];
       const alightedAt = alighted[from];
-      if (heuristic && !this.isPromising(heuristic.ready, from, alightedAt))
-        continue;
+      const moreRides = Math.max(1, bounds.afterAlighting(from, alightedAt));
+      if (!this.isPromising(moreRides, alightedAt)) continue;
       const step = this.alightedStep[from];
       const end = start[from + 1];
       for (let at = start[from]; at < end; at += TRANSFER.size) {

@@ -9,6 +9,8 @@ import type { Timetable } from '../timetable/timetable';
 
 /** Marks a route of cancelled or stop-skipping runs, timed as if they ran. */
 export const DISRUPTED = 1 << 7;
+/** Marks a route with a run that carries on as another, or from one. */
+export const CARRIES_ON = 1 << 8;
 
 /** Which of a call's two times. */
 export const ARRIVAL = 0;
@@ -24,11 +26,9 @@ export interface RaptorData {
   firstDay: number;
   dayCount: number;
 
-  /** The route's `modeBits`, perhaps with DISRUPTED. */
-  routeKind: Uint8Array;
-  /** The pattern whose calls it makes, or NONE. */
-  routePattern: Int32Array;
-  /** Route `l` has calls `routeCalls[l]` to `routeCalls[l + 1] - 1`. */
+  /** The route's `modeBits`, perhaps with DISRUPTED and CARRIES_ON. */
+  routeKind: Int32Array;
+  /** Route `r` has calls `routeCalls[r]` to `routeCalls[r + 1] - 1`. */
   routeCalls: Int32Array;
   /** Likewise its runs, earliest first. */
   routeRuns: Int32Array;
@@ -44,7 +44,7 @@ export interface RaptorData {
   runTiming: Int32Array;
   /** `trip * dayCount + day - firstDay`, or `~index` in `liveRows`. */
   runSource: Int32Array;
-  /** The run that it carries on as, and the reverse. Empty without blocks. */
+  /** The run that it carries on as, and the reverse, or NONE. */
   runNext: Int32Array;
   runPrevious: Int32Array;
 

@@ -1,42 +1,47 @@
 // Keeps the RAPTOR data of the dates last asked about.
+import { IntList } from '../collections/pools';
+import type { PatternIndex, TripIndex } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
-import { liveData } from './liveData';
 import type { Nodes } from './nodes';
-import { plannedData } from './plannedData';
 import type { RaptorData } from './raptorData';
+import { RaptorDataBuilder, type BuildContext } from './raptorDataBuilder';
+import { RoutePacker } from './routePacker';
 
-const DATES_KEPT = 3;
+const ENTRIES_KEPT = 3;
 
-interface CacheEntry {
-  date: number;
-  planned: RaptorData;
-  live?: { feedIds: string; data: RaptorData };
+function patternEndsOf(timetable: Timetable): Int32Array {
+  const ends = new Int32Array(timetable.patternCount);
+  for (let trip = 0 as TripIndex; trip < timetable.tripCount; trip++) {
+    const pattern: PatternIndex = timetable.tripPattern(trip);
+    const end = timetable.arrival(trip, timetable.callCount(pattern) - 1);
+    ends[pattern] = Math.max(ends[pattern], end);
+  }
+  return ends;
 }
 
 export class RaptorDataCache {
-  /** The one used last comes first. */
-  private entries: CacheEntry[] = [];
+  /** A date's live data and its planned data are apart. Latest used first. */
+  private entries: { key: string; feedIds: string; data: RaptorData }[] = [];
+  private readonly context: BuildContext;
 
-  constructor(
-    private readonly timetable: Timetable,
-    private readonly nodes: Nodes
-  ) {}
+  constructor(timetable: Timetable, nodes: Nodes) {
+    const liveTimings = new IntList();
+    const packer = new RoutePacker(timetable.data.timings, liveTimings);
+    const patternEnds = patternEndsOf(timetable);
+    this.context = { timetable, nodes, packer, liveTimings, patternEnds };
+  }
 
   get(date: number, feeds: readonly LiveFeedData[]): RaptorData {
-    const { timetable, nodes, entries } = this;
-    const entry = entries.find(kept => kept.date === date) ?? {
-      date,
-      planned: plannedData(timetable, nodes, date),
-    };
-    const others = entries.filter(kept => kept !== entry);
-    this.entries = [entry, ...others].slice(0, DATES_KEPT);
-    if (feeds.length === 0) return entry.planned;
+    const key = `${date} ${feeds.length > 0}`;
     const feedIds = feeds.map(feed => feed.id).join();
-    if (entry.live?.feedIds !== feedIds) {
-      const data = liveData(timetable, nodes, entry.planned, feeds);
-      entry.live = { feedIds, data };
-    }
-    return entry.live.data;
+    const kept = this.entries.find(entry => entry.key === key);
+    const data =
+      kept?.feedIds === feedIds
+        ? kept.data
+        : new RaptorDataBuilder(this.context, date).build(feeds);
+    const others = this.entries.filter(entry => entry !== kept);
+    this.entries = [{ key, feedIds, data }, ...others].slice(0, ENTRIES_KEPT);
+    return data;
   }
 }

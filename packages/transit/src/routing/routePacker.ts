@@ -1,42 +1,37 @@
 // Groups runs with the same stop pattern into routes, and packs them.
-import { packLists } from '../collections/packed';
+import type { PackedLists } from '../collections/packed';
 import { IntList } from '../collections/pools';
 import type { RaptorData } from './raptorData';
 
 /** The calls that some runs share. */
 export interface StopPattern {
-  /** In the timetable, or NONE for a modified pattern. */
-  index: number;
   kind: number;
   nodes: ArrayLike<number>;
   flags: ArrayLike<number>;
 }
 
-export interface PackedRun {
-  start: number;
-  timing: number;
-  source: number;
-}
-
-/** The parts of the data that are known before its routes are. */
-export type DataFrame = Pick<
+type RouteColumns = Pick<
   RaptorData,
-  'origin' | 'firstDay' | 'dayCount' | 'timings' | 'liveTimings' | 'liveRows'
+  | `route${'Kind' | 'Calls' | 'Runs'}`
+  | `call${'Node' | 'Flags' | 'Route'}`
+  | `run${'Start' | 'Timing' | 'Source'}`
+  | 'nodeCalls'
 >;
 
-const byStart = (a: PackedRun, b: PackedRun): number => a.start - b.start;
-
-function packedRunAt(data: RaptorData, run: number): PackedRun {
-  return {
-    start: data.runStart[run],
-    timing: data.runTiming[run],
-    source: data.runSource[run],
-  };
+function callsByNode(callNode: Int32Array, nodeCount: number): PackedLists {
+  const start = new Int32Array(nodeCount + 1);
+  const items = new Int32Array(callNode.length);
+  for (let call = 0; call < items.length; call++) start[callNode[call]]++;
+  for (let node = 0; node < nodeCount; node++) start[node + 1] += start[node];
+  for (let call = items.length - 1; call >= 0; call--) {
+    items[--start[callNode[call]]] = call;
+  }
+  return { start, items };
 }
 
+/** Its lists are reused from one build to the next. */
 export class RoutePacker {
   private readonly routeKind = new IntList();
-  private readonly routePattern = new IntList();
   private readonly routeCalls = new IntList();
   private readonly routeRuns = new IntList();
   private readonly callNode = new IntList();
@@ -45,137 +40,105 @@ export class RoutePacker {
   private readonly runStart = new IntList();
   private readonly runTiming = new IntList();
   private readonly runSource = new IntList();
+  /** The start, timing and source of each run not yet packed, earliest first. */
+  private readonly waiting = new IntList();
 
-  constructor(private readonly frame: DataFrame) {
-    this.routeCalls.push(0);
-    this.routeRuns.push(0);
-  }
+  constructor(
+    private readonly timings: RaptorData['timings'],
+    private readonly liveTimings: IntList
+  ) {}
 
-  /** Opens as many routes as it takes to keep the runs from overtaking. */
-  add(pattern: StopPattern, runs: PackedRun[]): void {
-    let waiting = runs.sort(byStart);
-    while (waiting.length > 0) {
-      const overtaking: PackedRun[] = [];
-      let last: PackedRun | undefined;
-      for (const run of waiting) {
-        if (last && this.overtakes(pattern, run, last)) overtaking.push(run);
-        else this.push((last = run));
-      }
-      this.closeRoute(pattern);
-      waiting = overtaking;
+  /** Runs come nearly in order, so an insertion sort has little to move. */
+  addRun(start: number, timing: number, source: number): void {
+    const { waiting } = this;
+    let at = waiting.length;
+    waiting.push(0);
+    waiting.push(0);
+    waiting.push(0);
+    const { values } = waiting;
+    for (; at > 0 && values[at - 3] > start; at -= 3) {
+      for (let i = at; i < at + 3; i++) values[i] = values[i - 3];
     }
+    values[at] = start;
+    values[at + 1] = timing;
+    values[at + 2] = source;
   }
 
-  /**
-   * Copies a route of `data` without the sources marked in `isReplaced`, and
-   * slots `extras` into it. Any that would overtake get routes of their own.
-   */
-  copy(
-    data: RaptorData,
-    route: number,
-    isReplaced: Uint8Array,
-    extras: PackedRun[]
-  ): void {
-    const calls = [data.routeCalls[route], data.routeCalls[route + 1]];
-    const pattern = {
-      index: data.routePattern[route],
-      kind: data.routeKind[route],
-      nodes: data.callNode.subarray(...calls),
-      flags: data.callFlags.subarray(...calls),
-    };
-    const waiting = extras.sort(byStart);
-    const misfits: PackedRun[] = [];
-    let next = 0;
-    let last: PackedRun | undefined;
-    for (let at = data.routeRuns[route]; at < data.routeRuns[route + 1]; at++) {
-      if (isReplaced[data.runSource[at]] === 1) continue;
-      const run = packedRunAt(data, at);
-      for (
-        ;
-        next < waiting.length && waiting[next].start <= run.start;
-        next++
-      ) {
-        const extra = waiting[next];
-        const fits =
-          !(last && this.overtakes(pattern, extra, last)) &&
-          !this.overtakes(pattern, run, extra);
-        if (fits) this.push((last = extra));
-        else misfits.push(extra);
+  get hasRuns(): boolean {
+    return this.waiting.length > 0;
+  }
+
+  /** Packs the runs added, in as many routes as keeps them from overtaking. */
+  pack({ kind, nodes, flags }: StopPattern): void {
+    const { waiting } = this;
+    const { values } = waiting;
+    while (this.hasRuns) {
+      this.routeCalls.push(this.callNode.length);
+      this.routeRuns.push(this.runStart.length);
+      for (let position = 0; position < nodes.length; position++) {
+        this.callNode.push(nodes[position]);
+        this.callFlags.push(flags[position]);
+        this.callRoute.push(this.routeKind.length);
       }
-      this.push((last = run));
-    }
-    if (last) this.closeRoute(pattern);
-    this.add(pattern, [...misfits, ...waiting.slice(next)]);
-  }
-
-  finish(nodeCount: number): RaptorData {
-    const callNode = this.callNode.view().slice();
-    const unlinked = new Int32Array(0);
-    // Named one by one, so that every copy has one shape for the optimiser.
-    const { origin, firstDay, dayCount, timings, liveTimings, liveRows } =
-      this.frame;
-    return {
-      origin,
-      firstDay,
-      dayCount,
-      timings,
-      liveTimings,
-      liveRows,
-      routeKind: new Uint8Array(this.routeKind.view()),
-      routePattern: this.routePattern.view().slice(),
-      routeCalls: this.routeCalls.view().slice(),
-      routeRuns: this.routeRuns.view().slice(),
-      callNode,
-      callFlags: new Uint8Array(this.callFlags.view()),
-      callRoute: this.callRoute.view().slice(),
-      nodeCalls: packLists(nodeCount, add => {
-        for (let call = 0; call < callNode.length; call++) {
-          add(callNode[call], call);
+      this.routeKind.push(kind);
+      let left = 0;
+      for (let at = 0; at < waiting.length; at += 3) {
+        if (
+          at > 0 &&
+          this.overtakes(values[at], values[at + 1], nodes.length)
+        ) {
+          for (let i = 0; i < 3; i++) values[left++] = values[at + i];
+          continue;
         }
-      }),
-      runStart: this.runStart.view().slice(),
-      runTiming: this.runTiming.view().slice(),
-      runSource: this.runSource.view().slice(),
-      runNext: unlinked,
-      runPrevious: unlinked,
-    };
-  }
-
-  /** Whether `run`, which starts no earlier, is anywhere ahead of `other`. */
-  private overtakes(
-    pattern: StopPattern,
-    run: PackedRun,
-    other: PackedRun
-  ): boolean {
-    if (run.timing === other.timing) return false;
-    const { timings, liveTimings } = this.frame;
-    const times = run.timing < 0 ? liveTimings : timings;
-    const others = other.timing < 0 ? liveTimings : timings;
-    const at = run.timing < 0 ? ~run.timing : run.timing;
-    const otherAt = other.timing < 0 ? ~other.timing : other.timing;
-    const headway = run.start - other.start;
-    const slots = pattern.nodes.length * 2;
-    for (let slot = 0; slot < slots; slot++) {
-      if (times[at + slot] + headway < others[otherAt + slot]) return true;
+        this.runStart.push(values[at]);
+        this.runTiming.push(values[at + 1]);
+        this.runSource.push(values[at + 2]);
+      }
+      waiting.length = left;
     }
-    return false;
   }
 
-  private push({ start, timing, source }: PackedRun): void {
-    this.runStart.push(start);
-    this.runTiming.push(timing);
-    this.runSource.push(source);
-  }
-
-  private closeRoute({ index, kind, nodes, flags }: StopPattern): void {
-    for (let position = 0; position < nodes.length; position++) {
-      this.callNode.push(nodes[position]);
-      this.callFlags.push(flags[position]);
-      this.callRoute.push(this.routeKind.length);
-    }
-    this.routeKind.push(kind);
-    this.routePattern.push(index);
+  finish(nodeCount: number): RouteColumns {
     this.routeCalls.push(this.callNode.length);
     this.routeRuns.push(this.runStart.length);
+    const callFlags = new Uint8Array(this.callFlags.view());
+    const nodeCalls = callsByNode(this.callNode.view(), nodeCount);
+    this.callFlags.length = 0;
+    const take = (list: IntList): Int32Array => {
+      const values = list.view().slice();
+      list.length = 0;
+      return values;
+    };
+    return {
+      routeKind: take(this.routeKind),
+      routeCalls: take(this.routeCalls),
+      routeRuns: take(this.routeRuns),
+      callNode: take(this.callNode),
+      callFlags,
+      callRoute: take(this.callRoute),
+      nodeCalls,
+      runStart: take(this.runStart),
+      runTiming: take(this.runTiming),
+      runSource: take(this.runSource),
+    };
+  }
+
+  /** Whether a run is anywhere ahead of the last one packed. */
+  private overtakes(start: number, timing: number, calls: number): boolean {
+    const last = this.runStart.length - 1;
+    const other = this.runTiming.values[last];
+    if (timing === other) return false;
+    const times = timing < 0 ? this.liveTimings.values : this.timings;
+    const others = other < 0 ? this.liveTimings.values : this.timings;
+    const at = timing < 0 ? ~timing : timing;
+    const otherAt = other < 0 ? ~other : other;
+    const headway = start - this.runStart.values[last];
+    const otherEnd = others[otherAt + calls * 2 - 1];
+    for (let slot = 0; slot < calls * 2; slot++) {
+      const time = times[at + slot] + headway;
+      if (time >= otherEnd) return false;
+      if (time < others[otherAt + slot]) return true;
+    }
+    return false;
   }
 }

@@ -5,11 +5,13 @@ import { NONE } from '../collections/packed';
 import type { Timetable } from '../timetable/timetable';
 import type { Nodes } from './nodes';
 import {
+  CARRIES_ON,
   DISRUPTED,
   arrivalAt,
   callOf,
   departureAt,
   lastPosition,
+  routeOf,
   type RaptorData,
 } from './raptorData';
 
@@ -22,26 +24,35 @@ function plannedSource(data: RaptorData, run: number): number {
   return feed.runs[row + RUN.trip] * data.dayCount + days;
 }
 
-function runsBySource(timetable: Timetable, data: RaptorData): Int32Array {
-  const runs = new Int32Array(timetable.tripCount * data.dayCount).fill(NONE);
+/** The runs of the trips that carry on, or are carried on from. */
+function runsBySource(
+  timetable: Timetable,
+  data: RaptorData
+): Map<number, number> {
+  const { start, items } = timetable.data.tripSuccessors;
+  const isSuccessor = new Uint8Array(timetable.tripCount);
+  for (const trip of items) isSuccessor[trip] = 1;
+  const runs = new Map<number, number>();
   data.routeKind.forEach((kind, route) => {
     if ((kind & DISRUPTED) !== 0) return;
     for (let r = data.routeRuns[route]; r < data.routeRuns[route + 1]; r++) {
       const source = plannedSource(data, r);
-      if (source >= 0) runs[source] = r;
+      if (source < 0) continue;
+      const trip = (source / data.dayCount) | 0;
+      if (isSuccessor[trip] || start[trip] < start[trip + 1])
+        runs.set(source, r);
     }
   });
   return runs;
 }
 
+/** Fills `runNext` and `runPrevious`, and marks their routes CARRIES_ON. */
 export function linkThroughRuns(
   timetable: Timetable,
   nodes: Nodes,
   data: RaptorData
-): RaptorData {
-  const { start, items } = timetable.data.tripSuccessors;
-  if (items.length === 0) return data;
-  const { dayCount, firstDay, runSource } = data;
+): void {
+  const { dayCount, firstDay, runSource, runNext, runPrevious } = data;
 
   const stationAt = (run: number, position: number): StopIndex =>
     timetable.stationOf(
@@ -58,21 +69,19 @@ export function linkThroughRuns(
   }
 
   const runs = runsBySource(timetable, data);
-  const runNext = new Int32Array(runSource.length).fill(NONE);
-  const runPrevious = runNext.slice();
-  for (let trip = 0 as TripIndex; trip < timetable.tripCount; trip++) {
-    if (start[trip] === start[trip + 1]) continue;
-    for (let days = 0; days < dayCount; days++) {
-      const run = runs[trip * dayCount + days];
-      if (run === NONE) continue;
-      const successor = timetable.successor(trip, firstDay + days);
-      if (successor === undefined) continue;
-      const next = runs[successor * dayCount + days];
-      if (next === NONE || runPrevious[next] !== NONE) continue;
-      if (!meets(run, next)) continue;
-      runNext[run] = next;
-      runPrevious[next] = run;
-    }
-  }
-  return { ...data, runNext, runPrevious };
+  runNext.fill(NONE);
+  runPrevious.fill(NONE);
+  runs.forEach((run, source) => {
+    const days = source % dayCount;
+    const trip = ((source - days) / dayCount) as TripIndex;
+    const successor = timetable.successor(trip, firstDay + days);
+    if (successor === undefined) return;
+    const next = runs.get(successor * dayCount + days);
+    if (next === undefined || runPrevious[next] !== NONE) return;
+    if (!meets(run, next)) return;
+    runNext[run] = next;
+    runPrevious[next] = run;
+    data.routeKind[routeOf(data, run)] |= CARRIES_ON;
+    data.routeKind[routeOf(data, next)] |= CARRIES_ON;
+  });
 }

@@ -1,18 +1,27 @@
 // Every transfer from one service to another: at the same stop, by one walk, or
 // as transfers.txt lists it.
 import {
+  TIGHT_CHANGE_MS,
+  SECOND,
+  distanceMetres,
+} from '@sydney-transit/shared';
+import { NONE, type PackedLists } from '../collections/packed';
+import { IntList } from '../collections/pools';
+import {
   CAN_BOARD,
   type StopIndex,
   type TransferRule,
 } from '../timetable/layout';
-import { packLists, type PackedLists } from '../collections/packed';
 import type { Timetable } from '../timetable/timetable';
-import { IntList } from '../collections/pools';
 import { endsOfRule, type NodeKey, type Nodes } from './nodes';
 import { walkMetres, walkSeconds, type Walking } from './walking';
 
 /** Allowed on top of any walk, to get off one vehicle and onto the next. */
 const TRANSFER_SLACK = 60;
+/** Stairs, gates and crossings do not show in a straight line. */
+const MIN_SECONDS_BETWEEN_STOPS = TIGHT_CHANGE_MS / SECOND;
+/** Consecutive platforms this close are the two sides of one island. */
+const CROSS_PLATFORM_METRES = 15;
 /** Stops this near are always linked. */
 const NEARBY_METRES = 100;
 /** Out to here, a stop is linked if it is the nearest of some pattern. */
@@ -45,11 +54,26 @@ function precision(timetable: Timetable, end: NodeKey, key: NodeKey): number {
   return service + Number(end.stop === key.stop);
 }
 
+function isCrossPlatform(
+  timetable: Timetable,
+  a: StopIndex,
+  b: StopIndex
+): boolean {
+  const numberOf = (stop: StopIndex): number =>
+    Number(timetable.stopPlatform(stop) ?? NaN);
+  return (
+    timetable.stationOf(a) === timetable.stationOf(b) &&
+    distanceMetres(timetable.stopPoint(a), timetable.stopPoint(b)) <=
+      CROSS_PLATFORM_METRES &&
+    Math.abs(numberOf(a) - numberOf(b)) === 1
+  );
+}
+
 class TransferFinder {
-  /** The node left, followed by the fields of TRANSFER. */
-  readonly rows = new IntList();
+  /** Lists for the nodes in order, as in `Transfers.onward`. */
+  readonly items = new IntList();
   private readonly rulesFrom = new Map<number, TransferRule[]>();
-  /** For each pattern, the last stop from which it was found within reach. */
+  /** For each pattern, the last node from which it was found within reach. */
   private readonly reachedFrom: Int32Array;
 
   constructor(
@@ -57,102 +81,125 @@ class TransferFinder {
     private readonly walking: Walking,
     private readonly nodes: Nodes
   ) {
-    this.reachedFrom = new Int32Array(timetable.patternCount).fill(-1);
+    this.reachedFrom = new Int32Array(timetable.patternCount).fill(NONE);
     for (const rule of timetable.data.transfers) {
       for (const stop of timetable.stopsWithin(rule.from)) {
-        const rules = this.rulesFrom.get(stop);
-        if (rules) rules.push(rule);
-        else this.rulesFrom.set(stop, [rule]);
+        if (!this.rulesFrom.get(stop)?.push(rule))
+          this.rulesFrom.set(stop, [rule]);
       }
     }
   }
 
-  addTransfersFrom(from: StopIndex): void {
+  addTransfersFrom(node: number): void {
     const { timetable, nodes } = this;
-    const walks = this.walksFrom(from);
-    const listed = (this.rulesFrom.get(from) ?? []).flatMap(rule =>
-      timetable.stopsWithin(rule.to)
+    const from = nodes.keyOf(node);
+    if (!this.walking.isInUse(from.stop)) return;
+    const walks = this.walksFrom(from.stop, node);
+    const rules = (this.rulesFrom.get(from.stop) ?? []).filter(
+      rule => precision(timetable, endsOfRule(rule)[0], from) >= 0
     );
-    for (const to of new Set([...walks.keys(), ...listed])) {
-      for (const left of nodes.at(from)) {
-        for (const joined of nodes.at(to)) {
-          this.addTransfer(left, joined, walks.get(to));
-        }
-      }
+    for (const stop of rules.flatMap(rule => timetable.stopsWithin(rule.to))) {
+      if (!walks.has(stop)) walks.set(stop, NONE);
     }
+    walks.forEach((metres, stop) => {
+      for (const joined of nodes.at(stop)) {
+        const rule =
+          rules.length > 0 ? this.bestRule(rules, from, joined) : undefined;
+        if (rule ? rule.kind === 'forbidden' : metres === NONE) continue;
+        this.items.push(joined);
+        this.items.push(
+          rule?.seconds ??
+            (rule?.kind === 'timed'
+              ? 0
+              : this.usualSeconds(from.stop, stop, metres))
+        );
+        this.items.push(rule ? 0 : metres);
+      }
+    });
   }
 
   /** The metres that count against the walking limit, by stop. */
-  private walksFrom(from: StopIndex): Map<StopIndex, number> {
+  private walksFrom(from: StopIndex, node: number): Map<StopIndex, number> {
     const { timetable, walking } = this;
-    const spot = walking.spotOf(from);
     const walks = new Map<StopIndex, number>();
-    for (const near of walking.stopsAround(spot, MAX_TRANSFER_METRES)) {
-      const { stop, metres } = near;
-      if (metres > NEARBY_METRES && !this.hasNewPattern(from, stop)) continue;
-      if (!walking.isPossible(spot, walking.spotOf(stop), metres)) continue;
-      this.notePatterns(from, stop);
-      walks.set(stop, metres);
+    for (const { stop, metres } of walking.walksFrom(
+      walking.spotOf(from),
+      MAX_TRANSFER_METRES
+    )) {
+      if (this.reachPatterns(stop, node) || metres <= NEARBY_METRES)
+        walks.set(stop, metres);
     }
     for (const stop of timetable.stopsWithin(timetable.stationOf(from))) {
-      walks.set(stop, 0);
+      if (walking.isInUse(stop)) walks.set(stop, 0);
     }
     return walks;
   }
 
-  private isBoardable(call: number): boolean {
-    const { callFlags, callPattern } = this.timetable.data;
-    const isLast = callPattern[call + 1] !== callPattern[call];
-    return !isLast && (callFlags[call] & CAN_BOARD) !== 0;
-  }
-
-  private hasNewPattern(from: StopIndex, stop: StopIndex): boolean {
-    const { stopCalls, callPattern } = this.timetable.data;
+  /** Whether a pattern can be boarded at the stop, and at none nearer the node. */
+  private reachPatterns(stop: StopIndex, node: number): boolean {
+    const { stopCalls, callPattern, callFlags } = this.timetable.data;
+    let isAnyNew = false;
     for (let i = stopCalls.start[stop]; i < stopCalls.start[stop + 1]; i++) {
       const call = stopCalls.items[i];
-      const isNew = this.reachedFrom[callPattern[call]] !== from;
-      if (isNew && this.isBoardable(call)) return true;
+      const pattern = callPattern[call];
+      if (this.reachedFrom[pattern] === node) continue;
+      if (callPattern[call + 1] !== pattern || !(callFlags[call] & CAN_BOARD))
+        continue;
+      this.reachedFrom[pattern] = node;
+      isAnyNew = true;
     }
-    return false;
+    return isAnyNew;
   }
 
-  private notePatterns(from: StopIndex, stop: StopIndex): void {
-    const { stopCalls, callPattern } = this.timetable.data;
-    for (let i = stopCalls.start[stop]; i < stopCalls.start[stop + 1]; i++) {
-      const call = stopCalls.items[i];
-      if (this.isBoardable(call)) this.reachedFrom[callPattern[call]] = from;
-    }
-  }
-
-  private ruleFor(from: NodeKey, to: NodeKey): TransferRule | undefined {
+  private bestRule(
+    rules: TransferRule[],
+    from: NodeKey,
+    joined: number
+  ): TransferRule | undefined {
     let best: TransferRule | undefined;
     let bestScore = -1;
-    for (const rule of this.rulesFrom.get(from.stop) ?? []) {
+    for (const rule of rules) {
       const [ruleFrom, ruleTo] = endsOfRule(rule);
       const score =
         precision(this.timetable, ruleFrom, from) +
-        precision(this.timetable, ruleTo, to);
+        precision(this.timetable, ruleTo, this.nodes.keyOf(joined));
       if (score > bestScore) [best, bestScore] = [rule, score];
     }
     return best;
   }
 
-  private addTransfer(left: number, joined: number, walked?: number): void {
-    const { timetable, nodes, rows } = this;
-    const from = nodes.keyOf(left);
-    const to = nodes.keyOf(joined);
-    const rule = this.ruleFor(from, to);
-    if (rule ? rule.kind === 'forbidden' : walked === undefined) return;
-    const metres =
-      walked ||
-      walkMetres(timetable.stopPoint(from.stop), timetable.stopPoint(to.stop));
-    const usual =
-      rule?.kind === 'timed' ? 0 : TRANSFER_SLACK + walkSeconds(metres);
-    rows.push(left);
-    rows.push(joined);
-    rows.push(rule?.seconds ?? usual);
-    rows.push(rule ? 0 : (walked ?? 0));
+  /** `metres` is measured again unless it is above zero. */
+  private usualSeconds(from: StopIndex, to: StopIndex, metres: number): number {
+    const { timetable } = this;
+    if (from === to) return TRANSFER_SLACK;
+    const walked =
+      metres > 0
+        ? metres
+        : walkMetres(timetable.stopPoint(from), timetable.stopPoint(to));
+    const seconds = TRANSFER_SLACK + walkSeconds(walked);
+    return isCrossPlatform(timetable, from, to)
+      ? seconds
+      : Math.max(seconds, MIN_SECONDS_BETWEEN_STOPS);
   }
+}
+
+function reversed({ start: from, items: onward }: PackedLists): PackedLists {
+  const start = new Int32Array(from.length);
+  const items = new Int32Array(onward.length);
+  for (let at = 0; at < onward.length; at += TRANSFER.size) {
+    start[onward[at + TRANSFER.node]] += TRANSFER.size;
+  }
+  for (let node = 1; node < start.length; node++)
+    start[node] += start[node - 1];
+  for (let node = from.length - 2; node >= 0; node--) {
+    for (let at = from[node]; at < from[node + 1]; at += TRANSFER.size) {
+      const slot = (start[onward[at + TRANSFER.node]] -= TRANSFER.size);
+      items[slot + TRANSFER.node] = node;
+      items[slot + TRANSFER.seconds] = onward[at + TRANSFER.seconds];
+      items[slot + TRANSFER.metres] = onward[at + TRANSFER.metres];
+    }
+  }
+  return { start, items };
 }
 
 export function findTransfers(
@@ -161,36 +208,26 @@ export function findTransfers(
   nodes: Nodes
 ): Transfers {
   const finder = new TransferFinder(timetable, walking, nodes);
-  for (let stop = 0 as StopIndex; stop < timetable.stopCount; stop++) {
-    finder.addTransfersFrom(stop);
+  const start = new Int32Array(nodes.count + 1);
+  for (let node = 0; node < nodes.count; node++) {
+    finder.addTransfersFrom(node);
+    start[node + 1] = finder.items.length;
   }
-  const { values, length } = finder.rows;
-  const listBy = (end: 0 | 1): PackedLists =>
-    packLists(nodes.count, add => {
-      for (let row = 0; row < length; row += 1 + TRANSFER.size) {
-        const node = values[row + end];
-        add(node, values[row + 1 - end]);
-        add(node, values[row + 1 + TRANSFER.seconds]);
-        add(node, values[row + 1 + TRANSFER.metres]);
-      }
-    });
-  return { onward: listBy(0), inward: listBy(1) };
+  const onward = { start, items: finder.items.view().slice() };
+  return { onward, inward: reversed(onward) };
 }
 
-/** The time that a transfer takes, or undefined where there is none. */
-export function transferSeconds(
+export function findTransfer(
   { onward: { start, items } }: Transfers,
   from: number,
-  to: number,
-  maxWalk: number
-): number | undefined {
+  to: number
+): { seconds: number; metres: number } | undefined {
   for (let at = start[from]; at < start[from + 1]; at += TRANSFER.size) {
-    if (
-      items[at + TRANSFER.node] === to &&
-      items[at + TRANSFER.metres] <= maxWalk
-    ) {
-      return items[at + TRANSFER.seconds];
-    }
+    if (items[at + TRANSFER.node] !== to) continue;
+    return {
+      seconds: items[at + TRANSFER.seconds],
+      metres: items[at + TRANSFER.metres],
+    };
   }
   return undefined;
 }

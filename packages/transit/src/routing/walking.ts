@@ -5,9 +5,10 @@ import {
   type Point,
 } from '@sydney-transit/shared';
 import KDBush from 'kdbush';
+import { NONE } from '../collections/packed';
 import { modeBits, routeModeBits, type StopIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
-import { crossesWater } from './water';
+import { crossesWater, waterWithin } from './water';
 
 /** Streets make a walk this much longer than the straight line. */
 const DETOUR = 1.25;
@@ -45,6 +46,7 @@ export class Walking {
   /** For each stop, the `modeBits` of the services there or at its platforms. */
   readonly stopModes: Uint8Array;
   private readonly index: KDBush;
+  private readonly indexed: StopIndex[];
   private readonly ferry = modeBits(['ferry']);
 
   constructor(private readonly timetable: Timetable) {
@@ -57,9 +59,26 @@ export class Walking {
       this.stopModes[stop] |= modes;
       this.stopModes[timetable.stationOf(stop as StopIndex)] |= modes;
     });
-    this.index = new KDBush(timetable.stopCount, 16);
-    stopLat.forEach((lat, stop) => this.index.add(stopLon[stop], lat));
+    this.indexed = [...this.stopModes.keys()].filter(stop =>
+      this.isInUse(stop as StopIndex)
+    ) as StopIndex[];
+    this.index = new KDBush(this.indexed.length, 16);
+    for (const stop of this.indexed)
+      this.index.add(stopLon[stop], stopLat[stop]);
     this.index.finish();
+  }
+
+  stationModes(stop: StopIndex): number {
+    return this.stopModes[this.timetable.stationOf(stop)];
+  }
+
+  /** Served, or a spare platform of a served station, which a feed may use. */
+  isInUse(stop: StopIndex): boolean {
+    const { stopCalls, stopParent } = this.timetable.data;
+    const isServed = stopCalls.start[stop] < stopCalls.start[stop + 1];
+    return (
+      isServed || (stopParent[stop] !== NONE && this.stationModes(stop) !== 0)
+    );
   }
 
   spotOf(stop: StopIndex): WalkEnd {
@@ -68,28 +87,45 @@ export class Walking {
   }
 
   /** Whether a walk of that length between them stays on land. */
-  isPossible(from: WalkEnd, to: WalkEnd, metres: number): boolean {
+  isPossible(
+    from: WalkEnd,
+    to: WalkEnd,
+    metres: number,
+    water = waterWithin(boundsAround(from, metres))
+  ): boolean {
     const areWharves = this.isWharf(from) && this.isWharf(to);
     if (areWharves && metres > WHARF_SPACING_METRES) return false;
-    return !crossesWater(from, to);
+    return !crossesWater(water, from, to);
   }
 
-  /** Nearest first, with no regard for water. */
-  stopsAround(from: Point, maxMetres: number): StopWalk[] {
-    const box = boundsAround(from, (maxMetres + 1) / DETOUR);
-    const stops = this.index.range(box.west, box.south, box.east, box.north);
-    const walks: StopWalk[] = [];
-    for (const stop of stops as StopIndex[]) {
-      const metres = walkMetres(from, this.timetable.stopPoint(stop));
-      if (metres <= maxMetres) walks.push({ stop, metres });
-    }
-    return walks.sort((a, b) => a.metres - b.metres || a.stop - b.stop);
-  }
-
+  /** Nearest first. */
   walksFrom(from: WalkEnd, maxMetres: number): StopWalk[] {
-    return this.stopsAround(from, maxMetres).filter(({ stop, metres }) =>
-      this.isPossible(from, this.spotOf(stop), metres)
-    );
+    const box = boundsAround(from, (maxMetres + 1) / DETOUR);
+    const water = waterWithin(box);
+    const walks: StopWalk[] = [];
+    for (const found of this.index.range(
+      box.west,
+      box.south,
+      box.east,
+      box.north
+    )) {
+      const stop = this.indexed[found];
+      const to = this.spotOf(stop);
+      const metres = walkMetres(from, to);
+      if (metres > maxMetres || !this.isPossible(from, to, metres, water))
+        continue;
+      // An insertion sort: there are few, and this runs for every stop.
+      let at = walks.length;
+      for (; at > 0 && walks[at - 1].metres > metres; at--)
+        walks[at] = walks[at - 1];
+      walks[at] = { stop, metres };
+    }
+    return walks;
+  }
+
+  metresToStops(from: WalkEnd, maxMetres: number): Map<StopIndex, number> {
+    const walks = this.walksFrom(from, maxMetres);
+    return new Map(walks.map(({ stop, metres }) => [stop, metres]));
   }
 
   /** The shortest walk, however long, to a stop with one of these modes. */

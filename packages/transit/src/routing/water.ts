@@ -1,11 +1,9 @@
 // Coarse lines down the middle of the harbour, its bays and the wide rivers,
 // which no estimated walk may cross. A model drew them for this project.
-import type { LatLon, Point } from '@sydney-transit/shared';
+import type { Bounds, LatLon, Point } from '@sydney-transit/shared';
 import waterways from './waterways.json';
 
-interface WaterSegment {
-  south: number;
-  north: number;
+interface WaterSegment extends Bounds {
   from: Point;
   to: Point;
 }
@@ -14,10 +12,22 @@ const SEGMENTS: WaterSegment[] = Object.values(waterways).flatMap(line =>
   (line as LatLon[]).slice(1).map(([lat, lon], i) => ({
     south: Math.min(lat, line[i][0]),
     north: Math.max(lat, line[i][0]),
+    west: Math.min(lon, line[i][1]),
+    east: Math.max(lon, line[i][1]),
     from: { lat: line[i][0], lon: line[i][1] },
     to: { lat, lon },
   }))
 );
+
+export function waterWithin(box: Bounds): WaterSegment[] {
+  return SEGMENTS.filter(
+    ({ south, north, west, east }) =>
+      north >= box.south &&
+      south <= box.north &&
+      east >= box.west &&
+      west <= box.east
+  );
+}
 
 function isLeftOf(from: Point, to: Point, { lat, lon }: Point): boolean {
   return (
@@ -26,18 +36,14 @@ function isLeftOf(from: Point, to: Point, { lat, lon }: Point): boolean {
   );
 }
 
-export function crossesWater(a: Point, b: Point): boolean {
-  const south = Math.min(a.lat, b.lat);
-  const north = Math.max(a.lat, b.lat);
-  for (const segment of SEGMENTS) {
-    if (segment.north < south || segment.south > north) continue;
-    const { from, to } = segment;
-    if (
+export function crossesWater(
+  water: WaterSegment[],
+  a: Point,
+  b: Point
+): boolean {
+  return water.some(
+    ({ from, to }) =>
       isLeftOf(from, to, a) !== isLeftOf(from, to, b) &&
       isLeftOf(a, b, from) !== isLeftOf(a, b, to)
-    ) {
-      return true;
-    }
-  }
-  return false;
+  );
 }

@@ -43,7 +43,12 @@ export class Marks {
   }
 
   clear(): void {
-    this.words.fill(0);
-    this.summary.fill(0);
+    const { words, summary } = this;
+    for (let group = 0; group < summary.length; group++) {
+      for (let filled = summary[group]; filled !== 0; filled &= filled - 1) {
+        words[(group << 5) + lowestBit(filled)] = 0;
+      }
+      summary[group] = 0;
+    }
   }
 }

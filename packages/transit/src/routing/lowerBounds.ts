@@ -1,0 +1,167 @@
+// Lower bounds on the rides left to the target, which prune a search.
+import {
+  METRES_PER_DEGREE,
+  metresPerDegreeOfLongitude,
+} from '@sydney-transit/shared';
+import { NONE } from '../collections/packed';
+import type { Timetable } from '../timetable/timetable';
+import type { Direction } from './direction';
+import { MAX_RIDES } from './labels';
+import type { Nodes } from './nodes';
+import { routeOf } from './raptorData';
+import { TRANSFER } from './transfers';
+
+/** Each gives MAX_RIDES where the target cannot be reached from `time` on. */
+export interface LowerBounds {
+  /** The rides needed after the one that leaves this call. */
+  afterCall(call: number, time: number): number;
+  /** The rides needed after the next one, for someone ready at this node. */
+  afterBoarding(node: number, time: number): number;
+  afterAlighting(node: number, time: number): number;
+}
+
+/** In a straight line and with its stops, no service averages 110 km/h. */
+const TOP_METRES_PER_SECOND = 30;
+
+/** Rules out what is too far from the target to get there by a deadline. */
+export class CrowFlies implements LowerBounds {
+  /** North, then east, for each node: in seconds at the top speed. */
+  private readonly points: Float32Array;
+  private callNode: Int32Array = new Int32Array(0);
+  private north = 0;
+  private east = 0;
+  private deadline = 0;
+
+  constructor(timetable: Timetable, nodes: Nodes) {
+    this.points = new Float32Array(nodes.count * 2);
+    // The narrowest degree keeps every distance an underestimate.
+    const furthest = timetable.data.stopLat.reduce(
+      (a, b) => Math.max(a, Math.abs(b)),
+      0
+    );
+    const lonScale = metresPerDegreeOfLongitude(furthest);
+    for (let node = 0; node < nodes.count; node++) {
+      const { lat, lon } = timetable.stopPoint(nodes.keyOf(node).stop);
+      this.points[node * 2] = (lat * METRES_PER_DEGREE) / TOP_METRES_PER_SECOND;
+      this.points[node * 2 + 1] = (lon * lonScale) / TOP_METRES_PER_SECOND;
+    }
+  }
+
+  aim({ data }: Direction, target: number[], deadline: number): void {
+    this.callNode = data.callNode;
+    this.north = this.points[target[0] * 2];
+    this.east = this.points[target[0] * 2 + 1];
+    this.deadline =
+      deadline + Math.max(...target.map(node => this.secondsFrom(node)));
+  }
+
+  afterCall(call: number, time: number): number {
+    return this.afterBoarding(this.callNode[call], time);
+  }
+
+  afterBoarding(node: number, time: number): number {
+    return time + this.secondsFrom(node) > this.deadline ? MAX_RIDES : 0;
+  }
+
+  afterAlighting(node: number, time: number): number {
+    return this.afterBoarding(node, time);
+  }
+
+  private secondsFrom(node: number): number {
+    const north = this.points[node * 2] - this.north;
+    const east = this.points[node * 2 + 1] - this.east;
+    return Math.sqrt(north * north + east * east);
+  }
+}
+
+/** One more level would cover most of a city, and cost more than it saves. */
+const LEVELS = 2;
+
+/** From a breadth-first search back from the target, which ignores time. */
+export class RideCounts implements LowerBounds {
+  private calls = new Uint8Array(0);
+  private readonly boarding: Uint8Array;
+  private readonly alighting: Uint8Array;
+
+  constructor(nodeCount: number) {
+    this.boarding = new Uint8Array(nodeCount);
+    this.alighting = new Uint8Array(nodeCount);
+  }
+
+  afterCall(call: number): number {
+    return this.calls[call];
+  }
+
+  afterBoarding(node: number): number {
+    return this.boarding[node];
+  }
+
+  afterAlighting(node: number): number {
+    return this.alighting[node];
+  }
+
+  search(reverse: Direction, target: number[]): void {
+    const { alighting } = this;
+    const { callFlags, nodeCalls } = reverse.data;
+    const { start, items } = reverse.transfers;
+    if (this.calls.length < callFlags.length) {
+      this.calls = new Uint8Array(callFlags.length);
+    }
+    this.calls.fill(LEVELS);
+    this.boarding.fill(LEVELS);
+    alighting.fill(LEVELS + 1);
+    let nodes = target;
+    for (const node of nodes) alighting[node] = 0;
+    for (let level = 0; level < LEVELS; level++) {
+      const boarded: number[] = [];
+      for (const node of nodes) {
+        const end = nodeCalls.start[node + 1];
+        for (let at = nodeCalls.start[node]; at < end; at++) {
+          const call = nodeCalls.items[at];
+          if ((callFlags[call] & reverse.boardFlag) === 0) continue;
+          this.scanBack(reverse, call, level, boarded);
+        }
+      }
+      nodes = [];
+      for (const to of boarded) {
+        for (let at = start[to]; at < start[to + 1]; at += TRANSFER.size) {
+          const node = items[at + TRANSFER.node];
+          if (alighting[node] <= LEVELS) continue;
+          alighting[node] = level + 1;
+          nodes.push(node);
+        }
+      }
+    }
+  }
+
+  /** Labels the calls before this one, and those of trips that carry on as it. */
+  private scanBack(
+    reverse: Direction,
+    from: number,
+    level: number,
+    boarded: number[]
+  ): void {
+    const { calls, boarding } = this;
+    const { data, sign, onward } = reverse;
+    const route = data.callRoute[from];
+    const end = reverse.endOf(data.routeCalls, route);
+    if (from + sign === end || !reverse.allows(route)) return;
+    for (let call = from + sign; call !== end; call += sign) {
+      if (calls[call] <= level) return;
+      calls[call] = level;
+      const node = data.callNode[call];
+      if (boarding[node] <= level) continue;
+      boarding[node] = level;
+      boarded.push(node);
+    }
+    const endRun = data.routeRuns[route + 1];
+    for (let run = data.routeRuns[route]; run < endRun; run++) {
+      if (onward[run] === NONE) continue;
+      const first = reverse.firstOf(
+        data.routeCalls,
+        routeOf(data, onward[run])
+      );
+      this.scanBack(reverse, first, level, boarded);
+    }
+  }
+}
