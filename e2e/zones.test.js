@@ -23,7 +23,7 @@ test.describe('beside a zone', () => {
 
   test('check 8: Loading zone detail', async ({ app }) => {
     await openZones(app);
-    await expect(app.getByTestId(/^marker-loading-/)).toHaveCount(261);
+    await expect(app.getByTestId(/^marker-loading-/)).toHaveCount(318);
 
     // A thumb lands beside the zone, not on it.
     await expect(async () => {
@@ -227,7 +227,7 @@ test('the map is held to the CBD, and says so at its edge', async ({ app }) => {
   await openZones(app);
   await tap(app, 'Show the whole CBD');
   // A drag would stop the camera part way, at a closer zoom.
-  await expect.poll(markersInView).toBe(261);
+  await expect.poll(markersInView).toBe(318);
   await (await markers.first().elementHandle()).waitForElementState('stable');
 
   // Three screens' widths: a free map would leave every zone behind.
@@ -238,5 +238,5 @@ test('the map is held to the CBD, and says so at its edge', async ({ app }) => {
     await app.mouse.up();
   }
   await expect(shown(app, 'Only CBD zones available')).toBeVisible();
-  expect(await markersInView()).toBe(261);
+  expect(await markersInView()).toBe(318);
 });

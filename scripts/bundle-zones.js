@@ -1,7 +1,8 @@
 // Remakes the bundled zones with the importers' readers, one record to a line.
-// Usage: npx tsx scripts/bundle-zones.js ZONES.geojson CORRECTIONS.csv
+// Usage: npx tsx scripts/bundle-zones.js ZONES.geojson CORRECTIONS.csv...
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { sightingDate } from '../packages/shared/src';
 import { readCorrectionsFile } from '../packages/server/src/services/zones/correctionsFile';
 import {
   CORRECTIONS_FORMAT,
@@ -29,8 +30,8 @@ function latestDate(records) {
   return new Date(dates.at(-1)).toISOString();
 }
 
-const [zonesFile, correctionsFile] = process.argv.slice(2);
-if (!correctionsFile)
+const [zonesFile, ...correctionsFiles] = process.argv.slice(2);
+if (correctionsFiles.length === 0)
   throw new Error('Name a zones GeoJSON file and a corrections CSV');
 
 const kerbs = await readZonesFile(zonesFile, console.log);
@@ -39,11 +40,14 @@ if (ids.size < kerbs.length || kerbs.some(({ id, date }) => !id || !date))
   throw new Error(
     'Each feature needs its own id, and the attribution "dated YYYY-MM-DD"'
   );
-const corrections = await readCorrectionsFile(
-  correctionsFile,
-  ids,
-  console.log
-);
+const corrections = [];
+const added = [];
+for (const file of correctionsFiles) {
+  const known = { ids, kerbs: added, today: sightingDate(Date.now()) };
+  const read = await readCorrectionsFile(file, known, console.log);
+  corrections.push(...read.corrections);
+  added.push(...read.added);
+}
 
 writeAsset(
   EDITION_FORMAT,
@@ -52,9 +56,9 @@ writeAsset(
 );
 writeAsset(
   CORRECTIONS_FORMAT,
-  'Facts from City of Sydney traffic committee items. Their matching to zones is model-labelled and unchecked on the street.',
-  { updatedAt: latestDate(corrections), corrections }
+  'Facts from City of Sydney traffic committee items, and from OpenStreetMap (© OpenStreetMap contributors, ODbL). Their matching to kerbs is model-labelled and unchecked on the street.',
+  { updatedAt: latestDate(corrections), corrections, added }
 );
 console.log(
-  `Bundled ${kerbs.length} zones and ${corrections.length} corrections.`
+  `Bundled ${kerbs.length} zones, ${added.length} more that are added, and ${corrections.length} corrections.`
 );

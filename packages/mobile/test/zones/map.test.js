@@ -74,7 +74,7 @@ test("each zone is an outline and a marker on Google's map, also from a cold sta
 
   await pass(SECOND);
   const markers = propsOfAll(/^marker-/);
-  expect(markers).toHaveLength(261);
+  expect(markers).toHaveLength(318);
   expect(markers.filter(marker => marker.tracksViewChanges)).toHaveLength(0);
 });
 

@@ -1,10 +1,15 @@
 // `import corrections`: adds an operator's corrections to those in force.
 import { isDeepStrictEqual } from 'node:util';
-import { toIso } from '@sydney-transit/shared';
+import {
+  formatSourceDate,
+  toIso,
+  sightingDate,
+  type Correction,
+} from '@sydney-transit/shared';
 import { outdatedRows } from '../services/zones/applyCorrections';
 import { describeChanges } from '../services/zones/changes';
 import { readCorrectionsFile } from '../services/zones/correctionsFile';
-import type { Correction } from '../services/zones/formats';
+import type { Kerb } from '../services/zones/formats';
 import { BUNDLED_CORRECTIONS, ZoneStore } from '../services/zones/zoneStore';
 import type { JobContext } from './job';
 
@@ -27,22 +32,37 @@ export async function importCorrections(
   job: JobContext
 ): Promise<void> {
   const store = new ZoneStore(job.dataDir);
-  const { edition, zones } = store.read();
-  const ids = new Set(
-    [...edition.kerbs, ...edition.retired].map(({ id }) => id)
+  const { edition, added, zones } = store.read();
+  const kerbs = [...edition.kerbs, ...added];
+  const served = new Set(zones.map(({ id }) => id));
+  const { corrections: rows, added: newKerbs } = await readCorrectionsFile(
+    file,
+    {
+      ids: new Set([...kerbs, ...edition.retired].map(({ id }) => id)),
+      kerbs: kerbs.filter(kerb => served.has(kerb.id) || added.includes(kerb)),
+      today: sightingDate(job.clock.now()),
+    },
+    line => job.report(line)
   );
-  const rows = await readCorrectionsFile(file, ids, line => job.report(line));
   store.correctionsFile.update(() => {
-    const earlier = store.correctionsFile.read()?.corrections ?? [];
-    const corrections = withoutRepeats([...earlier, ...rows]);
-    return isDeepStrictEqual(corrections, earlier)
-      ? null
-      : { updatedAt: toIso(job.clock.now()), corrections };
+    const earlier = store.correctionsFile.read() ?? {
+      corrections: [],
+      added: [],
+    };
+    const corrections = withoutRepeats([...earlier.corrections, ...rows]);
+    if (isDeepStrictEqual(corrections, earlier.corrections)) return null;
+    const isNew = ({ id }: Kerb): boolean =>
+      !earlier.added.some(kerb => kerb.id === id);
+    return {
+      updatedAt: toIso(job.clock.now()),
+      corrections,
+      added: [...earlier.added, ...newKerbs.filter(isNew)],
+    };
   });
   const after = store.read();
   for (const { row, later } of outdatedRows(rows, after.corrections))
     job.report(
-      `${row.zoneId}: "${row.effect}" of ${row.date} gives way to "${later.effect}" of ${later.date}.`
+      `${row.zoneId}: "${row.effect}" of ${formatSourceDate(row.date)} gives way to "${later.effect}" of ${formatSourceDate(later.date)}.`
     );
   for (const line of describeChanges(zones, after.zones)) job.report(line);
 }

@@ -18,12 +18,12 @@ export async function importZones(
 ): Promise<void> {
   const incoming = await readZonesFile(file, line => job.report(line));
   const store = new ZoneStore(job.dataDir);
-  const { edition, corrections, zones } = store.read();
+  const { edition, corrections, added, zones } = store.readWhatIsSound();
   vet?.(edition.kerbs, incoming);
   const known = [...edition.kerbs, ...edition.retired];
   const kerbs = matchKerbs(
     incoming,
-    [...new Set([...BUNDLED_EDITION.kerbs, ...known])],
+    [...new Set([...BUNDLED_EDITION.kerbs, ...known, ...added])],
     removedIds(corrections)
   );
   // Writing an unchanged edition would make every phone download it again.
@@ -35,6 +35,6 @@ export async function importZones(
       retired: known.filter(({ id }) => !ids.has(id)),
     });
   }
-  for (const line of describeChanges(zones, store.read().zones))
+  for (const line of describeChanges(zones, store.readWhatIsSound().zones))
     job.report(line);
 }

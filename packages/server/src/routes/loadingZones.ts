@@ -78,6 +78,10 @@ const zoneSchema = z.object({
       kind: z.enum(READING_KINDS),
       text: z.string(),
       panels: z.array(panelSchema),
+      isProposal: z
+        .boolean()
+        .optional()
+        .describe('from a proposal for a zone that nobody has recorded'),
       ...sourcedFields,
     })
   ),

@@ -12,7 +12,7 @@ import {
   esriFeature,
   fileOf,
   readingKinds,
-  served,
+  listed,
   servedZone,
   zonesFile,
 } from './zoneFiles';
@@ -73,9 +73,9 @@ describe('formats', () => {
     const job = testJob();
     const expected = servedZone(job, 1);
     await importZones(fileOf(content), job);
-    expect(served(job)).toEqual([expected]);
+    expect(listed(job)).toEqual([expected]);
     expect(job.lines.at(-1)).toBe(
-      '1 loading zone: 0 added, 0 changed, 260 removed.'
+      '58 loading zones: 0 added, 0 changed, 260 removed.'
     );
   });
 
@@ -105,7 +105,7 @@ describe('a renumbered edition', () => {
       esriFeature(21),
       esriFeature(275)
     );
-    expect(served(job).map(({ id }) => id)).toEqual([
+    expect(listed(job).map(({ id }) => id)).toEqual([
       'loading-22',
       'loading-21',
       'loading-275',
@@ -120,7 +120,7 @@ describe('a renumbered edition', () => {
     ['has grown well past it', grown(35, 2)],
     ['names the other side', esriFeature(35, { SIDE: 'Central' })],
   ])('doubts a zone on a removed kerb that %s', async (_, feature) => {
-    const [zone] = served(await imported(feature));
+    const [zone] = listed(await imported(feature));
     expect(zone.id).toMatch(/^loading-n/);
     expect(readingKinds(zone)).toContain('maybe-removed');
   });
@@ -130,11 +130,11 @@ describe('a renumbered edition', () => {
       move: ([lat, lon]) => [lat, lon + 0.006],
     });
     const job = await imported(elsewhere, esriFeature(2));
-    await correct(job, `${served(job)[0].id},removed`);
+    await correct(job, `${listed(job)[0].id},removed`);
     await importZones(zonesFile(esriFeature(2)), job);
     elsewhere.attributes.SPACES_AVAILABLE = 9;
     await importZones(zonesFile(elsewhere, esriFeature(2)), job);
-    expect(served(job).map(({ id }) => id)).toEqual(['loading-2']);
+    expect(listed(job).map(({ id }) => id)).toEqual(['loading-2']);
   });
 });
 

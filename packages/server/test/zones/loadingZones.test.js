@@ -12,10 +12,10 @@ const get = async query =>
   (await api.get('/loading-zones', query).expect(200)).body;
 
 describe('the plain list', () => {
-  test('has the 261 zones that remain, ready to store', async () => {
+  test('has the 261 zones that remain and the 57 proposed, ready to store', async () => {
     const { data, meta } = await get();
     const byId = id => data.find(zone => zone.id === `loading-${id}`);
-    expect(data.filter(isLoadingZone)).toHaveLength(261);
+    expect(data.filter(isLoadingZone)).toHaveLength(318);
     expect(meta).toEqual({
       updatedAt: '2018-04-18T00:00:00.000Z',
       source: 'published',

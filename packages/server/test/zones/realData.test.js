@@ -6,13 +6,14 @@ import {
   distanceToZone,
   holidayOn,
   parseSign,
+  proposalOf,
   zoneCentre,
 } from '@sydney-transit/shared';
 import { importCorrections } from '../../src/jobs/importCorrections';
 import { importZones } from '../../src/jobs/importZones';
 import { BUNDLED_CORRECTIONS } from '../../src/services/zones/zoneStore';
 import { hasReferenceData, referenceFile, testJob } from '../support/testApi';
-import { bundledKerb, served } from './zoneFiles';
+import { bundledKerb, listed, served } from './zoneFiles';
 
 const real = name => referenceFile(`zones/${name}`);
 const linesOf = name => readFileSync(real(name), 'utf8').trim().split(/\r?\n/);
@@ -43,7 +44,8 @@ describe.skipIf(!hasReferenceData)('real data', () => {
   test('the bundled data is what its sources give', async () => {
     const job = testJob();
     await importZones(real(EDITION_2018), job);
-    await importCorrections(real('corrections.csv'), job);
+    for (const name of ['corrections', 'corrections-2027-01', 'proposed-zones'])
+      await importCorrections(real(`${name}.csv`), job);
     expect(
       readdirSync(job.dataDir).filter(name => name.endsWith('.json'))
     ).toEqual([]);
@@ -53,9 +55,10 @@ describe.skipIf(!hasReferenceData)('real data', () => {
     const job = testJob();
     const original = served(job);
     await importZones(real('tfnsw-loadingzonedata-other-edition.json'), job);
-    const zones = served(job);
+    const zones = listed(job);
     let checked = 0;
     for (const { zoneId, effect, source } of BUNDLED_CORRECTIONS) {
+      if (effect === 'proposed') continue;
       const centre = zoneCentre(bundledKerb(zoneId.replace('loading-', '')));
       const onKerb = zones.filter(zone => distanceToZone(zone, centre) === 0);
       if (effect === 'removed') expect(onKerb).toEqual([]);
@@ -68,6 +71,16 @@ describe.skipIf(!hasReferenceData)('real data', () => {
     }
     expect(zones).toHaveLength(266);
     expect(checked).toBeGreaterThan(85);
+    for (const proposed of original.filter(proposalOf)) {
+      const centre = zoneCentre(proposed);
+      const onKerb = served(job).filter(
+        zone =>
+          zone.side === proposed.side && distanceToZone(zone, centre) === 0
+      );
+      expect(
+        onKerb.map(({ readings }) => readings.map(({ text }) => text))
+      ).toEqual([expect.arrayContaining([proposed.hours])]);
+    }
 
     await importZones(real(EDITION_2018), job);
     expect(served(job)).toEqual(original);

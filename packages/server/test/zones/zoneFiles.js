@@ -1,6 +1,7 @@
 // Writes the files that an operator imports, and reads back what is served.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { proposalOf } from '@sydney-transit/shared';
 import { importCorrections } from '../../src/jobs/importCorrections';
 import { BUNDLED_EDITION, ZoneStore } from '../../src/services/zones/zoneStore';
 import { scratchDir } from '../support/scratch';
@@ -45,6 +46,8 @@ export const correct = (job, ...rows) =>
   );
 
 export const served = ({ dataDir }) => new ZoneStore(dataDir).read().zones;
+/** Those of the edition, without the proposed ones. */
+export const listed = job => served(job).filter(zone => !proposalOf(zone));
 export const servedZone = (job, number) =>
   served(job).find(({ id }) => id === `loading-${number}`);
 export const readingKinds = zone => zone.readings.map(({ kind }) => kind);

@@ -1,6 +1,6 @@
 // Where a zone lies on its own street, and which way a van faces there.
 import { toPoint } from '../geo';
-import type { LatLon } from '../model/places';
+import type { LatLon, Point } from '../model/places';
 import { distanceToPolygon } from '../polygon';
 import { directionOf, mayDrive, oncePer, type StreetGraph } from './graph';
 import { nearestSpot, type Handicap, type Spot } from './nearest';
@@ -17,12 +17,12 @@ const ROAD_SHORTFALL = 5;
 /** The cosine within which a recorded side tells the two kerbs apart. */
 const PLAINLY = 0.5;
 
-const COMPASS: Record<string, Xy | undefined> = {
-  North: { x: 0, y: 1 },
-  South: { x: 0, y: -1 },
-  East: { x: 1, y: 0 },
-  West: { x: -1, y: 0 },
-};
+const COMPASS = new Map<string, Xy>([
+  ['North', { x: 0, y: 1 }],
+  ['South', { x: 0, y: -1 }],
+  ['East', { x: 1, y: 0 }],
+  ['West', { x: -1, y: 0 }],
+]);
 
 /** What the streets need to know of a zone. */
 export interface Kerbside {
@@ -65,7 +65,7 @@ function preferring(graph: StreetGraph, street: string, use: number): Handicap {
 /** The recorded side decides, since a street's line is often off its middle. */
 function isOnLeft(spot: Spot, ahead: Xy, centre: Xy, side: string): boolean {
   const left = { x: -ahead.y, y: ahead.x };
-  const recorded = COMPASS[side];
+  const recorded = COMPASS.get(side);
   const agreement = recorded ? recorded.x * left.x + recorded.y * left.y : 0;
   return Math.abs(agreement) > PLAINLY
     ? agreement > 0
@@ -137,4 +137,21 @@ export function kerbOf(graph: StreetGraph, zone: Kerbside): Kerb {
   const kerb = kerbs.get(zone.polygon) ?? place(graph, zone);
   kerbs.set(zone.polygon, kerb);
   return kerb;
+}
+
+/** The street and side of the kerb nearest a point; null if no street is near. */
+export function kerbAt(
+  graph: StreetGraph,
+  point: Point
+): Omit<Kerbside, 'polygon'> | null {
+  const { use, name, names } = graph;
+  const here = toPlane(point);
+  const spot = nearestSpot(graph, here, KERB_REACH, segment =>
+    use[segment] & DRIVABLE && name[segment] > 0 ? 0 : Infinity
+  );
+  if (!spot) return null;
+  const [[side]] = [...COMPASS].sort(
+    ([, a], [, b]) => metresAhead(spot, b, here) - metresAhead(spot, a, here)
+  );
+  return { street: names[name[spot.segment]], side };
 }

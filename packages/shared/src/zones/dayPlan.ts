@@ -81,7 +81,7 @@ export function dayPlans(readings: Reading[]): DayPlans {
   const known = plansByReadings.get(readings);
   if (known) return known;
   const hours = JSON.stringify(
-    readings.map(({ kind, panels }) => [kind, panels])
+    readings.map(({ kind, panels, isProposal }) => [kind, panels, isProposal])
   );
   const plans = plansByHours(hours, () => plansFrom(readings));
   plansByReadings.set(readings, plans);

@@ -1,5 +1,6 @@
 // Checks a zone read back from storage, so a damaged one is never shown open.
 import {
+  isFlag,
   isNumber,
   isText,
   listOf,
@@ -33,6 +34,7 @@ const isReading = shaped<Reading>({
   kind: oneOf(READING_KINDS),
   text: isText,
   panels: listOf(isPanel),
+  isProposal: optional(isFlag),
 });
 
 export const isLoadingZone = shaped<LoadingZone>({

@@ -1,9 +1,11 @@
 // Loading zones: their model, their rules and what a driver reads.
+export * from './corrections';
 export * from './guard';
 export * from './holidays';
 export {
   PANEL_KINDS,
   READING_KINDS,
+  proposalOf,
   type LoadingZone,
   type Reading,
   type Sourced,

@@ -62,6 +62,8 @@ export interface Reading extends Sourced {
   /** The recorded hours or the sign's wording; empty for `maybe-removed`. */
   text: string;
   panels: Panel[];
+  /** From a council's proposal for a zone that nobody has recorded. */
+  isProposal?: boolean;
 }
 
 export interface LoadingZone {
@@ -88,4 +90,9 @@ export interface LoadingZone {
   dataDate: string | null;
   /** Null where no road reaches it; absent from zones that version 1.0 stored. */
   approach?: Approach | null;
+}
+
+/** Null unless the zone is known only from a proposal. */
+export function proposalOf({ readings }: LoadingZone): Sourced | null {
+  return readings[0].isProposal ? readings[0] : null;
 }

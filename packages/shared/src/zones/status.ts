@@ -2,7 +2,7 @@
 import { MINUTE, floorToMinute } from '../time/sydney';
 import { dayPlans, kindOfDay } from './dayPlan';
 import { holidayOn, type Holiday } from './holidays';
-import type { Hours, LoadingZone } from './model';
+import { proposalOf, type Hours, type LoadingZone } from './model';
 import { firstMoment, verdictNow } from './timeline';
 import { stayLimitMin, type Vehicle } from './vehicles';
 import type { Verdict, ZoneReason } from './verdict';
@@ -23,6 +23,8 @@ export interface ZoneStatus {
   nextOpenAt: number | null;
   /** Why it is closed or unknown. */
   reason: ZoneReason | null;
+  /** The date of the proposal, for a zone that is only proposed. */
+  proposedOn: string | null;
   /** What a sign makes the kerb instead, such as "No Stopping". */
   use: string | null;
   /** Set when the hours end before the stay limit does: what comes then. */
@@ -63,6 +65,7 @@ export function zoneStatus(
     leaveBy: null,
     nextOpenAt: null,
     reason: state === 'notPermitted' ? null : verdict.reason,
+    proposedOn: proposalOf(zone)?.date ?? null,
     use: verdict.use,
     follows: null,
     changesAt: change?.at ?? null,

@@ -8,6 +8,7 @@ export type ZoneReason =
   | 'unreadable'
   | 'overnight'
   | 'maybeHoliday'
+  | 'proposed'
   | 'maybeRemoved'
   | 'maybeChanged'
   | 'maybeProhibited';
@@ -105,6 +106,8 @@ export function verdictAt(
   if (opinions.every(({ says }) => says === 'closed'))
     return { state: 'closed', reason: closedReason(readings, day), use };
 
+  if (readings[0].isProposal)
+    return { state: 'unknown', reason: 'proposed', use };
   if (readings.some(({ kind }) => kind === 'maybe-removed'))
     return { state: 'unknown', reason: 'maybeRemoved', use };
   if (ban) return { state: 'unknown', reason: 'maybeProhibited', use };

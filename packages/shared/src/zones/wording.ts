@@ -22,7 +22,7 @@ export const ZONE_WORDING = {
   limitsSource:
     "Maximum stay and vehicle types come from the NSW Road Rules, not from Transport for NSW's data.",
   credit:
-    'Zones: Transport for NSW (CC BY). Later changes: City of Sydney decisions, whose matching to zones is model-labelled and unchecked on the street.',
+    'Zones: Transport for NSW (CC BY). Later changes and proposed zones: City of Sydney decisions and OpenStreetMap, whose matching to kerbs is model-labelled and unchecked on the street.',
 } as const;
 
 const REASONS: Record<ZoneReason, string> = {
@@ -32,6 +32,7 @@ const REASONS: Record<ZoneReason, string> = {
   unreadable: "The sign's wording is not fully understood",
   overnight: 'Overnight hours may not cover this morning',
   maybeHoliday: 'Hours may be affected by a public holiday',
+  proposed: 'Council proposed a zone here',
   maybeRemoved: 'Probably removed',
   maybeChanged: 'Hours may have changed',
   maybeProhibited: 'May now be',
@@ -52,8 +53,10 @@ export interface StatusWording {
   short: string;
 }
 
-function reasonText({ reason, use }: ZoneStatus): string {
+function reasonText({ reason, use, proposedOn }: ZoneStatus): string {
   const text = REASONS[reason ?? 'outsideHours'];
+  if (reason === 'proposed' && proposedOn)
+    return `${text} in ${proposedOn.slice(0, 4)}`;
   return reason === 'maybeProhibited' ? `${text} ${use}` : text;
 }
 
@@ -145,8 +148,11 @@ const dated = (text: string, date: string | null): string =>
   `${text} (${formatSourceDate(date)})`;
 
 /** The heading above a reading's text. */
-export function describeReading({ kind, date }: Reading): string {
-  return dated(READING_TITLES[kind], date);
+export function describeReading({ kind, date, isProposal }: Reading): string {
+  if (!isProposal) return dated(READING_TITLES[kind], date);
+  return kind === 'maybe-removed'
+    ? 'The sign may never have gone up'
+    : dated('Proposed sign', date);
 }
 
 export function describeNotice({ date }: Sourced): string {

@@ -1,9 +1,20 @@
-// Reads a CSV of corrections to zones.
-import { MAX_SIGN_LENGTH, parseSign } from '@sydney-transit/shared';
+// Reads a CSV of corrections to zones, and of zones to add.
+import {
+  EFFECTS,
+  MAX_SIGN_LENGTH,
+  formatSourceDate,
+  isDecisive,
+  isLater,
+  parseSign,
+  type Correction,
+  type Effect,
+} from '@sydney-transit/shared';
 import { InputError } from '../errors';
 import { readTable, type TableRow } from '../files/table';
 import { readTypedDate } from '../files/typedDate';
-import { EFFECTS, type Correction } from './formats';
+import { KERB_COLUMNS, addedKerbOf } from './addedKerb';
+import type { Kerb } from './formats';
+import { occupants } from './matchKerbs';
 
 const COLUMNS = {
   zoneId: ['zone_id', 'zone', 'id'],
@@ -11,21 +22,46 @@ const COLUMNS = {
   sign: ['sign'],
   date: ['date'],
   source: ['source'],
+  ...KERB_COLUMNS,
 };
 const MAX_MEGABYTES = 2;
+const MAX_ADDED = 1000;
 const UNNAMED_SOURCE = "This service's operator";
+const SIGNED: Effect[] = ['replaced', 'maybe-replaced', 'proposed'];
 
-type Row = TableRow<keyof typeof COLUMNS>;
+type Column = keyof typeof COLUMNS;
+type Row = TableRow<Column>;
 
-function effectOf(row: Row): Correction['effect'] {
+export interface Known {
+  /** Every zone that a row may name. */
+  ids: Set<string>;
+  /** A row whose ends lie on one of these corrects it, and adds no other. */
+  kerbs: Kerb[];
+  /** `2027-01-13`, in Sydney. */
+  today: string;
+}
+
+/** An apostrophe keeps a spreadsheet from running a cell as a formula. */
+const wordsOf = (row: Row, column: Column): string =>
+  row
+    .text(column)
+    .replace(/^'(?=[=+\-@])/, '')
+    .replace(/\s+/g, ' ');
+
+/** A new zone counts as seen only if its row says so. */
+function effectOf(row: Row, isNew: boolean): Effect {
   const typed = row
     .text('effect')
     .toLowerCase()
     .replace(/[\s_–-]+/g, '-');
+  if (isNew && typed === '') return 'proposed';
+  if (isNew && typed === 'added') return 'replaced';
+  const allowed = isNew ? ['replaced', 'proposed'] : EFFECTS;
   const effect = EFFECTS.find(name => name === typed);
-  if (effect) return effect;
+  if (effect && allowed.includes(effect)) return effect;
+  const choices = isNew ? 'added, proposed' : EFFECTS.join(', ');
   throw row.error(
-    `the effect "${row.text('effect')}" is not one of ${EFFECTS.join(', ')}`
+    `the effect "${row.text('effect')}" is not one of ${choices}`
   );
 }
 
@@ -38,60 +74,94 @@ function sourceDateOf(row: Row): string | null {
   );
 }
 
-function signOf(row: Row, effect: Correction['effect']): string {
-  const sign = row.text('sign').replace(/\s+/g, ' ');
-  const needsSign = effect === 'replaced' || effect === 'maybe-replaced';
-  if (needsSign && sign === '')
-    throw row.error(`"${effect}" needs the sign's wording`);
-  return needsSign ? sign : '';
-}
-
-function correctionOf(row: Row, zoneIds: Set<string>): Correction {
-  for (const column of Object.keys(COLUMNS) as (keyof typeof COLUMNS)[])
+function correctionOf(row: Row, isNew: boolean, today: string): Correction {
+  for (const column of Object.keys(COLUMNS) as Column[])
     if (row.text(column).length > MAX_SIGN_LENGTH)
       throw row.error(
         `${COLUMNS[column][0]} is over the limit of ${MAX_SIGN_LENGTH} characters`
       );
-  const zoneId = row.text('zoneId').toLowerCase();
-  if (!zoneIds.has(zoneId))
-    throw row.error(`there is no zone "${row.text('zoneId')}"`);
-  const effect = effectOf(row);
-  return {
-    zoneId,
+  const effect = effectOf(row, isNew);
+  const correction = {
+    zoneId: row.text('zoneId').toLowerCase(),
     effect,
     date: sourceDateOf(row),
-    source: row.text('source').replace(/\s+/g, ' ') || UNNAMED_SOURCE,
-    sign: signOf(row, effect),
+    source: wordsOf(row, 'source') || UNNAMED_SOURCE,
+    sign: SIGNED.includes(effect) ? wordsOf(row, 'sign') : '',
   };
+  if (SIGNED.includes(effect) && correction.sign === '')
+    throw row.error(
+      `"${row.text('effect') || effect}" needs the sign's wording`
+    );
+  // It would outrank every correction until that day.
+  if (
+    isDecisive(correction) &&
+    isLater(correction, { source: '', date: today })
+  )
+    throw row.error(
+      `the date "${row.text('date')}" is read as ${formatSourceDate(correction.date)}, which is in the future`
+    );
+  return correction;
 }
 
-const isUnreadable = (sign: string): boolean =>
-  parseSign(sign).panels.some(({ kind }) => kind === 'unreadable');
+/** What the operator should know of how a row was read. */
+function remarksOn(
+  row: Row,
+  { zoneId, effect, sign, date }: Correction
+): string[] {
+  const isUnreadable =
+    sign !== '' &&
+    parseSign(sign).panels.some(({ kind }) => kind === 'unreadable');
+  return [
+    isUnreadable &&
+      `the sign is not fully understood, so ${zoneId} will say "Check the sign"`,
+    date !== null &&
+      date !== row.text('date') &&
+      `the date "${row.text('date')}" is read as ${formatSourceDate(date)}`,
+    effect === 'proposed' &&
+      row.text('effect') === '' &&
+      `${zoneId} is only proposed; give the effect "added" if its sign has been seen`,
+  ].filter(remark => remark !== false);
+}
 
 /** Every fault in the file is an InputError. */
 export async function readCorrectionsFile(
   file: string,
-  zoneIds: Set<string>,
+  { ids, kerbs, today }: Known,
   report: (line: string) => void
-): Promise<Correction[]> {
+): Promise<{ corrections: Correction[]; added: Kerb[] }> {
   const corrections: Correction[] = [];
+  const added: Kerb[] = [];
+
+  function zoneAtEnds(row: Row, date: string | null): string {
+    const kerb = addedKerbOf(row, date);
+    const occupant = occupants([kerb], [...kerbs, ...added]).get(kerb);
+    if (!occupant && added.push(kerb) > MAX_ADDED)
+      throw row.error(`over the limit of ${MAX_ADDED} new zones`);
+    return (occupant ?? kerb).id;
+  }
+
   await readTable(
     file,
     {
       columns: COLUMNS,
-      required: ['zoneId', 'effect'],
+      required: [
+        ['zoneId', 'fromLat'],
+        ['effect', 'fromLat'],
+      ],
       maxMegabytes: MAX_MEGABYTES,
     },
     row => {
-      const correction = correctionOf(row, zoneIds);
+      const isNew = row.text('zoneId') === '' && row.has('fromLat');
+      const correction = correctionOf(row, isNew, today);
+      if (isNew) correction.zoneId = zoneAtEnds(row, correction.date);
+      else if (!ids.has(correction.zoneId))
+        throw row.error(`there is no zone "${row.text('zoneId')}"`);
       corrections.push(correction);
-      if (correction.sign !== '' && isUnreadable(correction.sign))
-        report(
-          `Row ${row.rowNumber}: the sign is not fully understood, so ${correction.zoneId} will say "Check the sign".`
-        );
+      for (const remark of remarksOn(row, correction))
+        report(`Row ${row.rowNumber}: ${remark}.`);
     }
   );
   if (corrections.length === 0)
     throw new InputError(`${file}: there are no rows`);
-  return corrections;
+  return { corrections, added };
 }

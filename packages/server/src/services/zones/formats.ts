@@ -1,15 +1,8 @@
 // The two stored formats: an edition's kerbs, and corrections to them. The
 // bundled files and those in the data folder are alike.
+import { EFFECTS, type Correction } from '@sydney-transit/shared';
 import { z } from 'zod';
 import type { JsonFormat } from '../files/storedJson';
-
-export const EFFECTS = [
-  'removed',
-  'replaced',
-  'maybe-replaced',
-  'maybe-removed',
-  'notice',
-] as const;
 
 export const polygonSchema = z.array(z.tuple([z.number(), z.number()])).min(3);
 
@@ -35,7 +28,7 @@ const correctionSchema = z.object({
   date: z.string().nullable(),
   source: z.string(),
   sign: z.string(),
-});
+}) satisfies z.ZodType<Correction>;
 
 const editionSchema = z.object({
   updatedAt: z.iso.datetime(),
@@ -47,10 +40,11 @@ const editionSchema = z.object({
 const correctionsSchema = z.object({
   updatedAt: z.iso.datetime(),
   corrections: z.array(correctionSchema),
+  /** Zones that no edition has. Only their corrections give them hours. */
+  added: z.array(kerbSchema).default([]),
 });
 
 export type Kerb = z.infer<typeof kerbSchema>;
-export type Correction = z.infer<typeof correctionSchema>;
 export type Edition = z.infer<typeof editionSchema>;
 export type Corrections = z.infer<typeof correctionsSchema>;
 

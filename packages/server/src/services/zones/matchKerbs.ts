@@ -34,8 +34,18 @@ function isSameKerb(pair: Pair, removedIds: Set<string>): boolean {
   return incoming.side === known.side && share > MOSTLY;
 }
 
+/** For each of `kerbs` that lies on the kerb of one of `others`, that one. */
+export function occupants(kerbs: Kerb[], others: Kerb[]): Map<Kerb, Kerb> {
+  return new Map(
+    overlappingPairs(kerbs, others)
+      .filter(pair => isSameKerb(pair, new Set()))
+      .sort((a, b) => a.ofLarger - b.ofLarger)
+      .map(({ incoming, known }) => [incoming, known])
+  );
+}
+
 /** Made from the kerb itself, so that it can never come to name another. */
-function newId(kerb: Kerb): string {
+export function newId(kerb: Kerb): string {
   const content = { ...kerb, id: null, date: null };
   const digest = createHash('sha256')
     .update(JSON.stringify(content))

@@ -94,14 +94,16 @@ function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
 }
 
 /** Six decimal places are about 10 cm. */
-const rounded = (degrees: number): number => Number(degrees.toFixed(6));
+export function roundedCorner([lat, lon]: LatLon): LatLon {
+  return [Number(lat.toFixed(6)), Number(lon.toFixed(6))];
+}
 
 /** The largest ring, without repeated corners. */
 function outlineOf(allRings: number[][][]): LatLon[] {
   const [largest = []] = allRings
     .map(ring =>
       ring
-        .map(([lon, lat]): LatLon => [rounded(lat), rounded(lon)])
+        .map(([lon, lat]) => roundedCorner([lat, lon]))
         .filter(
           (corner, index, all) =>
             corner.join() !== all[(index + 1) % all.length].join()

@@ -1,6 +1,5 @@
 // Loading zones, which work with no key and no import.
 import type { ServerContext } from '../../config/context';
-import { messageOf } from '../errors';
 import type { Service } from '../service';
 import { ZoneStore, type ZoneData } from './zoneStore';
 
@@ -9,22 +8,15 @@ export interface Zones extends Service {
   current: () => ZoneData;
 }
 
-export function openZones({ dataDir, log }: ServerContext): Zones {
+/** A damaged file is left as it is, and the zones are served without it. */
+export function openZones({ dataDir }: ServerContext): Zones {
   const store = new ZoneStore(dataDir);
-  let data = store.read();
-  let problem: string | null = null;
-
-  /** A file damaged while the server runs leaves the last good zones served. */
-  function current(): ZoneData {
-    try {
-      data = store.read();
-      problem = null;
-    } catch (error) {
-      if (problem === null) log.error(messageOf(error));
-      problem = messageOf(error);
-    }
-    return data;
-  }
-
-  return { current };
+  const current = (): ZoneData => store.readWhatIsSound();
+  // The first driver does not wait for the zones to be placed on their streets.
+  current();
+  return {
+    current,
+    health: () => ({ zones: current().zones.length }),
+    problems: () => store.problems(),
+  };
 }

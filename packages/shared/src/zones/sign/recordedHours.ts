@@ -9,6 +9,7 @@ import {
   WHOLE_WEEK,
   type Hours,
   type Panel,
+  type Reading,
   type Span,
 } from '../model';
 import { MAX_SIGN_LENGTH } from './parseSign';
@@ -52,16 +53,26 @@ function formatHours(hours: Hours): string {
   return `${formatMinuteOfDay(hours.from)}–${formatMinuteOfDay(hours.to % MINUTES_PER_DAY)}`;
 }
 
-/** "600-1800 Mon - Fri" as "06:00–18:00 Mon–Fri"; null if not understood. */
-export function tidyRecordedHours(text: string, part: WeekPart): string | null {
-  const spans = spansOf(text, part);
-  if (!spans) return null;
+function formatSpans(spans: Span[]): string {
   return [...new Set(spans.map(({ days }) => days))]
     .map(days => {
       const hours = spans.filter(span => span.days === days).map(formatHours);
       return `${hours.join(' and ')} ${formatDays(days)}`;
     })
     .join(', ');
+}
+
+/** "600-1800 Mon - Fri" as "06:00–18:00 Mon–Fri"; null if not understood. */
+export function tidyRecordedHours(text: string, part: WeekPart): string | null {
+  const spans = spansOf(text, part);
+  return spans && formatSpans(spans);
+}
+
+/** The sign that would say what a reading does; null if it has no hours to confirm. */
+export function signWording({ kind, text, panels }: Reading): string | null {
+  if (kind !== 'recorded') return text || null;
+  const loading = panels.find(panel => panel.kind === 'loading');
+  return loading ? `Loading Zone ${formatSpans(loading.spans)}` : null;
 }
 
 /** A text that is null or not understood leaves its days unrecorded. */

@@ -104,7 +104,7 @@ const PHRASES: Phrase[] = [
     },
   ],
   [
-    '(1/[24]|\\d{1,2}) ?p(?: (ticket|meter)| free)?(?: parking)?',
+    '(1/[24]|\\d{1,2}) ?p(?: (?:ticketless )?(ticket|meter)(?: meter| ticketless)?| free)?(?: parking)?',
     (hours, payment) =>
       parking(
         `${hours}P ${PAYMENTS[payment] ?? 'parking'}`,
