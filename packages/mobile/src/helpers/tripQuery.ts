@@ -2,6 +2,7 @@
 import {
   TIGHT_CHANGE_MS,
   floorToMinute,
+  isRide,
   legArrival,
   nearestFirst,
   type Breakage,
@@ -56,6 +57,19 @@ export function placeQuery(
   };
 }
 
+/** Names a position by the stop that its journey boards at, to know it again from elsewhere. */
+export function withStartNamed(
+  query: PlacedQuery,
+  journeys: readonly Journey[]
+): PlacedQuery {
+  const ride = journeys.flatMap(({ legs }) => legs).find(isRide);
+  if (!query.fromCurrentLocation || !ride) return query;
+  return {
+    ...query,
+    from: { ...query.from, name: `Near ${ride.fromStop.name}` },
+  };
+}
+
 /** The way back ends where the trip began, even if the user has since moved. */
 export function returnTrip(
   {
@@ -74,7 +88,10 @@ export function returnTrip(
   });
   const start = savedNearby
     ? placeOfSaved(savedNearby)
-    : { ...from, name: 'Where I started' };
+    : {
+        ...from,
+        name: from.name === HERE_NAME ? 'Where I started' : from.name,
+      };
   return {
     from: toCurrentLocation ? 'here' : to,
     to: fromCurrentLocation ? start : from,

@@ -48,7 +48,13 @@ export function BrokenJourney({
         icon="warning"
         {...wordsFor(breakage)}
       />
-      <Section title={`Next from ${onward.from.name}`}>
+      <Section
+        title={
+          onward.fromCurrentLocation
+            ? 'Next journey'
+            : `Next from ${onward.from.name}`
+        }
+      >
         {next ? (
           <JourneyRow
             journey={next}

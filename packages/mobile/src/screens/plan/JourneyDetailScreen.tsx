@@ -3,6 +3,7 @@ import polyline from '@mapbox/polyline';
 import {
   boundsOf,
   changesOf,
+  isRide,
   toPoint,
   type Journey,
   type Bounds,
@@ -15,7 +16,7 @@ import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { LinePill, PinMarker, StopDot } from '../../components/map/markers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { Stack } from '../../components/Stack';
-import { onwardQuery } from '../../helpers/tripQuery';
+import { HERE_NAME, onwardQuery } from '../../helpers/tripQuery';
 import { useFollowedJourneys } from '../../hooks/useFollowedJourneys';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../routes';
@@ -48,6 +49,7 @@ export function JourneyDetailScreen({
   const [journey] = followed.data ?? [];
   const [frame] = useState(() => extentOf(journey));
   const { legs, breakage } = journey;
+  const startName = query.fromCurrentLocation ? HERE_NAME : query.from.name;
   const changes = changesOf(journey);
 
   return (
@@ -76,7 +78,7 @@ export function JourneyDetailScreen({
           ))}
           <StopDot point={legs[0].fromStop} colour={lineColour('walk')} />
           {legs
-            .filter(leg => leg.mode !== 'walk')
+            .filter(leg => isRide(leg) && !leg.staysAboard)
             .map((leg, index) => (
               <MapMarker
                 key={index}
@@ -118,7 +120,7 @@ export function JourneyDetailScreen({
               <WalkEntries
                 key={index}
                 leg={leg}
-                startName={index === 0 ? query.from.name : undefined}
+                startName={index === 0 ? startName : undefined}
                 endName={isLast ? query.to.name : undefined}
               />
             ) : (
@@ -126,7 +128,7 @@ export function JourneyDetailScreen({
                 {change && <ChangeEntry change={change} />}
                 <RideEntries
                   leg={leg}
-                  isLast={isLast}
+                  next={legs[index + 1]}
                   onTrack={
                     tripId && !offline
                       ? () =>

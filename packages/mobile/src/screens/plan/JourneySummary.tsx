@@ -33,13 +33,17 @@ function describeBoarding(ride: Leg): string {
 
 const LEAVING_TONES = {
   later: 'muted',
-  soon: undefined,
+  soon: 'info',
   hurry: 'caution',
   left: 'bad',
 } as const;
 
 /** What a rider should know before choosing this journey. */
-function Warnings({ journey }: { journey: FollowedJourney }): ReactElement {
+function Warnings({
+  journey,
+}: {
+  journey: FollowedJourney;
+}): ReactElement | null {
   const cause = journey.breakage?.cause;
   const states = changesOf(journey).map(({ state }) => state);
   const cautions = [
@@ -48,19 +52,17 @@ function Warnings({ journey }: { journey: FollowedJourney }): ReactElement {
     states.includes('tight') && 'Tight change',
     states.includes('longWait') && 'Long wait',
     journey.legs.some(leg => leg.alerts.length > 0) && 'Alert',
-  ];
+  ].filter(label => label !== false);
+  if (cause !== 'missed' && cautions.length === 0) return null;
   return (
-    <>
+    <Inline wrap gap="hair">
       {cause === 'missed' && (
         <Tag tone="bad" icon="warning" label="Connection lost" />
       )}
-      {cautions.map(
-        label =>
-          label && (
-            <Tag key={label} tone="caution" icon="warning" label={label} />
-          )
-      )}
-    </>
+      {cautions.map(label => (
+        <Tag key={label} tone="caution" icon="warning" label={label} />
+      ))}
+    </Inline>
   );
 }
 
@@ -102,31 +104,37 @@ export function JourneySummary({
         <Text variant="strong">{formatDuration(durationMin)}</Text>
       </Inline>
       <Inline wrap gap="hair">
-        {legs.map((leg, index) => (
-          <Fragment key={index}>
-            {index > 0 && (
-              <Icon name="forward" size={12} colour={colours.muted} />
-            )}
-            {leg.mode === 'walk' ? (
-              <Icon name="walk" size={20} colour={colours.muted} />
-            ) : (
-              <LineTag
-                mode={leg.mode}
-                name={leg.routeName}
-                colour={leg.colour}
-                struck={leg.cancelled}
-              />
-            )}
-          </Fragment>
-        ))}
-        <Warnings journey={journey} />
-      </Inline>
-      <Stack gap="hair">
+        {legs
+          .filter(leg => !leg.staysAboard)
+          .map((leg, index) => (
+            <Fragment key={index}>
+              {index > 0 && (
+                <Icon name="forward" size={12} colour={colours.muted} />
+              )}
+              {leg.mode === 'walk' ? (
+                <Icon name="walk" size={20} colour={colours.muted} />
+              ) : (
+                <LineTag
+                  mode={leg.mode}
+                  name={leg.routeName}
+                  colour={leg.colour}
+                  struck={leg.cancelled}
+                />
+              )}
+            </Fragment>
+          ))}
         {showsLeaving && leaving.label && (
-          <Text variant="strong" tone={LEAVING_TONES[leaving.state]}>
+          <Text
+            variant="tag"
+            tone={LEAVING_TONES[leaving.state]}
+            style={{ marginLeft: 'auto' }}
+          >
             {leaving.label}
           </Text>
         )}
+      </Inline>
+      <Warnings journey={journey} />
+      <Stack gap="hair">
         {showsBoarding && firstRide && (
           <Text variant="detail">{describeBoarding(firstRide)}</Text>
         )}

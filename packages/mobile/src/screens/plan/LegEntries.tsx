@@ -106,7 +106,8 @@ export function WalkEntries({
 
 interface RideProps {
   leg: Leg;
-  isLast: boolean;
+  /** The leg after, if there is one. */
+  next?: Leg;
   /** Absent while tracking is not possible. */
   onTrack?: () => void;
   onOpenAlert: (alert: Alert) => void;
@@ -114,7 +115,7 @@ interface RideProps {
 
 export function RideEntries({
   leg,
-  isLast,
+  next,
   onTrack,
   onOpenAlert,
 }: RideProps): ReactElement {
@@ -140,7 +141,7 @@ export function RideEntries({
         </Text>
         {leg.staysAboard && (
           <Text variant="tag" tone="info">
-            Stay aboard: the service continues as this one
+            Stay aboard. It continues as:
           </Text>
         )}
         {!leg.staysAboard && (
@@ -210,29 +211,31 @@ export function RideEntries({
             colour={colour}
           />
         ))}
-      <TimelineEntry
-        colour={colour}
-        onward={isLast ? 'none' : 'dotted'}
-        time={
-          <PlannedTime
-            planned={leg.plannedArr}
-            estimated={leg.estimatedArr}
-            cancelled={cancelled}
+      {!next?.staysAboard && (
+        <TimelineEntry
+          colour={colour}
+          onward={next ? 'dotted' : 'none'}
+          time={
+            <PlannedTime
+              planned={leg.plannedArr}
+              estimated={leg.estimatedArr}
+              cancelled={cancelled}
+            />
+          }
+        >
+          <Text variant="strong" struck={cancelled}>
+            {leg.toStop.name}
+          </Text>
+          <PlatformLine
+            mode={mode}
+            stopName={leg.toStop.name}
+            platform={arrivalPlatform}
           />
-        }
-      >
-        <Text variant="strong" struck={cancelled}>
-          {leg.toStop.name}
-        </Text>
-        <PlatformLine
-          mode={mode}
-          stopName={leg.toStop.name}
-          platform={arrivalPlatform}
-        />
-        {arrival.label !== boarding.label && (
-          <DelayStatus punctuality={arrival} />
-        )}
-      </TimelineEntry>
+          {arrival.label !== boarding.label && (
+            <DelayStatus punctuality={arrival} />
+          )}
+        </TimelineEntry>
+      )}
     </>
   );
 }

@@ -21,6 +21,8 @@ interface Props {
   onReturn?: () => void;
 }
 
+const PAGE_NAMES = { depart: 'From', arrive: 'Until' };
+
 export function ResultsHeading({
   query,
   page,
@@ -40,7 +42,7 @@ export function ResultsHeading({
           label={
             time === null
               ? 'Leaving now'
-              : `${TIME_MODE_NAMES[timeMode]} ${formatPickedTime(time, now)}`
+              : `${(page ? PAGE_NAMES : TIME_MODE_NAMES)[timeMode]} ${formatPickedTime(time, now)}`
           }
           onPress={() => setIsPicking(true)}
         />

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import {
   placeQuery,
   returnTrip,
+  withStartNamed,
   type TripQuery,
 } from '../../helpers/tripQuery';
 import { useJourneys } from '../../hooks/useJourneys';
@@ -37,8 +38,9 @@ export function TripResultsScreen({
   // A position lost in a tunnel must not take the results with it.
   const [position, setPosition] = useState(point);
   if (point && point !== position) setPosition(point);
-  const placed = placeQuery(query, position);
-  const journeys = useJourneys(placed && { ...placed, ...page });
+  const asked = placeQuery(query, position);
+  const journeys = useJourneys(asked && { ...asked, ...page });
+  const placed = asked && withStartNamed(asked, journeys.data ?? []);
 
   const hasFound = !!journeys.data?.length;
   const remember = useEffectEvent(() => placed && rememberTrip(placed));
