@@ -48,6 +48,15 @@ test('check 2: Arrive By ordering', async ({ app }) => {
   );
   expect(arrivals[0] <= '09:00' && arrivals[0] > '08:30').toBe(true);
   expect(arrivals).toEqual(arrivals.toSorted().reverse());
+
+  const first = await textsOf(app, 'journey');
+  await tap(app, 'Earlier');
+  await expect(shown(app, /^Until Tomorrow/)).toBeVisible();
+  await expect(rows(app, 'journey')).toHaveCount(6);
+  const [latest] = await textsOf(app, 'journey');
+  expect(/– (\d\d:\d\d)/.exec(latest)[1] < arrivals.at(-1)).toBe(true);
+  await tap(app, 'Later');
+  await expect.poll(() => textsOf(app, 'journey')).toContain(first.at(-1));
 });
 
 test.describe('with location denied', () => {

@@ -33,10 +33,11 @@ export function DataBanners({ resource, pinned }: Props): ReactElement | null {
       ? `Showing last update ${clock}, ${formatAge(updatedAt, now())}`
       : undefined;
   const isSample = resource ? resource.meta?.source === 'sample' : onStandIn;
+  const failure = resource?.failure;
   const isDegraded =
     resource?.meta &&
     (resource.meta.liveUnavailable ||
-      (resource.failure && resource.meta.source !== 'published'));
+      (failure && resource.meta.source !== 'published'));
   const retry = {
     label: 'Retry',
     onPress: () => {
@@ -64,7 +65,7 @@ export function DataBanners({ resource, pinned }: Props): ReactElement | null {
       <Banner
         tone="caution"
         icon="warning"
-        text={LIVE_UNAVAILABLE}
+        text={failure?.kind === 'refused' ? failure.message : LIVE_UNAVAILABLE}
         detail={age}
         actions={[retry]}
       />

@@ -26,6 +26,8 @@ import { offersWithRoom } from './fuelPills';
 
 /** Dearer stations stay in the list. */
 const MOST_MARKERS = 80;
+/** Above the dots and the user's position. */
+const PRICE_LAYER = 850;
 
 export function FuelMapScreen({
   navigation,
@@ -59,7 +61,7 @@ export function FuelMapScreen({
       }
       overlays={
         <>
-          {marked.map((offer, rank) => {
+          {marked.map(offer => {
             const hasRoom = priced.includes(offer);
             const { station, isCheapest } = offer;
             const price = formatFuelPrice(offer.price);
@@ -70,7 +72,7 @@ export function FuelMapScreen({
                 point={station}
                 look={`${price} ${isCheapest} ${hasRoom}`}
                 label={`${station.name}, ${price} cents a litre`}
-                layer={hasRoom ? MOST_MARKERS - rank : 0}
+                layer={hasRoom ? PRICE_LAYER : 0}
                 onPress={() => open(offer)}
               >
                 {!hasRoom ? (

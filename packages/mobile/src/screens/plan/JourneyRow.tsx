@@ -28,7 +28,7 @@ export function JourneyRow({ journey, source, onOpen }: Props): ReactElement {
         })
       }
     >
-      <JourneySummary showsBoarding journey={journey} now={now} />
+      <JourneySummary inList journey={journey} now={now} />
     </Row>
   );
 }

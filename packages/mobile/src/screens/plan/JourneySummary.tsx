@@ -69,12 +69,12 @@ function Warnings({
 export function JourneySummary({
   journey,
   now,
-  showsBoarding,
+  inList,
 }: {
   journey: FollowedJourney;
   now: number;
-  /** Says where the first ride starts, where no timeline does. */
-  showsBoarding?: boolean;
+  /** Adds what the timeline would say: where the first ride starts, and any warnings. */
+  inList?: boolean;
 }): ReactElement {
   const { colours } = useTheme();
   const { departAt, arriveAt, durationMin, changes, walkMetres, legs } =
@@ -89,15 +89,15 @@ export function JourneySummary({
     `${formatDistance(walkMetres)} walk`,
   ];
   const badge = journeyBadge(journey);
-  const isCancelled = isJourneyCancelled(journey);
+  const isBroken = !!journey.breakage && journey.breakage.cause !== 'doubtful';
   const leaving = leavingOf(journey, now);
   // On its own screen, a journey that has left is one that the rider is on.
   const showsLeaving =
-    !isCancelled && (showsBoarding || leaving.state !== 'left');
+    !isJourneyCancelled(journey) && (inList || leaving.state !== 'left');
   return (
     <Stack>
       <Inline wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="title" struck={isCancelled}>
+        <Text variant="title" struck={isBroken}>
           {formatClockFrom(Date.parse(departAt), now)} –{' '}
           {formatClock(Date.parse(arriveAt))}
         </Text>
@@ -133,9 +133,9 @@ export function JourneySummary({
           </Text>
         )}
       </Inline>
-      <Warnings journey={journey} />
+      {inList && <Warnings journey={journey} />}
       <Stack gap="hair">
-        {showsBoarding && firstRide && (
+        {inList && firstRide && (
           <Text variant="detail">{describeBoarding(firstRide)}</Text>
         )}
         <Inline wrap style={{ justifyContent: 'space-between' }}>
