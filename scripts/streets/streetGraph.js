@@ -4,6 +4,7 @@ import {
   DRIVABLE,
   STREET_DATA_FORMAT,
   UNITS_PER_METRE,
+  USE,
   boundsCentre,
   distanceMetres,
   nearestWithin,
@@ -11,13 +12,26 @@ import {
 } from '../../packages/shared/src';
 import { crossAnywhere } from './crossAnywhere.js';
 import { OSM_CREDIT } from './extract.js';
-import { otherEnd, segmentsByNode, simplified } from './geometry.js';
+import {
+  metresBetween,
+  otherEnd,
+  segmentsByNode,
+  simplified,
+} from './geometry.js';
 import { connected, withoutNeedlessPaths } from './prune.js';
 import { useOf } from './wayUse.js';
 
 /** How far beyond the CBD's box the graph goes. */
 const MARGIN_METRES = 500;
+/** How far beyond it a van is taken down back streets. Its lanes are left out. */
+const BACK_STREET_MARGIN_METRES = 200;
+const SHORT_STREET_METRES = 160;
 const TOLERANCE_METRES = 1;
+
+function driveMarginOf({ highway }, use) {
+  if (use & USE.lane) return 0;
+  return highway === 'residential' ? BACK_STREET_MARGIN_METRES : MARGIN_METRES;
+}
 
 function segmentsOf(ways) {
   const nodes = new Map();
@@ -35,11 +49,29 @@ function segmentsOf(ways) {
       return nodes.get(key);
     });
     const name = tags.footway === 'sidewalk' ? '' : (tags.name ?? '');
-    return along
-      .slice(1)
-      .map((b, i) => ({ a: along[i], b, use, name, tags, way: tags['@id'] }))
-      .filter(({ a, b }) => Math.min(a.beyond, b.beyond) < MARGIN_METRES);
+    return along.slice(1).flatMap((b, index) => {
+      const a = along[index];
+      const beyond = Math.min(a.beyond, b.beyond);
+      if (beyond > MARGIN_METRES) return [];
+      const kept = beyond > driveMarginOf(tags, use) ? use & ~DRIVABLE : use;
+      return { a, b, use: kept, name, tags, way: tags['@id'] };
+    });
   });
+}
+
+/** Marks each street that is too short for a driver to know it by name. */
+function withShortStreets(segments) {
+  const lengths = new Map();
+  for (const { a, b, name, use } of segments)
+    if (use & DRIVABLE)
+      lengths.set(name, (lengths.get(name) ?? 0) + metresBetween(a, b));
+  return segments.map(segment =>
+    segment.use & DRIVABLE &&
+    lengths.get(segment.name) < SHORT_STREET_METRES &&
+    /^(residential|unclassified)$/.test(segment.tags.highway)
+      ? { ...segment, use: segment.use | USE.lane }
+      : segment
+  );
 }
 
 /** Joins like segments from junction to junction, and simplifies each run. */
@@ -104,7 +136,7 @@ export function streetDataOf(ways, restrictions) {
   );
   // Roads come first, so that a drive reads a compact part of each array.
   const isRoad = ({ use }) => Number((use & DRIVABLE) > 0);
-  const lines = linesOf(segments, restrictions).sort(
+  const lines = linesOf(withShortStreets(segments), restrictions).sort(
     (a, b) => isRoad(b) - isRoad(a)
   );
   const names = [...new Set(['', ...lines.map(({ name }) => name)])].sort();

@@ -6,6 +6,7 @@ const ROADS =
 const PATHS = /^(footway|path|pedestrian|track)$/;
 const OPEN = /^(yes|designated|permissive)$/;
 const LOCAL = /^(destination|delivery)$/;
+const FLYOVER_NAMES = /distributor|expressway|ramp|tunnel/i;
 const INDOOR_NAMES = /\b(arcade|concourse|station)\b/i;
 
 const is = (pattern, value) => pattern.test(value ?? '');
@@ -33,7 +34,11 @@ function mayWalk(tags) {
   if (isMotorway(tags) || isIndoors(tags) || has(tags.conveying)) return false;
   if (tags.highway === 'cycleway') return is(OPEN, tags.foot);
   if (!isRoad(tags) && !is(PATHS, tags.highway)) return false;
+  // On a street, "no" speaks of the roadway: its footpaths are still there.
+  const isStreet = isRoad(tags) && tags.name && !tags.bridge && !tags.tunnel;
   const access = tags.foot ?? tags.access ?? 'yes';
+  if (isStreet && is(/^(no|use_sidepath)$/, access))
+    return !is(FLYOVER_NAMES, tags.name) && !is(/_link$/, tags.highway);
   return is(OPEN, access) || is(LOCAL, access);
 }
 
@@ -65,7 +70,9 @@ export function useOf(tags) {
     isMotorway(tags) ||
     (isUnderground(tags) && !(access & USE.walk)) ||
     (has(tags.bridge) && !(isStreet && access & USE.walk));
-  const isLane = tags.highway === 'service' || is(/ Lane$/, tags.name);
+  const isLane =
+    is(/^(service|living_street)$/, tags.highway) ||
+    is(/ (Lane|Court)$/, tags.name);
   return (
     access |
     (isStreet ? USE.street : 0) |

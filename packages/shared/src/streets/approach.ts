@@ -4,7 +4,7 @@ import { directionOf, mayDrive, type StreetGraph } from './graph';
 import { kerbOf, type Kerbside } from './kerb';
 import { USE } from './streetData';
 import { shortStreetName } from './streetNames';
-import { arcsInto } from './turns';
+import { turnsOf } from './turns';
 
 export const HANDS = ['left', 'right'] as const;
 
@@ -30,8 +30,11 @@ export const isApproach = shaped<Approach>({
 
 const LOOK_BACK_METRES = 600;
 const HEADINGS = ['north', 'east', 'south', 'west'];
+const DIAGONALS = ['north-east', 'south-east', 'south-west', 'north-west'];
+/** Degrees from a diagonal within which neither of its neighbours would do. */
+const DIAGONAL_WITHIN = 15;
 
-/** Looks back up the street. A lane is named only where no street leads in. */
+/** Looks back up the street. A lane is named only where no street leads straight in. */
 function wayIn(
   graph: StreetGraph,
   berthArc: number
@@ -46,11 +49,12 @@ function wayIn(
   const queue = [{ arc: berthArc, back: 0, turnsAtEnd: false }];
   for (let step = queue.shift(); step; step = queue.shift()) {
     const { back, turnsAtEnd } = step;
-    for (const arc of arcsInto(graph, step.arc)) {
+    for (const arc of turnsOf(graph).from[step.arc]) {
       if (seen.has(arc)) continue;
       seen.add(arc);
       const way = { from: names[name[arc >> 1]], turnsAtEnd };
-      if (!isOwn(arc) && !isMinor(arc)) return way;
+      if (!isOwn(arc) && !isMinor(arc))
+        return turnsAtEnd && byLane?.turnsAtEnd === false ? byLane : way;
       if (!isOwn(arc)) byLane ??= way;
       else if (back < LOOK_BACK_METRES)
         queue.push({
@@ -83,7 +87,10 @@ export function approachTo(
 /** "From King St, heading south · on your right". */
 export function describeApproach(approach: Approach): string {
   const { bearing, from, hand, turnsAtEnd } = approach;
-  const heading = HEADINGS[Math.round(bearing / 90) % HEADINGS.length];
+  const heading =
+    Math.abs((bearing % 90) - 45) < DIAGONAL_WITHIN
+      ? DIAGONALS[Math.floor(bearing / 90)]
+      : HEADINGS[Math.round(bearing / 90) % HEADINGS.length];
   const side = `${heading} · on your ${hand}`;
   if (from === null) return `Heading ${side}`;
   const onward = turnsAtEnd ? 'turn at the end and head' : 'heading';

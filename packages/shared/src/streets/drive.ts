@@ -1,11 +1,16 @@
 // Drives to each zone's kerb, from a point or from another kerb.
+import {
+  LOCAL_ENTRY_COST,
+  blocksOf,
+  positionOn,
+  type Position,
+} from './blocks';
 import { mayDrive, nodeAt, type StreetGraph } from './graph';
-import type { Berth, Kerb } from './kerb';
-import { metresInto, nearestSpot, type Spot } from './nearest';
+import type { Kerb } from './kerb';
+import { nearestSpot } from './nearest';
 import type { Xy } from './plane';
 import { shortestPaths, verticesTo, type Source } from './shortestPaths';
 import { DRIVABLE, USE } from './streetData';
-import { LOCAL_ENTRY_COST, driveNetworkOf } from './turns';
 import type { Ways } from './walk';
 
 /** Farther than this from any road, a van is off the graph. */
@@ -15,59 +20,66 @@ const LANE_HANDICAP = 8;
 /** What a phone's position may be out by. */
 const POSITION_ERROR = 5;
 
-/** `isBeside` is true of a kerb that the van is at already. */
-function drivesAlong(
-  graph: StreetGraph,
-  start: Spot,
-  arcs: number[],
-  isBeside: (kerb: Kerb, berth: Berth) => boolean
-): Ways {
-  const network = driveNetworkOf(graph);
-  // A vertex's cost is that of reaching its arc's tail.
+/** From a position, or from either of a spot's two. */
+export function drivesFrom(graph: StreetGraph, starts: Position[]): Ways {
+  const blocks = blocksOf(graph);
+  const { first, to, cost } = blocks;
+  // A block's cost is that of reaching its start.
   const sources: Source[] = [];
-  for (const arc of arcs)
-    for (let link = network.first[arc]; link < network.first[arc + 1]; link++)
-      sources.push([
-        network.to[link],
-        network.cost[link] - metresInto(graph, arc, start),
-      ]);
-  const tree = shortestPaths(network, sources);
+  const exitsOf = ({ block }: Position): Int32Array =>
+    to.subarray(first[block], first[block + 1]);
+  for (const start of starts)
+    exitsOf(start).forEach((next, index) =>
+      sources.push([next, cost[first[start.block] + index] - start.intoBlock])
+    );
+  const tree = shortestPaths(blocks, sources);
 
-  /** Null if the van must leave its segment first. */
-  function metresDirect(kerb: Kerb, berth: Berth): number | null {
-    if (isBeside(kerb, berth)) return 0;
-    if (berth.segment !== start.segment || !arcs.includes(berth.arc))
-      return null;
-    const ahead =
-      metresInto(graph, berth.arc, berth) - metresInto(graph, berth.arc, start);
-    return ahead >= 0 ? ahead : null;
+  /** The start that has this berth ahead of it on its own block, if one has. */
+  function startBehind(berth: Position): Position | null {
+    let nearest: Position | null = null;
+    for (let index = 0; index < starts.length; index++) {
+      const start = starts[index];
+      if (start.block !== berth.block || start.intoBlock > berth.intoBlock)
+        continue;
+      if (!nearest || start.intoBlock > nearest.intoBlock) nearest = start;
+    }
+    return nearest;
+  }
+
+  const metresLeft = ({ block, intoBlock }: Position): number =>
+    (cost[first[block]] % LOCAL_ENTRY_COST) - intoBlock;
+
+  function arcsTo(berth: Position): number[] {
+    const behind = startBehind(berth);
+    const passed = behind ? [] : verticesTo(tree, berth.block);
+    const [start] = behind
+      ? [behind]
+      : starts
+          .filter(each => exitsOf(each).includes(passed[0]))
+          .sort((a, b) => metresLeft(a) - metresLeft(b));
+    const arcs = [start.block, ...passed].flatMap(block => blocks.arcs[block]);
+    return arcs.slice(
+      arcs.indexOf(start.arc) + 1,
+      arcs.lastIndexOf(berth.arc) + 1
+    );
   }
 
   return {
-    metresTo(kerb) {
-      const { berth } = kerb;
+    metresTo({ berth }) {
       if (!berth) return Infinity;
-      const direct = metresDirect(kerb, berth);
-      const cost = tree.cost[berth.arc];
-      if (direct !== null || cost === Infinity) return direct ?? cost;
-      return (cost % LOCAL_ENTRY_COST) + metresInto(graph, berth.arc, berth);
+      const behind = startBehind(berth);
+      if (behind) return berth.intoBlock - behind.intoBlock;
+      const toBlock = tree.cost[berth.block];
+      return toBlock === Infinity
+        ? toBlock
+        : (toBlock % LOCAL_ENTRY_COST) + berth.intoBlock;
     },
-    pathTo(kerb) {
-      const { berth } = kerb;
-      if (!berth || isBeside(kerb, berth)) return [start, start];
-      const passed =
-        metresDirect(kerb, berth) === null ? verticesTo(tree, berth.arc) : [];
-      return [
-        start,
-        ...passed.map(arc => nodeAt(graph, graph.tail[arc])),
-        berth,
-      ];
+    pathTo({ berth }) {
+      if (!berth) return [];
+      const corners = arcsTo(berth).map(arc => nodeAt(graph, graph.tail[arc]));
+      return [starts[0], ...corners, berth];
     },
   };
-}
-
-export function drivesFromBerth(graph: StreetGraph, berth: Berth): Ways {
-  return drivesAlong(graph, berth, [berth.arc], (_, other) => other === berth);
 }
 
 /** The van may face either way that its street allows. Null off the graph. */
@@ -78,16 +90,19 @@ export function drivesFromPoint(graph: StreetGraph, point: Xy): Ways | null {
     return use[segment] & (USE.lane | USE.localOnly) ? LANE_HANDICAP : 0;
   });
   if (!start) return null;
-  const arcs = [2 * start.segment, 2 * start.segment + 1].filter(arc =>
-    mayDrive(graph, arc)
-  );
-  return drivesAlong(
+  const ways = drivesFrom(
     graph,
-    start,
-    arcs,
-    ({ halfLength }, berth) =>
-      name[berth.segment] === name[start.segment] &&
-      Math.hypot(berth.x - start.x, berth.y - start.y) <=
-        (berth.segment === start.segment ? POSITION_ERROR : 0) + halfLength
+    [2 * start.segment, 2 * start.segment + 1]
+      .filter(arc => mayDrive(graph, arc))
+      .map(arc => positionOn(graph, start, arc))
   );
+  const isBeside = ({ berth, halfLength }: Kerb): boolean =>
+    berth !== null &&
+    name[berth.segment] === name[start.segment] &&
+    Math.hypot(berth.x - start.x, berth.y - start.y) <=
+      halfLength + POSITION_ERROR;
+  return {
+    metresTo: kerb => (isBeside(kerb) ? 0 : ways.metresTo(kerb)),
+    pathTo: kerb => (isBeside(kerb) ? [start, start] : ways.pathTo(kerb)),
+  };
 }

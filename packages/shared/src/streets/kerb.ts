@@ -2,6 +2,7 @@
 import { toPoint } from '../geo';
 import type { LatLon, Point } from '../model/places';
 import { distanceToPolygon } from '../polygon';
+import { positionOn, type Position } from './blocks';
 import { directionOf, mayDrive, oncePer, type StreetGraph } from './graph';
 import { nearestSpot, type Handicap, type Spot } from './nearest';
 import { fromPlane, metresAhead, toPlane, type Xy } from './plane';
@@ -14,6 +15,8 @@ const KERB_REACH = 25;
 const OTHER_STREET_HANDICAP = 15;
 /** A road that ends this far short of a zone does not reach it. */
 const ROAD_SHORTFALL = 5;
+/** How far a street's line may be from its middle. */
+const LINE_ERROR = 4;
 /** The cosine within which a recorded side tells the two kerbs apart. */
 const PLAINLY = 0.5;
 
@@ -37,8 +40,7 @@ export interface KerbEnd extends Spot {
 }
 
 /** Where a van stands. */
-export interface Berth extends Spot {
-  arc: number;
+export interface Berth extends Position {
   hand: 'left' | 'right';
 }
 
@@ -62,14 +64,15 @@ function preferring(graph: StreetGraph, street: string, use: number): Handicap {
   };
 }
 
-/** The recorded side decides, since a street's line is often off its middle. */
+/** The recorded side decides a close call, since a street's line is often off its middle. */
 function isOnLeft(spot: Spot, ahead: Xy, centre: Xy, side: string): boolean {
   const left = { x: -ahead.y, y: ahead.x };
+  const metresLeft = metresAhead(spot, left, centre);
   const recorded = COMPASS.get(side);
   const agreement = recorded ? recorded.x * left.x + recorded.y * left.y : 0;
-  return Math.abs(agreement) > PLAINLY
+  return Math.abs(metresLeft) < LINE_ERROR && Math.abs(agreement) > PLAINLY
     ? agreement > 0
-    : metresAhead(spot, left, centre) > 0;
+    : metresLeft > 0;
 }
 
 function berthOf(
@@ -91,8 +94,8 @@ function berthOf(
     return null;
   const leftArc = isOnLeft(spot, ahead, centre, side) ? forward : forward ^ 1;
   return mayDrive(graph, leftArc)
-    ? { ...spot, arc: leftArc, hand: 'left' }
-    : { ...spot, arc: leftArc ^ 1, hand: 'right' };
+    ? { ...positionOn(graph, spot, leftArc), hand: 'left' }
+    : { ...positionOn(graph, spot, leftArc ^ 1), hand: 'right' };
 }
 
 function place(graph: StreetGraph, zone: Kerbside): Kerb {

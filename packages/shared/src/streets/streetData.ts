@@ -16,7 +16,7 @@ export const USE = {
   street: 16,
   /** A tunnel, flyover or motorway: it passes doors and kerbs without meeting them. */
   separated: 32,
-  /** A lane, which makes a poor landmark. */
+  /** A lane or a short street, which makes a poor landmark. */
   lane: 64,
 } as const;
 export const DRIVABLE = USE.forward | USE.backward;

@@ -2,7 +2,7 @@
 import { boundsCentre, boundsOf, formatDistance, toPoint } from '../geo';
 import type { LatLon, Point } from '../model/places';
 import { distanceToPolygon } from '../polygon';
-import { drivesFromBerth, drivesFromPoint } from './drive';
+import { drivesFrom, drivesFromPoint } from './drive';
 import { oncePer, type StreetGraph } from './graph';
 import { kerbOf, type Kerb, type Kerbside } from './kerb';
 import { fromPlane, toPlane } from './plane';
@@ -54,7 +54,7 @@ function routesOver(
     if (!graph) return null;
     const berth = typeof start === 'number' && kerbs[start].berth;
     return berth
-      ? drivesFromBerth(graph, berth)
+      ? drivesFrom(graph, [berth])
       : drivesFromPoint(graph, toPlane(pointOf(start)));
   }
 
@@ -63,9 +63,11 @@ function routesOver(
     const isStraight = new Uint8Array(zones.length);
     for (let index = 0; index < zones.length; index++) {
       let found = ways ? ways.metresTo(kerbs[index]) : Infinity;
-      // The walking network is all one piece, so a limited search misses only what is far.
-      const isFar = ways && limit < Infinity && kerbs[index].ends.length > 0;
-      if (found === Infinity && !isFar) {
+      // The walking network is one piece, so a limited search misses only what is far.
+      if (
+        found === Infinity &&
+        !(ways && limit < Infinity && kerbs[index].ends.length > 0)
+      ) {
         found = distanceToPolygon(zones[index].polygon, from);
         isStraight[index] = 1;
       }
