@@ -16,7 +16,6 @@ import type { IconName } from '../../components/iconPaths';
 import { Row, Titled } from '../../components/Row';
 import { Inline } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
 import type { ResourceState } from '../../hooks/useResource';
 import { NearbyList, type NearbyProps } from './NearbyList';
 
@@ -45,10 +44,14 @@ function RestAreaRow({ area }: { area: RestArea }): ReactElement {
       <Titled
         title={area.name}
         muted={area.closed}
-        detail={[area.roadName, area.direction].filter(Boolean).join(' · ')}
-      >
-        <Text variant="strong">{formatDistance(area.distanceMetres)}</Text>
-      </Titled>
+        detail={[
+          formatDistance(area.distanceMetres),
+          area.roadName,
+          area.direction,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      />
       <Inline wrap gap="hair">
         {restAreaWarnings(area).map(warning => (
           <Tag key={warning} tone="bad" icon="warning" label={warning} />
