@@ -24,7 +24,7 @@ import {
 import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { navigationRef } from '../../src/navigation/openFromOutside';
-import { ZONE_LOOKS, lookOf } from '../../src/screens/zones/zoneLook';
+import { ZONE_LOOKS, lookOf } from '../../src/screens/zones/parts/zoneLook';
 import { themes } from '../../src/theme/palettes';
 import { mapCommands } from '../support/mapsMock';
 import { network } from '../support/network';

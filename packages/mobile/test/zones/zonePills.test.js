@@ -4,7 +4,7 @@ import {
   boundsAround,
   metresPerDegreeOfLongitude,
 } from '@sydney-transit/shared';
-import { zonesWithPills } from '../../src/screens/zones/zonePills';
+import { zonesWithPills } from '../../src/screens/zones/map/zonePills';
 
 const { lat, lon } = SYDNEY_CENTRE;
 

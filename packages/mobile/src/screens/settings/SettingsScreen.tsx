@@ -13,7 +13,7 @@ import { MODE_OPTIONS } from '../../helpers/modes';
 import type { ScreenProps } from '../routes';
 import { deleteMyData } from '../../services/privacy/deleteMyData';
 import { useStored } from '../../stores/stored';
-import { VehicleChoice } from '../zones/VehicleChoice';
+import { VehicleChoice } from '../zones/parts/VehicleChoice';
 import { changePreferences } from './changePreferences';
 import { CREDITS, PRIVACY_NOTE } from './notes';
 import { NotificationSettings } from './NotificationSettings';

@@ -42,12 +42,12 @@ import {
 } from '../../stores/zoneSearch';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { pickPlace } from '../places/pickPlace';
-import { useZoneCamera } from './useZoneCamera';
-import { VehicleChoice } from './VehicleChoice';
-import { ZoneDetail } from './ZoneDetail';
-import { listAllZones, listZonesFor } from './zoneList';
-import { ZoneOverlays } from './ZoneOverlays';
-import { ZoneSheet } from './ZoneSheet';
+import { useZoneCamera } from './map/useZoneCamera';
+import { VehicleChoice } from './parts/VehicleChoice';
+import { ZoneDetail } from './detail/ZoneDetail';
+import { listAllZones, listZonesFor } from './door/zoneList';
+import { ZoneOverlays } from './map/ZoneOverlays';
+import { ZoneSheet } from './door/ZoneSheet';
 
 const NO_ZONES: LoadingZone[] = [];
 const CBD_CENTRE = boundsCentre(CBD_BOUNDS);

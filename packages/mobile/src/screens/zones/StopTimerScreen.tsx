@@ -24,7 +24,7 @@ import type { StopTimer } from '../../stores/storage/schema';
 import { endStop, setStopEnd, useWarnings } from '../../services/stopTimer';
 import { useStored } from '../../stores/stored';
 import { useTheme } from '../../theme/useTheme';
-import { StopEndDialog } from './StopEndDialog';
+import { StopEndDialog } from './stop/StopEndDialog';
 
 const VIEW_RADIUS_METRES = 110;
 

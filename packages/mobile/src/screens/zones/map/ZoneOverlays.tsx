@@ -10,13 +10,13 @@ import {
 } from '@sydney-transit/shared';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MapArea, MapMarker } from '../../components/map/MapCanvas';
-import { Pill } from '../../components/map/markers';
-import type { MapView } from '../../helpers/mapTypes';
-import { useTheme } from '../../theme/useTheme';
-import { ZONE_LOOKS, lookOf, type ZoneLook } from './zoneLook';
+import { MapArea, MapMarker } from '../../../components/map/MapCanvas';
+import { Pill } from '../../../components/map/markers';
+import type { MapView } from '../../../helpers/mapTypes';
+import { useTheme } from '../../../theme/useTheme';
+import { ZONE_LOOKS, lookOf, type ZoneLook } from '../parts/zoneLook';
 import { SYMBOL_SIZE, zonesWithPills } from './zonePills';
-import { Flagged, ZoneSymbol } from './ZoneSymbol';
+import { Flagged, ZoneSymbol } from '../parts/ZoneSymbol';
 
 /** From higher than this many metres to a point, every marker is small. */
 const LARGE_SYMBOL_SCALE = 3.5;

@@ -10,10 +10,10 @@ import {
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { Inline, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { radius } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { Inline, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { radius } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { ZONE_LOOKS } from './zoneLook';
 
 const shareOfDay = (minutes: number): DimensionValue =>

@@ -1,11 +1,11 @@
 // A zone's status as a symbol, the same on the map, in the list and in the legend.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Inline } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { radius, space } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../../../components/Icon';
+import { Inline } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { radius, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { ZONE_LOOKS, type ZoneLook } from './zoneLook';
 
 export function ZoneSymbol({

@@ -4,8 +4,8 @@ import {
   type ZoneState,
   type ZoneStatus,
 } from '@sydney-transit/shared';
-import type { IconName } from '../../components/iconPaths';
-import type { Tone } from '../../theme/palettes';
+import type { IconName } from '../../../components/iconPaths';
+import type { Tone } from '../../../theme/palettes';
 
 export type ZoneLook = ZoneState | 'closing';
 

@@ -7,13 +7,13 @@ import {
   type ZoneMatch,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
-import { Inline, Stack } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { useZoneAnswer } from './useZoneAnswer';
-import { ZONE_LOOKS } from './zoneLook';
-import { ZoneSymbol } from './ZoneSymbol';
+import { Row } from '../../../components/Row';
+import { Inline, Stack } from '../../../components/Stack';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { useZoneAnswer } from '../parts/useZoneAnswer';
+import { ZONE_LOOKS } from '../parts/zoneLook';
+import { ZoneSymbol } from '../parts/ZoneSymbol';
 
 interface Props {
   match: ZoneMatch;

@@ -5,7 +5,7 @@ import {
   type StatusWording,
   type ZoneMatch,
 } from '@sydney-transit/shared';
-import { useStored } from '../../stores/stored';
+import { useStored } from '../../../stores/stored';
 import { lookOf, type ZoneLook } from './zoneLook';
 
 export function useZoneAnswer(

@@ -8,13 +8,13 @@ import {
   toWallTime,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Dialog } from '../../components/Dialog';
-import { Inline } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useNow } from '../../hooks/useNow';
-import { DateTimePicker } from '../../components/picker/DateTimePicker';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Dialog } from '../../../components/Dialog';
+import { Inline } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../hooks/useNow';
+import { DateTimePicker } from '../../../components/picker/DateTimePicker';
 
 interface Props {
   advice: string;

@@ -5,12 +5,12 @@ import {
   type Vehicle,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipChoice, ChipLine } from '../../components/Chip';
-import { Dialog } from '../../components/Dialog';
-import { TimeDialog } from '../../components/picker/TimeDialog';
-import { formatPickedTime } from '../../helpers/pickedTime';
-import { setArrivalTime, useZoneSearchForm } from '../../stores/zoneSearch';
-import { VEHICLE_ICONS, VehicleChoice } from './VehicleChoice';
+import { Chip, ChipChoice, ChipLine } from '../../../components/Chip';
+import { Dialog } from '../../../components/Dialog';
+import { TimeDialog } from '../../../components/picker/TimeDialog';
+import { formatPickedTime } from '../../../helpers/pickedTime';
+import { setArrivalTime, useZoneSearchForm } from '../../../stores/zoneSearch';
+import { VEHICLE_ICONS, VehicleChoice } from '../parts/VehicleChoice';
 
 const STAYS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
   value,

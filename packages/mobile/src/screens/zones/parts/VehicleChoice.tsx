@@ -1,12 +1,12 @@
 // Chooses the user's vehicle, which decides where and how long they may load.
 import { VEHICLES, VEHICLE_LABELS, type Vehicle } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
-import type { IconName } from '../../components/iconPaths';
-import { Row, Titled } from '../../components/Row';
-import { Stack } from '../../components/Stack';
-import { setStored, useStored } from '../../stores/stored';
-import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../../../components/Icon';
+import type { IconName } from '../../../components/iconPaths';
+import { Row, Titled } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { setStored, useStored } from '../../../stores/stored';
+import { useTheme } from '../../../theme/useTheme';
 
 export const VEHICLE_ICONS: Record<Vehicle, IconName> = {
   goodsVehicle: 'truck',

@@ -7,7 +7,7 @@ import {
   type LoadingZone,
   type Point,
 } from '@sydney-transit/shared';
-import type { MapView } from '../../helpers/mapTypes';
+import type { MapView } from '../../../helpers/mapTypes';
 
 /** Closer than this many metres to a point, any zone may have a pill. */
 const PILL_SCALE = 1.1;

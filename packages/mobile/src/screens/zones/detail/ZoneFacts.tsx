@@ -13,14 +13,14 @@ import {
   type Vehicle,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
-import { Section } from '../../components/Section';
-import { Inline, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { openLink } from '../../services/platform/systemLinks';
-import { useTheme } from '../../theme/useTheme';
-import { WeekStrip } from './WeekStrip';
+import { Icon } from '../../../components/Icon';
+import { Section } from '../../../components/Section';
+import { Inline, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { openLink } from '../../../services/platform/systemLinks';
+import { useTheme } from '../../../theme/useTheme';
+import { WeekStrip } from '../parts/WeekStrip';
 
 function Fact({
   label,

@@ -2,18 +2,18 @@
 import type { LoadingZone, Place, Vehicle } from '@sydney-transit/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { FieldButton } from '../../components/Field';
-import { SheetList } from '../../components/map/MapSheet';
-import { Placeholder } from '../../components/Placeholder';
-import { Section } from '../../components/Section';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import type { ResourceStatus } from '../../hooks/useResource';
+import { Banner } from '../../../components/Banner';
+import { FieldButton } from '../../../components/Field';
+import { SheetList } from '../../../components/map/MapSheet';
+import { Placeholder } from '../../../components/Placeholder';
+import { Section } from '../../../components/Section';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { ResourceStatus } from '../../../hooks/useResource';
 import type { ZoneList } from './zoneList';
 import { ZoneOptions } from './ZoneOptions';
 import { ZoneRow } from './ZoneRow';
-import { ZoneLegend } from './ZoneSymbol';
+import { ZoneLegend } from '../parts/ZoneSymbol';
 
 /** On a shorter screen, the legend would push the nearest zone out of view. */
 const LEGEND_FIRST_HEIGHT = 740;
