@@ -4,6 +4,7 @@ export * from './model/drive';
 export * from './model/personal';
 export * from './model/places';
 export * from './model/transit';
+export * from './csv';
 export * from './geo';
 export * from './guards';
 export * from './nearestFirst';

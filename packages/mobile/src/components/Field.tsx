@@ -53,7 +53,11 @@ export function Field({ label, icon, ...input }: FieldProps): ReactElement {
           autoCorrect={false}
           maxFontSizeMultiplier={2}
           {...input}
-          style={[styles.input, { color: colours.text }]}
+          style={[
+            styles.input,
+            input.multiline && styles.lines,
+            { color: colours.text },
+          ]}
         />
       </View>
     </Frame>
@@ -102,6 +106,11 @@ const styles = StyleSheet.create({
     gap: space.snug,
     paddingLeft: space.base,
     paddingRight: space.tight,
+  },
+  lines: {
+    minHeight: 96,
+    paddingVertical: space.snug,
+    textAlignVertical: 'top',
   },
   input: {
     ...typeScale.body,

@@ -1,6 +1,10 @@
 // A long list of rows that keeps the screen's margins and gaps.
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResourceStatus } from '../hooks/useResource';
 import { space } from '../theme/tokens';
@@ -10,8 +14,13 @@ import { Stack } from './Stack';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'onRefresh' | 'refreshing' | 'renderScrollComponent' | 'getItemType'
+  | 'onRefresh'
+  | 'refreshing'
+  | 'renderScrollComponent'
+  | 'getItemType'
+  | 'onLoad'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[] | null;
   keyOf: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;

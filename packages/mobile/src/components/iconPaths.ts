@@ -21,6 +21,10 @@ export const ICON_PATHS = {
   question:
     'M8.5 8.5a3.5 3.5 0 1 1 5.4 2.9c-1.2.8-1.9 1.4-1.9 2.9' + dot(12, 19),
   expand: 'M4 9V4h5M15 4h5v5M20 15v5h-5M9 20H4v-5',
+  arrow: 'M12 20V5M5.5 11L12 4.5 18.5 11',
+  ban: `${RING}M5.7 5.7l12.6 12.6`,
+  note: 'M5 4h14v10l-6 6H5zM19 14h-6v6M9 9h6',
+  share: 'M12 15V3.5M8 7l4-4 4 4M8 11H5v9h14v-9h-3',
   hourglass: 'M6.5 4h11L6.5 20h11z',
   search: circle(10.5, 10.5, 6.5) + 'M15.5 15.5L20.5 20.5',
   swap: 'M8 19V5M4.5 8.5L8 5l3.5 3.5M16 5v14M12.5 15.5L16 19l3.5-3.5',

@@ -1,33 +1,36 @@
-// The time left of a stop, to the second.
+// How a stop stands, and the time left of it to the second.
 import {
   SECOND,
-  formatClockFrom,
   formatCountdown,
-  stopWarningAt,
+  stopStanding,
+  type ZoneStop,
+  type StopStanding,
 } from '@sydney-transit/shared';
+import { useStored } from '../stores/stored';
 import type { Tone } from '../theme/palettes';
 import { useNow } from './useNow';
 
-interface Countdown {
-  /** "Leave by 10:42", or that the time is up. */
-  headline: string;
+interface Countdown extends StopStanding {
   /** "12:05 left" or "3:10 over". */
   remaining: string;
   tone: Tone;
 }
 
-export function useCountdown(endsAt: number): Countdown {
+const TONES: Record<StopStanding['level'], Tone> = {
+  clear: 'good',
+  doubtful: 'caution',
+  endingSoon: 'warning',
+  banned: 'bad',
+  over: 'bad',
+};
+
+export function useCountdown(stop: ZoneStop): Countdown {
   const now = useNow(SECOND);
-  const span = formatCountdown(Math.abs(endsAt - now));
-  if (now >= endsAt)
-    return {
-      headline: 'Time to leave',
-      remaining: `${span} over`,
-      tone: 'bad',
-    };
+  const standing = stopStanding(stop, now, useStored('warningLeadMin'));
+  const span = formatCountdown(Math.abs(stop.endsAt - now));
   return {
-    headline: `Leave by ${formatClockFrom(endsAt, now)}`,
-    remaining: `${span} left`,
-    tone: stopWarningAt(endsAt, now) === now ? 'warning' : 'good',
+    ...standing,
+    remaining: `${span} ${standing.level === 'over' ? 'over' : 'left'}`,
+    tone: TONES[standing.level],
   };
 }

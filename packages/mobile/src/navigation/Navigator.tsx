@@ -24,6 +24,7 @@ import { zonesScreens } from '../screens/zones/routes';
 import { notifications } from '../services/platform/notifications';
 import { useTheme } from '../theme/useTheme';
 import { navigationRef, openInTab, openStopTimer } from './openFromOutside';
+import { noteScreen, openingState } from './reopening';
 import { StopTimerBar } from './StopTimerBar';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -103,6 +104,7 @@ function openTappedNotifications(): () => void {
 
 export function Navigator(): ReactElement {
   const { dark, colours } = useTheme();
+  const [initialState] = useState(openingState);
   const [ready, setReady] = useState(false);
   useEffect(() => (ready ? openTappedNotifications() : undefined), [ready]);
   const base = dark ? DarkTheme : DefaultTheme;
@@ -114,6 +116,8 @@ export function Navigator(): ReactElement {
         colors: { ...base.colors, background: colours.ground },
       }}
       documentTitle={{ enabled: false }}
+      initialState={initialState}
+      onStateChange={noteScreen}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={STACKED}>

@@ -39,6 +39,7 @@ export type Routes = {
 
   LoadingZones: undefined;
   StopTimer: undefined;
+  KerbRecord: undefined;
 
   Alerts: undefined;
   AlertDetail: { alert: Alert };

@@ -1,44 +1,50 @@
-// The stop timer's two notifications: five minutes before the end, and at it.
-import { formatClock, stopWarningAt } from '@sydney-transit/shared';
-import { getStored } from '../stores/stored';
+// The stop timer's notifications: ahead of the end or a ban, at the end, and a countdown.
+import {
+  STOP_WARNING_IDS,
+  stopStanding,
+  stopWarnings,
+  type ZoneStop,
+} from '@sydney-transit/shared';
 import { now, toDeviceTime } from '../stores/clock';
+import { getStored } from '../stores/stored';
 import { notifications, type AppNotification } from './platform/notifications';
-import type { StopTimer } from '../stores/storage/schema';
 
 /** What stands between the driver and a timely warning. */
 export type WarningTrouble = 'refused' | 'inexact' | null;
 
-const WARNING_ID = 'stop-warning';
-const END_ID = 'stop-end';
+const COUNTDOWN_ID = 'stop-countdown';
 
-function noticeOf(id: string, { street, endsAt }: StopTimer): AppNotification {
-  const clock = formatClock(endsAt);
-  const words =
-    id === WARNING_ID
-      ? {
-          title: `Leave by ${clock}`,
-          body: `Your stop on ${street} is nearly up.`,
-        }
-      : {
-          title: 'Time to leave',
-          body: `Your stop on ${street} ended at ${clock}.`,
-        };
-  return { id, channel: 'stopTimer', target: { kind: 'stopTimer' }, ...words };
+const noticeOf = (
+  words: Pick<AppNotification, 'id' | 'title' | 'body'>
+): AppNotification => ({
+  ...words,
+  channel: 'stopTimer',
+  target: { kind: 'stopTimer' },
+});
+
+function countdownOf(stop: ZoneStop): AppNotification {
+  const lead = getStored('warningLeadMin');
+  const { headline, caution } = stopStanding(stop, now(), lead);
+  const body = [caution?.text, `Parked on ${stop.street}`].filter(Boolean);
+  return noticeOf({ id: COUNTDOWN_ID, title: headline, body: body.join('. ') });
 }
 
 async function scheduleFrom(
   earliest: number,
-  timer: StopTimer
+  stop: ZoneStop
 ): Promise<WarningTrouble> {
   if (!(await notifications.isPermitted())) return 'refused';
-  const times = {
-    [WARNING_ID]: stopWarningAt(timer.endsAt, timer.setAt),
-    [END_ID]: timer.endsAt,
-  };
-  for (const [id, at] of Object.entries(times)) {
-    if (at >= earliest && getStored('stopTimer') === timer)
-      await notifications.schedule(noticeOf(id, timer), toDeviceTime(at));
+  const isRunning = (): boolean => getStored('stopTimer') === stop;
+  const warnings = stopWarnings(stop, getStored('warningLeadMin'));
+  for (const { at, ...words } of warnings) {
+    if (at >= earliest && isRunning())
+      await notifications.schedule(noticeOf(words), toDeviceTime(at));
   }
+  if (isRunning())
+    await notifications.showCountdown(
+      countdownOf(stop),
+      toDeviceTime(stop.endsAt)
+    );
   // The driver may have left, or deleted their data, while the system was asked.
   if (!getStored('stopTimer')) await cancelStopWarnings();
   return (await notifications.firesOnTime()) ? null : 'inexact';
@@ -47,17 +53,17 @@ async function scheduleFrom(
 const asRefusal = (): WarningTrouble => 'refused';
 
 export function cancelStopWarnings(): Promise<void> {
-  return notifications.cancel([WARNING_ID, END_ID]);
+  return notifications.cancel([...STOP_WARNING_IDS, COUNTDOWN_ID]);
 }
 
-export function startStopWarnings(timer: StopTimer): Promise<WarningTrouble> {
+export function startStopWarnings(stop: ZoneStop): Promise<WarningTrouble> {
   return cancelStopWarnings()
     .then(() => notifications.requestPermission())
-    .then(() => scheduleFrom(timer.setAt, timer))
+    .then(() => scheduleFrom(stop.setAt, stop))
     .catch(asRefusal);
 }
 
 /** A force stop clears alarms, and settings can change, so those to come are set again. */
-export function renewStopWarnings(timer: StopTimer): Promise<WarningTrouble> {
-  return scheduleFrom(now(), timer).catch(asRefusal);
+export function renewStopWarnings(stop: ZoneStop): Promise<WarningTrouble> {
+  return scheduleFrom(now(), stop).catch(asRefusal);
 }

@@ -21,6 +21,7 @@ import { placesScreens } from '../../src/screens/places/routes';
 import { planScreens } from '../../src/screens/plan/routes';
 import { settingsScreens } from '../../src/screens/settings/routes';
 import { zonesScreens } from '../../src/screens/zones/routes';
+import { tapGuarded } from '../support/zones';
 
 const SEARCH = 'Address, place or stop';
 let visited;
@@ -111,8 +112,11 @@ test('a delivery, from its address to the timer', async () => {
   await tapFirst('place');
   expectScreen('LoadingZones', { text: /200 George/ });
   await tapFirst('zone');
-  await tap("I've stopped");
+  await tapGuarded("I've stopped");
   expectScreen('StopTimer', { text: /^Leave by \d/ });
+  await tap('Back');
+  await tap('Your record');
+  expectScreen('KerbRecord', { testID: 'recorded-stop' });
   expectVisited(zonesScreens);
 });
 

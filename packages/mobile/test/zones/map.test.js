@@ -59,11 +59,11 @@ async function showZones(at = START) {
   await openZones();
 }
 
-test("each zone is an outline and a marker on Google's map, also from a cold start with no signal", async () => {
+test("each zone is an outline on Google's map, under a few markers, also from a cold start with no signal", async () => {
   await showZones();
   network.answer = () => Promise.reject(new Error('No signal'));
   await restart();
-  await openZones();
+  await panTo(TOWN_HALL);
 
   expect(screen.getByTestId('map').props.provider).toBe('google');
   expect(polygons().map(({ coordinates }) => coordinates)).toEqual(
@@ -73,8 +73,9 @@ test("each zone is an outline and a marker on Google's map, also from a cold sta
   expect(mapCommands.fitToCoordinates).toHaveBeenCalled();
 
   await pass(SECOND);
-  const markers = propsOfAll(/^marker-/);
-  expect(markers).toHaveLength(318);
+  const markers = propsOfAll(/^(marker|approach)/);
+  expect(markers.length).toBeGreaterThan(10);
+  expect(markers.length).toBeLessThanOrEqual(60);
   expect(markers.filter(marker => marker.tracksViewChanges)).toHaveLength(0);
 });
 
@@ -98,6 +99,7 @@ test('a tap within reach picks the nearest zone, and Back closes it before the s
   expect(selectedZones()).toEqual([zone]);
 
   const [other] = heldZones();
+  await panTo(zoneCentre(other));
   await press(markerOf(other));
   await touchMap('press', centre, { action: 'marker-press' });
   expect(selectedZones()).toEqual([other]);

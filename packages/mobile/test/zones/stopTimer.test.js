@@ -4,13 +4,16 @@ import {
   launch,
   openZones,
   pass,
-  press,
   restart,
   setAppState,
   settle,
   tap,
+  tapFirst,
 } from '../support/phone';
-import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from '@notifee/react-native';
 import {
   HOUR,
   MINUTE,
@@ -19,8 +22,9 @@ import {
   formatClock,
 } from '@sydney-transit/shared';
 import { screen } from '@testing-library/react-native';
-import { askStandIn, network } from '../support/network';
-import { DRIVER, heldZones, markerOf, statusAt } from '../support/zones';
+import { Platform } from 'react-native';
+import { network } from '../support/network';
+import { DRIVER, serveZones, statusAt, tapGuarded } from '../support/zones';
 
 const LEAVE_BY = START + 30 * MINUTE;
 const BOTH_WARNINGS = [
@@ -32,34 +36,32 @@ const BOTH_WARNINGS = [
 const alarms = new Map();
 const alarmsSet = () => [...alarms.values()];
 
-function permit(authorizationStatus) {
-  const settings = { authorizationStatus, android: {} };
+function permit(authorizationStatus, android = {}) {
+  const settings = { authorizationStatus, android };
   notifee.requestPermission.mockResolvedValue(settings);
   notifee.getNotificationSettings.mockResolvedValue(settings);
 }
 
-/** One zone draws much faster than all: one open for a full stay at nine, and closing at ten. */
-async function withOneZone(request) {
-  const reply = await askStandIn(request);
-  if (request.url !== '/loading-zones') return reply;
-  const { data, meta } = JSON.parse(reply.data);
-  const zone = data.find(
-    each =>
-      statusAt(each, START).leaveBy === LEAVE_BY &&
-      statusAt(each, START + 57 * MINUTE).leaveBy === START + HOUR
-  );
-  return { ...reply, data: { data: [zone], meta } };
-}
+/** Open for a full stay at nine, and closing at ten. */
+const closesAtTen = zone =>
+  statusAt(zone, START).leaveBy === LEAVE_BY &&
+  statusAt(zone, START + 57 * MINUTE).leaveBy === START + HOUR;
+
+/** What was shown at once, apart from Android's countdown. */
+const titlesShown = () =>
+  notifee.displayNotification.mock.calls
+    .filter(([{ id }]) => id !== 'stop-countdown')
+    .map(([{ title }]) => title);
 
 async function stopInZone(stored) {
   await launch({ ...DRIVER, ...stored });
   await openZones();
-  await press(markerOf(heldZones()[0]));
-  await tap("I've stopped");
+  await tapFirst('zone');
+  await tapGuarded("I've stopped");
 }
 
 beforeEach(() => {
-  network.answer = withOneZone;
+  serveZones(zones => [zones.find(closesAtTen)]);
   alarms.clear();
   permit(AuthorizationStatus.AUTHORIZED);
   notifee.createTriggerNotification.mockImplementation(
@@ -82,9 +84,9 @@ test('it warns five minutes before and at the end, even in quiet hours, until th
   });
   expect(screen.getByText('Leave by 09:30')).toBeOnTheScreen();
   expect(alarmsSet()).toEqual(BOTH_WARNINGS);
-  expect(notifee.displayNotification).not.toHaveBeenCalled();
+  expect(titlesShown()).toEqual([]);
 
-  await tap('Change time');
+  await tapGuarded('Change time');
   await tap('5 minutes later');
   await tap('Set time');
   expect(alarmsSet()).toEqual([
@@ -92,7 +94,7 @@ test('it warns five minutes before and at the end, even in quiet hours, until th
     ['Time to leave', LEAVE_BY + 5 * MINUTE],
   ]);
 
-  await tap("I've left");
+  await tapGuarded("I've left");
   expect(alarmsSet()).toEqual([]);
   await restart();
   expect(alarmsSet()).toEqual([]);
@@ -104,12 +106,13 @@ test("the zone stopped in keeps the stop's end, not that of a fresh stay", async
   await stopInZone();
   await tap('Back');
   await pass(10 * MINUTE);
+  await tapFirst('zone');
   expect(answer()).toHaveTextContent(/leave\sby\s09:30Here since 09:00/);
   await tap('Close this zone');
   expect(screen.getByTestId('zone')).toHaveTextContent(/leave by 09:30/);
 
   await pass(21 * MINUTE);
-  await press(markerOf(heldZones()[0]));
+  await tapFirst('zone');
   expect(answer()).toHaveTextContent(/Time to leaveYour stop ended at 09:30/);
 });
 
@@ -119,7 +122,7 @@ test('leaving while a warning is still being set leaves none behind', async () =
     new Promise(resolve => (createChannel = resolve))
   );
   await stopInZone();
-  await tap("I've left");
+  await tapGuarded("I've left");
   createChannel();
   await settle();
   expect(alarmsSet()).toEqual([]);
@@ -132,9 +135,7 @@ test('a short stay warns at once, and only once', async () => {
   await pass(SECOND);
   await setAppState('active');
   await settle();
-  expect(
-    notifee.displayNotification.mock.calls.map(([{ title }]) => title)
-  ).toEqual(['Leave by 10:00']);
+  expect(titlesShown()).toEqual(['Leave by 10:00']);
   expect(alarmsSet()).toEqual([['Time to leave', START + HOUR]]);
 });
 
@@ -165,9 +166,9 @@ test('a restart sets cleared alarms again, and a tapped warning opens the timer 
   await restart();
   expect(screen.getByText('Time to leave')).toBeOnTheScreen();
   expect(screen.getByText("I've left")).toBeOnTheScreen();
-  expect(notifee.displayNotification).not.toHaveBeenCalled();
+  expect(titlesShown()).toEqual([]);
   await tap('Back');
-  expect(screen.getByText('Loading zones')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Delivery address')).toBeOnTheScreen();
 });
 
 test('refused notifications are said, and allowing them later sets the warnings', async () => {
@@ -182,4 +183,59 @@ test('refused notifications are said, and allowing them later sets the warnings'
   await settle();
   expect(screen.queryByText(/^Notifications are off/)).toBeNull();
   expect(alarmsSet()).toEqual(BOTH_WARNINGS);
+});
+
+test('the lead can be changed during a stop, and is kept', async () => {
+  await stopInZone();
+  await tap('15 min');
+  const warnings = [
+    ['Leave by 09:30', LEAVE_BY - 15 * MINUTE],
+    ['Time to leave', LEAVE_BY],
+  ];
+  expect(alarmsSet()).toEqual(warnings);
+  alarms.clear();
+  await restart();
+  expect(alarmsSet()).toEqual(warnings);
+});
+
+test('a change of vehicle moves the bar, the detail and the alarms together', async () => {
+  await stopInZone();
+  await tap('Back');
+  await tap(/^My vehicle/);
+  await tap('Station wagon');
+  await tapFirst('zone');
+  expect(screen.getByTestId('stop-timer-bar')).toHaveTextContent(/by 09:15/);
+  expect(screen.getByTestId('zone-answer')).toHaveTextContent(/by\s09:15/);
+  expect(alarmsSet()).toEqual([
+    ['Leave by 09:15', START + 10 * MINUTE],
+    ['Time to leave', START + 15 * MINUTE],
+  ]);
+});
+
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+onAndroid('a countdown shows, and alarms are asked for once', async () => {
+  const { ENABLED, DISABLED } = AndroidNotificationSetting;
+  permit(AuthorizationStatus.AUTHORIZED, { alarm: DISABLED });
+  await stopInZone();
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    id: 'stop-countdown',
+    title: 'Leave by 09:30',
+    android: { showChronometer: true, timestamp: LEAVE_BY },
+  });
+  await tap('Allow alarms');
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Allow alarms')).toBeNull();
+
+  await setAppState('background');
+  permit(AuthorizationStatus.AUTHORIZED, { alarm: ENABLED });
+  alarms.clear();
+  await setAppState('active');
+  await settle();
+  expect(alarmsSet()).toEqual(BOTH_WARNINGS);
+  expect(screen.queryByText(/^Warnings may come late/)).toBeNull();
+
+  notifee.cancelNotification.mockClear();
+  await tapGuarded("I've left");
+  expect(notifee.cancelNotification).toHaveBeenCalledWith('stop-countdown');
 });

@@ -1,4 +1,4 @@
-// When a stop in a zone must end, and when to warn the driver.
+// When a stop in a zone must end.
 import {
   HOUR,
   MINUTE,
@@ -6,42 +6,33 @@ import {
   fromWallTime,
   toWallTime,
 } from '../time/sydney';
+import { bansBetween } from './kerbUse';
 import type { LoadingZone } from './model';
 import { zoneStatus } from './status';
 import { firstMoment } from './timeline';
 import { stayLimitMin, type Vehicle } from './vehicles';
 
-const WARNING_LEAD = 5 * MINUTE;
 const LONGEST_STOP_HOURS = 12;
-/** Long enough to set down a passenger. */
+/** Long enough to set down a passenger, or to read a sign and move on. */
 const SET_DOWN_MIN = 2;
 
-export interface StopEnd {
-  endsAt: number;
-  /** False unless the zone is open: the driver must read the sign. */
-  isLeaveBy: boolean;
-}
-
-/** Leave-by if open; else the stay limit, or sooner if loading surely ends. */
+/** Leave-by if open; else the stay limit, or sooner if loading surely ends or a ban starts. */
 export function defaultStopEnd(
   zone: LoadingZone,
   vehicle: Vehicle,
   now: number
-): StopEnd {
+): number {
   const { state, leaveBy } = zoneStatus(zone, vehicle, now);
-  if (leaveBy !== null) return { endsAt: leaveBy, isLeaveBy: true };
-  const minutes = stayLimitMin(zone, vehicle) || SET_DOWN_MIN;
+  if (leaveBy !== null) return leaveBy;
+  const start = floorToMinute(now);
+  const limit = start + (stayLimitMin(zone, vehicle) || SET_DOWN_MIN) * MINUTE;
+  const [ban] = bansBetween(zone, now, limit);
+  if (ban?.from === start) return start + SET_DOWN_MIN * MINUTE;
   const closing =
     state === 'unknown'
       ? firstMoment(zone, now, verdict => verdict.state === 'closed')
       : null;
-  const limit = floorToMinute(now) + minutes * MINUTE;
-  return { endsAt: Math.min(limit, closing?.at ?? limit), isLeaveBy: false };
-}
-
-/** Five minutes before the end, or `now` on a shorter stay. */
-export function stopWarningAt(endsAt: number, now: number): number {
-  return Math.max(now, endsAt - WARNING_LEAD);
+  return Math.min(ban?.from ?? limit, closing?.at ?? limit);
 }
 
 /** The next instant at which Sydney's clocks read this minute of the day. */

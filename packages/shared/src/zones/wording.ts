@@ -98,20 +98,6 @@ export function describeStatus(
   return { headline, detail, short: next };
 }
 
-/** In place of the status, for the zone where the driver has stopped. */
-export function describeStop(
-  { startedAt, endsAt }: { startedAt: number; endsAt: number },
-  now: number
-): StatusWording {
-  const end = formatClockFrom(endsAt, now);
-  const isOver = now >= endsAt;
-  const headline = isOver ? 'Time to leave' : `Stopped · leave by ${end}`;
-  const detail = isOver
-    ? `Your stop ended at ${end}`
-    : `Here since ${formatClockFrom(startedAt, now)}`;
-  return { headline, detail, short: headline };
-}
-
 /** Null on an ordinary day. */
 export function holidayBanner(day: number): string | null {
   const holiday = holidayOn(day);

@@ -3,14 +3,19 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
+  createContext,
+  use,
   useCallback,
   useEffect,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +44,8 @@ interface Props extends Omit<MapCanvasProps, 'insets' | 'children'> {
   restingShare?: number;
   /** The sheet returns to rest whenever this changes. */
   subject?: unknown;
+  /** Takes the place of `children`, which then come back as they were left. */
+  detail?: ReactNode;
   /** A `SheetScroll` or a `SheetList`. */
   children: ReactNode;
 }
@@ -52,6 +59,9 @@ const RAISED = 2;
 /** The handle reaches this far above the sheet's edge, to be a full target. */
 const HANDLE_REACH = 20;
 
+/** A list's top row, kept while a detail covers it. Given once the sheet is raised, as only then can it scroll. */
+const TopRow = createContext<RefObject<number | null> | null>(null);
+
 function SheetGround(): ReactElement {
   const { colours } = useTheme();
   return <View style={[styles.ground, { backgroundColor: colours.ground }]} />;
@@ -64,6 +74,7 @@ export function MapSheet({
   overlays,
   restingShare = 0.46,
   subject,
+  detail,
   children,
   ...map
 }: Props): ReactElement {
@@ -89,7 +100,18 @@ export function MapSheet({
 
   const covered = isRaised && styles.covered;
 
-  useEffect(() => sheet.current?.snapToIndex(RESTING), [subject]);
+  const topRow = useRef<number>(null);
+  const wasListRaised = useRef(false);
+  const hasDetail = Boolean(detail);
+  useEffect(() => {
+    topRow.current = null;
+    wasListRaised.current = false;
+    sheet.current?.snapToIndex(RESTING);
+  }, [subject]);
+  useEffect(() => {
+    const isBackToRaised = !hasDetail && wasListRaised.current;
+    sheet.current?.snapToIndex(isBackToRaised ? RAISED : RESTING);
+  }, [hasDetail]);
 
   // Mounted while the phone is busy, the sheet can miss its own first placing.
   const isPlaced = useRef(false);
@@ -150,6 +172,7 @@ export function MapSheet({
             onChange={index => {
               isPlaced.current = true;
               setIsRaised(index === RAISED);
+              if (!hasDetail) wasListRaised.current = index === RAISED;
             }}
           >
             {/* Until measured, the sheet has no height, and a list would draw every row. */}
@@ -158,7 +181,9 @@ export function MapSheet({
               style={[styles.content, { maxHeight: height }]}
               onLayout={place}
             >
-              {children}
+              <TopRow value={isRaised ? topRow : null}>
+                {hasDetail ? detail : children}
+              </TopRow>
             </View>
           </BottomSheet>
         </>
@@ -180,9 +205,25 @@ export function SheetScroll({
 }
 
 export function SheetList<Item>(props: ListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const topRow = use(TopRow);
+  useLayoutEffect(() => {
+    const rows = list.current;
+    if (!rows || !topRow || !isLoaded) return;
+    if (topRow.current !== null)
+      void rows.scrollToIndex({ index: topRow.current });
+    return () => {
+      const isPastHeader =
+        rows.getAbsoluteLastScrollOffset() > rows.getFirstItemOffset();
+      topRow.current = isPastHeader ? rows.getFirstVisibleIndex() : null;
+    };
+  }, [topRow, isLoaded]);
   return (
     <List
       {...props}
+      ref={list}
+      onLoad={() => setIsLoaded(true)}
       renderScrollComponent={useBottomSheetScrollableCreator()}
     />
   );

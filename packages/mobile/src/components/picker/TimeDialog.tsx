@@ -4,6 +4,7 @@ import {
   formatRelativeDay,
   fromWallTime,
   toWallTime,
+  weekdayOf,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
@@ -30,6 +31,15 @@ const USUAL_TIMES = [7, 9, 12, 17].map(hour => ({
   label: formatMinuteOfDay(hour * 60),
 }));
 
+const SATURDAY = 5;
+
+/** Three days, and Monday too where they end on the weekend. */
+function daysOffered(today: number): number[] {
+  const days = [today, today + 1, today + 2];
+  const weekday = weekdayOf(today + 2);
+  return weekday >= SATURDAY ? [...days, today + 9 - weekday] : days;
+}
+
 export function TimeDialog({
   title,
   value,
@@ -38,13 +48,19 @@ export function TimeDialog({
   onClose,
 }: Props): ReactElement {
   const now = useNow();
-  const [draft, setDraft] = useState(value ?? now);
+  // Until a time is picked it stays now, however long the dialog is open.
+  const [picked, setDraft] = useState(value);
+  const draft = picked ?? now;
   const { day, minute } = toWallTime(draft);
   const today = toWallTime(now).day;
-  const days = [0, 1, 2].map(ahead => ({
-    value: today + ahead,
-    label: formatRelativeDay(today + ahead, now),
+  const days = daysOffered(today).map(offered => ({
+    value: offered,
+    label: formatRelativeDay(offered, now),
   }));
+  const pickUsual = (usual: number): void => {
+    const hasPassed = day === today && usual < toWallTime(now).minute;
+    setDraft(fromWallTime({ day: hasPassed ? day + 1 : day, minute: usual }));
+  };
   const problem = problemWith?.(draft, now);
   const choose = (time: number | null): void => {
     onChange(time);
@@ -56,13 +72,13 @@ export function TimeDialog({
         label="Day"
         options={days}
         value={day}
-        onChange={picked => setDraft(fromWallTime({ day: picked, minute }))}
+        onChange={chosen => setDraft(fromWallTime({ day: chosen, minute }))}
       />
       <ChipChoice
         label="Usual times"
         options={USUAL_TIMES}
         value={minute}
-        onChange={picked => setDraft(fromWallTime({ day, minute: picked }))}
+        onChange={pickUsual}
       />
       <Text variant="detail" tone="muted">
         Or any date and time in Sydney
@@ -85,7 +101,7 @@ export function TimeDialog({
           grow
           label="Set time"
           disabled={!!problem}
-          onPress={() => choose(draft)}
+          onPress={() => choose(draft === now ? null : draft)}
         />
       </Inline>
     </Dialog>

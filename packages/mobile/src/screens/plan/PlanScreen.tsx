@@ -32,6 +32,8 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   const offline = useIsOffline();
   const { status, point } = useLocation();
   const places = useStored('savedPlaces');
+  const hasPlanned = useStored('recentTrips').length > 0;
+  const isFirstRun = useStored('vehicle') === null && !hasPlanned;
   const { defaultModes } = useStored('preferences');
   const { from, to, timeMode, time, ...form } = useTripForm();
   const modes = form.modes ?? defaultModes;
@@ -85,6 +87,11 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
       <Scroll>
         <DataBanners />
         <LocationBanner />
+        {isFirstRun && (
+          <Row onPress={() => navigation.navigate('LoadingZones')}>
+            <Titled icon="truck" title="Delivering? Find a loading zone" />
+          </Row>
+        )}
         <EndsCard
           from={{ name: nameOf(from), onPress: () => pick('from') }}
           to={{ name: nameOf(to), onPress: () => pick('to') }}

@@ -1,56 +1,41 @@
-// Loading zones: the CBD's zones on a map, over a sheet that lists or explains them.
+// Loading zones: one map of the CBD's zones over one sheet, which each mode fills with its scene.
 import {
   CBD_BOUNDS,
-  ZONE_WORDING,
   boundsCentre,
-  holidayBanner,
-  holidayOn,
   isInCbd,
   nearestZone,
-  toWallTime,
-  withRecentDestination,
+  toPoint,
+  zoneCentre,
   type Bounds,
   type LoadingZone,
   type Point,
 } from '@sydney-transit/shared';
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Chip } from '../../components/Chip';
-import { DataBanners } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
-import { LocationBanner } from '../../components/LocationBanner';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
-import { MyPositionMarker, PinMarker } from '../../components/map/markers';
-import { Inline } from '../../components/Stack';
+import { MyPositionMarker } from '../../components/map/markers';
 import { Text } from '../../components/Text';
-import { formatPickedTime } from '../../helpers/pickedTime';
+import { useFullZoneIds, useKnownZones } from '../../hooks/useKerbs';
 import { useLocation } from '../../hooks/useLocation';
 import { useMapView } from '../../hooks/useMapView';
 import { useNow } from '../../hooks/useNow';
-import {
-  useArrivalTime,
-  useDestinationPlace,
-  useZones,
-} from '../../hooks/useZones';
-import type { ScreenProps } from '../routes';
-import { updateStored, useStored } from '../../stores/stored';
-import {
-  setArrivalTime,
-  useZoneSearchForm,
-  type Destination,
-} from '../../stores/zoneSearch';
+import { useStreets } from '../../hooks/useZones';
+import { useStored } from '../../stores/stored';
+import { changeZoneSearch } from '../../stores/zoneSearch';
 import { TOUCH_TARGET } from '../../theme/tokens';
-import { pickPlace } from '../places/pickPlace';
-import { useZoneCamera } from './map/useZoneCamera';
-import { VehicleChoice } from './parts/VehicleChoice';
+import type { ScreenProps } from '../routes';
+import { useMoveOn } from './detail/useMoveOn';
 import { ZoneDetail } from './detail/ZoneDetail';
-import { listAllZones, listZonesFor } from './door/zoneList';
+import { useDoorScene } from './door/useDoorScene';
+import { isOverview } from './map/chooseMarkers';
+import { VanMarker, WalkLine } from './map/DeliveryOverlays';
+import { useZoneCamera } from './map/useZoneCamera';
 import { ZoneOverlays } from './map/ZoneOverlays';
-import { ZoneSheet } from './door/ZoneSheet';
+import type { Stage } from './parts/scene';
+import { useWalk } from './parts/useWalk';
+import { VehicleChoice } from './parts/VehicleChoice';
 
-const NO_ZONES: LoadingZone[] = [];
-const CBD_CENTRE = boundsCentre(CBD_BOUNDS);
 /** The map may stray this far (about 300 m), so that it can say why it stops. */
 const STRAY_DEGREES = 0.003;
 const LIMITS: Bounds = {
@@ -60,118 +45,102 @@ const LIMITS: Bounds = {
   east: CBD_BOUNDS.east + STRAY_DEGREES,
 };
 const THUMB_REACH = TOUCH_TARGET * 0.7;
+const RESTING_SHARE = 0.5;
+const NO_NUMBERS = new Map<string, string>();
+
+function FirstQuestion(): ReactElement {
+  return (
+    <SheetScroll>
+      <Text variant="title" role="heading">
+        What are you driving?
+      </Text>
+      <VehicleChoice />
+      <Text variant="detail" tone="muted">
+        It decides how long you may load. You can change it at any time.
+      </Text>
+    </SheetScroll>
+  );
+}
 
 export function LoadingZonesScreen({
   navigation,
 }: ScreenProps<'LoadingZones'>): ReactElement {
   const now = useNow();
-  const resource = useZones();
+  const { zones, resource } = useKnownZones();
+  const streets = useStreets();
   const vehicle = useStored('vehicle');
+  const stop = useStored('stopTimer');
   const { point: position } = useLocation();
-  const form = useZoneSearchForm();
-  const place = useDestinationPlace(form.destination, position);
-  const at = useArrivalTime(now);
   const [view, setView] = useMapView();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [recentred, setRecentred] = useState(0);
+  const { moveOn, banner: movedOn, dismiss } = useMoveOn(setSelectedId);
+  const select = useCallback(
+    (zone: LoadingZone | null) => {
+      dismiss();
+      setSelectedId(zone?.id);
+    },
+    [dismiss]
+  );
 
-  const zones = resource.data ?? NO_ZONES;
-  const selected = zones.find(({ id }) => id === selectedId) ?? null;
-  const mapCentre = view ? boundsCentre(view.bounds) : CBD_CENTRE;
-  const me = position && isInCbd(position) ? position : null;
-  const query = vehicle && {
-    point: place ?? me ?? mapCentre,
-    vehicle,
-    at,
-    minutes: form.minutes,
+  const stage: Stage = {
+    zones,
+    resource,
+    streets,
+    // Until the driver has said, no scene is shown.
+    vehicle: vehicle ?? 'goodsVehicle',
+    now,
+    position,
+    mapCentre: boundsCentre(view?.bounds ?? CBD_BOUNDS),
+    fullIds: useFullZoneIds(now),
+    select,
   };
-  const list =
-    query &&
-    (place
-      ? listZonesFor(zones, query)
-      : listAllZones(zones, query, me ? 'you' : "the map's centre"));
-  const best = list?.best ?? NO_ZONES;
+  const scene = useDoorScene(stage, navigation);
+
+  const selected = zones.find(({ id }) => id === selectedId);
+  const delivery = selected ? scene.deliveryFrom(selected) : {};
+  const walk = useWalk(streets, zones, selectedId, delivery.door);
   const { frame, showAll } = useZoneCamera({
     zones,
-    me,
-    selected,
-    destination: place,
-    best,
-    question: place && form,
+    subject: `${scene.subject} ${recentred}`,
+    selectedId,
+    focus: selected
+      ? [zoneCentre(selected), ...(walk?.path.map(toPoint) ?? [])]
+      : scene.focus,
+    me: position && isInCbd(position) ? position : null,
   });
 
-  const select = useCallback(
-    (zone: LoadingZone | null) => setSelectedId(zone?.id ?? null),
-    []
-  );
   // Going back closes an open zone first; a press on the tab leaves outright.
-  usePreventRemove(selected !== null, ({ data: { action } }) =>
+  usePreventRemove(selected !== undefined, ({ data: { action } }) =>
     action.type === 'POP_TO_TOP' ? navigation.dispatch(action) : select(null)
   );
-
-  const head = (destination: Destination | null): void => {
-    useZoneSearchForm.setState({ destination });
-    select(null);
-  };
-  const search = (): void =>
-    pickPlace(navigation, {
-      title: 'Delivery address',
-      near: CBD_CENTRE,
-      offersDestinations: true,
-      onCurrentLocation: position ? () => head('here') : undefined,
-      onPlace: found => {
-        updateStored('recentDestinations', places =>
-          withRecentDestination(places, found)
-        );
-        head({ place: found });
-      },
-    });
   const tap = (point: Point): void =>
     select(
       view && nearestZone(zones, point, THUMB_REACH * view.metresPerPoint)
     );
-
-  const isOutside = [mapCentre, place ?? position].some(
-    point => point && !isInCbd(point)
-  );
-  const { day } = toWallTime(at);
-  const holidayName = holidayOn(day)?.name;
-  const isHolidaySaid =
-    !selected && holidayName && list?.message?.startsWith(holidayName);
-  const holiday = isHolidaySaid ? null : holidayBanner(day);
-  const banners = (
-    <>
-      {holiday ? (
-        <Banner tone="caution" icon="calendar" text={holiday} />
-      ) : null}
-      {/* Zones are published, not live, so a failing backend takes nothing from a stored copy. */}
-      <DataBanners resource={{ ...resource, failure: null }} />
-    </>
-  );
+  const showNearMe = (): void => {
+    changeZoneSearch({ destination: 'here' });
+    select(null);
+    setRecentred(recentred + 1);
+  };
+  // With nothing asked, numbers would only hide the whole CBD.
+  const isSurveying = view && isOverview(view) && scene.focus.length === 0;
+  const openTimer = (): void => navigation.navigate('StopTimer');
 
   return (
     <MapSheet
       frame={frame}
       limits={LIMITS}
-      subject={selectedId ?? form.destination}
+      restingShare={RESTING_SHARE}
+      subject={scene.subject}
       onBack={() => navigation.goBack()}
       onPress={vehicle ? tap : undefined}
-      onLongPress={point => head({ pressed: point })}
+      onLongPress={scene.onLongPress}
       onViewChange={setView}
       top={
         <>
-          {at !== now && (
-            <Inline>
-              <Chip
-                floating
-                selected
-                icon="close"
-                label={formatPickedTime(at, now)}
-                spokenLabel={`Showing ${formatPickedTime(at, now)}. Go back to now`}
-                onPress={() => setArrivalTime(null, now)}
-              />
-            </Inline>
-          )}
-          {isOutside && <Banner icon="map" text={ZONE_WORDING.outsideCbd} />}
+          {scene.top}
+          {!selected && movedOn}
         </>
       }
       buttons={
@@ -181,7 +150,7 @@ export function LoadingZonesScreen({
               floating
               icon="locate"
               label="Zones near me"
-              onPress={() => head('here')}
+              onPress={showNearMe}
             />
           )}
           <IconButton
@@ -198,60 +167,41 @@ export function LoadingZonesScreen({
             <ZoneOverlays
               zones={zones}
               vehicle={vehicle}
-              at={at}
+              at={scene.at}
               view={view}
               selectedId={selectedId}
-              featuredIds={best.map(({ id }) => id)}
+              numbers={isSurveying ? NO_NUMBERS : scene.numbers}
+              fullIds={stage.fullIds}
               onSelect={select}
             />
           )}
+          {walk && <WalkLine walk={walk} />}
+          {scene.overlays}
+          {stop && <VanMarker stop={stop} />}
           {position && <MyPositionMarker point={position} />}
-          {place && form.destination !== 'here' && (
-            <PinMarker point={place} label={place.name} />
-          )}
         </>
       }
+      detail={
+        selected && (
+          <ZoneDetail
+            key={selected.id}
+            stage={stage}
+            zone={selected}
+            at={scene.at}
+            delivery={delivery}
+            walk={walk}
+            sentOn={movedOn}
+            onMoveOn={reason => moveOn(scene, selected, reason)}
+            onStopped={() => {
+              select(null);
+              openTimer();
+            }}
+            onOpenTimer={openTimer}
+          />
+        )
+      }
     >
-      {!vehicle || !list ? (
-        <SheetScroll>
-          <Text variant="title" role="heading">
-            What are you driving?
-          </Text>
-          <VehicleChoice />
-          <Text variant="detail" tone="muted">
-            It decides how long you may load. You can change it at any time.
-          </Text>
-        </SheetScroll>
-      ) : selected ? (
-        <ZoneDetail
-          key={selected.id}
-          zone={selected}
-          vehicle={vehicle}
-          at={at}
-          now={now}
-          banners={banners}
-          onOpenTimer={() => navigation.navigate('StopTimer')}
-          onClose={() => select(null)}
-        />
-      ) : (
-        <ZoneSheet
-          list={list}
-          resource={resource}
-          place={place}
-          vehicle={vehicle}
-          at={at}
-          now={now}
-          banners={
-            <>
-              {banners}
-              {!place && <LocationBanner />}
-            </>
-          }
-          onSearch={search}
-          onClear={() => head(null)}
-          onSelect={select}
-        />
-      )}
+      {vehicle ? scene.sheet : <FirstQuestion />}
     </MapSheet>
   );
 }

@@ -1,86 +1,63 @@
-// Your stop: the countdown, over a map of where the vehicle is parked.
+// Your stop: the countdown, over a map of the van, the door and the walk between.
 import {
+  WARNING_LEADS_MIN,
   ZONE_WORDING,
-  boundsAround,
+  describeTravel,
   formatClock,
+  formatDuration,
+  toPoint,
+  type ZoneStop,
 } from '@sydney-transit/shared';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ChipChoice } from '../../components/Chip';
 import { MapArea } from '../../components/map/MapCanvas';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { MyPositionMarker, PinMarker } from '../../components/map/markers';
 import { Empty } from '../../components/Placeholder';
 import { Titled } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Inline } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useCountdown } from '../../hooks/useCountdown';
+import { useKnownZones } from '../../hooks/useKerbs';
 import { useLocation } from '../../hooks/useLocation';
-import type { ScreenProps } from '../routes';
-import { notifications } from '../../services/platform/notifications';
-import { openAppSettings } from '../../services/platform/systemLinks';
-import type { StopTimer } from '../../stores/storage/schema';
-import { endStop, setStopEnd, useWarnings } from '../../services/stopTimer';
+import { useStreets } from '../../hooks/useZones';
+import { endStop, setStopEnd, setWarningLead } from '../../services/stopTimer';
 import { useStored } from '../../stores/stored';
 import { useTheme } from '../../theme/useTheme';
+import type { ScreenProps } from '../routes';
+import { VanMarker, WalkLine } from './map/DeliveryOverlays';
+import { closeAround } from './map/useZoneCamera';
+import { NoteChip, NoteLine, zoneSubject } from './parts/Notes';
+import { TapGuard } from './parts/TapGuard';
+import { useWalk } from './parts/useWalk';
+import { Countdown, WarningTrouble } from './stop/Countdown';
 import { StopEndDialog } from './stop/StopEndDialog';
 
-const VIEW_RADIUS_METRES = 110;
-
-const TROUBLES = {
-  refused: {
-    text: 'Notifications are off, so you will not be warned. Watch the countdown.',
-    fix: openAppSettings,
-  },
-  inexact: {
-    text: 'Warnings may come late until this app may set alarms.',
-    fix: () => notifications.openAlarmSettings(),
-  },
-};
-
-function Countdown({ endsAt }: { endsAt: number }): ReactElement {
-  const { headline, remaining, tone } = useCountdown(endsAt);
-  return (
-    <Inline
-      wrap
-      role="timer"
-      style={{
-        alignItems: 'baseline',
-        justifyContent: 'space-between',
-        rowGap: 0,
-      }}
-    >
-      <Text variant="display" role="heading" maxFontSizeMultiplier={1.3}>
-        {headline}
-      </Text>
-      <Text
-        variant="item"
-        tone={tone}
-        style={{ fontVariant: ['tabular-nums'] }}
-      >
-        {remaining}
-      </Text>
-    </Inline>
-  );
-}
+const LEADS = WARNING_LEADS_MIN.map(value => ({
+  value,
+  label: formatDuration(value),
+}));
 
 function RunningStop({
-  timer,
+  stop,
   onBack,
 }: {
-  timer: StopTimer;
+  stop: ZoneStop;
   onBack: () => void;
 }): ReactElement {
   const { colours } = useTheme();
   const { point: position } = useLocation();
-  const { trouble } = useWarnings();
+  const lead = useStored('warningLeadMin');
   const [isEditing, setIsEditing] = useState(false);
-  const { lat, lon, street, kerb, polygon, startedAt, endsAt } = timer;
+  const { zoneId, lat, lon, street, kerb, polygon, door, docket } = stop;
+  const walk = useWalk(useStreets(), useKnownZones().zones, zoneId, door);
   const frame = useMemo(
-    () => boundsAround({ lat, lon }, VIEW_RADIUS_METRES),
-    [lat, lon]
+    () => closeAround([{ lat, lon }, ...(walk?.path.map(toPoint) ?? [])]),
+    [lat, lon, walk]
   );
+  const zone = zoneSubject({ id: zoneId, street });
   const leave = (): void => {
     onBack();
     endStop();
@@ -92,51 +69,64 @@ function RunningStop({
       overlays={
         <>
           <MapArea outline={polygon} colour={colours.button} strong />
-          <PinMarker point={timer} icon="truck" label={`Parked on ${street}`} />
+          {walk && <WalkLine walk={walk} />}
+          <VanMarker stop={stop} />
+          {door && <PinMarker point={door} label={door.name} />}
           {position && <MyPositionMarker point={position} />}
         </>
       }
     >
       <SheetScroll>
-        <Countdown endsAt={endsAt} />
-        {trouble && (
-          <Banner
-            tone="bad"
-            icon="warning"
-            text={TROUBLES[trouble].text}
-            actions={[
-              {
-                label: 'Open settings',
-                onPress: () => void TROUBLES[trouble].fix(),
-              },
-            ]}
+        <Countdown stop={stop} />
+        <WarningTrouble />
+        <TapGuard>
+          <Inline wrap>
+            <Button
+              grow
+              kind="secondary"
+              icon="edit"
+              label="Change time"
+              onPress={() => setIsEditing(true)}
+            />
+            <Button grow label="I've left" onPress={leave} />
+          </Inline>
+        </TapGuard>
+        {(door ?? docket) ? (
+          <Titled
+            icon="walk"
+            title={docket ?? door?.name ?? ''}
+            detail={walk && describeTravel(walk)}
           />
-        )}
-        <Inline wrap>
-          <Button
-            grow
-            kind="secondary"
-            icon="edit"
-            label="Change time"
-            onPress={() => setIsEditing(true)}
-          />
-          <Button grow label="I've left" onPress={leave} />
-        </Inline>
+        ) : null}
+        {door && <NoteLine subject={door} />}
         <Titled
           icon="truck"
-          title={`Parked on ${street} at ${formatClock(startedAt)}`}
+          title={`Parked on ${street} at ${formatClock(stop.startedAt)}`}
           detail={kerb}
         />
+        <NoteLine subject={zone} />
         <Text variant="detail" tone="muted">
           {ZONE_WORDING.ticket} {ZONE_WORDING.signWins}
         </Text>
+        <Inline wrap>
+          {door && <NoteChip subject={door} />}
+          <NoteChip subject={zone} />
+        </Inline>
+        <Section title="Warn me before the end">
+          <ChipChoice
+            label="Warn me before the end"
+            options={LEADS}
+            value={lead}
+            onChange={setWarningLead}
+          />
+        </Section>
       </SheetScroll>
       {isEditing && (
         <StopEndDialog
+          stop={stop}
           advice="Set the time that the sign allows."
           confirmLabel="Set time"
-          value={endsAt}
-          onConfirm={changed => setStopEnd(timer, changed)}
+          onConfirm={setStopEnd}
           onClose={() => setIsEditing(false)}
         />
       )}
@@ -147,9 +137,9 @@ function RunningStop({
 export function StopTimerScreen({
   navigation,
 }: ScreenProps<'StopTimer'>): ReactElement {
-  const timer = useStored('stopTimer');
+  const stop = useStored('stopTimer');
   const back = (): void => navigation.goBack();
-  if (timer) return <RunningStop timer={timer} onBack={back} />;
+  if (stop) return <RunningStop stop={stop} onBack={back} />;
   return (
     <Screen title="Your stop" onBack={back}>
       <Empty

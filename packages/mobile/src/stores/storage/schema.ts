@@ -8,7 +8,6 @@ import {
   SAVED_PLACE_KINDS,
   TIME_MODES,
   TRANSIT_MODES,
-  VEHICLES,
   WALK_LIMITS,
   isFlag,
   isNumber,
@@ -22,33 +21,20 @@ import {
   type FavouriteStop,
   type FollowedLine,
   type FuelSearch,
-  type LatLon,
   type Place,
   type PlaceRef,
   type Point,
   type Preferences,
   type RecentTrip,
   type SavedPlace,
-  type Vehicle,
 } from '@sydney-transit/shared';
+import { DELIVERY_SLOTS } from './deliverySlots';
 import { PUSH_SLOTS } from './pushSlots';
 import { REPLY_SLOTS } from './replySlots';
 import { listSlot, valueSlot } from './slot';
 
 /** Part of every key. A change of shape takes a new number and a migration. */
 export const STORAGE_VERSION = 1;
-
-/** Holds its own copy of where the zone is, which a new edition cannot take away. */
-export interface StopTimer extends Point {
-  zoneId: string;
-  street: string;
-  kerb: string;
-  polygon: LatLon[];
-  startedAt: number;
-  endsAt: number;
-  /** When `endsAt` was last set. */
-  setAt: number;
-}
 
 const point = { lat: isNumber, lon: isNumber };
 const isPlace = shaped({ name: isText, ...point });
@@ -90,21 +76,6 @@ export const SLOTS = {
   mapCentre: valueSlot<(Point & { name?: string }) | null>(
     null,
     shaped({ ...point, name: optional(isText) })
-  ),
-  /** Null until the driver has been asked. */
-  vehicle: valueSlot<Vehicle | null>(null, oneOf(VEHICLES)),
-  stopTimer: valueSlot<StopTimer | null>(
-    null,
-    shaped({
-      zoneId: isText,
-      street: isText,
-      kerb: isText,
-      polygon: listOf(listOf(isNumber)),
-      ...point,
-      startedAt: isNumber,
-      endsAt: isNumber,
-      setAt: isNumber,
-    })
   ),
   recentDestinations: listSlot<Place>(isPlace, APART),
   savedPlaces: listSlot<SavedPlace>(
@@ -148,6 +119,7 @@ export const SLOTS = {
     shaped({ lineId: isText, name: isText }),
     APART
   ),
+  ...DELIVERY_SLOTS,
   ...PUSH_SLOTS,
   ...REPLY_SLOTS,
 };

@@ -4,12 +4,13 @@ import {
   formatDuration,
   type Vehicle,
 } from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Chip, ChipChoice, ChipLine } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
 import { TimeDialog } from '../../../components/picker/TimeDialog';
 import { formatPickedTime } from '../../../helpers/pickedTime';
-import { setArrivalTime, useZoneSearchForm } from '../../../stores/zoneSearch';
+import { useStored } from '../../../stores/stored';
+import { changeZoneSearch } from '../../../stores/zoneSearch';
 import { VEHICLE_ICONS, VehicleChoice } from '../parts/VehicleChoice';
 
 const STAYS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
@@ -17,14 +18,28 @@ const STAYS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
   label: formatDuration(value),
 }));
 
+const arrivalProblem = (time: number, now: number): string | null =>
+  time < now ? 'That time has passed. Pick a later one, or Now.' : null;
+
+interface Props {
+  vehicle: Vehicle;
+  at: number;
+  now: number;
+  /** The list is of zones that allow the time needed. */
+  hasStay: boolean;
+  /** Further chips. */
+  children: ReactNode;
+}
+
 export function ZoneOptions({
   vehicle,
+  at,
   now,
-}: {
-  vehicle: Vehicle;
-  now: number;
-}): ReactElement {
-  const { time, minutes, destination } = useZoneSearchForm();
+  hasStay,
+  children,
+}: Props): ReactElement {
+  const { minutes } = useStored('zoneSearch');
+  const time = at === now ? null : at;
   const [asking, setAsking] = useState<'time' | 'stay' | 'vehicle' | null>(
     null
   );
@@ -42,7 +57,7 @@ export function ZoneOptions({
           selected={time !== null}
           onPress={() => setAsking('time')}
         />
-        {destination && (
+        {hasStay && (
           <Chip
             icon="timer"
             label={stay}
@@ -56,12 +71,14 @@ export function ZoneOptions({
           spokenLabel={`My vehicle: ${name}`}
           onPress={() => setAsking('vehicle')}
         />
+        {children}
       </ChipLine>
       {asking === 'time' && (
         <TimeDialog
           title="When do you arrive?"
           value={time}
-          onChange={picked => setArrivalTime(picked, now)}
+          problemWith={arrivalProblem}
+          onChange={picked => changeZoneSearch({ time: picked })}
           onClose={close}
         />
       )}
@@ -72,7 +89,7 @@ export function ZoneOptions({
             options={STAYS}
             value={minutes}
             onChange={chosen => {
-              useZoneSearchForm.setState({ minutes: chosen });
+              changeZoneSearch({ minutes: chosen });
               close();
             }}
           />

@@ -2,64 +2,69 @@
 import {
   describeSide,
   describeSpaces,
-  formatDistance,
+  describeTravel,
   hasNotice,
-  type ZoneMatch,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Inline, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { ApproachLine, KerbUseLine } from '../parts/KerbLines';
+import { NoteLine, zoneSubject } from '../parts/Notes';
 import { useZoneAnswer } from '../parts/useZoneAnswer';
 import { ZONE_LOOKS } from '../parts/zoneLook';
-import { ZoneSymbol } from '../parts/ZoneSymbol';
+import { ZoneBadge } from '../parts/ZoneSymbol';
+import type { ListedZone } from './zoneList';
 
 interface Props {
-  match: ZoneMatch;
+  row: ListedZone;
   at: number;
   now: number;
   onPress: () => void;
 }
 
-export function ZoneRow({
-  match: { zone, status, distanceMetres },
-  at,
-  now,
-  onPress,
-}: Props): ReactElement {
-  const { look, short } = useZoneAnswer({ zone, status }, at, now);
+export function ZoneRow({ row, at, now, onPress }: Props): ReactElement {
+  const { zone, travel, number, isFull } = row;
+  const { look, short, kerb } = useZoneAnswer(row, at, now);
   return (
-    <Row testID="zone" onPress={onPress}>
-      <Inline gap="snug">
-        <ZoneSymbol look={look} size={28} />
-        <Stack grow gap="none">
-          <Inline
-            style={{
-              justifyContent: 'space-between',
-              alignItems: 'flex-start',
-            }}
-          >
-            <Text variant="item">{zone.street}</Text>
-            <Text variant="item" style={{ flexShrink: 0 }}>
-              {formatDistance(distanceMetres)}
-            </Text>
-          </Inline>
+    <Row testID="zone" greyed={isFull} onPress={onPress}>
+      <Inline>
+        <ZoneBadge look={isFull ? 'full' : look} number={number} />
+        <Inline wrap grow style={styles.ends}>
+          <Text variant="item">{zone.street}</Text>
+          <Text variant="item">{describeTravel(travel)}</Text>
+        </Inline>
+      </Inline>
+      <Stack gap="none" style={styles.lines}>
+        <Inline wrap style={styles.ends}>
           <Text variant="strong" tone={ZONE_LOOKS[look].tone}>
             {short}
           </Text>
           <Text variant="detail" tone="muted">
-            {[describeSide(zone), describeSpaces(zone), zone.crossStreets]
+            {[describeSide(zone), describeSpaces(zone)]
               .filter(Boolean)
               .join(' · ')}
           </Text>
+        </Inline>
+        {kerb && <KerbUseLine line={kerb} variant="tag" />}
+        <ApproachLine zone={zone} variant="detail" />
+        <NoteLine oneLine subject={zoneSubject(zone)} />
+      </Stack>
+      {(isFull || hasNotice(zone)) && (
+        <Inline wrap gap="hair">
+          {isFull && <Tag tone="bad" label="You found it full" />}
           {hasNotice(zone) && (
-            <Inline style={{ paddingTop: 2 }}>
-              <Tag tone="caution" icon="warning" label="Signs changed" />
-            </Inline>
+            <Tag tone="caution" icon="warning" label="Signs changed" />
           )}
-        </Stack>
-      </Inline>
+        </Inline>
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  ends: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: 0 },
+  lines: { gap: 2 },
+});

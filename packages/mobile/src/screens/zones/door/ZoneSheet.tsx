@@ -1,98 +1,128 @@
 // The sheet's list: the search, its options, and the zones nearest first.
-import type { LoadingZone, Place, Vehicle } from '@sydney-transit/shared';
+import {
+  holidayOn,
+  toWallTime,
+  type PlaceRef,
+  type Point,
+} from '@sydney-transit/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { FieldButton } from '../../../components/Field';
-import { SheetList } from '../../../components/map/MapSheet';
+import { IconButton } from '../../../components/IconButton';
+import { LocationBanner } from '../../../components/LocationBanner';
+import { SheetList, SheetScroll } from '../../../components/map/MapSheet';
 import { Placeholder } from '../../../components/Placeholder';
 import { Section } from '../../../components/Section';
-import { Stack } from '../../../components/Stack';
+import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import type { ResourceStatus } from '../../../hooks/useResource';
+import { NoteChip, NoteLine } from '../parts/Notes';
+import type { Stage } from '../parts/scene';
+import { ZoneBanners } from '../parts/ZoneBanners';
+import { ZoneLegend } from '../parts/ZoneSymbol';
+import { Garages } from './Garages';
 import type { ZoneList } from './zoneList';
 import { ZoneOptions } from './ZoneOptions';
 import { ZoneRow } from './ZoneRow';
-import { ZoneLegend } from '../parts/ZoneSymbol';
-
-/** On a shorter screen, the legend would push the nearest zone out of view. */
-const LEGEND_FIRST_HEIGHT = 740;
 
 interface Props {
+  stage: Stage;
   list: ZoneList;
-  resource: ResourceStatus;
-  place: Place | null;
-  vehicle: Vehicle;
   at: number;
-  now: number;
-  banners: ReactNode;
+  /** What the search field shows. */
+  heading: string | undefined;
+  /** How the door's position was estimated. */
+  caveat: string | undefined;
+  door: PlaceRef | null;
+  /** The door, or the van when the driver asked for zones near them. */
+  anchor: Point | null;
+  chips: ReactNode;
   onSearch: () => void;
   onClear: () => void;
-  onSelect: (zone: LoadingZone) => void;
+  onOpenRecord: () => void;
 }
 
 export function ZoneSheet({
-  list,
-  resource,
-  place,
-  vehicle,
+  stage: { resource, vehicle, now, select },
+  list: { rows, message, isNo },
   at,
-  now,
-  banners,
+  heading,
+  caveat,
+  door,
+  anchor,
+  chips,
   onSearch,
   onClear,
-  onSelect,
+  onOpenRecord,
 }: Props): ReactElement {
-  const hasZones = resource.meta !== null;
+  // With no zones nothing else is of use, and would push Try again out of view.
+  if (resource.meta === null)
+    return (
+      <SheetScroll>
+        <Placeholder
+          resource={resource}
+          empty={{ icon: 'truck', title: 'No zones' }}
+        />
+      </SheetScroll>
+    );
+
   const legend = <ZoneLegend mayLoad={vehicle !== 'passengerVehicle'} />;
-  const isLegendFirst = useWindowDimensions().height >= LEGEND_FIRST_HEIGHT;
+  const holiday = holidayOn(toWallTime(at).day);
   return (
     <SheetList
-      items={list.zones}
+      items={rows}
       keyOf={({ zone }) => zone.id}
       header={
         <>
-          <FieldButton
-            label="Delivery address"
-            value={place?.name}
-            onPress={onSearch}
-            onClear={onClear}
-          />
-          {place?.note ? (
+          <Inline gap="hair">
+            <Stack grow>
+              <FieldButton
+                label="Delivery address"
+                value={heading}
+                onPress={onSearch}
+                onClear={onClear}
+              />
+            </Stack>
+            <IconButton
+              icon="list"
+              label="Your record"
+              onPress={onOpenRecord}
+            />
+          </Inline>
+          {caveat ? (
             <Text variant="detail" tone="caution">
-              {place.note}
+              {caveat}
             </Text>
           ) : null}
-          <ZoneOptions vehicle={vehicle} now={now} />
-          {hasZones && list.message ? (
-            <Banner tone="warning" icon="warning" text={list.message} />
+          {door && <NoteLine subject={door} />}
+          <ZoneOptions vehicle={vehicle} at={at} now={now} hasStay={!!anchor}>
+            {chips}
+            {door && <NoteChip subject={door} />}
+          </ZoneOptions>
+          {message ? (
+            <Banner tone="warning" icon="warning" text={message} />
           ) : null}
-          {banners}
-          {!place && isLegendFirst && legend}
+          {isNo && anchor && <Garages near={anchor} />}
+          <ZoneBanners
+            resource={resource}
+            at={at}
+            isHolidaySaid={!!holiday && message?.startsWith(holiday.name)}
+          />
+          {!door && <LocationBanner />}
         </>
       }
-      renderRow={(match, index) => (
+      renderRow={(row, index) => (
         <Stack>
-          {match.heading ? <Section title={match.heading} /> : null}
+          {row.heading ? <Section title={row.heading} /> : null}
           <ZoneRow
-            match={match}
+            row={row}
             at={at}
             now={now}
-            onPress={() => onSelect(match.zone)}
+            onPress={() => select(row.zone)}
           />
-          {!place && !isLegendFirst && index === 0 && legend}
+          {!anchor && index === 0 && legend}
         </Stack>
       )}
-      placeholder={
-        hasZones ? (
-          legend
-        ) : (
-          <Placeholder
-            resource={resource}
-            empty={{ icon: 'truck', title: 'No zones' }}
-          />
-        )
-      }
+      placeholder={legend}
     />
   );
 }

@@ -2,59 +2,72 @@
 import {
   findZones,
   zonesByDistance,
-  type LoadingZone,
   type ZoneMatch,
   type ZoneQuery,
 } from '@sydney-transit/shared';
+import type { Stage } from '../parts/scene';
 
 export interface ListedZone extends ZoneMatch {
   /** Set on the first zone of each group. */
   heading?: string;
+  /** On the first rows, and on their markers. */
+  number?: string;
+  isFull: boolean;
 }
 
 export interface ZoneList {
-  zones: ListedZone[];
+  rows: ListedZone[];
   /** Why nothing close is usable. */
   message: string | null;
-  /** The few that the map frames with the destination. */
-  best: LoadingZone[];
+  /** No zone close by will do, so a garage may. */
+  isNo: boolean;
 }
 
-const BEST_COUNT = 3;
+type Kerbs = Pick<Stage, 'zones' | 'streets' | 'fullIds'>;
 
-function headed(heading: string, matches: ZoneMatch[]): ListedZone[] {
-  return matches.map((match, index) =>
-    index === 0 ? { ...match, heading } : match
+const NUMBERED_ROWS = 5;
+
+/** A zone found full sinks below the first rows, where it can still be found. */
+function group(
+  heading: string | undefined,
+  matches: ZoneMatch[],
+  { fullIds }: Kerbs
+): ListedZone[] {
+  const rows = matches.map(match => ({
+    ...match,
+    isFull: fullIds.has(match.zone.id),
+  }));
+  const first = rows.filter(row => !row.isFull).slice(0, NUMBERED_ROWS);
+  return [...first, ...rows.filter(row => !first.includes(row))].map(
+    (row, index) => (index === 0 ? { ...row, heading } : row)
   );
 }
 
+const numbered = (rows: ListedZone[]): ListedZone[] =>
+  rows.map((row, index) =>
+    index < NUMBERED_ROWS ? { ...row, number: String(index + 1) } : row
+  );
+
 export function listAllZones(
-  zones: readonly LoadingZone[],
+  kerbs: Kerbs,
   query: ZoneQuery,
-  origin: string
+  heading: string
 ): ZoneList {
-  return {
-    zones: headed(`Nearest to ${origin}`, zonesByDistance(zones, query)),
-    message: null,
-    best: [],
-  };
+  const matches = zonesByDistance(kerbs.zones, query, kerbs.streets);
+  const rows = numbered(group(heading, matches, kerbs));
+  return { rows, message: null, isNo: false };
 }
 
-export function listZonesFor(
-  zones: readonly LoadingZone[],
-  query: ZoneQuery
-): ZoneList {
-  const { outcome, message, fallbacks, usable } = findZones(zones, query);
-  const listed = [
-    ...headed('Close by', fallbacks),
-    ...headed(
-      outcome === 'found' ? 'Nearest you can use' : 'Usable, farther away',
-      usable
-    ),
-  ];
-  return {
-    zones: listed,
-    message,
-    best: listed.slice(0, BEST_COUNT).map(({ zone }) => zone),
-  };
+export function listZonesFor(kerbs: Kerbs, query: ZoneQuery): ZoneList {
+  const { outcome, message, fallbacks, usable } = findZones(
+    kerbs.zones,
+    query,
+    kerbs.streets
+  );
+  const isNo = outcome === 'noneClose' || outcome === 'notPermitted';
+  const rows = numbered([
+    ...group('Close by', fallbacks, kerbs),
+    ...group(isNo ? 'Usable, farther away' : undefined, usable, kerbs),
+  ]);
+  return { rows, message, isNo };
 }

@@ -1,4 +1,4 @@
-// The zones on the map: each outline, with a marker that can be seen from any height.
+// The zones on the map: every outline, with symbols on some and pills on the few that matter.
 import {
   formatDuration,
   hasNotice,
@@ -13,67 +13,108 @@ import { StyleSheet, View } from 'react-native';
 import { MapArea, MapMarker } from '../../../components/map/MapCanvas';
 import { Pill } from '../../../components/map/markers';
 import type { MapView } from '../../../helpers/mapTypes';
+import { radius } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
+import { BearingArrow } from '../parts/KerbLines';
 import { ZONE_LOOKS, lookOf, type ZoneLook } from '../parts/zoneLook';
-import { SYMBOL_SIZE, zonesWithPills } from './zonePills';
 import { Flagged, ZoneSymbol } from '../parts/ZoneSymbol';
+import { SYMBOL_SIZE, chooseMarkers, isOverview } from './chooseMarkers';
 
-/** From higher than this many metres to a point, every marker is small. */
-const LARGE_SYMBOL_SCALE = 3.5;
-const SELECTED_LAYER = 850;
+/** Above the driver's dot, whose halo still shows round the zone that they are in. */
+const LAYERS = { symbol: 810, pill: 830, selected: 850, approach: 860 };
 
-interface OverlayProps {
+interface MarkerProps {
   zone: LoadingZone;
   look: ZoneLook;
-  size: 'small' | 'large' | 'pill' | 'selected';
-  /** The stay allowed, on a pill. Unlike leave-by, it seldom changes. */
-  figure: string;
   onSelect: (zone: LoadingZone) => void;
 }
 
-/** Takes only plain values, so that a minute's tick redraws just the zones that changed. */
-const ZoneOverlay = memo(function ZoneOverlay({
+// These take only plain values, so that a minute's tick redraws just the zones that changed.
+const SymbolMarker = memo(function SymbolMarker({
   zone,
   look,
   size,
-  figure,
   onSelect,
-}: OverlayProps) {
-  const { tone, icon, layer } = ZONE_LOOKS[look];
-  const { solid, onSolid } = useTheme().tones[tone];
-  const selected = size === 'selected';
+}: MarkerProps & { size: number }) {
   const flagged = hasNotice(zone);
-  const isPill = size === 'pill' || selected;
   return (
-    <>
-      <MapArea outline={zone.polygon} colour={solid} strong={selected} />
-      <MapMarker
-        testID={`marker-${zone.id}`}
-        point={zoneCentre(zone)}
-        look={`${look} ${size} ${figure} ${flagged}`}
-        stands={isPill}
-        layer={selected ? SELECTED_LAYER : layer}
-        onPress={() => onSelect(zone)}
+    <MapMarker
+      testID={`marker-${zone.id}`}
+      point={zoneCentre(zone)}
+      look={`${look} ${size} ${flagged}`}
+      layer={LAYERS.symbol + ZONE_LOOKS[look].layer}
+      onPress={() => onSelect(zone)}
+    >
+      <Flagged flagged={flagged} flagSize={size * 0.65}>
+        <ZoneSymbol look={look} size={size} />
+      </Flagged>
+    </MapMarker>
+  );
+});
+
+interface PillProps extends MarkerProps {
+  text: string;
+  stem: number;
+  selected: boolean;
+}
+
+const PillMarker = memo(function PillMarker({
+  zone,
+  look,
+  text,
+  stem,
+  selected,
+  onSelect,
+}: PillProps) {
+  const { tone, icon } = ZONE_LOOKS[look];
+  const { solid, onSolid } = useTheme().tones[tone];
+  const flagged = hasNotice(zone);
+  return (
+    <MapMarker
+      stands
+      testID={`marker-${zone.id}`}
+      point={zoneCentre(zone)}
+      look={[look, text, stem, selected, flagged].join()}
+      layer={selected ? LAYERS.selected : LAYERS.pill}
+      onPress={() => onSelect(zone)}
+    >
+      <Flagged flagged={flagged} flagSize={14}>
+        <Pill
+          ground={solid}
+          ink={onSolid}
+          icon={icon}
+          text={text}
+          selected={selected}
+        />
+      </Flagged>
+      <View style={[styles.stem, { height: stem, backgroundColor: solid }]} />
+    </MapMarker>
+  );
+});
+
+/** At a pill's foot, the way to drive in. */
+const ApproachMarker = memo(function ApproachMarker({
+  zone,
+  look,
+  bearing,
+  onSelect,
+}: MarkerProps & { bearing: number }) {
+  const { colours, tones } = useTheme();
+  const borderColor = tones[ZONE_LOOKS[look].tone].solid;
+  return (
+    <MapMarker
+      testID={`approach-${zone.id}`}
+      point={zoneCentre(zone)}
+      look={`${look} ${bearing}`}
+      layer={LAYERS.approach}
+      onPress={() => onSelect(zone)}
+    >
+      <View
+        style={[styles.arrow, { backgroundColor: colours.card, borderColor }]}
       >
-        <Flagged flagged={flagged} flagSize={size === 'small' ? 9 : 14}>
-          {isPill ? (
-            <Pill
-              ground={solid}
-              ink={onSolid}
-              icon={icon}
-              text={figure}
-              selected={selected}
-            />
-          ) : (
-            <ZoneSymbol
-              look={look}
-              size={size === 'small' ? 11 : SYMBOL_SIZE}
-            />
-          )}
-        </Flagged>
-        {isPill && <View style={[styles.stem, { backgroundColor: solid }]} />}
-      </MapMarker>
-    </>
+        <BearingArrow bearing={bearing} size={16} />
+      </View>
+    </MapMarker>
   );
 });
 
@@ -82,9 +123,9 @@ interface Props {
   vehicle: Vehicle;
   at: number;
   view: MapView | null;
-  selectedId: string | null;
-  /** The best answers to a search, which get their pills first. */
-  featuredIds: readonly string[];
+  selectedId: string | undefined;
+  numbers: ReadonlyMap<string, string>;
+  fullIds: ReadonlySet<string>;
   onSelect: (zone: LoadingZone) => void;
 }
 
@@ -94,38 +135,60 @@ export function ZoneOverlays({
   at,
   view,
   selectedId,
-  featuredIds,
+  numbers,
+  fullIds,
   onSelect,
 }: Props): ReactElement[] {
-  const pills =
-    view && view.metresPerPoint <= LARGE_SYMBOL_SCALE
-      ? zonesWithPills(zones, view, selectedId, featuredIds)
-      : null;
-  const sizeOf = (id: string, isOpen: boolean): OverlayProps['size'] => {
-    if (id === selectedId) return 'selected';
-    if (!pills) return 'small';
-    return isOpen && pills.has(id) ? 'pill' : 'large';
-  };
-  return zones.map(zone => {
+  const { tones } = useTheme();
+  const pillIds = new Set([selectedId ?? [], [...numbers.keys()]].flat());
+  const markers = view && chooseMarkers(zones, view, [...pillIds]);
+  const isHigh = view === null || isOverview(view);
+  return zones.flatMap(zone => {
+    const { id, polygon } = zone;
     const status = zoneStatus(zone, vehicle, at);
-    const isOpen = status.state === 'open';
-    const size = sizeOf(zone.id, isOpen);
-    const hasFigure = isOpen && (size === 'pill' || size === 'selected');
-    const figure = hasFigure ? formatDuration(minutesAllowed(status, at)) : '';
-    return (
-      <ZoneOverlay
-        key={zone.id}
-        zone={zone}
-        look={lookOf(status)}
-        size={size}
-        figure={figure}
-        onSelect={onSelect}
+    const look = fullIds.has(id) ? 'full' : lookOf(status);
+    const selected = id === selectedId;
+    const area = (
+      <MapArea
+        key={id}
+        outline={polygon}
+        colour={tones[ZONE_LOOKS[look].tone].solid}
+        strong={selected || isHigh}
       />
     );
+    const stem = markers?.pills.get(id);
+    const marker = { zone, look, onSelect };
+    if (stem !== undefined) {
+      const stay =
+        selected &&
+        status.state === 'open' &&
+        formatDuration(minutesAllowed(status, at));
+      const text = [numbers.get(id), stay].filter(Boolean).join(' · ');
+      const pill = { ...marker, text, stem, selected };
+      const bearing = zone.approach?.bearing;
+      const arrow =
+        bearing !== undefined && markers?.arrows.has(id)
+          ? [<ApproachMarker key={`way ${id}`} {...marker} bearing={bearing} />]
+          : [];
+      return [area, <PillMarker key={`pill ${id}`} {...pill} />, ...arrow];
+    }
+    if (!markers?.symbols.has(id)) return area;
+    const size = SYMBOL_SIZE[isHigh ? 'small' : 'large'];
+    return [
+      area,
+      <SymbolMarker key={`symbol ${id}`} {...marker} size={size} />,
+    ];
   });
 }
 
 const styles = StyleSheet.create({
-  // Lifts the pill clear of the outline that it points to.
-  stem: { alignSelf: 'center', width: 2, height: 16, marginTop: -6 },
+  stem: { alignSelf: 'center', width: 2, marginTop: -6 },
+  arrow: {
+    width: SYMBOL_SIZE.large,
+    height: SYMBOL_SIZE.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radius.round,
+  },
 });

@@ -3,7 +3,6 @@ import {
   CBD_BOUNDS,
   boundsAround,
   boundsOf,
-  isInCbd,
   zoneCentre,
   type Bounds,
   type LoadingZone,
@@ -11,10 +10,11 @@ import {
 } from '@sydney-transit/shared';
 import { useState } from 'react';
 
-const CLOSE_RADIUS_METRES = 70;
-const NEIGHBOURHOOD_RADIUS_METRES = 280;
+const CLOSE_RADIUS_METRES = 60;
+const NEIGHBOURHOOD_RADIUS_METRES = 220;
 
-function around(points: Point[]): Bounds {
+/** Shows every point, with some street around the first. */
+export function closeAround(points: Point[]): Bounds {
   const { south, west, north, east } = boundsAround(
     points[0],
     CLOSE_RADIUS_METRES
@@ -26,15 +26,14 @@ function around(points: Point[]): Bounds {
   ]);
 }
 
-interface Subject {
+interface Shot {
   zones: readonly LoadingZone[];
-  selected: LoadingZone | null;
-  destination: Point | null;
-  best: LoadingZone[];
+  /** The camera moves only when this or `selectedId` changes, not as time passes. */
+  subject: string;
+  selectedId: string | undefined;
+  focus: Point[];
   /** The driver, when they are in the CBD. */
   me: Point | null;
-  /** Changes when the driver asks something new, but not as time passes or they move. */
-  question: unknown;
 }
 
 interface Camera {
@@ -44,34 +43,28 @@ interface Camera {
 
 export function useZoneCamera({
   zones,
-  selected,
-  destination,
-  best,
+  subject,
+  selectedId,
+  focus,
   me,
-  question,
-}: Subject): Camera {
+}: Shot): Camera {
   const extent = (): Bounds =>
     zones.length > 0 ? boundsOf(zones.map(zoneCentre)) : CBD_BOUNDS;
-  const asked = [question, zones.length > 0, !destination && me !== null];
+  const question = [subject, zones.length > 0, me !== null].join();
   const [last, setLast] = useState({
-    asked: [] as unknown[],
-    selectedId: selected?.id,
+    question: '',
+    selectedId,
     frame: CBD_BOUNDS,
   });
-  const isNewQuestion = asked.some((part, index) => part !== last.asked[index]);
 
   const frameNow = (): Bounds => {
-    if (selected) return around([zoneCentre(selected)]);
-    if (destination)
-      return isInCbd(destination)
-        ? around([destination, ...best.map(zoneCentre)])
-        : extent();
+    if (focus.length > 0) return closeAround(focus);
     // Closing a zone that was tapped while browsing leaves the map where it is.
-    if (!isNewQuestion) return last.frame;
+    if (question === last.question) return last.frame;
     return me ? boundsAround(me, NEIGHBOURHOOD_RADIUS_METRES) : extent();
   };
-  if (isNewQuestion || selected?.id !== last.selectedId)
-    setLast({ asked, selectedId: selected?.id, frame: frameNow() });
+  if (question !== last.question || selectedId !== last.selectedId)
+    setLast({ question, selectedId, frame: frameNow() });
   return {
     frame: last.frame,
     showAll: () => setLast({ ...last, frame: extent() }),

@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Pill } from '../../../components/map/markers';
 import { Inline } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { radius, space } from '../../../theme/tokens';
@@ -36,6 +37,21 @@ export function ZoneSymbol({
         strokeWidth={3.4}
       />
     </View>
+  );
+}
+
+/** A row's symbol. A numbered row has the same pill as its marker. */
+export function ZoneBadge({
+  look,
+  number,
+}: {
+  look: ZoneLook;
+  number: string | undefined;
+}): ReactElement {
+  const { tone, icon } = ZONE_LOOKS[look];
+  const { solid, onSolid } = useTheme().tones[tone];
+  return (
+    <Pill ground={solid} ink={onSolid} edge={solid} icon={icon} text={number} />
   );
 }
 

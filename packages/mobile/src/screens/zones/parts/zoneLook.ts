@@ -7,7 +7,7 @@ import {
 import type { IconName } from '../../../components/iconPaths';
 import type { Tone } from '../../../theme/palettes';
 
-export type ZoneLook = ZoneState | 'closing';
+export type ZoneLook = ZoneState | 'closing' | 'full';
 
 interface Look {
   tone: Tone;
@@ -32,6 +32,7 @@ export const ZONE_LOOKS: Record<ZoneLook, Look> = {
     layer: 3,
   },
   closed: { tone: 'neutral', icon: 'minus', legend: 'Not loading', layer: 1 },
+  full: { tone: 'neutral', icon: 'truck', legend: 'Found full', layer: 1 },
   notPermitted: {
     tone: 'bad',
     icon: 'close',

@@ -5,9 +5,12 @@ import {
   formatDuration,
   stopEndAtClock,
   stopEndProblem,
+  stopStanding,
   toWallTime,
+  type ZoneStop,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
@@ -15,11 +18,12 @@ import { Inline } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { DateTimePicker } from '../../../components/picker/DateTimePicker';
+import { useStored } from '../../../stores/stored';
 
 interface Props {
+  stop: ZoneStop;
   advice: string;
   confirmLabel: string;
-  value: number;
   onConfirm: (endsAt: number) => void;
   onClose: () => void;
 }
@@ -27,21 +31,30 @@ interface Props {
 const STEP = 5 * MINUTE;
 
 export function StopEndDialog({
+  stop,
   advice,
   confirmLabel,
-  value,
   onConfirm,
   onClose,
 }: Props): ReactElement {
   const now = useNow();
-  const [endsAt, setEndsAt] = useState(value);
+  const [endsAt, setEndsAt] = useState(stop.endsAt);
   const problem = stopEndProblem(endsAt, now);
+  const lead = useStored('warningLeadMin');
+  const { caution } = stopStanding({ ...stop, endsAt }, now, lead);
   const confirm = (): void => {
     onClose();
     onConfirm(endsAt);
   };
   return (
     <Dialog title="When must you leave?" onClose={onClose}>
+      {caution && !problem && (
+        <Banner
+          tone={caution.isBan ? 'bad' : 'caution'}
+          icon={caution.isBan ? 'ban' : 'warning'}
+          text={caution.text}
+        />
+      )}
       <Text>{advice}</Text>
       <Inline wrap>
         <Chip

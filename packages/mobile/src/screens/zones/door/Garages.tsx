@@ -1,0 +1,78 @@
+// Where no zone will do: the nearest garages, with the height that each allows.
+import {
+  formatDate,
+  formatDistance,
+  toWallTime,
+  type CarPark,
+  type Point,
+} from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '../../../components/Banner';
+import { Dialog } from '../../../components/Dialog';
+import { DirectionsButton } from '../../../components/DirectionsButton';
+import { Icon } from '../../../components/Icon';
+import { Row, Titled } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useCarParks } from '../../../hooks/useDrive';
+
+const MOST_GARAGES = 3;
+const FARTHEST_METRES = 800;
+
+const describeGarage = ({
+  distanceMetres = 0,
+  heightMetres,
+}: CarPark): string =>
+  `${formatDistance(distanceMetres)} away · ${heightMetres ? `height limit ${heightMetres} m` : 'height not published'}`;
+
+function Garage({ garage }: { garage: CarPark }): ReactElement {
+  const { name, address, note, updatedAt } = garage;
+  const surveyed = formatDate(toWallTime(Date.parse(updatedAt)).day);
+  return (
+    <Stack testID="garage" gap="hair">
+      <Text variant="item">{name}</Text>
+      <Text variant="strong">{describeGarage(garage)}</Text>
+      <Text variant="detail" tone="muted">
+        {[address, note, `Surveyed ${surveyed}`].filter(Boolean).join(' · ')}
+      </Text>
+      <DirectionsButton kind="secondary" to={garage} />
+    </Stack>
+  );
+}
+
+export function Garages({ near }: { near: Point }): ReactElement | null {
+  const { data, meta } = useCarParks(near);
+  const [isOpen, setIsOpen] = useState(false);
+  const garages = (data ?? [])
+    .filter(
+      ({ kind, distanceMetres = Infinity }) =>
+        kind === 'garage' && distanceMetres <= FARTHEST_METRES
+    )
+    .slice(0, MOST_GARAGES);
+  if (garages.length === 0) return null;
+  const isSample = meta?.source === 'sample';
+  return (
+    <>
+      <Row onPress={() => setIsOpen(true)}>
+        <Titled
+          icon="parking"
+          title={isSample ? 'Garages nearby (sample)' : 'Garages nearby'}
+          detail={`Nearest: ${describeGarage(garages[0])}`}
+        >
+          <Icon name="forward" size={18} />
+        </Titled>
+      </Row>
+      {isOpen && (
+        <Dialog title="Garages nearby" onClose={() => setIsOpen(false)}>
+          {isSample && <Banner text="Sample data" />}
+          {garages.map(garage => (
+            <Garage key={garage.id} garage={garage} />
+          ))}
+          <Text variant="detail" tone="muted">
+            Check the height bar before you drive in.
+          </Text>
+        </Dialog>
+      )}
+    </>
+  );
+}
