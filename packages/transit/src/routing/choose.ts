@@ -21,10 +21,10 @@ const durationOf = ({ departure, arrival }: Itinerary): number =>
 const toTheSecond = (time: number): number => time;
 const asShown = (time: number): number => Math.floor(time / 60) * 60;
 
-function dominates(a: Itinerary, b: Itinerary, read = asShown): boolean {
+function dominates(a: Itinerary, b: Itinerary): boolean {
   return (
-    read(a.departure) >= read(b.departure) &&
-    read(a.arrival) <= read(b.arrival) &&
+    asShown(a.departure) >= asShown(b.departure) &&
+    asShown(a.arrival) <= asShown(b.arrival) &&
     a.rides.length <= b.rides.length
   );
 }
@@ -76,7 +76,7 @@ export class Shortlist {
     return this.kept.slice(0, MAX_JOURNEYS);
   }
 
-  /** The first is kept unless it is displaced, or beaten to the second. */
+  /** The soonest is kept unless it is displaced. */
   offer(next: RatedItinerary): void {
     if (durationOf(next) + next.penalty >= this.walkSeconds) return;
     const rivals = this.kept.filter(kept => !displaces(next, kept));
@@ -88,11 +88,12 @@ export class Shortlist {
     );
     if (isBeaten) return;
     this.kept = rivals
-      .filter((kept, i) =>
-        i === 0
-          ? !dominates(next, kept, toTheSecond)
-          : !dominates(next, kept) && !costsFarLess(next, kept)
-      )
+      .filter((kept, i) => {
+        const isSoonest = i === 0 && this.rankOf(kept) < this.rankOf(next);
+        return (
+          isSoonest || !(dominates(next, kept) || costsFarLess(next, kept))
+        );
+      })
       .concat(next)
       .sort((a, b) => this.rankOf(a) - this.rankOf(b));
   }
