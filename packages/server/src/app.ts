@@ -35,15 +35,15 @@ function wrongMethod(method: Endpoint['method']): RequestHandler {
 }
 
 export function createApp({ context, endpoints, headers }: Backend): Express {
-  const { clock, settings, log, dataDir } = context;
+  const { settings, log, dataDir } = context;
   const app = express()
     .disable('etag')
     .disable('x-powered-by')
     .set('trust proxy', settings.TRUSTED_PROXIES)
     .use(securityHeaders, commonHeaders(context, headers), sizeLimits);
 
-  const perMinute = settings.RATE_LIMIT_PER_MINUTE;
-  const limits = perMinute > 0 ? new RateLimits(perMinute, clock) : null;
+  const limits =
+    settings.RATE_LIMIT_PER_MINUTE > 0 ? new RateLimits(context) : null;
   const takeTurn = openTurns();
   for (const endpoint of endpoints)
     app[endpoint.method](endpoint.path, handlerFor(endpoint, limits, takeTurn));

@@ -1,6 +1,7 @@
 // All the wiring: opens each service, and hands the routes the ones they use.
 import { mkdir } from 'node:fs/promises';
 import type { ServerContext } from './config/context';
+import { FileMirror } from './jobs/fileMirror';
 import type { Endpoint } from './middleware/endpoint';
 import { alertsEndpoint } from './routes/alerts';
 import { departuresEndpoint } from './routes/departures';
@@ -27,6 +28,7 @@ import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';
 import { openSyncStatus } from './services/providers/syncStatus';
 import { PlaceSearch } from './services/search/placeSearch';
+import { redisService } from './services/redis';
 import type { Service } from './services/service';
 import { LiveFeeds } from './services/transit/liveFeeds';
 import { LiveTransit } from './services/transit/liveTransit';
@@ -42,6 +44,8 @@ export interface Backend {
   /** Added to every reply. */
   headers?: Record<string, string>;
   alerts: Alerts;
+  /** On a replica, exchanges imported files with the others now. */
+  shareFiles: () => Promise<void>;
   /** What is lacking or wrong, and how to mend it. */
   missingSetup(): string[];
   close(): Promise<void>;
@@ -52,11 +56,14 @@ export async function openBackend(
   providers: Providers,
   zonesDir: string = context.dataDir
 ): Promise<Backend> {
-  const { dataDir, clock } = context;
+  const { dataDir, clock, redis } = context;
   const { tfnsw } = providers;
   // On a read-only disk, each service that must write says so.
   await mkdir(dataDir, { recursive: true }).catch(() => {});
   await removeUnfinishedWrites(dataDir);
+  const mirror = redis && new FileMirror(redis, context);
+  const shareFiles = async (): Promise<void> => mirror?.catchUp();
+  await shareFiles();
 
   const zones = openZones({ ...context, dataDir: zonesDir });
   const timetables = await openTimetables(context);
@@ -64,12 +71,12 @@ export async function openBackend(
     dataDir,
     stops: () => timetables.current() && timetables.stops(),
   });
-  const alerts = openAlerts(context, tfnsw, timetables.current);
+  const alerts = await openAlerts(context, tfnsw, timetables.current);
   const feeds = new LiveFeeds(tfnsw, timetables.required, clock);
   timetables.beforeSwap(next => feeds.prepare(next));
   timetables.afterSwap(old => feeds.release(old));
   const transit = new LiveTransit(feeds, timetables.required, clock);
-  const planners = openPlanners(timetables, clock);
+  const planners = await openPlanners(timetables, clock);
   const liveSources: LiveSources = {
     liveTimesAtHand: timetable => feeds.liveTimesAtHand(timetable),
     liveTimesFor: (timetable, names) => feeds.liveTimes(timetable, names),
@@ -88,6 +95,8 @@ export async function openBackend(
     zones,
     providers,
     openSyncStatus(dataDir),
+    mirror ?? {},
+    redisService(context),
   ];
   return {
     context,
@@ -104,7 +113,7 @@ export async function openBackend(
       vehiclesEndpoint(transit, tfnsw !== null),
       alertsEndpoint(alerts.board, clock),
       linesEndpoint(timetables.required, clock),
-      pushRegisterEndpoint(alerts.registrations, alerts.board, clock),
+      pushRegisterEndpoint(alerts, clock),
       pushAlertsEndpoint(alerts.relay, clock),
       pushDeleteEndpoint(alerts.relay),
       fuelEndpoint(drive.fuel, clock),
@@ -113,6 +122,7 @@ export async function openBackend(
       healthEndpoint(services, clock),
     ],
     alerts,
+    shareFiles,
     missingSetup: () => [
       ...new Set([
         ...services.flatMap(service => service.problems?.() ?? []),

@@ -12,6 +12,7 @@ import { syncDaily } from './jobs/sync';
 import { InputError, messageOf } from './services/errors';
 import { SERVER_LIMITS, refuseUnreadable } from './middleware/requestLimits';
 import { openProviders } from './services/providers/providers';
+import { connectRedis } from './services/redis';
 
 function createServer(backend: Backend): http.Server {
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = backend.context.settings;
@@ -60,17 +61,17 @@ export async function listen(
 }
 
 export async function serve(
-  context: ServerContext,
+  given: ServerContext,
   { host, port, sync }: ServerOptions
 ): Promise<StartedServer> {
-  const providers = await openProviders(context);
-  const server = await listen(
-    await openBackend(context, providers),
-    host,
-    port
-  );
+  const context = {
+    ...given,
+    redis: await connectRedis(given.settings.REDIS_URL),
+  };
+  const backend = await openBackend(context, await openProviders(context));
+  const server = await listen(backend, host, port);
   if (!sync) return server;
-  const stopSyncing = syncDaily(context, providers);
+  const stopSyncing = syncDaily(context, backend.shareFiles);
   return { ...server, close: () => stopSyncing().then(() => server.close()) };
 }
 

@@ -1,4 +1,5 @@
 // What every service is opened with.
+import type { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Settings } from './settings';
@@ -9,4 +10,6 @@ export interface ServerContext {
   clock: Clock;
   log: Logger;
   settings: Settings;
+  /** Set on a replica, whose services then keep their shared state there. */
+  redis?: Redis;
 }

@@ -24,6 +24,12 @@ export const settingsSchema = z
     TLS_CERT_FILE: text,
     TLS_KEY_FILE: text,
     RATE_LIMIT_PER_MINUTE: integerParameter(0, 1_000_000_000).default(300),
+    REDIS_URL: z
+      .url({
+        protocol: /^rediss?$/,
+        error: 'expected an address that starts with redis:// or rediss://',
+      })
+      .optional(),
     TRUSTED_PROXIES: integerParameter(0, 10).default(0),
   })
   .refine(values => !values.TLS_CERT_FILE === !values.TLS_KEY_FILE, {

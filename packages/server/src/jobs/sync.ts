@@ -2,19 +2,25 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
-import { MINUTE } from '@sydney-transit/shared';
-import { InputError, messageOf } from '../services/errors';
-import { workerFile } from '../config/paths';
+import { MINUTE, SECOND } from '@sydney-transit/shared';
+import { elapsedSince } from '../config/clock';
 import type { ServerContext } from '../config/context';
+import { workerFile } from '../config/paths';
+import { InputError, messageOf } from '../services/errors';
 import { makeScratchFolder } from '../services/files/leftovers';
 import { StoredJson } from '../services/files/storedJson';
-import { TFNSW_KEY_FIX, type Providers } from '../services/providers/providers';
+import { withSyncLock } from '../services/files/syncLock';
+import { TFNSW_KEY_FIX } from '../services/providers/providers';
 import { SYNC_STATE, isSyncDue } from '../services/providers/syncState';
+import { REDIS_DOWN, connectRedis, withRedisLock } from '../services/redis';
 import type { JobContext } from './job';
 import { runSync } from './syncRun';
 import { SYNC_SOURCES } from './syncSources';
 
-const CHECK_EVERY_MS = 30 * MINUTE;
+/** How soon a replica takes over from one that was lost while it synced. */
+const CHECK_EVERY_MS = 5 * SECOND;
+/** For a run that crashed before it could record its end. */
+const RETRY_AFTER_MS = 30 * MINUTE;
 
 /** What the worker in `workers/sync.ts` is started with. */
 export interface SyncOrder extends Pick<ServerContext, 'dataDir' | 'settings'> {
@@ -23,11 +29,12 @@ export interface SyncOrder extends Pick<ServerContext, 'dataDir' | 'settings'> {
 }
 
 async function withDownloadDir(
+  dataDir: string,
   use: (dir: string) => Promise<unknown>
 ): Promise<void> {
   const dir = await makeScratchFolder();
   try {
-    await use(dir);
+    await withSyncLock(dataDir, async () => void (await use(dir)));
   } finally {
     await rm(dir, { recursive: true, force: true });
   }
@@ -37,36 +44,64 @@ export async function syncOnce(
   context: ServerContext,
   job: JobContext
 ): Promise<void> {
-  if (!context.settings.TFNSW_API_KEY) throw new InputError(TFNSW_KEY_FIX);
-  await withDownloadDir(downloadDir =>
-    runSync(context, job, { sources: SYNC_SOURCES, downloadDir })
-  );
+  const { dataDir, settings } = context;
+  if (!settings.TFNSW_API_KEY) throw new InputError(TFNSW_KEY_FIX);
+  const redis = await connectRedis(settings.REDIS_URL);
+  try {
+    if (redis && redis.status !== 'ready') throw new InputError(REDIS_DOWN);
+    await withDownloadDir(dataDir, downloadDir =>
+      runSync({ ...context, redis }, job, {
+        sources: SYNC_SOURCES,
+        downloadDir,
+      })
+    );
+  } finally {
+    redis?.disconnect();
+  }
 }
 
 /** Returns the function that stops it, along with any run under way. */
 export function syncDaily(
-  { dataDir, clock, settings, log }: ServerContext,
-  providers: Providers
+  { dataDir, clock, settings, log, redis }: ServerContext,
+  shareFiles: () => Promise<void>
 ): () => Promise<void> {
-  if (!providers.tfnsw) return () => Promise.resolve();
+  if (!settings.TFNSW_API_KEY) return () => Promise.resolve();
   const state = new StoredJson(dataDir, SYNC_STATE);
-  let worker: Worker | undefined;
+  const stopping = new AbortController();
   let running: Promise<void> | null = null;
-  let isStopped = false;
+  let startedAt = -Infinity;
+
+  const isDue = (): boolean =>
+    elapsedSince(startedAt, clock) >= RETRY_AFTER_MS &&
+    isSyncDue(state.readIfSound(), clock.now());
+
+  function run(stop: AbortSignal): Promise<void> {
+    const now = (startedAt = clock.now());
+    return withDownloadDir(dataDir, async downloadDir => {
+      if (stop.aborted) return;
+      const workerData: SyncOrder = { dataDir, settings, downloadDir, now };
+      const worker = new Worker(workerFile('sync'), { workerData });
+      const end = (): void => void worker.terminate();
+      worker.on('message', (line: string) => log.info({ job: 'sync' }, line));
+      stop.addEventListener('abort', end);
+      await once(worker, 'exit').finally(() =>
+        stop.removeEventListener('abort', end)
+      );
+    });
+  }
 
   async function runIfDue(): Promise<void> {
-    if (!isSyncDue(state.readIfSound(), clock.now())) return;
-    await withDownloadDir(async downloadDir => {
-      if (isStopped) return;
-      const order: SyncOrder = {
-        dataDir,
-        settings,
-        downloadDir,
-        now: clock.now(),
-      };
-      worker = new Worker(workerFile('sync'), { workerData: order });
-      worker.on('message', (line: string) => log.info({ job: 'sync' }, line));
-      await once(worker, 'exit');
+    if (!isDue()) return;
+    if (!redis) return run(stopping.signal);
+    if (redis.status !== 'ready') return;
+    await withRedisLock(redis, { name: 'sync', waitMs: 0 }, async lockLost => {
+      // Another replica may have just finished.
+      await shareFiles();
+      if (!isDue()) return;
+      await run(AbortSignal.any([stopping.signal, lockLost])).finally(
+        shareFiles
+      );
+      if (lockLost.aborted) startedAt = -Infinity;
     });
   }
 
@@ -79,9 +114,8 @@ export function syncDaily(
   check();
   const timer = setInterval(check, CHECK_EVERY_MS).unref();
   return async () => {
-    isStopped = true;
     clearInterval(timer);
-    await worker?.terminate();
+    stopping.abort();
     await running;
   };
 }

@@ -10,8 +10,10 @@ const STATUSES: Record<RefusalCode, number> = {
   time_out_of_range: 400,
   unauthorised: 401,
   not_found: 404,
+  rate_limited: 429,
   not_configured: 503,
   provider_unavailable: 503,
+  storage_unavailable: 503,
   busy: 503,
   planner_busy: 503,
 };

@@ -4,8 +4,9 @@
 import { hash } from 'node:crypto';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import ipaddr from 'ipaddr.js';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Clock } from '../config/clock';
+import type { ServerContext } from '../config/context';
+import { openCounters, type Counters } from '../services/counters';
 import type { Refusal } from './errorReplies';
 
 /** An address's allowance, as a multiple of one install's: 2,000 busy phones. */
@@ -21,15 +22,15 @@ export function networkOf(address: string): string {
 }
 
 export class RateLimits {
-  private readonly counts = new RateLimiterMemory({
-    points: 1,
-    duration: (2 * MINUTE) / SECOND,
-  });
+  private readonly counts: Counters;
+  private readonly perInstall: number;
+  private readonly clock: Clock;
 
-  constructor(
-    private readonly perInstall: number,
-    private readonly clock: Clock
-  ) {}
+  constructor({ settings, clock, redis }: ServerContext) {
+    this.counts = openCounters('calls', 2 * MINUTE, redis);
+    this.perInstall = settings.RATE_LIMIT_PER_MINUTE;
+    this.clock = clock;
+  }
 
   /** Gives the allowance that the call was counted against, or its refusal. */
   async admit(installId: string, network: string): Promise<string | Refusal> {

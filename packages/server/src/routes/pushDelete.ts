@@ -11,8 +11,8 @@ export function pushDeleteEndpoint(relay: Relay): Endpoint {
     summary: 'Erases the registration; also 204 when there is none',
     bearer: true,
     params: z.object({ installId: installIdParameter }),
-    handle({ params, bearerToken: token }) {
-      relay.unregister({ ...params, token });
+    async handle({ params, bearerToken: token }) {
+      await relay.unregister({ ...params, token });
       return null;
     },
   });

@@ -4,8 +4,7 @@ import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { idParameter } from '../middleware/parameters';
-import type { AlertBoard } from '../services/alerts/alertBoard';
-import type { Registrations } from '../services/alerts/registrations';
+import type { Alerts } from '../services/alerts/alerts';
 
 /** A line's id, or the line as `/lines` gives it. */
 const lineSchema = z.union(
@@ -17,8 +16,7 @@ const lineSchema = z.union(
 );
 
 export function pushRegisterEndpoint(
-  registrations: Registrations,
-  board: AlertBoard,
+  { relay, board, mayFollow }: Alerts,
   clock: Clock
 ): Endpoint {
   return defineEndpoint({
@@ -32,18 +30,27 @@ export function pushRegisterEndpoint(
         .array(lineSchema)
         .max(MAX_FOLLOWED_LINES, `at most ${MAX_FOLLOWED_LINES} lines`),
     }),
-    data: z.object({ pushToken: z.string() }),
-    async handle({ installId, bearerToken: token, body, watchHangUp }) {
+    data: z.object({
+      pushToken: z.string(),
+      unknownLines: z
+        .array(z.string())
+        .describe('not in the timetable, so not followed'),
+    }),
+    async handle({ installId, bearerToken: token, body, caller, watchHangUp }) {
       // What is already in the feed must be in the log first, as backlog.
       await board.read();
       // A caller that gave up may since have registered again, or deleted its data.
       if (watchHangUp().aborted) return null;
-      const pushToken = registrations.register(
+      const data = await relay.register(
         { installId, token },
-        body.lines
+        {
+          lineIds: body.lines,
+          isKnown: mayFollow,
+          caller,
+        }
       );
       return {
-        data: { pushToken },
+        data,
         meta: { updatedAt: toIso(clock.now()), source: 'live' },
       };
     },

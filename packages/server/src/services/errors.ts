@@ -10,6 +10,8 @@ export type RefusalCode =
   | 'not_found'
   | 'not_configured'
   | 'provider_unavailable'
+  | 'rate_limited'
+  | 'storage_unavailable'
   | 'busy'
   | 'planner_busy';
 

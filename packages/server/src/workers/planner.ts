@@ -5,6 +5,7 @@ import type { PlanOrder, PlannerSetup } from '../services/transit/pool';
 
 const setup = Piscina.workerData as PlannerSetup;
 const planner = new Planner(new Timetable(setup.timetable));
+planner.warmUp(setup.now);
 
 /** Answers once the lines above have run. */
 export function ready(): void {}

@@ -5,8 +5,12 @@ import { backgroundJob } from '../jobs/job';
 import type { SyncOrder } from '../jobs/sync';
 import { runSync } from '../jobs/syncRun';
 import { SYNC_SOURCES } from '../jobs/syncSources';
+import { connectRedis } from '../services/redis';
 
 const { dataDir, downloadDir, settings, now } = workerData as SyncOrder;
-const context = { dataDir, settings, clock: clockStartingAt(now) };
+const redis = await connectRedis(settings.REDIS_URL);
+const context = { dataDir, settings, redis, clock: clockStartingAt(now) };
 const job = backgroundJob(context, line => parentPort?.postMessage(line));
-await runSync(context, job, { sources: SYNC_SOURCES, downloadDir });
+await runSync(context, job, { sources: SYNC_SOURCES, downloadDir }).finally(
+  () => redis?.disconnect()
+);

@@ -24,7 +24,7 @@ const routes = {
   '2606_333': bus('2606', '333', 'Taree to Wingham'),
 };
 
-const NETWORK = {
+export const NETWORK = {
   agency: 'Trains',
   routes,
   stops: { central16: { parent: 'central' } },
@@ -126,8 +126,9 @@ export async function openAlertsApi(alerts = []) {
         })
         .toBe(toIso(clock.now()));
     },
-    async restart() {
+    async restart(meanwhile) {
       await api.close();
+      meanwhile?.();
       Object.assign(api, await open());
     },
   });

@@ -1,11 +1,15 @@
 // POST /push/register.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { DAY } from '@sydney-transit/shared';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { MAX_RECORDS } from '../../src/services/alerts/registrations';
+import { RelayTables } from '../../src/services/alerts/relayTables';
 import { openApi } from '../support/testApi';
-import { T1, T4, phoneOn } from './alertsApi';
+import { T1, T4, notice, openAlertsApi, phoneOn } from './alertsApi';
 
-async function openRelay() {
-  const api = await openApi();
+async function openRelay(env) {
+  const api = await openApi({ env });
   onTestFinished(api.close);
   return api;
 }
@@ -53,4 +57,35 @@ test('a line may be given as /lines gives it', async () => {
   const phone = phoneOn(await openRelay());
   const reply = await phone.register([{ lineId: T1, name: 'T1' }, T4]);
   expect(reply.status).toBe(200);
+});
+
+test('lines that the timetable lacks are named in the reply, and not stored', async () => {
+  const api = await openAlertsApi();
+  const phone = phoneOn(api);
+  const { data } = await phone.register(['invented', T1]);
+  expect(data.unknownLines).toEqual(['invented']);
+  phone.token = data.pushToken;
+  await api.publish([notice('New')]);
+  expect(await phone.nextTitles()).toEqual(['New']);
+  await api.restart();
+  const file = readFileSync(path.join(api.dataDir, 'relay.sqlite'));
+  expect([file.includes(T1), file.includes('invented')]).toEqual([true, false]);
+});
+
+test('an address may add only so many lines an hour, but may always keep its own', async () => {
+  const api = await openRelay({ RATE_LIMIT_PER_MINUTE: '3' });
+  const lines = Array.from({ length: 50 }, (_, i) => `a:${i}`);
+  const phone = await phoneOn(api).follow(...lines);
+  await phoneOn(api).follow(...lines);
+  expect((await phoneOn(api).register(lines)).error.code).toBe('rate_limited');
+  expect((await phone.register(lines)).status).toBe(200);
+});
+
+test('a full relay takes no more until a registration is deleted', async () => {
+  vi.spyOn(RelayTables.prototype, 'size').mockReturnValueOnce(MAX_RECORDS - 3);
+  const api = await openRelay();
+  const first = await phoneOn(api).follow(T1);
+  expect((await phoneOn(api).register([T1])).error.code).toBe('busy');
+  await first.unregister();
+  expect((await phoneOn(api).register([T1])).status).toBe(200);
 });

@@ -3,13 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import { expect, onTestFinished, test } from 'vitest';
 import { RateLimits, networkOf } from '../../src/middleware/rateLimits';
-import { openApi, testClock } from '../support/testApi';
+import { openApi, testContext } from '../support/testApi';
 
 const CARRIER = '203.0.113.7';
 
 function limitsOf(perInstall) {
-  const clock = testClock();
-  const limits = new RateLimits(perInstall, clock);
+  const context = testContext({
+    env: { RATE_LIMIT_PER_MINUTE: `${perInstall}` },
+  });
+  const { clock } = context;
+  const limits = new RateLimits(context);
   /** How many of `count` calls are admitted. */
   async function admitted(count, installOf, addressOf = () => CARRIER) {
     let total = 0;

@@ -17,7 +17,7 @@ test("a flood's excess is refused, and none of the plans that others ask for aft
   });
   const context = testContext({ dataDir });
   const timetables = await openTimetables(context);
-  const planners = openPlanners(timetables, context.clock);
+  const planners = await openPlanners(timetables, context.clock);
   onTestFinished(() => Promise.all([planners.close(), timetables.close()]));
   const request = {
     from: timetables.required().findStop('A'),

@@ -223,7 +223,7 @@ test('without a key, sync names the setting', async () => {
 
 test('inside the server it runs on a thread, logs its lines and can be stopped', async () => {
   const context = await open({ [TRAINS]: bundle('SydneyTrains', 'Monday') });
-  const stop = syncDaily(context, { tfnsw: {} });
+  const stop = syncDaily(context);
   await vi
     .waitFor(
       () => expect(context.logged.join()).toContain('sydneytrains: imported'),

@@ -11,6 +11,7 @@ import { metaSchema } from '../../src/services/schemas';
 import { backgroundJob } from '../../src/jobs/job';
 import { listen } from '../../src/server';
 import { openProviders } from '../../src/services/providers/providers';
+import { connectRedis } from '../../src/services/redis';
 import { scratchDir } from './scratch';
 
 export const WEDNESDAY_NINE = '2027-01-13T09:00:00+11:00';
@@ -83,6 +84,7 @@ function checked(endpoint, strays) {
 /** Takes `standIn` and the options of `testContext`. The caller closes it. */
 export async function openApi({ standIn = false, ...options } = {}) {
   const context = testContext(options);
+  context.redis = await connectRedis(context.settings.REDIS_URL);
   const backend = standIn
     ? await openStandIn(context)
     : await openBackend(context, await openProviders(context));

@@ -5,7 +5,6 @@ import type { Clock } from '../../config/clock';
 import type { FeedSource } from '../providers/feedSource';
 import { ALL_ALERTS_PATH } from '../providers/networks';
 import type { Feed, FeedCopy } from '../providers/sharedFeed';
-import type { AlertLog } from './alertLog';
 import { AlertIndex } from './alertIndex';
 import { decodeAlerts, type FeedAlert } from './decodeAlerts';
 import { draftsOf, type Draft } from './drafts';
@@ -25,11 +24,13 @@ interface Sources {
   tfnsw: FeedSource | null;
   /** Null while there is no timetable. */
   lines(): Lines | null;
-  log: AlertLog;
+  /** Enters a reading in the log, and gives its notices with their lasting ids. */
+  record(drafts: Draft[], readAt: number): Promise<Notice[]>;
   clock: Clock;
 }
 
-interface Built extends Pick<CurrentAlerts, 'notices' | 'index'> {
+interface Built {
+  listing: Promise<Pick<CurrentAlerts, 'notices' | 'index'>>;
   alerts: FeedAlert[];
   lines: Lines | null;
 }
@@ -58,7 +59,7 @@ export class AlertBoard {
   async read(): Promise<CurrentAlerts | null> {
     const copy = await this.feed?.read();
     if (!copy) return null;
-    const { notices, index } = this.build(copy);
+    const { notices, index } = await this.build(copy).listing;
     return { notices, index, fetchedAt: copy.fetchedAt, isLive: copy.isLive };
   }
 
@@ -79,8 +80,10 @@ export class AlertBoard {
     const lines = this.sources.lines();
     if (this.built?.alerts !== alerts || this.built.lines !== lines) {
       const drafts = [...draftsOf(alerts, lines), ...this.posted];
-      const notices = this.sources.log.record(drafts, fetchedAt);
-      this.built = { alerts, lines, notices, index: new AlertIndex(notices) };
+      const listing = this.sources
+        .record(drafts, fetchedAt)
+        .then(notices => ({ notices, index: new AlertIndex(notices) }));
+      this.built = { alerts, lines, listing };
     }
     return this.built;
   }

@@ -1,24 +1,26 @@
 // The numbered log of alerts: one entry for each line that an alert comes to
 // name, and fresh ones when it grows more severe.
+import { isDeepStrictEqual } from 'node:util';
 import { HOUR, MINUTE, gravityOf, type Alert } from '@sydney-transit/shared';
-import type { Database } from 'better-sqlite3';
-import type { Clock } from '../../config/clock';
 import type { Draft } from './drafts';
 import { alertAt, periodsOf, type Notice } from './notice';
+import type {
+  Follow,
+  LogEntry,
+  LoggedAlert,
+  LogState,
+  RelayStore,
+} from './relayStore';
 
 /** A notice that is back in the feed within this time is the same alert. */
 const REMEMBERED_FOR = HOUR;
 /** While the feed is being watched, readings are no further apart than this. */
 const LONGEST_USUAL_GAP = 3 * MINUTE;
 
-export interface AlertLog {
-  /** Tells this log's cursors from those of a file that it replaced. */
-  readonly name: string;
-  lastNumber(): number;
-  /** Takes a whole reading, and returns its unfinished notices with lasting ids. */
-  record(drafts: Draft[], readAt: number): Notice[];
-  /** Hears of the lines that have gained an entry. */
-  onEntries(listener: (lineIds: string[]) => void): void;
+export interface FeedReading {
+  drafts: Draft[];
+  readAt: number;
+  now: number;
 }
 
 const hasTimeLeft = (draft: Draft, now: number): boolean =>
@@ -53,92 +55,133 @@ function newsIfFollowedBy(
   return Math.max(lastReadAt + LONGEST_USUAL_GAP, began);
 }
 
-export function openAlertLog(db: Database, clock: Clock): AlertLog {
-  const value = <Value>(sql: string): ((...given: unknown[]) => Value) => {
-    const statement = db.prepare(sql).pluck();
-    return (...given) => statement.get(...given) as Value;
-  };
-  const lastReadAt = value<number>('SELECT last_read_at FROM log');
-  const idOfKey = value<string | undefined>(
-    'SELECT alert_id FROM alert_keys WHERE key = ?'
+/** Surest keys go first, so that an edited repeat cannot take the others' id. */
+function identify(drafts: Draft[], logged: LoggedAlert[]): Map<string, Draft> {
+  const idOfKey = new Map(
+    logged.flatMap(({ keys, alert }) => keys.map(key => [key, alert.id]))
   );
-  const firstSeenAt = value<number | undefined>(
-    'SELECT first_seen_at FROM alerts WHERE id = ?'
-  );
-  const severityOf = value<Alert['severity'] | undefined>(
-    "SELECT json ->> 'severity' FROM alerts WHERE id = ?"
-  );
-  const dropEntries = db.prepare('DELETE FROM entries WHERE alert_id = ?');
-  const saveAlert = db.prepare(`
-    INSERT INTO alerts VALUES (?, ?, ?, NULL)
-    ON CONFLICT DO UPDATE SET json = excluded.json, withdrawn_at = NULL
-    WHERE json != excluded.json OR withdrawn_at IS NOT NULL`);
-  const saveKey = db.prepare(`
-    INSERT INTO alert_keys VALUES (?, ?)
-    ON CONFLICT DO UPDATE SET alert_id = excluded.alert_id
-    WHERE alert_id != excluded.alert_id`);
-  const addEntry = db.prepare(`
-    INSERT INTO entries (alert_id, line_id, news_if_followed_by)
-    SELECT @id, @lineId, @followedBy WHERE NOT EXISTS
-      (SELECT 1 FROM entries WHERE alert_id = @id AND line_id = @lineId)`);
-  const withdrawOthers = db.prepare(`
-    UPDATE alerts SET withdrawn_at = ?
-    WHERE withdrawn_at IS NULL AND id NOT IN (SELECT value FROM json_each(?))`);
-  const forget = db.prepare('DELETE FROM alerts WHERE withdrawn_at < ?');
-  const noteReading = db.prepare('UPDATE log SET last_read_at = ?');
-  const listeners: ((lineIds: string[]) => void)[] = [];
-
-  /** Surest keys go first, so that an edited repeat cannot take the others' id. */
-  function identify(drafts: Draft[]): Map<string, Draft> {
-    const byId = new Map<string, Draft>();
-    const unknown = (candidates: Draft[], keyCount: number): Draft[] =>
-      candidates.filter(draft => {
-        const known = draft.keys.slice(0, keyCount).map(key => idOfKey(key));
-        const id = known.find(other => other !== undefined && !byId.has(other));
-        if (id !== undefined) byId.set(id, draft);
-        return id === undefined;
-      });
-    for (const draft of unknown(unknown(drafts, 1), Infinity))
-      byId.set(draft.summary.id, draft);
-    return byId;
-  }
-
-  const write = db.transaction((drafts: Draft[], readAt: number) => {
-    const now = clock.now();
-    const previousReading = lastReadAt();
-    forget.run(now - REMEMBERED_FOR);
-    const byId = identify(drafts.filter(draft => hasTimeLeft(draft, now)));
-    const gained = new Set<string>();
-    const notices = [...byId].map(([id, draft]) => {
-      const seenAt = firstSeenAt(id) ?? now;
-      const notice = settled(draft, id, seenAt);
-      const severity = severityOf(id);
-      if (severity && gravityOf(notice.summary) > gravityOf({ severity }))
-        dropEntries.run(id);
-      saveAlert.run(id, JSON.stringify(alertAt(notice, now)), seenAt);
-      for (const key of draft.keys) saveKey.run(key, id);
-      const followedBy = newsIfFollowedBy(draft, previousReading, now);
-      for (const lineId of notice.summary.lines) {
-        if (addEntry.run({ id, lineId, followedBy }).changes)
-          gained.add(lineId);
-      }
-      return notice;
+  const byId = new Map<string, Draft>();
+  const unknown = (candidates: Draft[], keyCount: number): Draft[] =>
+    candidates.filter(draft => {
+      const known = draft.keys.slice(0, keyCount).map(key => idOfKey.get(key));
+      const id = known.find(other => other !== undefined && !byId.has(other));
+      if (id !== undefined) byId.set(id, draft);
+      return id === undefined;
     });
-    withdrawOthers.run(now, JSON.stringify([...byId.keys()]));
-    noteReading.run(readAt);
-    return { notices, gained: [...gained] };
-  });
+  for (const draft of unknown(unknown(drafts, 1), Infinity))
+    byId.set(draft.summary.id, draft);
+  return byId;
+}
 
-  return {
-    name: value<string>('SELECT name FROM log')(),
-    lastNumber: value<number>(
-      "SELECT total(seq) FROM sqlite_sequence WHERE name = 'entries'"
-    ),
-    record(drafts, readAt) {
-      const { notices, gained } = write.immediate(drafts, readAt);
-      if (gained.length > 0) listeners.forEach(listener => listener(gained));
-      return notices;
-    },
-    onEntries: listener => void listeners.push(listener),
-  };
+/** An alert that the reading leaves as it was stays the same object. */
+function withReading(
+  log: LogState,
+  { drafts, readAt, now }: FeedReading
+): { next: LogState; notices: Notice[] } {
+  const remembered = log.alerts.filter(
+    ({ withdrawnAt }) => (withdrawnAt ?? now) >= now - REMEMBERED_FOR
+  );
+  const before = new Map(remembered.map(old => [old.alert.id, old]));
+  const byId = identify(
+    drafts.filter(draft => hasTimeLeft(draft, now)),
+    remembered
+  );
+  const keysNow = new Set([...byId.values()].flatMap(({ keys }) => keys));
+  const keysLeftTo = (old?: LoggedAlert): string[] =>
+    old?.keys.filter(key => !keysNow.has(key)) ?? [];
+
+  const after = new Map<string, LoggedAlert>();
+  for (const [id, old] of before) {
+    const withdrawnAt = old.withdrawnAt ?? now;
+    after.set(id, { ...old, keys: keysLeftTo(old), withdrawnAt });
+  }
+  let { lastNumber } = log;
+  const notices = [...byId].map(([id, draft]) => {
+    const old = before.get(id);
+    const firstSeenAt = old?.firstSeenAt ?? now;
+    const notice = settled(draft, id, firstSeenAt);
+    // As it would be read back, so that an unchanged one compares equal.
+    const alert = JSON.parse(JSON.stringify(alertAt(notice, now))) as Alert;
+    const kept =
+      old && gravityOf(alert) <= gravityOf(old.alert) ? old.entries : [];
+    const entered = new Set(kept.map(({ lineId }) => lineId));
+    const followedBy = newsIfFollowedBy(draft, log.lastReadAt, now);
+    const added = [...new Set(alert.lines)]
+      .filter(lineId => !entered.has(lineId))
+      .map(lineId => ({
+        number: ++lastNumber,
+        lineId,
+        newsIfFollowedBy: followedBy,
+      }));
+    after.set(id, {
+      alert,
+      keys: [...keysLeftTo(old), ...draft.keys],
+      firstSeenAt,
+      withdrawnAt: null,
+      entries: [...kept, ...added],
+    });
+    return notice;
+  });
+  const alerts = [...after].map(([id, logged]) => {
+    const old = before.get(id);
+    return old && isDeepStrictEqual(old, logged) ? old : logged;
+  });
+  return { next: { ...log, lastNumber, lastReadAt: readAt, alerts }, notices };
+}
+
+/** Takes a whole reading, and returns its unfinished notices with lasting ids. */
+export async function recordReading(
+  store: RelayStore,
+  reading: FeedReading
+): Promise<Notice[]> {
+  try {
+    for (;;) {
+      const log = await store.latestLog();
+      const { next, notices } = withReading(log, reading);
+      // Another replica may already have entered this reading, or a later one.
+      const isOvertaken =
+        reading.readAt < log.lastReadAt && log.lastReadAt <= reading.now;
+      const isEntered = isOvertaken || isDeepStrictEqual(log, next);
+      if (isEntered || (await store.replaceLog(log, next))) return notices;
+    }
+  } catch {
+    // With Redis away the list is still served, and the next reading is entered.
+    return withReading(store.logAtHand(), reading).notices;
+  }
+}
+
+type EntriesByLine = Map<string, (LogEntry & { alert: Alert })[]>;
+const indexes = new WeakMap<LogState, EntriesByLine>();
+
+function standingEntries(log: LogState): EntriesByLine {
+  let byLine = indexes.get(log);
+  if (byLine) return byLine;
+  indexes.set(log, (byLine = new Map() as EntriesByLine));
+  for (const { alert, entries, withdrawnAt } of log.alerts) {
+    for (const entry of withdrawnAt === null ? entries : []) {
+      const others = byLine.get(entry.lineId) ?? [];
+      byLine.set(entry.lineId, [...others, { ...entry, alert }]);
+    }
+  }
+  return byLine;
+}
+
+/** The standing alerts that first concerned these follows after that entry. */
+export function newsFor(
+  log: LogState,
+  follows: Follow[],
+  after: number
+): Alert[] {
+  const entries = follows
+    .flatMap(({ lineId, afterEntry, followedAt }) =>
+      (standingEntries(log).get(lineId) ?? []).filter(
+        entry =>
+          entry.number > afterEntry && followedAt <= entry.newsIfFollowedBy
+      )
+    )
+    .sort((a, b) => a.number - b.number);
+  const alertsOf = (some: typeof entries): Set<Alert> =>
+    new Set(some.map(({ alert }) => alert));
+  const sent = alertsOf(entries.filter(({ number }) => number <= after));
+  return [...alertsOf(entries)].filter(alert => !sent.has(alert));
 }

@@ -1,44 +1,54 @@
 // Service alerts, the lines that they name, and the relay that pushes them.
 import { SECOND, type Alert } from '@sydney-transit/shared';
 import type { Timetable } from '@sydney-transit/transit';
+import type { ServerContext } from '../../config/context';
 import { messageOf } from '../errors';
-import { AlertBoard } from './alertBoard';
-import { AlertIndex } from './alertIndex';
-import { linesOf, type Lines } from './lines';
 import type { FeedSource } from '../providers/feedSource';
 import type { Service } from '../service';
-import { openAlertLog } from './alertLog';
-import { openRegistrations, type Registrations } from './registrations';
+import { AlertBoard } from './alertBoard';
+import { AlertIndex } from './alertIndex';
+import { recordReading } from './alertLog';
+import { carryOver } from './carryOver';
+import { FileRelayStore } from './fileRelayStore';
+import { linesOf, type Lines } from './lines';
+import { RedisRelayStore } from './redisRelayStore';
 import { Relay } from './relay';
-import { openRelayDatabase } from './relayDatabase';
-import type { ServerContext } from '../../config/context';
+import type { RelayStore } from './relayStore';
 
 const NO_ALERTS = new AlertIndex([]);
 
 export interface Alerts extends Service {
   board: AlertBoard;
-  registrations: Registrations;
   relay: Relay;
+  /** With no timetable to check against, only the relay's limits apply. */
+  mayFollow: (lineId: string) => boolean;
   /** Never throws; empty when there is no feed. */
   activeAlerts: () => Promise<AlertIndex>;
   /** For the stand-in. Lines are named from the timetable unless given. */
   post(alert: Omit<Alert, 'lineNames'> & Partial<Alert>): Promise<Alert>;
 }
 
-export function openAlerts(
-  { dataDir, clock, log }: ServerContext,
+export async function openAlerts(
+  context: ServerContext,
   tfnsw: FeedSource | null,
   currentTimetable: () => Timetable | null
-): Alerts {
-  const db = openRelayDatabase(dataDir);
-  const alertLog = openAlertLog(db, clock);
-  const registrations = openRegistrations(db, alertLog, clock);
-  const relay = new Relay(registrations, alertLog, clock);
+): Promise<Alerts> {
+  const { dataDir, clock, log, redis } = context;
+  const store: RelayStore = redis
+    ? new RedisRelayStore(redis, clock)
+    : new FileRelayStore(dataDir, clock);
+  const relay = new Relay(store, context);
   const lines = (): Lines | null => {
     const current = currentTimetable();
     return current && linesOf(current);
   };
-  const board = new AlertBoard({ tfnsw, lines, log: alertLog, clock });
+  const board = new AlertBoard({
+    tfnsw,
+    lines,
+    clock,
+    record: (drafts, readAt) =>
+      recordReading(store, { drafts, readAt, now: clock.now() }),
+  });
 
   let lastFailure = '';
   function report(error: unknown): null {
@@ -48,20 +58,27 @@ export function openAlerts(
     return null;
   }
 
-  /** Reading keeps the feed warm; the provider is called only as it falls due. */
-  async function watchForFollowers(): Promise<void> {
-    registrations.tidy();
-    if (!registrations.isEmpty()) await board.read();
+  /** Undefined until there is nothing left to carry over. */
+  let carryOverProblem: string | null | undefined;
+  async function keepHouse(): Promise<void> {
+    if (redis && carryOverProblem === undefined)
+      carryOverProblem = await carryOver(dataDir, redis, store);
+    await relay.registrations.tidy();
+    // Reading keeps the feed warm; the provider is called only as it falls due.
+    if ((await store.size()) > 0) board.read().catch(report);
   }
-  const timer = setInterval(
-    () => void watchForFollowers().catch(report),
-    SECOND
-  ).unref();
+  let keeping: Promise<unknown> | null = null;
+  const keepHouseUnlessBusy = (): Promise<unknown> =>
+    (keeping ??= keepHouse()
+      .catch(report)
+      .finally(() => (keeping = null)));
+  if (redis) await keepHouseUnlessBusy();
+  const timer = setInterval(() => void keepHouseUnlessBusy(), SECOND).unref();
 
   return {
     board,
-    registrations,
     relay,
+    mayFollow: lineId => lines()?.has(lineId) ?? true,
     activeAlerts: async () =>
       (await board.read().catch(report))?.index ?? NO_ALERTS,
     async post(given) {
@@ -71,10 +88,12 @@ export function openAlerts(
       await board.post(alert);
       return alert;
     },
-    close() {
+    problems: () => [store.problems?.() ?? [], carryOverProblem ?? []].flat(),
+    async close() {
       clearInterval(timer);
       relay.close();
-      db.close();
+      await keeping;
+      await store.close();
     },
   };
 }

@@ -27,6 +27,10 @@ export class Lines {
     this.byAgency = groupRoutes(timetable.routes, 'agencyId');
   }
 
+  has(lineId: string): boolean {
+    return this.byLineId.has(lineId);
+  }
+
   /** Without repeats. An id that the timetable lacks stands for itself. */
   namesOf(lineIds: readonly string[]): string[] {
     const names = lineIds.map(id => this.byLineId.get(id)?.[0].name ?? id);

@@ -1,46 +1,37 @@
 // Which installs follow which lines. Install ids and tokens are kept only as hashes.
-import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
-import { DAY, type Alert } from '@sydney-transit/shared';
-import type { Database } from 'better-sqlite3';
-import type { Clock } from '../../config/clock';
+import { hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { DAY, HOUR, SECOND } from '@sydney-transit/shared';
+import type { ServerContext } from '../../config/context';
+import { openCounters, type Counters } from '../counters';
 import { ServiceError } from '../errors';
-import type { AlertLog } from './alertLog';
-import { Scrubber } from './scrubber';
+import type { Registration, RelayStore } from './relayStore';
 
 const KEPT_UNUSED_FOR_DAYS = 90;
 
-export interface Caller {
+/** Registrations and followed lines together: about 200 MB. */
+export const MAX_RECORDS = 2_000_000;
+/** What an address may add of them in an hour, for each call it may make a minute. */
+const HOURLY_RECORDS_SHARE = 40;
+
+export interface Install {
   installId: string;
   token: string | null;
 }
 
-export interface Registrations {
-  /** Sets the lines that the install follows, and returns its token. */
-  register(caller: Caller, lineIds: string[]): string;
-  /** The registration's number. Throws unless the caller holds its token. */
-  authorise(caller: Caller): number;
-  /** The number of the registration removed, if there was one. */
-  remove(caller: Caller): number | undefined;
-  /** Drops those long unused, and clears traces of the deleted. */
-  tidy(): void;
-  isEmpty(): boolean;
-  followersOf(lineIds: string[]): number[];
-  /** The standing alerts that first concerned it after that entry of the log. */
-  newsFor(registration: number, afterEntry: number): Alert[];
+export interface Wanted {
+  lineIds: string[];
+  isKnown: (lineId: string) => boolean;
+  /** Whose allowance the new records are charged to. */
+  caller: string;
 }
 
-interface Row {
-  id: number;
-  tokenHash: Buffer;
-  tokenUsed: 0 | 1;
-  lastUsedDay: number;
-}
+export const hashOf = (text: string): string => hash('sha256', text);
 
-const hashOf = (text: string): Buffer =>
-  createHash('sha256').update(text).digest();
-
-function holdsToken({ token }: Caller, row: Row): boolean {
-  return token !== null && timingSafeEqual(hashOf(token), row.tokenHash);
+function holdsToken({ token }: Install, { tokenHash }: Registration): boolean {
+  return (
+    token !== null &&
+    timingSafeEqual(Buffer.from(hashOf(token)), Buffer.from(tokenHash))
+  );
 }
 
 function unauthorised(): ServiceError {
@@ -50,108 +41,98 @@ function unauthorised(): ServiceError {
   );
 }
 
-export function openRegistrations(
-  db: Database,
-  log: AlertLog,
-  clock: Clock
-): Registrations {
-  const scrubber = new Scrubber(db, clock);
-  const today = (): number => Math.floor(clock.now() / DAY);
-  const oldestKeptDay = (): number => today() - KEPT_UNUSED_FOR_DAYS;
-  const select = db.prepare<[Buffer, number], Row>(`
-    SELECT id, token_hash AS tokenHash, token_used AS tokenUsed,
-      last_used_day AS lastUsedDay
-    FROM registrations WHERE install_hash = ? AND last_used_day >= ?`);
-  const issue = db.prepare<[Buffer, Buffer, number], { id: number }>(`
-    INSERT INTO registrations VALUES (NULL, ?, ?, 0, ?)
-    ON CONFLICT (install_hash) DO UPDATE
-    SET token_hash = excluded.token_hash, last_used_day = excluded.last_used_day
-    RETURNING id`);
-  const markUsed = db.prepare(
-    'UPDATE registrations SET token_used = 1, last_used_day = ? WHERE id = ?'
-  );
-  const unfollowOthers = db.prepare(`
-    DELETE FROM follows WHERE registration = ?
-    AND line_id NOT IN (SELECT value FROM json_each(?))`);
-  const follow = db.prepare(
-    'INSERT OR IGNORE INTO follows VALUES (?, ?, ?, ?)'
-  );
-  const deleteOne = db.prepare('DELETE FROM registrations WHERE id = ?');
-  const deleteOld = db.prepare(
-    'DELETE FROM registrations WHERE last_used_day < ?'
-  );
-  const anyone = db.prepare('SELECT 1 FROM registrations LIMIT 1');
-  const followers = db.prepare<[string], { id: number }>(`
-    SELECT DISTINCT registration AS id FROM follows
-    WHERE line_id IN (SELECT value FROM json_each(?))`);
-  const news = db.prepare<[number, number], { json: string }>(`
-    SELECT json FROM follows
-    JOIN entries USING (line_id) JOIN alerts ON alerts.id = alert_id
-    WHERE registration = ? AND number > after_entry
-      AND followed_at <= news_if_followed_by AND withdrawn_at IS NULL
-    GROUP BY alert_id HAVING min(number) > ? ORDER BY min(number)`);
+export class Registrations {
+  private readonly added: Counters;
 
-  const find = ({ installId }: Caller): Row | undefined =>
-    select.get(hashOf(installId), oldestKeptDay());
-
-  function use(caller: Caller, row: Row | undefined): number {
-    if (!row || !holdsToken(caller, row)) throw unauthorised();
-    if (!row.tokenUsed || row.lastUsedDay !== today())
-      markUsed.run(today(), row.id);
-    return row.id;
+  constructor(
+    private readonly store: RelayStore,
+    private readonly context: ServerContext
+  ) {
+    this.added = openCounters('follows', HOUR, context.redis);
   }
 
-  function dropUnused(): void {
-    if (deleteOld.run(oldestKeptDay()).changes > 0) scrubber.afterDeleting();
+  /** A line already followed is kept, even while the timetable lacks it. */
+  async register(
+    install: Install,
+    { lineIds, isKnown, caller }: Wanted
+  ): Promise<{ pushToken: string; unknownLines: string[] }> {
+    const found = await this.find(install);
+    const tokenUsed = found !== undefined && holdsToken(install, found);
+    if (found?.tokenUsed && !tokenUsed) throw unauthorised();
+    const pushToken =
+      (tokenUsed && install.token) || randomBytes(32).toString('base64url');
+
+    const wanted = new Set(lineIds);
+    const kept =
+      found?.follows.filter(({ lineId }) => wanted.has(lineId)) ?? [];
+    for (const { lineId } of kept) wanted.delete(lineId);
+    const fresh = [...wanted].filter(isKnown);
+    await this.makeRoom(fresh.length + (found ? 0 : 1), caller);
+
+    const { lastNumber: afterEntry } = await this.store.latestLog();
+    const followedAt = this.context.clock.now();
+    await this.store.put(hashOf(install.installId), {
+      tokenHash: hashOf(pushToken),
+      tokenUsed,
+      lastUsedDay: this.today(),
+      follows: [
+        ...kept,
+        ...fresh.map(lineId => ({ lineId, afterEntry, followedAt })),
+      ],
+    });
+    return { pushToken, unknownLines: [...wanted].filter(id => !isKnown(id)) };
   }
 
-  function admit(caller: Caller): { id: number; token: string } {
-    const row = find(caller);
-    if (row && (row.tokenUsed || holdsToken(caller, row)))
-      return { id: use(caller, row), token: caller.token as string };
-    const token = randomBytes(32).toString('base64url');
-    const [{ id }] = issue.all(
-      hashOf(caller.installId),
-      hashOf(token),
-      today()
+  /** Throws unless the caller holds the registration's token. */
+  async authorise(install: Install): Promise<Registration> {
+    const found = await this.find(install);
+    if (!found || !holdsToken(install, found)) throw unauthorised();
+    // A full disk must not stop a poll, and the next one tries again.
+    if (!found.tokenUsed || found.lastUsedDay !== this.today())
+      await this.store
+        .markUsed(hashOf(install.installId), this.today())
+        .catch(() => {});
+    return found;
+  }
+
+  async remove(install: Install): Promise<void> {
+    const found = await this.find(install);
+    if (!found) return;
+    if (!holdsToken(install, found)) throw unauthorised();
+    await this.store.remove(hashOf(install.installId));
+  }
+
+  tidy(): Promise<void> {
+    return this.store.tidy(this.today() - KEPT_UNUSED_FOR_DAYS);
+  }
+
+  private today(): number {
+    return Math.floor(this.context.clock.now() / DAY);
+  }
+
+  private async find({
+    installId,
+  }: Install): Promise<Registration | undefined> {
+    const found = await this.store.get(hashOf(installId));
+    const idleDays = found ? this.today() - found.lastUsedDay : Infinity;
+    return idleDays <= KEPT_UNUSED_FOR_DAYS ? found : undefined;
+  }
+
+  private async makeRoom(records: number, caller: string): Promise<void> {
+    if (records === 0) return;
+    if ((await this.store.size()) + records > MAX_RECORDS) {
+      const message = 'This server has no room for more followed lines';
+      throw new ServiceError('busy', message, HOUR / SECOND);
+    }
+    const limit =
+      this.context.settings.RATE_LIMIT_PER_MINUTE * HOURLY_RECORDS_SHARE;
+    if (limit === 0) return;
+    const count = await this.added.penalty(hashOf(caller), records);
+    if (count.consumedPoints <= limit) return;
+    throw new ServiceError(
+      'rate_limited',
+      `Over the limit of ${limit} newly followed lines an hour for one address`,
+      Math.ceil(count.msBeforeNext / SECOND)
     );
-    return { id, token };
   }
-
-  const save = db.transaction((caller: Caller, lineIds: string[]): string => {
-    const { id, token } = admit(caller);
-    unfollowOthers.run(id, JSON.stringify(lineIds));
-    const afterEntry = log.lastNumber();
-    for (const lineId of lineIds)
-      follow.run(id, lineId, afterEntry, clock.now());
-    return token;
-  });
-
-  return {
-    register(caller, lineIds) {
-      dropUnused();
-      return save.immediate(caller, lineIds);
-    },
-    authorise: caller => use(caller, find(caller)),
-    remove(caller) {
-      dropUnused();
-      const row = find(caller);
-      if (!row) return undefined;
-      if (!holdsToken(caller, row)) throw unauthorised();
-      deleteOne.run(row.id);
-      scrubber.afterDeleting();
-      return row.id;
-    },
-    tidy() {
-      dropUnused();
-      scrubber.rewriteIfDue();
-    },
-    isEmpty: () => anyone.get() === undefined,
-    followersOf: lineIds =>
-      followers.all(JSON.stringify(lineIds)).map(({ id }) => id),
-    newsFor: (registration, afterEntry) =>
-      news
-        .all(registration, afterEntry)
-        .map(({ json }) => JSON.parse(json) as Alert),
-  };
 }

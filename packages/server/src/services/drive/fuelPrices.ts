@@ -9,6 +9,7 @@ import {
 import { messageOf } from '../errors';
 import type { ServerContext } from '../../config/context';
 import { StoredJson } from '../files/storedJson';
+import { copiesOver } from '../providers/feedCopies';
 import type { FuelCheck } from '../providers/fuelCheckClient';
 import { holdBackIfShrunk, HeldBack } from '../providers/holdBack';
 import { withinPatience, type FeedHealth } from '../providers/sharedFeed';
@@ -98,11 +99,8 @@ export class FuelPrices {
 
   private refreshIfDue(): void {
     const now = this.context.clock.now();
-    const { calledAt, inVain } = this.lastCall;
-    // With nothing to show, it is worth a few more of the month's calls.
-    const pause = this.snapshot ? FUEL_REFRESH_MS : pauseAfter(inVain);
     // A call stamped in the future, by a clock since put back, must not block.
-    const isDue = Math.abs(now - calledAt) >= pause;
+    const isDue = Math.abs(now - this.lastCall.calledAt) >= this.pause();
     if (this.refreshing || !isDue || now < this.retryAt) return;
     this.refreshing = this.refresh()
       .catch((error: unknown) => this.noteFailure(error))
@@ -110,15 +108,36 @@ export class FuelPrices {
     this.worthWaitingFor = withinPatience(this.refreshing);
   }
 
-  private async refresh(): Promise<void> {
+  /** With nothing to show, it is worth a few more of the month's calls. */
+  private pause(): number {
+    return this.snapshot ? FUEL_REFRESH_MS : pauseAfter(this.lastCall.inVain);
+  }
+
+  private async call(): Promise<Uint8Array> {
     const { clock } = this.context;
     await this.signIn();
     // Recorded first, so that a crash during the call cannot repeat it.
     const inVain = this.snapshot ? 0 : this.lastCall.inVain + 1;
     this.lastCall = { calledAt: clock.now(), inVain };
     await this.storedCall.save(this.lastCall);
-    const bytes = await this.fuelCheck.fetchPrices(this.closing.signal);
-    const seenAt = clock.now();
+    return this.fuelCheck.fetchPrices(this.closing.signal);
+  }
+
+  private async refresh(): Promise<void> {
+    const { clock, redis } = this.context;
+    const { bytes, failure, earlier } = await copiesOver(redis)('fuel', {
+      fetch: () => this.call(),
+      standsForMs: failed => {
+        if (!failed) return FUEL_REFRESH_MS;
+        return this.signInFailures
+          ? pauseAfter(this.signInFailures)
+          : this.pause();
+      },
+    });
+    const seenAt = clock.now() - (earlier?.ageMs ?? 0);
+    const waitMs = earlier?.standsForMs ?? (failure && redis ? MINUTE : 0);
+    if (waitMs > 0) this.retryAt = Math.max(this.retryAt, seenAt + waitMs);
+    if (failure) throw failure;
     const offered = { seenAt, stations: readFuelCheckPrices(bytes, seenAt) };
     holdBackIfShrunk('prices', priceCount(this.snapshot), priceCount(offered));
     this.snapshot = offered;

@@ -1,6 +1,7 @@
 // Hands out the shared feeds of one provider, and keeps those in use warm.
 import { SECOND } from '@sydney-transit/shared';
 import type { ServerContext } from '../../config/context';
+import { copiesOver } from './feedCopies';
 import { FULL_PACE, paceFor } from './pacing';
 import {
   SharedFeed,
@@ -27,7 +28,7 @@ export class FeedSource {
 
   constructor(
     private readonly transport: FeedTransport,
-    private readonly context: Pick<ServerContext, 'clock' | 'log'>
+    private readonly context: Pick<ServerContext, 'clock' | 'log' | 'redis'>
   ) {}
 
   /**
@@ -37,6 +38,7 @@ export class FeedSource {
   feed<Value>(spec: FeedSpec<Value>): Feed<Value> {
     const supply: FeedSupply = {
       fetch: (path, priority) => this.transport.fetch(path, priority),
+      copies: copiesOver(this.context.redis),
       intervalOf: timing => this.pace(timing),
     };
     const feed = new SharedFeed(spec, supply, this.context);

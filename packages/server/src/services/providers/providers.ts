@@ -30,6 +30,7 @@ export function providersOver(
       feeds: tfnsw?.health() ?? {},
       quota: client?.usage() ?? null,
     }),
+    problems: () => client?.problems() ?? [],
     missingSetup: () => (tfnsw ? [] : [TFNSW_KEY_FIX]),
     close() {
       tfnsw?.close();

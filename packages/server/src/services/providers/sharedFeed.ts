@@ -2,14 +2,17 @@
 // while in use, and left alone for longer after each failure.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
-import { messageOf } from '../errors';
+import { elapsedSince } from '../../config/clock';
 import type { ServerContext } from '../../config/context';
+import { messageOf } from '../errors';
+import type { FeedCall, FeedCopies } from './feedCopies';
 import { ProviderError } from './providerError';
 
 /** Under 2 s, to leave a request time for its own work. */
 const LONGEST_WAIT_MS = 1800;
 const IN_USE_FOR_MS = MINUTE;
-const LONGEST_BACK_OFF_MS = 5 * MINUTE;
+/** With the call's own time limit, a feed is back within a minute of its provider. */
+const LONGEST_BACK_OFF_MS = 40 * SECOND;
 
 /** When quota is short, a lower priority slows down more. */
 export type FeedPriority = 'high' | 'normal' | 'low';
@@ -62,6 +65,7 @@ export interface FeedHealth {
 
 export interface FeedSupply {
   fetch(path: string, priority: FeedPriority): Promise<Uint8Array>;
+  copies: FeedCopies;
   /** The time between fetches that the quota allows just now. */
   intervalOf(timing: FeedTiming): number;
 }
@@ -83,7 +87,8 @@ export class SharedFeed<Value> implements Feed<Value> {
   private expiries = 0;
   private lastReadAt = -Infinity;
   private lastTriedAt = -Infinity;
-  private retryAt = -Infinity;
+  /** The least time from the last try to the next. */
+  private pauseMs = 0;
   private failures = 0;
   private failure: string | null = null;
   /** Set during a fetch; settles when it ends or has taken too long. */
@@ -96,7 +101,7 @@ export class SharedFeed<Value> implements Feed<Value> {
   ) {}
 
   get isInUse(): boolean {
-    return this.context.clock.now() - this.lastReadAt <= IN_USE_FOR_MS;
+    return this.since(this.lastReadAt) <= IN_USE_FOR_MS;
   }
 
   get isLoading(): boolean {
@@ -117,9 +122,8 @@ export class SharedFeed<Value> implements Feed<Value> {
   }
 
   refreshIfDue(): void {
-    const now = this.context.clock.now();
-    const dueAt = this.lastTriedAt + this.supply.intervalOf(this.spec);
-    if (this.worthWaitingFor || now < dueAt || now < this.retryAt) return;
+    const gap = Math.max(this.supply.intervalOf(this.spec), this.pauseMs);
+    if (this.worthWaitingFor || this.since(this.lastTriedAt) < gap) return;
     this.worthWaitingFor = withinPatience(
       this.refresh().finally(() => (this.worthWaitingFor = null))
     );
@@ -128,7 +132,7 @@ export class SharedFeed<Value> implements Feed<Value> {
   expire(): void {
     this.isExpired = true;
     this.expiries += 1;
-    this.lastTriedAt = this.retryAt = -Infinity;
+    this.lastTriedAt = -Infinity;
   }
 
   health(): FeedHealth {
@@ -140,16 +144,19 @@ export class SharedFeed<Value> implements Feed<Value> {
     };
   }
 
+  private since(instant: number): number {
+    return elapsedSince(instant, this.context.clock);
+  }
+
   private isLive(): boolean {
     if (!this.held || this.isExpired) return false;
-    const age = this.context.clock.now() - this.held.producedAt;
-    return age <= this.spec.maxAgeMs;
+    return this.since(this.held.producedAt) <= this.spec.maxAgeMs;
   }
 
   /** Nobody was reading, so the copy missed a refresh through no fault. */
   private hasGoneCold(): boolean {
     if (!this.held || this.failures > 0) return false;
-    const idle = this.context.clock.now() - this.held.fetchedAt;
+    const idle = this.since(this.held.fetchedAt);
     return idle > 2 * this.supply.intervalOf(this.spec);
   }
 
@@ -159,6 +166,7 @@ export class SharedFeed<Value> implements Feed<Value> {
     do {
       expiries = this.expiries;
       this.lastTriedAt = this.context.clock.now();
+      this.pauseMs = 0;
       try {
         await this.fetchCopy();
         this.noteSuccess();
@@ -169,9 +177,22 @@ export class SharedFeed<Value> implements Feed<Value> {
   }
 
   private async fetchCopy(): Promise<void> {
-    const { spec } = this;
-    const bytes = await this.supply.fetch(spec.path, spec.priority);
-    const fetchedAt = this.context.clock.now();
+    const { spec, supply } = this;
+    const call: FeedCall = {
+      fetch: () => supply.fetch(spec.path, spec.priority),
+      standsForMs: failure =>
+        Math.max(
+          supply.intervalOf(spec),
+          failure ? this.pauseAfter(failure) : 0
+        ),
+    };
+    const { bytes, failure, earlier } = await supply.copies(spec.path, call);
+    const fetchedAt = this.context.clock.now() - (earlier?.ageMs ?? 0);
+    if (earlier) {
+      this.lastTriedAt = fetchedAt;
+      this.pauseMs = earlier.standsForMs;
+    }
+    if (failure) throw failure;
     const value = await this.decode(bytes);
     const claimed = spec.producedAt?.(value) ?? fetchedAt;
     this.held = { value, fetchedAt, producedAt: Math.min(claimed, fetchedAt) };
@@ -196,13 +217,17 @@ export class SharedFeed<Value> implements Feed<Value> {
     this.failure = null;
   }
 
-  private backOff(error: unknown): void {
+  private pauseAfter(error: unknown): number {
     const pause = Math.min(
       this.spec.refreshMs * 2 ** this.failures,
       LONGEST_BACK_OFF_MS
     );
     const asked = error instanceof ProviderError ? error.retryAfterMs : 0;
-    this.retryAt = this.context.clock.now() + Math.max(pause, asked);
+    return Math.max(pause, asked);
+  }
+
+  private backOff(error: unknown): void {
+    this.pauseMs = Math.max(this.pauseMs, this.pauseAfter(error));
     this.failures += 1;
     const failure = messageOf(error);
     if (failure !== this.failure) {

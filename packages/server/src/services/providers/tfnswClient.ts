@@ -1,9 +1,12 @@
 // Every call to Transport for NSW goes through here, within the key's limits.
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { setMaxListeners } from 'node:events';
+import { join } from 'node:path';
 import { MINUTE, SECOND, toIso } from '@sydney-transit/shared';
+import { elapsedSince } from '../../config/clock';
 import type { ServerContext } from '../../config/context';
 import type { FeedTransport } from './feedSource';
+import { QUOTA_FILE, openFileQuota } from './fileQuota';
 import { ProviderError, type FailureKind } from './providerError';
 import {
   MEGABYTE,
@@ -12,7 +15,8 @@ import {
   type ProviderCall,
   type ProviderReply,
 } from './providerHttp';
-import { DAILY_LIMIT, openQuota, type Quota } from './quota';
+import { DAILY_LIMIT, type Quota } from './quota';
+import { openRedisQuota } from './redisQuota';
 import type { FeedPriority } from './sharedFeed';
 
 const FEED_LIMITS = { timeoutMs: 15 * SECOND, maxBytes: 64 * MEGABYTE };
@@ -24,7 +28,8 @@ const KEPT_FOR_SYNC = 500;
 /** These answers are about the key, so they stop calls for every feed. */
 const PAUSES: Partial<Record<FailureKind, number>> = {
   rateLimited: 2 * SECOND,
-  quotaSpent: 15 * MINUTE,
+  // The gateway sometimes says so when it is not, and asking again costs nothing.
+  quotaSpent: 40 * SECOND,
 };
 
 const TURN_ORDER = ['high', 'normal', 'low', 'sync'] as const;
@@ -38,18 +43,34 @@ interface Waiter {
 
 export type TfnswContext = Pick<
   ServerContext,
-  'dataDir' | 'clock' | 'settings'
+  'dataDir' | 'clock' | 'settings' | 'redis'
 >;
+
+function openQuota({ dataDir, clock, redis }: TfnswContext): Quota {
+  if (!redis) return openFileQuota(dataDir, clock);
+  if (!existsSync(join(dataDir, QUOTA_FILE.fileName)))
+    return openRedisQuota(redis, clock);
+  // A server that has just become a replica brings the day's count with it.
+  const own = openFileQuota(dataDir, clock);
+  const seen = own.days();
+  own.close();
+  return openRedisQuota(redis, clock, seen);
+}
 
 export class TfnswClient implements FeedTransport {
   private readonly quota: Quota;
   private readonly closing = new AbortController();
   private readonly waiters: Waiter[] = [];
   private timer: NodeJS.Timeout | undefined;
-  private pause: { until: number; cause: ProviderError } | null = null;
+  private isAdmitting = false;
+  private pause: {
+    from: number;
+    lastsMs: number;
+    cause: ProviderError;
+  } | null = null;
 
   constructor(private readonly context: TfnswContext) {
-    this.quota = openQuota(context.dataDir, context.clock);
+    this.quota = openQuota(context);
     setMaxListeners(0, this.closing.signal);
   }
 
@@ -95,9 +116,13 @@ export class TfnswClient implements FeedTransport {
     };
   }
 
+  problems(): string[] {
+    return this.quota.problems?.() ?? [];
+  }
+
   close(): void {
     this.closing.abort();
-    this.admit();
+    void this.admit();
     this.quota.close();
   }
 
@@ -116,11 +141,8 @@ export class TfnswClient implements FeedTransport {
     call: () => Promise<Reply>
   ): Promise<Reply> {
     await new Promise<void>((go, fail) => {
-      this.waiters.push({ turn, go, fail });
-      this.waiters.sort(
-        (a, b) => TURN_ORDER.indexOf(a.turn) - TURN_ORDER.indexOf(b.turn)
-      );
-      this.admit();
+      this.enqueue({ turn, go, fail });
+      void this.admit();
     });
     try {
       return await call();
@@ -133,36 +155,46 @@ export class TfnswClient implements FeedTransport {
   private pauseAfter(cause: ProviderError): void {
     const pauseMs = PAUSES[cause.kind];
     if (!pauseMs) return;
-    const longest = Math.max(pauseMs, cause.retryAfterMs);
-    this.pause = { until: this.context.clock.now() + longest, cause };
+    const lastsMs = Math.max(pauseMs, cause.retryAfterMs);
+    this.pause = { from: this.context.clock.now(), lastsMs, cause };
+  }
+
+  private enqueue(waiter: Waiter): void {
+    this.waiters.push(waiter);
+    this.waiters.sort(
+      (a, b) => TURN_ORDER.indexOf(a.turn) - TURN_ORDER.indexOf(b.turn)
+    );
   }
 
   /** Lets waiting calls go, in order, for as long as the limits allow. */
-  private admit(): void {
+  private async admit(): Promise<void> {
+    if (this.isAdmitting) return;
+    this.isAdmitting = true;
     clearTimeout(this.timer);
     while (this.waiters.length > 0) {
       const [next] = this.waiters;
       try {
-        const waitMs = this.takeCall(next.turn);
+        const waitMs = await this.takeCall(next.turn);
         if (waitMs > 0) {
-          this.timer = setTimeout(() => this.admit(), waitMs);
-          return;
+          this.timer = setTimeout(() => void this.admit(), waitMs);
+          break;
         }
         next.go();
       } catch (error) {
         next.fail(error);
       }
-      this.waiters.shift();
+      this.waiters.splice(this.waiters.indexOf(next), 1);
     }
+    this.isAdmitting = false;
   }
 
-  private takeCall(turn: Turn): number {
+  private async takeCall(turn: Turn): Promise<number> {
+    const { pause, context } = this;
     this.closing.signal.throwIfAborted();
-    if (this.pause && this.context.clock.now() < this.pause.until) {
-      throw this.pause.cause;
-    }
-    const waitMs = this.quota.take(turn === 'sync' ? 0 : KEPT_FOR_SYNC);
-    if (waitMs !== 'spent') return waitMs;
+    if (pause && elapsedSince(pause.from, context.clock) < pause.lastsMs)
+      throw pause.cause;
+    const permit = await this.quota.take(turn === 'sync' ? 0 : KEPT_FOR_SYNC);
+    if (permit !== 'spent') return permit;
     throw new ProviderError('quotaSpent', "today's quota is spent");
   }
 }

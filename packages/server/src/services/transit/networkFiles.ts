@@ -86,18 +86,25 @@ async function readIntoOwnPages(file: string): Promise<Buffer> {
   }
 }
 
-async function readNetwork(file: string): Promise<CompiledNetwork> {
-  const bytes = await readIntoOwnPages(file);
+/** Why these bytes are not a sound network file; null if they are. */
+export function faultOf(bytes: Buffer): string | null {
   if (
     bytes.length < BODY_AT ||
     bytes.toString('latin1', 0, VERSION_AT) !== SIGNATURE
   )
-    throw new Error('it is not a compiled timetable');
+    return 'it is not a compiled timetable';
   const version = bytes.readUInt32LE(VERSION_AT);
   if (version !== FORMAT_VERSION)
-    throw new Error(`its format is version ${version}, not ${FORMAT_VERSION}`);
+    return `its format is version ${version}, not ${FORMAT_VERSION}`;
   if (crc32(bytes.subarray(BODY_AT)) !== bytes.readUInt32LE(CHECKSUM_AT))
-    throw new Error('it is damaged');
+    return 'it is damaged';
+  return null;
+}
+
+async function readNetwork(file: string): Promise<CompiledNetwork> {
+  const bytes = await readIntoOwnPages(file);
+  const fault = faultOf(bytes);
+  if (fault) throw new Error(fault);
   const [count, width] = new Uint32Array(bytes.buffer, BODY_AT, 2);
   const timings =
     width === Uint16Array.BYTES_PER_ELEMENT

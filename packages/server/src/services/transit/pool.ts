@@ -53,7 +53,10 @@ function plannerBusy(): ServiceError {
   return new ServiceError('planner_busy', message, 1);
 }
 
-export function openPlanners(timetables: Timetables, clock: Clock): Planners {
+export async function openPlanners(
+  timetables: Timetables,
+  clock: Clock
+): Promise<Planners> {
   const pools = new Map<Timetable, Threads<PlanOrder | null, Plan>>();
   const queue = new FairQueue({
     slots: MAX_THREADS,
@@ -82,14 +85,16 @@ export function openPlanners(timetables: Timetables, clock: Clock): Planners {
     pools.delete(timetable);
   }
 
-  const loaded = timetables.current();
-  if (loaded) threadsFor(loaded);
-  timetables.beforeSwap(next => {
-    const pool = threadsFor(next);
+  function warm(timetable: Timetable): Promise<unknown> {
+    const pool = threadsFor(timetable);
     const ready = (): Promise<unknown> => pool.run(null, { name: 'ready' });
-    return Promise.all(pool.threads.map(ready));
-  });
+    return Promise.allSettled(pool.threads.map(ready));
+  }
+
+  timetables.beforeSwap(warm);
   timetables.afterSwap(old => setTimeout(retire, RETIRE_AFTER_MS, old).unref());
+  const loaded = timetables.current();
+  if (loaded) await warm(loaded);
 
   return {
     poolFor(caller) {

@@ -1,6 +1,7 @@
 // Holds the timetable in use, and swaps in a new one when its files change.
 import { SECOND } from '@sydney-transit/shared';
 import { Timetable } from '@sydney-transit/transit';
+import { elapsedSince } from '../../config/clock';
 import type { ServerContext } from '../../config/context';
 import { messageOf } from '../errors';
 import { StopFinder } from '../search/stopFinder';
@@ -53,7 +54,7 @@ export class TimetableStore {
 
   private async swapIfChanged(): Promise<void> {
     const { dataDir, clock, log } = this.context;
-    if (Math.abs(clock.now() - this.crashedAt) < RETRY_AFTER_MS) return;
+    if (elapsedSince(this.crashedAt, clock) < RETRY_AFTER_MS) return;
     const files = listNetworkFiles(dataDir);
     const stamps = files.map(file => file.stamp).join('\n');
     if (stamps === this.stamps) return;
