@@ -7,6 +7,7 @@ import {
   boundsContain,
   CBD_BOUNDS,
   distanceMetres,
+  nameKey,
 } from '@sydney-transit/shared';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -15,7 +16,6 @@ import {
   closestPair,
   grownBounds,
 } from '../packages/server/src/services/search/geometry';
-import { nameKey } from '../packages/server/src/services/search/words';
 import {
   addressesOn,
   mergeAddresses,

@@ -1,16 +1,16 @@
 // Merges three address lists by trust: G-NAF, the extract's, then G-NAF by building.
-import { distanceMetres } from '@sydney-transit/shared';
+import {
+  displayName,
+  distanceMetres,
+  isStreetType,
+  nameKey,
+} from '@sydney-transit/shared';
 import { readTable } from '../../packages/server/src/services/files/table';
 import {
   readAddressLine,
   readHouseNumber,
   splitStreetLine,
 } from '../../packages/server/src/services/search/address';
-import {
-  displayName,
-  isStreetType,
-  nameKey,
-} from '../../packages/server/src/services/search/words';
 import { groupBy } from './groupBy';
 import { addressedName } from './streets';
 

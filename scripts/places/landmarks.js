@@ -1,11 +1,7 @@
 // The extract's named buildings, hotels, shops and sights, each with its address.
-import { distanceMetres } from '@sydney-transit/shared';
+import { displayName, distanceMetres, nameKey } from '@sydney-transit/shared';
 import { PROMINENCE } from '../../packages/server/src/services/search/entry';
 import { closestPair } from '../../packages/server/src/services/search/geometry';
-import {
-  displayName,
-  nameKey,
-} from '../../packages/server/src/services/search/words';
 import { addressesOn, isAddress } from './addresses';
 import { groupBy } from './groupBy';
 

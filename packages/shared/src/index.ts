@@ -17,3 +17,4 @@ export * from './live';
 export * from './saved';
 export * from './zones';
 export * from './streets';
+export * from './words';

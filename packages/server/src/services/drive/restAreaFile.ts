@@ -1,12 +1,13 @@
 // Reads TfNSW's rest areas CSV, in its current edition or that of 2019.
 import {
+  displayName,
   FACILITIES,
+  streetName,
   type Facility,
   type RestAreaRecord,
 } from '@sydney-transit/shared';
 import { readList } from '../files/importedList';
 import type { TableRow } from '../files/table';
-import { displayName, streetName } from '../search/words';
 
 const COLUMNS = {
   id: ['rest_area_number'],

@@ -1,5 +1,5 @@
 // Reads an address written on one line, by a person or in a file.
-import { isStreetType } from './words';
+import { isStreetType } from '@sydney-transit/shared';
 
 /** "12", "12A" or "264-278". */
 export interface HouseNumber {

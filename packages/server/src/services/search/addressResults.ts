@@ -1,10 +1,10 @@
 // Answers each reading of a query as an address.
+import { displayName, isStreetType } from '@sydney-transit/shared';
 import { findHouseNumber } from './houseNumbers';
 import type { AddressReading, Query } from './query';
 import { doubted, resultOf, type Result } from './result';
 import type { Hit, Search } from './search';
 import { withSuburbChecked } from './suburbCheck';
-import { displayName, isStreetType } from './words';
 
 const STREETS_TRIED = 16;
 const POINTS = {

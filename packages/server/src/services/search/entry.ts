@@ -1,6 +1,12 @@
 // A named thing in the gazetteer, and how well known each sort of thing is.
-import type { Bounds, Place, PlaceKind, Point } from '@sydney-transit/shared';
-import { JOINING_WORDS, wordsOf } from './words';
+import {
+  JOINING_WORDS,
+  wordsOf,
+  type Bounds,
+  type Place,
+  type PlaceKind,
+  type Point,
+} from '@sydney-transit/shared';
 
 /** A street has one entry for each suburb; its addresses hang from that. */
 export interface NewEntry extends Point {

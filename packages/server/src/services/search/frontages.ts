@@ -3,11 +3,11 @@ import {
   boundsAround,
   boundsOf,
   distanceMetres,
+  nameKey,
   type Bounds,
   type Point,
 } from '@sydney-transit/shared';
 import { boundsOverlap, nearestOnLine, pointBetween } from './geometry';
-import { nameKey } from './words';
 
 export interface StreetLine {
   name: string;

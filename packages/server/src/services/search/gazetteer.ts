@@ -1,12 +1,11 @@
 // Every question that is put to a gazetteer's tables.
-import type { Bounds, Point } from '@sydney-transit/shared';
+import { nameKey, type Bounds, type Point } from '@sydney-transit/shared';
 import type { Database, Statement } from 'better-sqlite3';
 import type { HouseNumber } from './address';
 import type { Entry } from './entry';
 import type { Totals } from './gazetteerWriter';
 import { MOST_ALTERNATIVES, Vocabulary } from './vocabulary';
 import { RANK_STEP } from './wordIndex';
-import { nameKey } from './words';
 
 export type Address = HouseNumber & Point;
 

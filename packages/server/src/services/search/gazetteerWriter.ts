@@ -1,5 +1,11 @@
 // Adds addresses and named places to a gazetteer, merging those it already has.
-import { boundsCentre, type Point } from '@sydney-transit/shared';
+import {
+  boundsCentre,
+  displayName,
+  nameKey,
+  streetName,
+  type Point,
+} from '@sydney-transit/shared';
 import Database, { type Statement } from 'better-sqlite3';
 import type { HouseNumber } from './address';
 import {
@@ -11,7 +17,6 @@ import {
 import { metresToBounds, pointBetween, pointBounds } from './geometry';
 import { createTables, hasTables } from './schema';
 import { rebuildWordIndex } from './wordIndex';
-import { displayName, nameKey, streetName } from './words';
 
 export interface NewAddress extends Point {
   /** Null for a lot, which still shows where its street runs. */

@@ -1,10 +1,9 @@
 // Reads a row of G-NAF Core, or of a plain table of addresses, suburbs or landmarks.
-import type { Point } from '@sydney-transit/shared';
+import { displayName, type Point } from '@sydney-transit/shared';
 import type { TableRow } from '../files/table';
 import { readAddressLine, readHouseNumber, splitStreetLine } from './address';
 import { landmarkProminence, PROMINENCE, suburbProminence } from './entry';
 import type { GazetteerWriter, NewAddress } from './gazetteerWriter';
-import { displayName } from './words';
 
 export const PLACE_TABLE = {
   mayShareWords: true,

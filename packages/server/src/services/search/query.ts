@@ -1,7 +1,7 @@
 // Reads a search or a pasted docket into the ways that it might be meant.
+import { isStreetType } from '@sydney-transit/shared';
 import { readHouseNumber, type HouseNumber } from './address';
 import { termsOf, type Term } from './terms';
-import { isStreetType } from './words';
 
 /** A number and the words after it, which may be its street. */
 export interface AddressReading {

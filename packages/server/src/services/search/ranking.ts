@@ -1,7 +1,6 @@
 // Puts results from every source in one order, and drops repeats.
-import { distanceMetres } from '@sydney-transit/shared';
+import { distanceMetres, nameKey } from '@sydney-transit/shared';
 import { byScore, type Result } from './result';
-import { nameKey } from './words';
 
 /** A result this far behind the best is noise. */
 const SCORE_SPREAD = 50;

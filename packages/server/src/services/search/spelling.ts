@@ -1,5 +1,5 @@
 // How well a typed word fits a word of a name, forgiving typos.
-import { synonymsOf } from './words';
+import { synonymsOf } from '@sydney-transit/shared';
 
 export interface TypedWord {
   text: string;

@@ -1,9 +1,9 @@
 // Stops another town's street or shop from passing for the one that was typed.
+import { isStreetType } from '@sydney-transit/shared';
 import { metresToBounds } from './geometry';
 import { byScore, doubted, resultOf, type Result } from './result';
 import type { Hit, Search } from './search';
 import type { Term } from './terms';
-import { isStreetType } from './words';
 
 /** People name the suburb next door, and some lists name none. */
 const SAME_AREA_METRES = 1500;

@@ -1,6 +1,6 @@
 // Splits what someone typed into terms, and marks what each one is doing there.
+import { JOINING_WORDS, typedFormsOf, wordsOf } from '@sydney-transit/shared';
 import { normalisedKey, type TypedWord } from './spelling';
-import { JOINING_WORDS, typedFormsOf, wordsOf } from './words';
 
 export interface Term extends TypedWord {
   /** Where it starts in the text. */

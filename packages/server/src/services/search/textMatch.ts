@@ -1,9 +1,9 @@
 // Scores how well terms fit an entry: a place, a stop or a line.
+import { isStreetType, JOINING_WORDS, wordsOf } from '@sydney-transit/shared';
 import { aliasOf, contextWordsOf, type NewEntry } from './entry';
 import { FIT } from './spelling';
 import type { Term } from './terms';
 import { WordClaims } from './wordClaims';
-import { isStreetType, JOINING_WORDS, wordsOf } from './words';
 
 export interface TextMatch {
   /** About 136 for a name typed whole. */

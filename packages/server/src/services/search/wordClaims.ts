@@ -1,8 +1,8 @@
 // Matches terms to the words of a name, each word at most once.
+import { isStreetType, synonymsOf } from '@sydney-transit/shared';
 import type { NewEntry } from './entry';
 import { FIT, fitOf } from './spelling';
 import type { Term } from './terms';
-import { isStreetType, synonymsOf } from './words';
 
 const SHARE_OF_SHORTENED = 0.6;
 

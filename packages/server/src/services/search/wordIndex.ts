@@ -3,12 +3,12 @@
 import {
   distanceMetres,
   SYDNEY_CENTRE,
+  wordsOf,
   type Point,
 } from '@sydney-transit/shared';
 import type { Database } from 'better-sqlite3';
 import { aliasOf, contextWordsOf, type Entry } from './entry';
 import { normalisedKey } from './spelling';
-import { wordsOf } from './words';
 
 /** A row's number is its rank times this, plus the entry's id. */
 export const RANK_STEP = 2 ** 26;
