@@ -1,6 +1,12 @@
 // The grey filled field: for typing, or as a button that opens a search.
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { TOUCH_TARGET, radius, space, typeScale } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
@@ -35,9 +41,16 @@ interface FieldProps extends TextInputProps {
   value: string;
   onChangeText: (text: string) => void;
   icon?: IconName;
+  /** Shows a spinner in place of the icon. */
+  isBusy?: boolean;
 }
 
-export function Field({ label, icon, ...input }: FieldProps): ReactElement {
+export function Field({
+  label,
+  icon,
+  isBusy,
+  ...input
+}: FieldProps): ReactElement {
   const { colours } = useTheme();
   return (
     <Frame
@@ -45,7 +58,11 @@ export function Field({ label, icon, ...input }: FieldProps): ReactElement {
       onClear={input.value !== '' && (() => input.onChangeText(''))}
     >
       <View style={[styles.line, styles.content]}>
-        {icon && <Icon name={icon} size={20} />}
+        {isBusy ? (
+          <ActivityIndicator aria-label="Searching" color={colours.accent} />
+        ) : (
+          icon && <Icon name={icon} size={20} />
+        )}
         <TextInput
           aria-label={label}
           placeholder={label}

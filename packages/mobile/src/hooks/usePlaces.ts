@@ -2,16 +2,16 @@
 import type { Place, Point } from '@sydney-transit/shared';
 import { useMemo } from 'react';
 import { placeAtResource, placeSearchResource } from '../services/api/places';
-import { WHILE_CHANGING, useResource, type ResourceState } from './useResource';
+import { useResource, type ResourceState } from './useResource';
+import { useTypedSearch } from './useTypedSearch';
 
 export function usePlaceSearch(
   text: string,
-  near: Point | null
+  near: Point | null,
+  isDelivery: boolean
 ): ResourceState<Place[]> {
-  const query = text.trim();
-  return useResource(
-    query ? placeSearchResource(query, near) : null,
-    WHILE_CHANGING
+  return useTypedSearch(text, query =>
+    placeSearchResource(query, near, isDelivery)
   );
 }
 

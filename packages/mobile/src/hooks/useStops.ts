@@ -2,10 +2,13 @@
 import type { Point, Stop } from '@sydney-transit/shared';
 import { nearbyStopsResource, stopSearchResource } from '../services/api/live';
 import { WHILE_CHANGING, useResource, type ResourceState } from './useResource';
+import { useTypedSearch } from './useTypedSearch';
 
-export function useStopSearch(text: string): ResourceState<Stop[]> {
-  const query = text.trim();
-  return useResource(query ? stopSearchResource(query) : null, WHILE_CHANGING);
+export function useStopSearch(
+  text: string,
+  near: Point | null
+): ResourceState<Stop[]> {
+  return useTypedSearch(text, query => stopSearchResource(query, near));
 }
 
 export function useNearbyStops(point: Point | null): ResourceState<Stop[]> {

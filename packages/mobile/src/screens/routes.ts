@@ -14,7 +14,9 @@ export interface PickOptions {
   title: string;
   /** Ranks results, in place of the user's position. */
   near?: Point;
-  /** Lists recent delivery destinations, which also match with no signal. */
+  /** What the field opens with. */
+  text?: string;
+  /** Prefers the CBD, and lists recent deliveries, which also match with no signal. */
   offersDestinations?: boolean;
 }
 

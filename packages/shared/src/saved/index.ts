@@ -1,3 +1,4 @@
 export * from './labels';
 export * from './lists';
 export * from './recentTrips';
+export * from './matching';

@@ -1,5 +1,5 @@
-// Boards: search for a stop, or open a favourite.
-import { MAX_SEARCH_LENGTH } from '@sydney-transit/shared';
+// Boards: search for a stop, or open a favourite or one nearby.
+import { MAX_SEARCH_LENGTH, type Stop } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { DataBanners } from '../../components/DataBanners';
 import { Favourites } from '../../components/Favourites';
@@ -8,21 +8,35 @@ import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen, Scroll } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { useLocation, useSteadyPoint } from '../../hooks/useLocation';
 import { useStopSearch } from '../../hooks/useStops';
 import type { ScreenProps } from '../routes';
+import { useStored } from '../../stores/stored';
+import { NearbyStops } from './NearbyStops';
 import { StopRow } from './StopRow';
+
+const STEP_METRES = 50;
 
 export function BoardsScreen({
   navigation,
 }: ScreenProps<'Boards'>): ReactElement {
   const [text, setText] = useState('');
-  const stops = useStopSearch(text);
+  const position = useSteadyPoint(useLocation().point, STEP_METRES);
+  const stops = useStopSearch(text, position);
+  const favourites = [
+    ...useStored('favouriteStops'),
+    ...useStored('favouriteBuses'),
+  ];
+  const open = ({ id, name }: Stop): void =>
+    navigation.navigate('Board', { stopId: id, name });
+  const nearby = position && <NearbyStops point={position} onOpen={open} />;
   return (
     <Screen title="Boards">
       <Stack pinned>
         <Field
           label="Station or stop"
           icon="search"
+          isBusy={stops.loading}
           value={text}
           onChangeText={setText}
           maxLength={MAX_SEARCH_LENGTH}
@@ -32,6 +46,7 @@ export function BoardsScreen({
       {text.trim() === '' ? (
         <Scroll>
           <DataBanners />
+          {favourites.length === 0 && nearby}
           <Favourites
             onOpenStop={({ stopId, name }) =>
               navigation.navigate('Board', { stopId, name })
@@ -40,22 +55,18 @@ export function BoardsScreen({
               navigation.navigate('Tracking', { favourite })
             }
           />
+          {favourites.length > 0 && nearby}
         </Scroll>
       ) : (
         <List
           resource={stops}
           items={stops.data}
           keyOf={stop => stop.id}
-
           renderRow={stop => (
             <StopRow
               stop={stop}
-              onPress={() =>
-                navigation.navigate('Board', {
-                  stopId: stop.id,
-                  name: stop.name,
-                })
-              }
+              metres={stop.distanceMetres}
+              onPress={() => open(stop)}
             />
           )}
           placeholder={

@@ -13,15 +13,20 @@ export function StopRow({
   metres?: number;
   onPress: () => void;
 }): ReactElement {
-  const modes = stop.modes.map(mode => MODE_NAMES[mode]).join(', ');
+  const facts = [
+    stop.modes.map(mode => MODE_NAMES[mode]).join(', '),
+    metres !== undefined && formatDistance(metres),
+    // The number on its sign, which no namesake shares.
+    stop.services && `Stop ${stop.id}`,
+  ];
   return (
     <Row testID="stop" onPress={onPress}>
       <Titled
         icon={stop.modes[0] ?? 'board'}
         title={stop.name}
-        detail={
-          metres === undefined ? modes : `${modes} · ${formatDistance(metres)}`
-        }
+        detail={[facts.filter(Boolean).join(' · '), stop.services]
+          .filter(Boolean)
+          .join('\n')}
       />
     </Row>
   );

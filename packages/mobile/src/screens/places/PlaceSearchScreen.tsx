@@ -1,90 +1,49 @@
 // Place search: the user's own places first, then the gazetteer's and the stops.
-import {
-  MAX_SEARCH_LENGTH,
-  placeKey,
-  placesOfTrips,
-  type Place,
-  type PlaceKind,
-} from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
+import { MAX_SEARCH_LENGTH } from '@sydney-transit/shared';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
-import type { IconName } from '../../components/iconPaths';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
 import { Row, Titled } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Inline, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { SAVED_PLACE_ICONS, placeOfSaved } from '../../helpers/savedPlaces';
 import { usePlaceSearch } from '../../hooks/usePlaces';
 import type { ScreenProps } from '../routes';
 import { useLocationState } from '../../services/location';
-import { useStored } from '../../stores/stored';
 import { finishPicking } from './pickPlace';
-
-interface Suggestion {
-  place: Place;
-  icon: IconName;
-}
-
-const KIND_ICONS: Record<PlaceKind, IconName> = {
-  address: 'pin',
-  street: 'plan',
-  corner: 'plus',
-  landmark: 'star',
-  suburb: 'map',
-  stop: 'board',
-};
-
-const keyOf = ({ place }: Suggestion): string => placeKey(place);
-
-/** Each typed word must begin a word of the place, so "200 george st" finds "200 George Street". */
-function matches({ name, detail = '' }: Place, text: string): boolean {
-  const wordsOf = (phrase: string): string[] =>
-    phrase.toLowerCase().split(/[\s,&]+/);
-  const words = wordsOf(`${name} ${detail}`);
-  return wordsOf(text).every(typed =>
-    words.some(word => word.startsWith(typed))
-  );
-}
+import { keyOf, suggestionsFor, useOwnPlaces } from './suggestions';
 
 export function PlaceSearchScreen({
   navigation,
   route,
 }: ScreenProps<'PlaceSearch'>): ReactElement {
-  const { title, offersCurrentLocation, offersDestinations } = route.params;
+  const {
+    title,
+    offersCurrentLocation,
+    offersDestinations = false,
+  } = route.params;
   const [near] = useState(
     () => route.params.near ?? useLocationState.getState().point
   );
-  const [text, setText] = useState('');
-  const search = usePlaceSearch(text, near);
-  const saved = useStored('savedPlaces');
-  const destinations = useStored('recentDestinations');
-  const trips = useStored('recentTrips');
-
-  const asRecent = (place: Place): Suggestion => ({ place, icon: 'clock' });
-  const own: Suggestion[] = [
-    ...(offersDestinations ? destinations : []).map(asRecent),
-    ...saved.map(item => ({
-      place: placeOfSaved(item),
-      icon: SAVED_PLACE_ICONS[item.kind],
-    })),
-    ...(offersDestinations ? [] : placesOfTrips(trips, saved)).map(asRecent),
-  ].filter(({ place }) => matches(place, text));
-  const found = (search.data ?? []).map(place => ({
-    place,
-    icon: KIND_ICONS[place.kind],
-  }));
-  const suggestions = [
-    ...new Map([...own, ...found].map(item => [keyOf(item), item])).values(),
-  ];
-
+  const [text, setText] = useState(
+    route.params.text?.slice(0, MAX_SEARCH_LENGTH) ?? ''
+  );
+  const search = usePlaceSearch(text, near, offersDestinations);
+  const own = useOwnPlaces(offersDestinations);
+  const suggestions = suggestionsFor(text, own, search.data ?? []);
   const isBlank = text.trim() === '';
-  const submit = (): void => {
-    if (!isBlank && !search.loading && suggestions.length > 0)
-      finishPicking(navigation, suggestions[0].place);
-  };
+
+  // Search may be pressed before the answer has come.
+  const [isSubmitted, setSubmitted] = useState(false);
+  const chosen = isSubmitted && !search.loading ? suggestions.at(0) : undefined;
+  useEffect(() => {
+    if (chosen) finishPicking(navigation, chosen.place);
+  }, [chosen, navigation]);
+  if (isSubmitted && !search.loading && !chosen) setSubmitted(false);
+
   return (
     <Screen modal title={title} onBack={() => navigation.goBack()}>
       <Stack pinned>
@@ -92,8 +51,12 @@ export function PlaceSearchScreen({
           label="Address, place or stop"
           icon="search"
           value={text}
-          onChangeText={setText}
-          onSubmitEditing={submit}
+          isBusy={search.loading}
+          onChangeText={typed => {
+            setText(typed);
+            setSubmitted(false);
+          }}
+          onSubmitEditing={() => setSubmitted(!isBlank)}
           maxLength={MAX_SEARCH_LENGTH}
           enterKeyHint="search"
           autoFocus
@@ -105,9 +68,20 @@ export function PlaceSearchScreen({
         keyOf={keyOf}
         header={
           <>
-            {isBlank && (
+            {search.failure &&
+              search.failure.kind !== 'offline' &&
+              suggestions.length > 0 && (
+                <Banner
+                  tone="caution"
+                  icon="warning"
+                  text="Search isn't working"
+                  detail="Showing only your own places."
+                  actions={[{ label: 'Retry', onPress: search.refresh }]}
+                />
+              )}
+            {(isBlank || route.params.text !== undefined) && (
               <Inline wrap>
-                {offersCurrentLocation && (
+                {offersCurrentLocation && isBlank && (
                   <Button
                     kind="plain"
                     icon="locate"

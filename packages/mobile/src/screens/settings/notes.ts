@@ -44,7 +44,7 @@ export const CREDITS = [
   {
     title: 'OpenStreetMap',
     detail:
-      "© OpenStreetMap contributors, ODbL, where the server's base map or addresses come from it.",
+      "© OpenStreetMap contributors, ODbL. The CBD's streets, addresses, named places and base map.",
   },
   {
     title: 'Inter',

@@ -11,8 +11,14 @@ import {
 } from '@sydney-transit/shared';
 import { defineResource, type Resource } from '../resource';
 
-export function stopSearchResource(text: string): Resource<Stop[]> {
-  return defineResource('/stops', { q: text });
+export function stopSearchResource(
+  text: string,
+  near: Point | null
+): Resource<Stop[]> {
+  return defineResource('/stops', {
+    q: text,
+    near: near ? formatPoint(near) : undefined,
+  });
 }
 
 export function nearbyStopsResource(point: Point): Resource<Stop[]> {

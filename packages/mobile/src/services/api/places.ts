@@ -4,11 +4,13 @@ import { defineResource, type Resource } from '../resource';
 
 export function placeSearchResource(
   text: string,
-  near: Point | null
+  near: Point | null,
+  isDelivery: boolean
 ): Resource<Place[]> {
   return defineResource('/places', {
     q: text,
     near: near ? formatPoint(near) : undefined,
+    purpose: isDelivery ? 'delivery' : undefined,
   });
 }
 
