@@ -7,6 +7,7 @@ import dotenv from 'dotenv';
 import { version } from '../package.json';
 import { addDataCommands } from './commands/dataCommands';
 import { notEmpty } from './commands/options';
+import { addPlanRunCommand } from './commands/planRunCommand';
 import { addServerCommands } from './commands/serverCommands';
 import { textChunks } from './services/files/textChunks';
 import { SettingError } from './config/settings';
@@ -27,6 +28,7 @@ const program = new Command('sydney-transit')
 
 addServerCommands(program, { serve, serveStandIn });
 addDataCommands(program);
+addPlanRunCommand(program);
 
 /** The system's own message already names the path and the cause. */
 const isForOperator = (error: unknown): error is Error =>
