@@ -17,8 +17,5 @@ export * from './live';
 export * from './saved';
 export * from './zones';
 export * from './streets';
-<<<<<<< Updated upstream
 export * from './words';
-=======
 export * from './run';
->>>>>>> Stashed changes
