@@ -16,6 +16,7 @@ export {
 } from './gtfs/feed';
 export { mergeNetworks } from './gtfs/merge';
 export { routesMissingFrom } from './gtfs/otherNetworks';
+export { keepRunningTrips } from './gtfs/runningTrips';
 export { networksIn } from './realtime/coverage';
 export {
   encodeFeed,

@@ -37,10 +37,19 @@ export interface CompiledNetwork extends Network {
   tripId: string[];
   tripService: Int32Array;
   tripHeadsign: Int32Array;
+  tripDirection: Int32Array;
   tripShape: Int32Array;
   tripStart: Int32Array;
   tripTiming: Int32Array;
 }
+
+type KeyOf<Value> = {
+  [Key in keyof CompiledNetwork]: CompiledNetwork[Key] extends Value
+    ? Key
+    : never;
+}[keyof CompiledNetwork];
+export type ColumnName = KeyOf<Int32Array>;
+export type ListName = KeyOf<{ length: number }>;
 
 type PatternColumns = Pick<
   CompiledNetwork,
@@ -78,7 +87,7 @@ function patternColumns({ patterns, trips }: Schedule): PatternColumns {
   return columns;
 }
 
-function narrowed(values: Int32Array): Uint16Array | Int32Array {
+export function narrowed(values: Int32Array): Uint16Array | Int32Array {
   for (let i = 0; i < values.length; i++) if (values[i] > 0xffff) return values;
   return new Uint16Array(values);
 }
@@ -133,6 +142,7 @@ export async function compileFeed(
     tripId: trips.map(({ source }) => source.id),
     tripService: column(({ source }) => source.service),
     tripHeadsign: column(({ headsign }) => headsign),
+    tripDirection: column(({ source }) => source.direction),
     tripShape: column(
       ({ source }) => shapes.positions.get(source.shapeId) ?? NONE
     ),

@@ -1,7 +1,7 @@
 // Concatenates the compiled networks into one timetable in shared memory.
-import type { CompiledNetwork } from './compile';
+import type { ColumnName, CompiledNetwork, ListName } from './compile';
 import type { FeedTransfer } from './transfers';
-import { removeDuplicateTrains } from './duplicateTrains';
+import { removeDuplicateTrips } from './duplicateTrips';
 import type {
   RouteIndex,
   StopIndex,
@@ -17,14 +17,6 @@ import {
   sharedArray,
   sharedCopy,
 } from '../collections/packed';
-
-type KeyOf<Value> = {
-  [Key in keyof CompiledNetwork]: CompiledNetwork[Key] extends Value
-    ? Key
-    : never;
-}[keyof CompiledNetwork];
-type ColumnName = KeyOf<Int32Array>;
-type ListName = KeyOf<{ length: number }>;
 
 /** Turns a value of one network into the merged timetable's. */
 type Mapping = (value: number, network: number) => number;
@@ -96,7 +88,7 @@ function serviceColumns(
 }
 
 export function mergeNetworks(networks: CompiledNetwork[]): TimetableColumns {
-  removeDuplicateTrains(networks);
+  removeDuplicateTrips(networks);
   const { columns: stopColumns, mergedStops } = mergeStops(networks);
   const stopOf: Mapping = (stop, network) => mergedStops[network][stop];
   const routeOf = positionsIn(networks, 'routes');
@@ -147,6 +139,7 @@ export function mergeNetworks(networks: CompiledNetwork[]): TimetableColumns {
     tripId: packTexts(tripIds),
     tripService: join('tripService', positionsIn(networks, 'services')),
     tripHeadsign: join('tripHeadsign', headsignOf),
+    tripDirection: join('tripDirection'),
     tripShape: join('tripShape', positionsIn(networks, 'shapes')),
     tripStart: join('tripStart'),
     tripTiming: join('tripTiming', positionsIn(networks, 'timings')),

@@ -1,24 +1,37 @@
 // Turns a feed's trips into departures over shared patterns and timings.
 import { NONE } from '../collections/packed';
 import { completeTimes } from './interpolateTimes';
+import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
+import { isEmptyTrainSign } from '../timetable/tfnsw';
+import { findJoiningCalls, type TripEnds } from './blocks';
 import { quoted } from './cells';
 import type { Feed } from './feed';
 import { IntList, SequencePool, TextPool } from '../collections/pools';
-import type { FeedStop, FeedStops } from './stops';
+import type { FeedStops } from './stops';
 import { StopTimes, type StopTime } from './stopTimes';
 import type { FeedTrip, FeedTrips } from './trips';
 
 /** One for each trip, or for each of its repeats. */
-export interface ScheduledTrip {
-  source: FeedTrip;
+export interface ScheduledTrip extends TripEnds {
   pattern: number;
   /** Where its calls begin in the timings. */
   timing: number;
   headsign: number;
-  start: number;
-  end: number;
-  firstStop: number;
-  lastStop: number;
+}
+
+function endsOf(source: FeedTrip, calls: StopTime[]): TripEnds {
+  const [first, last] = [calls[0], calls[calls.length - 1]];
+  return { source, first, last, start: first.departure, end: last.arrival };
+}
+
+/** The flags decide, unless a train signed as empty has none set at all. */
+function carriesPassengers({ headsign }: FeedTrip, calls: StopTime[]): boolean {
+  const isUnmarked = (call: StopTime): boolean =>
+    call.flags === (CAN_BOARD | CAN_ALIGHT) && call.headsign === NONE;
+  return (
+    calls.some(call => call.flags !== 0) &&
+    !(isEmptyTrainSign(headsign) && calls.every(isUnmarked))
+  );
 }
 
 export class Schedule {
@@ -35,50 +48,68 @@ export class Schedule {
   async read(feed: Feed, trips: FeedTrips): Promise<void> {
     const stopTimes = new StopTimes(trips, this.stops, this.headsigns);
     await stopTimes.read(feed);
+    const callsOf = (trip: FeedTrip): StopTime[] | null =>
+      this.publicCalls(feed, trips, trip, stopTimes.callsOf(trip));
+    const inBlocks = trips.list.flatMap(trip => {
+      const calls = trip.blockId !== '' && callsOf(trip);
+      return calls ? endsOf(trip, calls) : [];
+    });
+    const joiningCalls = findJoiningCalls(inBlocks, this.stops.list);
     for (const trip of trips.list) {
-      if (trip.isFaulty) continue;
-      const calls = stopTimes.callsOf(trip);
-      const fault = completeTimes(calls, this.stops.list);
-      if (calls.length === 0) {
-        const cause = `trip ${quoted(trip.id)} is not in stop_times.txt, which may be cut short`;
-        trips.skip(trip, feed.error('trips.txt', cause, trip.rowNumber));
-      } else if (fault) {
-        const cause = `trip ${quoted(trip.id)} ${fault.cause}`;
-        const { rowNumber } = fault.call;
-        trips.skip(trip, feed.error('stop_times.txt', cause, rowNumber));
-      } else if (calls.length > 1 && calls.some(call => call.flags !== 0)) {
-        this.add(trip, calls);
-      }
+      const calls = callsOf(trip)?.concat(joiningCalls.get(trip) ?? []);
+      if (calls && calls.length > 1) this.add(trip, calls);
     }
     this.trips.sort((a, b) => a.pattern - b.pattern || a.start - b.start);
   }
 
+  /** With every time filled in. Null for a faulty trip, or one out of service. */
+  private publicCalls(
+    feed: Feed,
+    trips: FeedTrips,
+    trip: FeedTrip,
+    calls: StopTime[]
+  ): StopTime[] | null {
+    if (trip.isFaulty) return null;
+    const fault = completeTimes(calls, this.stops.list);
+    if (calls.length === 0) {
+      const cause = `trip ${quoted(trip.id)} is not in stop_times.txt, which may be cut short`;
+      trips.skip(trip, feed.error('trips.txt', cause, trip.rowNumber));
+    } else if (fault) {
+      const cause = `trip ${quoted(trip.id)} ${fault.cause}`;
+      const { rowNumber } = fault.call;
+      trips.skip(trip, feed.error('stop_times.txt', cause, rowNumber));
+    }
+    return !trip.isFaulty && carriesPassengers(trip, calls) ? calls : null;
+  }
+
   private add(source: FeedTrip, calls: StopTime[]): void {
-    const [first, last] = [calls[0], calls[calls.length - 1]];
-    const headsign = this.headsigns.add(
-      source.headsign || this.destinationOf(calls).name
-    );
+    const { first, last, start, end } = endsOf(source, calls);
+    const headsign = this.headsignOf(source, calls);
     const pattern = this.patternOf(source.route, calls, headsign);
     const timing = this.timingOf(calls);
-    const starts = source.repeats ? new Set(source.repeats) : [first.departure];
-    for (const start of starts) {
+    for (const repeat of new Set(source.repeats ?? [start])) {
       this.trips.push({
         source,
         pattern,
         timing,
         headsign,
-        start,
-        end: start + last.arrival - first.departure,
-        firstStop: first.stop,
-        lastStop: last.stop,
+        first,
+        last,
+        start: repeat,
+        end: repeat + end - start,
       });
     }
   }
 
-  private destinationOf(calls: StopTime[]): FeedStop {
+  /** Failing the trip's own, the name of the last station that it serves. */
+  private headsignOf({ headsign }: FeedTrip, calls: StopTime[]): number {
+    if (headsign !== '' && !isEmptyTrainSign(headsign))
+      return this.headsigns.add(headsign);
     const { list, positions } = this.stops;
     const [{ stop }] = calls.filter(call => call.flags !== 0).slice(-1);
-    return list[positions.get(list[stop].parentId) ?? stop];
+    return this.headsigns.add(
+      list[positions.get(list[stop].parentId) ?? stop].name
+    );
   }
 
   private patternOf(

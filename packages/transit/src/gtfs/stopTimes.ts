@@ -2,6 +2,7 @@
 // that differ only in their start time are stored once. So the file may be in
 // any order, and is never held row by row.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
+import { isEmptyTrainSign } from '../timetable/tfnsw';
 import { NONE } from '../collections/packed';
 import { badCell, NO_TIME, timeIn, wholeNumberIn } from './cells';
 import type { Feed, FeedRow } from './feed';
@@ -123,7 +124,8 @@ export class StopTimes {
           : CAN_ALIGHT)
     );
     this.calls.push(wholeNumberIn(row, 'stop_sequence'));
-    this.calls.push(headsign === '' ? NONE : this.headsigns.add(headsign));
+    const isSigned = headsign !== '' && !isEmptyTrainSign(headsign);
+    this.calls.push(isSigned ? this.headsigns.add(headsign) : NONE);
     this.addTime(timeIn(row, 'arrival_time'));
     this.addTime(timeIn(row, 'departure_time'));
   }

@@ -12,6 +12,8 @@ export interface FeedTrip {
   route: number;
   service: number;
   headsign: string;
+  /** 0, 1 or NONE. */
+  direction: number;
   blockId: string;
   shapeId: string;
   /** The departures that frequencies.txt gives it. */
@@ -57,7 +59,7 @@ export class FeedTrips {
       'trips.txt',
       {
         required: ['route_id', 'service_id', 'trip_id'],
-        optional: ['trip_headsign', 'block_id', 'shape_id'],
+        optional: ['trip_headsign', 'direction_id', 'block_id', 'shape_id'],
       },
       row => {
         const id = idIn(row, 'trip_id');
@@ -85,6 +87,7 @@ export class FeedTrips {
           route,
           service,
           headsign,
+          direction: ['0', '1'].indexOf(row.text('direction_id')),
           blockId: row.text('block_id'),
           shapeId: row.text('shape_id'),
           repeats: null,

@@ -58,6 +58,8 @@ export function routeModeBits({ mode, replaces = mode }: Route): number {
 /** Bits of a call's flags. */
 export const CAN_BOARD = 1;
 export const CAN_ALIGHT = 2;
+/** A last call copied from the block's next trip, which starts at that stop. */
+export const OF_NEXT_TRIP = 8;
 
 /** A row of transfers.txt. Either stop may be a station. */
 export interface TransferRule {
@@ -111,6 +113,8 @@ export interface TimetableColumns {
   tripService: Int32Array;
   /** A position in `headsigns`. */
   tripHeadsign: Int32Array;
+  /** GTFS `direction_id`, or NONE. */
+  tripDirection: Int32Array;
   /** A position in `shapes`, or NONE. */
   tripShape: Int32Array;
   /** The departure from its first stop. */

@@ -86,12 +86,26 @@ export function describeCall(
   };
 }
 
+/** More than one where frequencies.txt repeats the trip. */
+function repeatsOn(
+  timetable: Timetable,
+  network: string,
+  gtfsId: string,
+  day: number
+): TripIndex[] {
+  return timetable
+    .findTrips(network, gtfsId)
+    .filter(trip => timetable.runsOn(trip, day));
+}
+
 function writeTripId(timetable: Timetable, run: RunKey): string {
   const { trip, day } = run;
   const { name } = timetable.networks[routeOfRun(timetable, run).network];
   const isAdded = typeof trip !== 'number';
   const gtfsId = isAdded ? trip.gtfsId : timetable.tripGtfsId(trip);
-  const repeat = isAdded ? 0 : timetable.findTrips(name, gtfsId).indexOf(trip);
+  const repeat = isAdded
+    ? 0
+    : repeatsOn(timetable, name, gtfsId, day).indexOf(trip);
   const parts = [day, repeat, name, gtfsId];
   return Buffer.from(parts.join('\n')).toString('base64url');
 }
@@ -130,7 +144,6 @@ export function readPublicTripId(
   if (!parts) return undefined;
   const [, dayText, repeat, network, gtfsId] = parts;
   const day = Number(dayText);
-  const trip = timetable.findTrips(network, gtfsId).at(Number(repeat));
-  const runs = trip !== undefined && timetable.runsOn(trip, day);
-  return { network, gtfsId, day, trip: runs ? trip : undefined };
+  const trip = repeatsOn(timetable, network, gtfsId, day).at(Number(repeat));
+  return { network, gtfsId, day, trip };
 }

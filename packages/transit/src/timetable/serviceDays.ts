@@ -1,6 +1,9 @@
 // When a GTFS service day begins: noon minus 12 hours in the agency's zone.
 import { DAY, HOUR } from '@sydney-transit/shared';
 
+/** An overnight train still calls two days after its service day. */
+export const MAX_DAYS_RUNNING = 2;
+
 const MAX_REMEMBERED = 4096;
 const startsByZone = new Map<string, Map<number, number>>();
 

@@ -3,7 +3,6 @@ import type { TransitMode } from '@sydney-transit/shared';
 
 const SCHOOL_BUS_TYPES = [712, 713];
 const NON_REVENUE_ROUTE = /^RTTA_(REV|DEF)$/;
-const OUT_OF_SERVICE_HEADSIGN = /^(empty train|charter)$/i;
 /** A Sydney Trains id: run, timetable, version, days, set, cars, instance. */
 const CHARTER_OR_PRIVATE_HIRE =
   /^(8[89]\d[A-Z]|[HNWC]H\d\d)(\.\d+){3}\.[A-Z]\.\d+\.\d+$/;
@@ -16,10 +15,12 @@ export function isHiddenRoute(routeId: string, routeType: number): boolean {
 }
 
 export function isHiddenTrip(tripId: string, headsign: string): boolean {
-  return (
-    OUT_OF_SERVICE_HEADSIGN.test(headsign) ||
-    CHARTER_OR_PRIVATE_HIRE.test(tripId)
-  );
+  return /^charter$/i.test(headsign) || CHARTER_OR_PRIVATE_HIRE.test(tripId);
+}
+
+/** Also the sign of a passenger train that runs on to the sidings afterwards. */
+export function isEmptyTrainSign(headsign: string): boolean {
+  return /^empty train$/i.test(headsign);
 }
 
 /** Sydney Trains gives its regional trains the suburban route type. */

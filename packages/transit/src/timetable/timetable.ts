@@ -20,6 +20,11 @@ import {
 import { findTexts, listAt, NONE, textAt } from '../collections/packed';
 import { serviceDayStart } from './serviceDays';
 
+export interface PatternCall {
+  pattern: PatternIndex;
+  position: number;
+}
+
 export interface ServedStation {
   stop: StopIndex;
   modes: TransitMode[];
@@ -83,7 +88,7 @@ export class Timetable {
   }
 
   /** The patterns that call at this very stop; a loop appears twice. */
-  patternsAt(stop: StopIndex): { pattern: PatternIndex; position: number }[] {
+  patternsAt(stop: StopIndex): PatternCall[] {
     const { stopCalls, callPattern, patternCalls } = this.data;
     return listAt(stopCalls, stop).map(call => {
       const pattern = callPattern[call] as PatternIndex;
@@ -116,17 +121,21 @@ export class Timetable {
 
   /** What can be boarded at a stop or station: one entry for each pattern. */
   servicesAt(stop: StopIndex): { route: Route; headsign: string }[] {
+    return this.boardingPoints(stop).map(({ pattern, position }) => ({
+      route: this.routes[this.patternRoute(pattern)],
+      headsign: this.headsign(this.patternTrips(pattern).first, position),
+    }));
+  }
+
+  /** The calls at a stop or station from which passengers can ride on. */
+  boardingPoints(stop: StopIndex): PatternCall[] {
     return this.stopsWithin(stop)
       .flatMap(within => this.patternsAt(within))
       .filter(
         ({ pattern, position }) =>
           this.callFlags(pattern, position) & CAN_BOARD &&
           position < this.callCount(pattern) - 1
-      )
-      .map(({ pattern, position }) => ({
-        route: this.routes[this.patternRoute(pattern)],
-        headsign: this.headsign(this.patternTrips(pattern).first, position),
-      }));
+      );
   }
 
   patternRoute(pattern: PatternIndex): RouteIndex {
@@ -181,6 +190,11 @@ export class Timetable {
 
   tripRoute(trip: TripIndex): Route {
     return this.routes[this.patternRoute(this.tripPattern(trip))];
+  }
+
+  tripDirection(trip: TripIndex): 0 | 1 | null {
+    const direction = this.data.tripDirection[trip];
+    return direction === 0 || direction === 1 ? direction : null;
   }
 
   tripNetwork(trip: TripIndex): Network {

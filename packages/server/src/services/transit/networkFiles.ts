@@ -1,7 +1,14 @@
 // Stores each compiled network as one file under `timetables/`. The layout is
-// in docs/timetables.md.
+// in docs/deployment.md.
 /// <reference lib="es2024.arraybuffer" />
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  openSync,
+  readdirSync,
+  readSync,
+  statSync,
+} from 'node:fs';
 import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
@@ -11,7 +18,9 @@ import writeFileAtomic from 'write-file-atomic';
 import { InputError, messageOf } from '../errors';
 
 const SIGNATURE = 'TIMETABL';
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
+/** It lacks directions, and some of Sydney Trains' trips and through runs. */
+const PREVIOUS_VERSION = 2;
 const VERSION_AT = 8;
 const CHECKSUM_AT = 12;
 const BODY_AT = 16;
@@ -94,7 +103,7 @@ export function faultOf(bytes: Buffer): string | null {
   )
     return 'it is not a compiled timetable';
   const version = bytes.readUInt32LE(VERSION_AT);
-  if (version !== FORMAT_VERSION)
+  if (version !== FORMAT_VERSION && version !== PREVIOUS_VERSION)
     return `its format is version ${version}, not ${FORMAT_VERSION}`;
   if (crc32(bytes.subarray(BODY_AT)) !== bytes.readUInt32LE(CHECKSUM_AT))
     return 'it is damaged';
@@ -111,7 +120,20 @@ async function readNetwork(file: string): Promise<CompiledNetwork> {
       ? new Uint16Array(bytes.buffer, TIMINGS_AT, count)
       : new Int32Array(bytes.buffer, TIMINGS_AT, count);
   const rest = bytes.subarray(TIMINGS_AT + timings.byteLength);
-  return { ...(deserialize(rest) as CompiledNetwork), timings };
+  const network = { ...(deserialize(rest) as CompiledNetwork), timings };
+  if (version === PREVIOUS_VERSION)
+    network.tripDirection = new Int32Array(network.tripId.length).fill(-1);
+  return network;
+}
+
+/** False when the file is missing, or was written by an earlier release. */
+export function isInCurrentFormat(file: string): boolean {
+  if (!existsSync(file)) return false;
+  const header = Buffer.alloc(BODY_AT);
+  const descriptor = openSync(file, 'r');
+  readSync(descriptor, header);
+  closeSync(descriptor);
+  return header.readUInt32LE(VERSION_AT) === FORMAT_VERSION;
 }
 
 /** A file that cannot be used is named in `problems`; the rest still load. */
