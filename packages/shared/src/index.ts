@@ -1,4 +1,5 @@
 // The data model and every rule that the phone and the server both apply.
+export * from './boundedCache';
 export * from './model/api';
 export * from './model/drive';
 export * from './model/personal';

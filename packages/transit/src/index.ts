@@ -1,7 +1,12 @@
 // The transit engine's interface. It knows no HTTP, threads or data folder.
 export { packLists, sharedCopy, type PackedLists } from './collections/packed';
-export { departureBoard } from './departures/board';
-export { networksAt } from './departures/boardingPoints';
+export {
+  departureBoard,
+  modesAt,
+  networksAt,
+  type BoardFilter,
+} from './departures/board';
+export { tripProgress } from './departures/tripProgress';
 export { countTrips } from './gtfs/countTrips';
 export {
   compileFeed,
@@ -32,18 +37,16 @@ export {
   type FeedSnapshots,
 } from './realtime/applyFeed';
 export type { VehicleFeedData } from './realtime/applyVehiclePositions';
-export { nextPosition, remainingStops, lineOfRun } from './realtime/progress';
-export {
-  vehicleOn,
-  vehiclesIn,
-  type TransitSnapshot,
-} from './realtime/vehicles';
+export { cancellationsOf } from './realtime/lastKnown';
+export type { TransitSnapshot } from './realtime/snapshot';
+export { vehiclesIn } from './realtime/vehicles';
 export { Planner } from './routing/planner';
 export type { Plan, PlanRequest, TripEnd } from './routing/request';
 export {
   indexTimetable,
   modeBits,
   type PatternIndex,
+  type Network,
   type Route,
   type StopIndex,
   type TimetableData,
@@ -51,12 +54,6 @@ export {
 } from './timetable/layout';
 export { describeRide, findCall, stopsAt } from './timetable/rides';
 export { LiveTimes, type LiveFeedData } from './timetable/liveTimes';
-export {
-  currentRun,
-  headsignOfRun,
-  publicTripId,
-  readPublicTripId,
-} from './timetable/runs';
+export { currentRun, readPublicTripId } from './timetable/runs';
 export { serviceDayStart } from './timetable/serviceDays';
-export { shapeBetween } from './timetable/shapes';
 export { Timetable } from './timetable/timetable';

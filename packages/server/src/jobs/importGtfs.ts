@@ -4,6 +4,7 @@ import {
   compileFeed,
   routesMissingFrom,
   countTrips,
+  keepRunningTrips,
   type CompiledNetwork,
 } from '@sydney-transit/transit';
 import { HeldBack, holdBackIfShrunk } from '../services/providers/holdBack';
@@ -43,24 +44,24 @@ async function storedNetworks(
   return (await readNetworks(files)).networks;
 }
 
-async function holdBackLesserService(
+function holdBackLesserService(
   network: CompiledNetwork,
+  stored: CompiledNetwork | undefined,
   isWanted: Parameters<typeof countTrips>[2],
-  { dataDir, clock }: JobContext
-): Promise<void> {
-  const today = toWallTime(clock.now()).day;
+  now: number
+): void {
+  const today = toWallTime(now).day;
   if (network.lastDay < today)
     throw new HeldBack(`it ended on ${formatDate(network.lastDay)}`);
-  const target = networkPath(dataDir, network.name);
+  if (!stored) return;
   const week = Array.from({ length: 7 }, (_, ahead) => today + ahead);
   const spans = { 'trips today': [today], 'trips this week': week };
-  for (const stored of await storedNetworks(dataDir, file => file === target))
-    for (const [what, days] of Object.entries(spans))
-      holdBackIfShrunk(
-        what,
-        countTrips(stored, days, isWanted),
-        countTrips(network, days, isWanted)
-      );
+  for (const [what, days] of Object.entries(spans))
+    holdBackIfShrunk(
+      what,
+      countTrips(stored, days, isWanted),
+      countTrips(network, days, isWanted)
+    );
 }
 
 function reportOn(summary: ImportSummary, job: JobContext): void {
@@ -91,9 +92,9 @@ export async function importFeed(
   const network = await compileFeed(feed, name, isWanted).finally(() =>
     progress.finish()
   );
+  const [stored] = await storedNetworks(job.dataDir, file => file === target);
   if (options.mustKeepService)
-    await holdBackLesserService(network, isWanted, job);
-  await writeNetwork(target, network);
+    holdBackLesserService(network, stored, isWanted, job.clock.now());
   const summary = {
     network: name,
     firstDay: network.firstDay,
@@ -103,6 +104,8 @@ export async function importFeed(
     trips: network.tripId.length,
     warnings: feed.warnings,
   };
+  if (stored) keepRunningTrips(network, stored, job.clock.now());
+  await writeNetwork(target, network);
   reportOn(summary, job);
   return summary;
 }

@@ -1,5 +1,4 @@
 // What `sync` downloads, in order, and how each download is imported.
-import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tidyRecordedHours } from '@sydney-transit/shared';
 import { NoWantedRoutes } from '@sydney-transit/transit';
@@ -8,7 +7,10 @@ import {
   NETWORKS,
   type Network,
 } from '../services/providers/networks';
-import { networkPath } from '../services/transit/networkFiles';
+import {
+  isInCurrentFormat,
+  networkPath,
+} from '../services/transit/networkFiles';
 import { holdBackIfShrunk } from '../services/providers/holdBack';
 import type { Kerb } from '../services/zones/formats';
 import { importGtfs } from './importGtfs';
@@ -20,7 +22,7 @@ export interface SyncSource {
   path: string;
   /** Imported again when a source before it first arrives, changed or not. */
   fillsGaps?: boolean;
-  /** Whether its last import has since been deleted. */
+  /** Whether its last import has since been deleted, or is in an older format. */
   isLost?(dataDir: string): boolean;
   /** Throws `HeldBack` rather than replace good data with worse. */
   import(file: string, job: JobContext): Promise<void>;
@@ -38,7 +40,7 @@ function timetable(
     name,
     path: staticPath,
     fillsGaps,
-    isLost: dataDir => !existsSync(networkPath(dataDir, name)),
+    isLost: dataDir => !isInCurrentFormat(networkPath(dataDir, name)),
     async import(file, job) {
       try {
         await importGtfs(file, name, job, options);

@@ -12,9 +12,11 @@ const departureSchema = z.object({
   ...lineLabelFields,
   headsign: z.string(),
   mode: transitMode,
+  plannedHeadsign: z.string().optional(),
   plannedTime: isoTime,
   estimatedTime: isoTime.nullable(),
   platform: z.string().nullable(),
+  platformChanged: z.boolean().optional(),
   cancelled: z.boolean(),
   realtime: z.boolean(),
 }) satisfies z.ZodType<Departure>;
@@ -26,13 +28,14 @@ export function departuresEndpoint(transit: LiveTransit): Endpoint {
   return defineEndpoint({
     method: 'get',
     path: '/departures',
-    summary: `The next ${BOARD_ROWS} departures, of one route and headsign if given`,
+    summary: `The next ${BOARD_ROWS} departures, of one mode, or one route and headsign, if given`,
     query: z.object({
       stopId: idParameter,
+      mode: transitMode.optional(),
       routeName: signParameter,
       headsign: signParameter,
     }),
     data: z.array(departureSchema),
-    handle: ({ query: { stopId, ...route } }) => transit.board(stopId, route),
+    handle: ({ query: { stopId, ...filter } }) => transit.board(stopId, filter),
   });
 }

@@ -58,5 +58,6 @@ export const metaSchema = z.object({
   source: z.enum(DATA_SOURCES),
   liveUnavailable: z.boolean().optional(),
   outsideCbd: z.boolean().optional(),
+  modes: z.array(transitMode).optional(),
   notices: z.array(z.string()).optional(),
 }) satisfies z.ZodType<Meta>;

@@ -20,7 +20,7 @@ async function firstRow(api, query = { stopId: 'A' }) {
   return { row: body.data[0], shown: reading(body.data[0]), ...body.meta };
 }
 
-test("a station's board is live, and calls only on its own feed", async () => {
+test("a station's board is live, and calls only on its own feeds", async () => {
   const metro = { trips: { m: 'M 09:10, N 09:20' } };
   const { api, provider } = await openLiveApi({ buses, metro }, NOW, {
     updates,
@@ -40,7 +40,7 @@ test("a station's board is live, and calls only on its own feed", async () => {
     liveUnavailable: false,
   });
   await firstRow(api, { stopId: 'A1', routeName: '333', headsign: '' });
-  expect(provider.calls.map(call => call.path)).toEqual([UPDATES]);
+  expect(provider.calls.map(call => call.path).sort()).toEqual([UPDATES, '/v1/gtfs/vehiclepos/buses']);
 
   await api.get('/departures').expect(400);
   await api.get('/departures', { stopId: 'nowhere' }).expect(404);
@@ -67,7 +67,7 @@ test.each([
   });
 });
 
-test('the copy at hand is laid afresh over a new timetable', async () => {
+test('the copy at hand is applied afresh to a new timetable', async () => {
   const { api, provider } = await openLiveApi({ buses }, NOW, { updates });
   await firstRow(api);
   const trips = { before: 'Y 09:00, Z 09:10', t: 'A1 09:40, B 09:55' };

@@ -34,7 +34,8 @@ function feedBodies(network, clock, { updates = [], vehicles = [] }) {
 /** The feeds are those of the timetable's first network. */
 export function transitOver(timetable, now, feeds = {}) {
   const context = testContext({ dataDir: '', clock: clockAt(now) });
-  const bodies = feedBodies(timetable.networks[0].name, context.clock, feeds);
+  const network = timetable.networks[0].name;
+  const bodies = feedBodies(network, context.clock, feeds);
   const source = new FeedSource(
     {
       fetch: async path => bodies[path](),
@@ -53,6 +54,13 @@ export function transitOver(timetable, now, feeds = {}) {
   return {
     transit,
     rows,
+    liveFeeds,
+    /** Moves the clock, and has the feeds fetched again. */
+    replay(instant, changed) {
+ context.clock.set(new Date(instant).toISOString());
+ Object.assign(bodies, feedBodies(network, context.clock, { ...feeds, ...changed }));
+ source.expireCopies();
+ },
     /** The readings of the rows planned within the next few hours. */
     board: async stopId =>
       (await rows(stopId))

@@ -8,6 +8,11 @@ import { callsOf, callsOfId, dayOn, successorOf, tripIdsOf } from './support';
 const RIDE = 'A 08:00, B 08:10';
 const merged = async feeds => loadTimetable(await importFeeds(feeds));
 
+const runningOn = (timetable, date) =>
+  tripIdsOf(timetable).filter(id =>
+    timetable.runsOn(timetable.tripsWithId(id)[0], dayOn(date))
+  );
+
 describe('several networks', () => {
   test('keep their times where one has a trip of over 18 hours', async () => {
     const overnight = 'C 01:00, D 23:00';
@@ -87,6 +92,23 @@ describe('several networks', () => {
     expect(callsOfId(timetable, 'u')).toBe('two:A 08:00, B 08:10');
   });
 
+  test.each([
+    ['buses', 'buses/GSBC001', 700],
+    ['complete', 'metro', 401],
+  ])('run a line of %s only on days that %s lacks', async (whole, part, type) => {
+    const routes = { R: { type } };
+    const timetable = await merged({
+      [whole]: { routes, trips: { shared: RIDE, own: { route: 'other', calls: RIDE } } },
+      [part]: {
+        routes,
+        services: { january: { from: '20270101', to: '20270131' } },
+        trips: { exact: { service: 'january', calls: RIDE } },
+      },
+    });
+    expect(runningOn(timetable, '2027-01-13')).toEqual(['exact', 'own']);
+    expect(runningOn(timetable, '2027-02-01')).toEqual(['own', 'shared']);
+  });
+
   test('list a diesel train once, by run number and date', async () => {
     const timetable = await merged({
       sydneytrains: {
@@ -97,15 +119,11 @@ describe('several networks', () => {
         trips: { 'V720.110127.31.0800': { service: 'week', calls: RIDE } },
       },
     });
-    const running = date =>
-      tripIdsOf(timetable).filter(id =>
-        timetable.runsOn(timetable.tripsWithId(id)[0], dayOn(date))
-      );
-    expect(running('2027-01-13')).toEqual([
+    expect(runningOn(timetable, '2027-01-13')).toEqual([
       'V720.110127.31.0800',
       'V722.1.1.1.J.2.2',
     ]);
-    expect(running('2027-01-16')).toEqual([
+    expect(runningOn(timetable, '2027-01-16')).toEqual([
       'V720.1.1.1.J.2.1',
       'V722.1.1.1.J.2.2',
     ]);

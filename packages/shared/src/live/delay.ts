@@ -1,6 +1,6 @@
 // How late a service is, and the words for it.
 import type { IsoTime } from '../model/api';
-import { SECOND } from '../time/sydney';
+import { MINUTE, SECOND } from '../time/sydney';
 
 export interface Punctuality {
   state: 'onTime' | 'late' | 'early' | 'scheduled' | 'cancelled';
@@ -42,10 +42,18 @@ export function punctualityOfDelay(delaySeconds: number | null): Punctuality {
   return { state: 'onTime', delayMinutes: 0, label: 'on time' };
 }
 
+/** The minutes are those between the two clock times shown, which drop seconds. */
 export function punctualityOf(call: TimedCall): Punctuality {
-  return call.cancelled
-    ? { state: 'cancelled', delayMinutes: null, label: 'cancelled' }
-    : punctualityOfDelay(delaySecondsOf(call.plannedTime, call.estimatedTime));
+  const { plannedTime, estimatedTime } = call;
+  if (call.cancelled)
+    return { state: 'cancelled', delayMinutes: null, label: 'cancelled' };
+  const seconds = delaySecondsOf(plannedTime, estimatedTime);
+  if (seconds === null || Math.abs(seconds) < 60)
+    return punctualityOfDelay(seconds);
+  const minuteOf = (instant: number): number => Math.floor(instant / MINUTE);
+  return punctualityOfDelay(
+    (minuteOf(expectedAt(call)) - minuteOf(Date.parse(plannedTime))) * 60
+  );
 }
 
 /** The instant of the estimate, or of the plan where there is none. */

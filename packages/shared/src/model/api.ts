@@ -1,4 +1,5 @@
 // The envelope around every reply of the backend.
+import type { TransitMode } from './transit';
 
 /** ISO 8601 with an offset or `Z`. */
 export type IsoTime = string;
@@ -18,6 +19,8 @@ export interface Meta {
   liveUnavailable?: boolean;
   /** The point asked about is outside the loading zones' area. */
   outsideCbd?: boolean;
+  /** Of a board: every mode that leaves its stop. */
+  modes?: TransitMode[];
   /** Sentences for the user: why a list is empty, or what it leaves out. */
   notices?: string[];
 }

@@ -93,10 +93,14 @@ export interface Departure extends LineLabel {
   stopId: string;
   tripId: string;
   headsign: string;
+  /** Present when the service now ends elsewhere, as `headsign` then says. */
+  plannedHeadsign?: string;
   mode: TransitMode;
   plannedTime: IsoTime;
   estimatedTime: IsoTime | null;
   platform: string | null;
+  /** Present when `platform` is not the timetable's. */
+  platformChanged?: boolean;
   cancelled: boolean;
   realtime: boolean;
 }

@@ -2,6 +2,8 @@
 import { describe, expect, test } from 'vitest';
 import {
   asScheduled,
+  boardingCallOf,
+  cancelledBeforeNext,
   fitsVehicleBox,
   isPositionStale,
   nextDepartureOf,
@@ -40,6 +42,14 @@ describe('punctuality', () => {
       estimatedTime: '2027-01-12T21:10:00Z',
     });
     expect(punctualityOf(call).label).toBe('+10 min');
+  });
+
+  test.each([
+    ['08:11:00', '08:04:10', '7 min early'],
+    ['08:00:50', '08:02:10', '+2 min'],
+    ['08:00:50', '08:01:40', 'on time'],
+  ])('agrees with the clocks: %s expected at %s is %s', (planned, estimated, label) => {
+    expect(punctualityOf(row('a', planned, estimated)).label).toBe(label);
   });
 
   test('a cancellation outranks a delay', () => {
@@ -83,6 +93,16 @@ describe("a favourite bus's next trip", () => {
     ).toBe('next');
   });
 
+  test('may be cut short, and names the cancelled trips before it', () => {
+    const rows = [
+      row('cancelled', '08:02:00', null, { cancelled: true }),
+      row('short', '08:05:00', null, { headsign: 'Paddington', plannedHeadsign: 'North Bondi' }),
+      row('later', '08:09:00', null, { cancelled: true }),
+    ];
+    expect(next(rows)).toBe('short');
+    expect(cancelledBeforeNext(favourite, rows)).toEqual([rows[0]]);
+  });
+
   test('survives a reworded headsign where the route goes one way', () => {
     const reworded = row('new', '08:00:00', null, { headsign: 'Bondi Beach' });
     const inbound = row('in', '08:05:00', null, { headsign: 'City' });
@@ -95,4 +115,12 @@ test('the map may cover Newcastle to Wollongong, but not the state', () => {
   const box = (south, west, north, east) => ({ south, west, north, east });
   expect(fitsVehicleBox(box(-34.6, 150.2, -32.8, 152))).toBe(true);
   expect(fitsVehicleBox(box(-37, 141, -28, 154))).toBe(false);
+});
+
+test('my stop is the one with my id and planned time, on any platform', () => {
+  const call = (stopId, clock) => ({ stopId, name: 'Boomerang St', plannedTime: at(clock) });
+  const calls = [call('across', '08:04:00'), call('mine', '08:32:00'), call('mine', '09:00:00')];
+  expect(boardingCallOf(call('mine', '08:32:00'), calls)).toBe(calls[1]);
+  expect(boardingCallOf(call('old platform', '09:00:00'), calls)).toBe(calls[2]);
+  expect(boardingCallOf(call('mine', '07:00:00'), calls)).toBeUndefined();
 });

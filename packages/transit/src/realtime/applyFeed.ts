@@ -7,6 +7,7 @@ import {
   applyVehiclePositions,
   type VehicleFeedData,
 } from './applyVehiclePositions';
+import type { PreviousSnapshot } from './lastKnown';
 
 export interface FeedSnapshots {
   tripUpdates: LiveFeedData;
@@ -22,13 +23,16 @@ export interface RawFeed<Kind extends FeedKind = FeedKind> {
   networks: string[];
   bytes: Uint8Array;
   producedAt: number;
+  /** Of trip updates: what the copy before gave, on the same timetable. */
+  previous?: PreviousSnapshot;
 }
 
 const APPLY: {
   [Kind in FeedKind]: (
     index: FeedIndex,
     bytes: Uint8Array,
-    now: number
+    now: number,
+    previous?: PreviousSnapshot
   ) => FeedSnapshots[Kind];
 } = { tripUpdates: applyTripUpdates, vehicles: applyVehiclePositions };
 
@@ -54,6 +58,7 @@ export function applyFeed<Kind extends FeedKind>(
   return APPLY[feed.kind](
     indexOf(timetable, feed),
     feed.bytes,
-    feed.producedAt
+    feed.producedAt,
+    feed.previous
   );
 }

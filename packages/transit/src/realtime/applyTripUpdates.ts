@@ -9,6 +9,7 @@ import {
 } from '../timetable/liveTimes';
 import { plannedRun, runDayStart } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
+import type { Matching } from './alignCalls';
 import { estimateCalls } from './estimateCalls';
 import { startDayOf, type DatedTrip, type FeedIndex } from './feedIndex';
 import { entitiesOf } from './feedMessage';
@@ -17,14 +18,12 @@ import {
   type TripDescriptor,
   type TripUpdate,
 } from './generated/gtfsRealtime';
-import {
-  matchListedCalls,
-  matchPlannedCalls,
-  type Matching,
-} from './matchCalls';
+import { keepLastKnownDelays, type PreviousSnapshot } from './lastKnown';
+import { matchListedCalls, matchPlannedCalls } from './matchCalls';
 import { carriesPassengers } from './passengerTrains';
 
-const { added, cancelled, deleted, replacement } = TripDescriptorRelationship;
+const { added, cancelled, deleted, duplicated, replacement } =
+  TripDescriptorRelationship;
 
 type NamedUpdate = TripUpdate & { trip: TripDescriptor };
 
@@ -40,8 +39,22 @@ function firstTimeOf({ stops }: TripUpdate): number | null {
 }
 
 function matchingFor(index: FeedIndex, run: Run, now: number): Matching {
-  const dayStart = runDayStart(index.timetable, run) / SECOND;
-  return { index, planned: run.calls, dayStart, now: now / SECOND - dayStart };
+  const { timetable } = index;
+  const { trip, calls } = run;
+  const dayStart = runDayStart(timetable, run) / SECOND;
+  const sequences =
+    typeof trip === 'number'
+      ? calls.map((_, at) =>
+          timetable.callSequence(timetable.tripPattern(trip), at)
+        )
+      : [];
+  return {
+    index,
+    planned: calls,
+    sequences,
+    dayStart,
+    now: now / SECOND - dayStart,
+  };
 }
 
 function timetabledRun(
@@ -53,17 +66,18 @@ function timetabledRun(
   const { timetable } = index;
   const { relationship } = update.trip;
   const run = plannedRun(timetable, trip, day);
-  if (relationship === cancelled || relationship === deleted) {
-    return { ...run, cancelled: true };
+  if (relationship === cancelled) return { ...run, cancelled: true };
+  if (relationship === deleted) {
+    // With no public call, it is on no board and in no journey.
+    const calls = run.calls.map(call => ({ ...call, flags: 0 }));
+    return { ...run, cancelled: true, rerouted: true, calls };
   }
   const pattern = timetable.tripPattern(trip);
   const matching = matchingFor(index, run, now);
   const matched =
     relationship === replacement && update.stops.length > 0
       ? matchListedCalls(matching, update.stops)
-      : matchPlannedCalls(matching, update.stops, position =>
-          timetable.callSequence(pattern, position)
-        );
+      : matchPlannedCalls(matching, update.stops);
   estimateCalls(matched, matching, update);
   const { calls } = matched;
   const rerouted =
@@ -129,25 +143,29 @@ function differsFromPlan({ cancelled, rerouted, calls }: Run): boolean {
 export function applyTripUpdates(
   index: FeedIndex,
   bytes: Uint8Array,
-  now: number
+  now: number,
+  previous?: PreviousSnapshot
 ): LiveFeedData {
   const builder = new LiveFeedBuilder();
-  const applied = new Set<string>();
+  const addedIds = new Set<string>();
   for (const { tripUpdate: update } of entitiesOf(bytes)) {
     if (!namesTrip(update)) continue;
     const { relationship, tripId } = update.trip;
+    // Its times are those of a copy, though it bears the original's id.
+    if (relationship === duplicated) continue;
     const isExtra =
       relationship === added || relationship === TripDescriptorRelationship.new;
     const dated = index.run(update.trip, firstTimeOf(update) ?? now);
-    const key = dated ? `${dated.trip} ${dated.day}` : `added ${tripId}`;
     // A second bus on a trip is listed as added, under the first one's id.
-    if (isExtra && applied.has(key)) continue;
+    if (isExtra && (dated ? builder.has(dated) : addedIds.has(tripId)))
+      continue;
     const run = dated
       ? timetabledRun(index, update, dated, now)
       : isExtra && addedRun(index, update, now);
     if (!run || !differsFromPlan(run)) continue;
     builder.add(run);
-    applied.add(key);
+    if (!dated) addedIds.add(tripId);
   }
+  if (previous) keepLastKnownDelays(builder, previous, now);
   return builder.finish();
 }

@@ -2,11 +2,9 @@
 import { crc32 } from 'node:zlib';
 import { HOUR, MINUTE, SECOND, toWallTime } from '@sydney-transit/shared';
 import {
-  indexTexts,
   NONE,
   packTexts,
   sharedCopy,
-  type PackedLists,
   type PackedTexts,
 } from '../collections/packed';
 import { startDayOf, type FeedIndex } from './feedIndex';
@@ -46,7 +44,6 @@ export interface VehicleFeedData {
   rows: Float64Array;
   vehicleIds: PackedTexts;
   gtfsTripIds: PackedTexts;
-  byGtfsTripId: PackedLists;
 }
 
 interface MatchedVehicle extends Record<
@@ -76,6 +73,7 @@ function matchVehicle(
 ): MatchedVehicle | null {
   const { timetable, feedName } = index;
   if (!trip?.tripId || !position || !isOnEarth(position)) return null;
+  if (trip.relationship === TripDescriptorRelationship.duplicated) return null;
   if (!carriesPassengers(feedName, trip.tripId)) return null;
   const run = index.run(trip, now);
   const route = run
@@ -148,13 +146,11 @@ export function applyVehiclePositions(
     if (vehicle) matched.push(vehicle);
   }
   const kept = onePerRun(matched).sort((a, b) => a.rank - b.rank);
-  const gtfsTripIds = packTexts(kept.map(vehicle => vehicle.gtfsTripId));
   return {
     rows: sharedCopy(Float64Array, kept.flatMap(rowOf)),
     vehicleIds: packTexts(
       kept.map(vehicle => vehicle.vehicleId || vehicle.gtfsTripId)
     ),
-    gtfsTripIds,
-    byGtfsTripId: indexTexts(gtfsTripIds),
+    gtfsTripIds: packTexts(kept.map(vehicle => vehicle.gtfsTripId)),
   };
 }

@@ -1,11 +1,13 @@
 // Turns what a feed says of some calls into estimates for all that it covers.
+import { OF_NEXT_TRIP } from '../timetable/layout';
 import { SKIPPED, type RunCall } from '../timetable/liveTimes';
+import type { Matching } from './alignCalls';
 import {
   StopTimeUpdateRelationship,
   type StopTimeEvent,
   type TripUpdate,
 } from './generated/gtfsRealtime';
-import type { MatchedCalls, Matching } from './matchCalls';
+import type { MatchedCalls } from './matchCalls';
 
 const { noData, skipped } = StopTimeUpdateRelationship;
 
@@ -74,20 +76,24 @@ export function estimateCalls(
   for (let position = 0; position < calls.length; position++) {
     const call = calls[position];
     const update = updates[position];
-    if (update?.relationship === skipped) {
-      call.flags |= SKIPPED;
-    }
+    const isCutOff =
+      call.flags & OF_NEXT_TRIP && calls[position - 1].flags & SKIPPED;
+    if (update?.relationship === skipped || isCutOff) call.flags |= SKIPPED;
     if (call.flags & SKIPPED) continue;
     // NO_DATA comes with a delay of zero and a time, neither of them real.
     if (update?.relationship === noData) {
       delay = null;
       continue;
     }
-    const arriving = delayOf(update?.arrival, dayStart + call.plannedArrival);
+    let arriving = delayOf(update?.arrival, dayStart + call.plannedArrival);
     const leaving = delayOf(
       update?.departure,
       dayStart + call.plannedDeparture
     );
+    // A vehicle may reach its first stop long before it is due to leave, so its
+    // arrival there can only hold it up, and only where no departure is given.
+    if (position === 0 && arriving !== null)
+      arriving = leaving ?? Math.max(arriving, 0);
     delay = leaving ?? arriving ?? delay;
     if (delay === null) continue;
     const arrival = Math.max(

@@ -1,13 +1,21 @@
-// Pairs the stops of a trip update with the calls of the run that it describes.
-import { CAN_ALIGHT, CAN_BOARD, type StopIndex } from '../timetable/layout';
-import { SKIPPED, type RunCall } from '../timetable/liveTimes';
+// Builds a run's calls from the plan and the stops that a trip update lists.
 import { NONE } from '../collections/packed';
-import type { StopTimeEvent, StopTimeUpdate } from './generated/gtfsRealtime';
-import { leastBy, type FeedIndex } from './feedIndex';
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  OF_NEXT_TRIP,
+  type StopIndex,
+} from '../timetable/layout';
+import {
+  isPublic,
+  isServed,
+  SKIPPED,
+  type RunCall,
+} from '../timetable/liveTimes';
+import { alignCalls, impliedPlannedTime, type Matching } from './alignCalls';
+import type { StopTimeUpdate } from './generated/gtfsRealtime';
 
 const PUBLIC_CALL = CAN_BOARD | CAN_ALIGHT;
-/** Feeds list the stops to come, so a visit already made is less likely. */
-const PASSED_CALL_PENALTY = 4;
 
 /** A run's calls in order, each with what the feed says of it, if anything. */
 export interface MatchedCalls {
@@ -15,83 +23,21 @@ export interface MatchedCalls {
   updates: (StopTimeUpdate | undefined)[];
 }
 
-export interface Matching {
-  index: FeedIndex;
-  planned: RunCall[];
-  /** Seconds since the epoch at which the run's service day starts. */
-  dayStart: number;
-  /** When the feed was made, in seconds from `dayStart`. */
-  now: number;
-}
-
-/** When the feed thinks that the event was planned, if it gives a time. */
-function impliedPlannedTime(
-  event: StopTimeEvent | undefined,
-  dayStart: number
-): number | null {
-  return event?.time ? event.time - (event.delay | 0) - dayStart : null;
-}
-
-/** The call, at `from` or later, that is at this stop or else at its station. */
-function positionOfStop(
-  { index: { timetable }, planned, dayStart, now }: Matching,
-  update: StopTimeUpdate,
-  stop: StopIndex,
-  from: number
-): number {
-  const station = timetable.stationOf(stop);
-  const atStation: number[] = [];
-  for (let position = from; position < planned.length; position++) {
-    if (timetable.stationOf(planned[position].stop) === station) {
-      atStation.push(position);
-    }
-  }
-  if (atStation.length <= 1) return atStation[0] ?? NONE;
-
-  // A loop calls twice: the time tells which, and failing that the platform.
-  const event = update.departure ?? update.arrival;
-  const plan = impliedPlannedTime(event, dayStart);
-  const atStop = atStation.filter(position => planned[position].stop === stop);
-  const choices = plan === null && atStop.length > 0 ? atStop : atStation;
-  const near = plan ?? now - (event?.delay ?? 0);
-  const distance = (position: number): number => {
-    const ahead = planned[position].plannedDeparture - near;
-    return Math.max(ahead, -ahead * (plan === null ? PASSED_CALL_PENALTY : 1));
-  };
-  return leastBy(choices, distance) ?? NONE;
-}
-
 /** An ordinary update: the calls stay as planned, but for their platforms. */
 export function matchPlannedCalls(
   matching: Matching,
-  stops: StopTimeUpdate[],
-  sequenceAt: (position: number) => number
+  stops: StopTimeUpdate[]
 ): MatchedCalls {
   const { index, planned } = matching;
   const updates = new Array<StopTimeUpdate | undefined>(planned.length);
-  let from = 0;
-  for (const update of stops) {
-    const stop = index.stop(update.stopId);
-    let position = from;
-    const sequence = update.hasSequence ? update.sequence : NONE;
-    while (position < planned.length && sequenceAt(position) < sequence) {
-      position++;
-    }
-    const isInSequence =
-      position < planned.length && sequenceAt(position) === sequence;
-    if (stop === undefined) {
-      if (!isInSequence) continue;
-    } else if (!isInSequence || planned[position].stop !== stop) {
-      position = positionOfStop(matching, update, stop, from);
-      if (position === NONE) continue;
-      // A station's own id names no platform.
-      if (index.timetable.stationOf(stop) !== stop) {
-        planned[position].stop = stop;
-      }
-    }
-    updates[position] = update;
-    from = position + 1;
-  }
+  alignCalls(matching, stops).forEach((position, i) => {
+    if (position === NONE) return;
+    updates[position] = stops[i];
+    const stop = index.stop(stops[i].stopId);
+    // A station's own id names no platform.
+    if (stop !== undefined && index.timetable.stationOf(stop) !== stop)
+      planned[position].stop = stop;
+  });
   return { calls: planned, updates };
 }
 
@@ -113,14 +59,32 @@ function unplannedCall(
   };
 }
 
-/** A listed station that the trip was to pass while in service is now a stop. */
-function flagsWhenListed(planned: RunCall[], position: number): number {
-  const { flags } = planned[position];
-  const isPassedInService =
-    flags === 0 &&
-    planned.slice(0, position).some(call => call.flags & CAN_BOARD) &&
-    planned.slice(position + 1).some(call => call.flags & CAN_ALIGHT);
-  return isPassedInService ? PUBLIC_CALL : flags;
+/**
+ * The feed lists only where a train stops. So a listed call that was to be
+ * passed, or to end the trip, takes passengers if they can ride to or from it.
+ */
+function openListedCalls(
+  { calls, updates }: MatchedCalls,
+  planned: RunCall[]
+): void {
+  const terminus = planned.findLast(isPublic)?.plannedDeparture ?? Infinity;
+  const lastListed = updates.findLastIndex(Boolean);
+  const firstBoarding = calls.findIndex(
+    call => isServed(call) && call.flags & CAN_BOARD
+  );
+  let alightsLater = false;
+  for (
+    let at = calls.length - 1;
+    at > firstBoarding && firstBoarding !== NONE;
+    at--
+  ) {
+    const call = calls[at];
+    const wasClosed = call.flags === 0 || call.plannedDeparture === terminus;
+    const isSiding = at === lastListed && call.plannedDeparture > terminus;
+    if (updates[at] && wasClosed && !isSiding)
+      call.flags |= alightsLater ? PUBLIC_CALL : CAN_ALIGHT;
+    alightsLater ||= isServed(call) && (call.flags & CAN_ALIGHT) !== 0;
+  }
 }
 
 /**
@@ -142,29 +106,34 @@ export function matchListedCalls(
   const leaveOutUntil = (end: number): void => {
     for (const call of planned.slice(from, end)) {
       const isBehind = from === 0 && call.plannedDeparture < now;
-      const mayBeServed = isBehind || sawUnknownStop;
+      // The feed lists that call under the next trip.
+      const isJoined =
+        call.flags & OF_NEXT_TRIP &&
+        matched.calls.at(-1)?.plannedDeparture ===
+          planned.at(-2)?.plannedDeparture;
+      const mayBeServed = isBehind || sawUnknownStop || isJoined;
       add(mayBeServed ? call : { ...call, flags: call.flags | SKIPPED });
     }
     from = end + 1;
     sawUnknownStop = false;
   };
 
-  for (const update of stops) {
+  const positions = alignCalls(matching, stops);
+  stops.forEach((update, i) => {
     const stop = index.stop(update.stopId);
-    if (stop === undefined) {
+    const position = positions[i];
+    if (position !== NONE) {
+      leaveOutUntil(position);
+      const call = planned[position];
+      add({ ...call, stop: stop ?? call.stop }, update);
+    } else if (stop === undefined) {
       sawUnknownStop = true;
-      continue;
-    }
-    const position = positionOfStop(matching, update, stop, from);
-    if (position === NONE) {
+    } else {
       const call = unplannedCall(update, stop, dayStart);
       if (call) add(call, update);
-    } else {
-      leaveOutUntil(position);
-      const flags = flagsWhenListed(planned, position);
-      add({ ...planned[position], stop, flags }, update);
     }
-  }
+  });
   leaveOutUntil(planned.length);
+  openListedCalls(matched, planned);
   return matched;
 }

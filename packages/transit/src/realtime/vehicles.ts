@@ -6,46 +6,23 @@ import {
   type Bounds,
   type VehiclePosition,
 } from '@sydney-transit/shared';
-import type { TripIndex } from '../timetable/layout';
-import type { LiveTimes, Run } from '../timetable/liveTimes';
-import { findTexts, NONE, textAt } from '../collections/packed';
-import { currentRun, headsignOfRun, publicTripId } from '../timetable/runs';
-import type { Timetable } from '../timetable/timetable';
+import { textAt } from '../collections/packed';
+import type { Run } from '../timetable/liveTimes';
+import { headsignOfRun, lineOfRun, publicTripId } from '../timetable/runs';
 import { VEHICLE, type VehicleFeedData } from './applyVehiclePositions';
-import { delayAt, nextPosition, lineOfRun } from './progress';
+import { delayAt, nextPosition } from './progress';
+import {
+  fieldOf,
+  locatedRun,
+  runOfVehicle,
+  vehicleRowOf,
+  type TransitSnapshot,
+  type VehicleRow,
+} from './snapshot';
 
-/** A map has no room to say "stale", so it gives up on a position sooner. */
+/** Old markers only clutter a map, but tell someone who tracks a trip something. */
 const OLDEST_ON_MAP_MS = 10 * MINUTE;
 const OLDEST_TRACKED_MS = 60 * MINUTE;
-
-/** The timetable and the realtime feeds, as of one instant. */
-export interface TransitSnapshot {
-  timetable: Timetable;
-  live: LiveTimes;
-  vehicles: VehicleFeedData[];
-  now: number;
-}
-
-interface VehicleRow {
-  feed: VehicleFeedData;
-  index: number;
-}
-
-function fieldOf({ feed, index }: VehicleRow, field: number): number {
-  return feed.rows[index * VEHICLE.size + field];
-}
-
-function runOf(
-  { timetable, live }: TransitSnapshot,
-  vehicle: VehicleRow
-): Run | undefined {
-  const trip = fieldOf(vehicle, VEHICLE.trip);
-  const day = fieldOf(vehicle, VEHICLE.day);
-  if (trip !== NONE) return currentRun(timetable, live, trip as TripIndex, day);
-  const gtfsId = textAt(vehicle.feed.gtfsTripIds, vehicle.index);
-  // An added train carries no date, and may have set out before midnight.
-  return live.findAdded(gtfsId, day) ?? live.findAdded(gtfsId, day - 1);
-}
 
 /** To about a metre, which is all that the feed's 32-bit floats hold. */
 const roundDegrees = (degrees: number): number =>
@@ -57,10 +34,7 @@ function describe(
   run: Run
 ): VehiclePosition {
   const { routeName, colour, mode } = lineOfRun(timetable, run);
-  const next = Math.min(
-    nextPosition(timetable, run, now),
-    run.calls.length - 1
-  );
+  const next = nextPosition(timetable, run, now) ?? run.calls.length - 1;
   const bearing = Math.round(fieldOf(vehicle, VEHICLE.bearing));
   return {
     vehicleId: textAt(vehicle.feed.vehicleIds, vehicle.index),
@@ -110,10 +84,10 @@ export function vehiclesIn(
     .sort((a, b) => fieldOf(a, VEHICLE.rank) - fieldOf(b, VEHICLE.rank));
   const vehicles: VehiclePosition[] = [];
   for (const vehicle of found) {
-    const run = runOf(snapshot, vehicle);
+    const run = runOfVehicle(snapshot, vehicle);
     if (!run || run.cancelled) continue;
     if (vehicles.length === limit) return { vehicles, isThinned: true };
-    vehicles.push(describe(snapshot, vehicle, run));
+    vehicles.push(describe(snapshot, vehicle, locatedRun(snapshot, run)));
   }
   return { vehicles, isThinned: false };
 }
@@ -122,24 +96,9 @@ export function vehicleOn(
   snapshot: TransitSnapshot,
   run: Run
 ): VehiclePosition | null {
-  if (run.cancelled) return null;
-  const { timetable, vehicles, now } = snapshot;
-  const { trip } = run;
-  const gtfsId =
-    typeof trip === 'number' ? timetable.tripGtfsId(trip) : trip.gtfsId;
-  const vehicle = vehicles
-    .flatMap(feed =>
-      findTexts(feed.gtfsTripIds, feed.byGtfsTripId, gtfsId).map(index => ({
-        feed,
-        index,
-      }))
-    )
-    .find(candidate => {
-      const own = runOf(snapshot, candidate);
-      const age = now - fieldOf(candidate, VEHICLE.timestamp);
-      return (
-        own?.trip === trip && own.day === run.day && age <= OLDEST_TRACKED_MS
-      );
-    });
-  return vehicle ? describe(snapshot, vehicle, run) : null;
+  const vehicle = !run.cancelled && vehicleRowOf(snapshot, run);
+  return vehicle &&
+    snapshot.now - fieldOf(vehicle, VEHICLE.timestamp) <= OLDEST_TRACKED_MS
+    ? describe(snapshot, vehicle, run)
+    : null;
 }

@@ -3,7 +3,13 @@
 // indexes, so it fits only the timetable that it was built on.
 import { randomUUID } from 'node:crypto';
 import { IntList } from '../collections/pools';
-import type { RouteIndex, StopIndex, TripIndex } from './layout';
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  type RouteIndex,
+  type StopIndex,
+  type TripIndex,
+} from './layout';
 import { NONE, sharedCopy } from '../collections/packed';
 
 /** A call's flag, beside CAN_BOARD and CAN_ALIGHT, which stay as planned. */
@@ -30,6 +36,15 @@ export function expectedDeparture(call: RunCall): number {
   return call.estimatedDeparture ?? call.plannedDeparture;
 }
 
+/** Passengers can board or alight, or could have if it were not skipped. */
+export function isPublic({ flags }: RunCall): boolean {
+  return (flags & (CAN_BOARD | CAN_ALIGHT)) !== 0;
+}
+
+export function isServed(call: RunCall): boolean {
+  return isPublic(call) && (call.flags & SKIPPED) === 0;
+}
+
 /** A trip that only the realtime feed knows. */
 export interface AddedTrip {
   gtfsId: string;
@@ -45,6 +60,8 @@ export interface Run {
   rerouted: boolean;
   /** Every call from first to last, those already made and cancelled too. */
   calls: RunCall[];
+  /** The first call that its vehicle has yet to reach, where that is known. */
+  firstUnreached?: number;
 }
 
 /** Offsets in a row of `LiveFeedData.runs`. */
@@ -57,7 +74,9 @@ export const RUN = {
   /** Its first row in `calls`. */
   firstCall: 4,
   callCount: 5,
-  size: 6,
+  /** Seconds since the feed last predicted it. */
+  age: 6,
+  size: 7,
 } as const;
 
 /** Offsets in a row of `LiveFeedData.calls`. */
@@ -87,12 +106,16 @@ export class LiveFeedBuilder {
   private readonly calls = new IntList();
 
   /** A later run of the same timetabled trip and day replaces the earlier. */
-  add({ trip, day, cancelled, rerouted, calls }: Run): void {
+  add({ trip, day, cancelled, rerouted, calls }: Run, age = 0): void {
     const code = typeof trip === 'number' ? trip : -this.added.push(trip);
     const firstCall = this.calls.length / CALL.size;
     const row = [code, day, +cancelled, +rerouted, firstCall];
-    this.runs.set(`${code} ${day}`, [...row, calls.length]);
+    this.runs.set(`${code} ${day}`, [...row, calls.length, age]);
     for (const call of calls) this.addCall(call);
+  }
+
+  has({ trip, day }: { trip: number; day: number }): boolean {
+    return this.runs.has(`${trip} ${day}`);
   }
 
   finish(): LiveFeedData {

@@ -1,7 +1,22 @@
 // A trip on one service day as it stands now, and its id in the API.
-import { SECOND, toIso, type StopCall } from '@sydney-transit/shared';
-import type { Route, TripIndex } from './layout';
-import { SKIPPED, type LiveTimes, type Run, type RunCall } from './liveTimes';
+import {
+  boundedCache,
+  SECOND,
+  toIso,
+  type LineLabel,
+  type StopCall,
+  type TransitMode,
+} from '@sydney-transit/shared';
+import { NONE } from '../collections/packed';
+import type { Route, StopIndex, TripIndex } from './layout';
+import {
+  isPublic,
+  isServed,
+  SKIPPED,
+  type LiveTimes,
+  type Run,
+  type RunCall,
+} from './liveTimes';
 import type { Timetable } from './timetable';
 
 export function plannedRun(
@@ -41,25 +56,71 @@ export function routeOfRun(timetable: Timetable, { trip }: RunKey): Route {
     : timetable.routes[trip.route];
 }
 
+export function lineOfRun(
+  timetable: Timetable,
+  run: RunKey
+): LineLabel & { mode: TransitMode } {
+  const { lineId, name, colour, mode } = routeOfRun(timetable, run);
+  return { lineId, routeName: name, colour, mode };
+}
+
 /** The instant from which the run's times are counted. */
 export function runDayStart(timetable: Timetable, run: RunKey): number {
   const network = timetable.networks[routeOfRun(timetable, run).network];
   return timetable.dayStart(network, run.day);
 }
 
-/** What the vehicle shows at one of `run.calls`. */
-export function headsignOfRun(
+/** Where one of `run.calls` stands in the trip's pattern; NONE if nowhere. */
+export function plannedPosition(
   timetable: Timetable,
   { trip, rerouted, calls }: Run,
   position: number
-): string {
-  if (typeof trip !== 'number') return trip.headsign;
-  if (!rerouted) return timetable.headsign(trip, position);
-  const station = timetable.stationOf(calls[position].stop);
-  const planned = plannedRun(timetable, trip, 0).calls.findIndex(
-    call => timetable.stationOf(call.stop) === station
+): number {
+  if (typeof trip !== 'number') return NONE;
+  if (!rerouted) return position;
+  const { stop, plannedDeparture } = calls[position];
+  return plannedRun(timetable, trip, 0).calls.findIndex(
+    call =>
+      call.plannedDeparture === plannedDeparture &&
+      timetable.stationOf(call.stop) === timetable.stationOf(stop)
   );
-  return timetable.headsign(trip, Math.max(planned, 0));
+}
+
+/** What the timetable has the vehicle show at one of `run.calls`. */
+export function plannedHeadsign(
+  timetable: Timetable,
+  run: Run,
+  position: number
+): string {
+  if (typeof run.trip !== 'number') return run.trip.headsign;
+  // A call that was never planned keeps the sign of the one before.
+  let planned = NONE;
+  for (let at = position; at >= 0 && planned === NONE; at--)
+    planned = plannedPosition(timetable, run, at);
+  return timetable.headsign(run.trip, Math.max(planned, 0));
+}
+
+/** The station where a run now ends, if it was cut short, diverted or extended. */
+function changedTerminus(timetable: Timetable, run: Run): StopIndex | null {
+  const last = run.calls.findLast(isServed);
+  if (!last || typeof run.trip !== 'number') return null;
+  const { calls } = run.rerouted ? plannedRun(timetable, run.trip, 0) : run;
+  const station = timetable.stationOf(last.stop);
+  const planned = calls.findLast(isPublic) ?? last;
+  return station === timetable.stationOf(planned.stop) ? null : station;
+}
+
+/** Where the run is going from one of its calls, as things stand. */
+export function headsignOfRun(
+  timetable: Timetable,
+  run: Run,
+  position: number
+): string {
+  const terminus = changedTerminus(timetable, run);
+  const goesOn = run.calls.findLastIndex(isServed) > position;
+  return terminus !== null && goesOn
+    ? timetable.stopName(terminus)
+    : plannedHeadsign(timetable, run, position);
 }
 
 /** A call as the API gives it, timed by its arrival or its departure. */
@@ -110,20 +171,20 @@ function writeTripId(timetable: Timetable, run: RunKey): string {
   return Buffer.from(parts.join('\n')).toString('base64url');
 }
 
-/** A cache: boards and maps keep asking for the same few thousand ids. */
-const writtenIds = new WeakMap<Timetable, Map<number, string>>();
-const MAX_WRITTEN_IDS = 50_000;
+/** Boards and maps keep asking for the same few thousand ids. */
+const idCaches = new WeakMap<Timetable, IdCache>();
+const MAX_CACHED_IDS = 50_000;
+type IdCache = (key: number, write: () => string) => string;
 
 /** Holds no index, so it still works after a new timetable is swapped in. */
 export function publicTripId(timetable: Timetable, run: RunKey): string {
   if (typeof run.trip !== 'number') return writeTripId(timetable, run);
-  let ids = writtenIds.get(timetable);
-  if (!ids || ids.size >= MAX_WRITTEN_IDS)
-    writtenIds.set(timetable, (ids = new Map<number, string>()));
-  const key = run.day * timetable.tripCount + run.trip;
-  let id = ids.get(key);
-  if (!id) ids.set(key, (id = writeTripId(timetable, run)));
-  return id;
+  const cached: IdCache =
+    idCaches.get(timetable) ?? boundedCache(MAX_CACHED_IDS);
+  idCaches.set(timetable, cached);
+  return cached(run.day * timetable.tripCount + run.trip, () =>
+    writeTripId(timetable, run)
+  );
 }
 
 export interface TripReference {

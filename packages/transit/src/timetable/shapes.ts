@@ -15,34 +15,44 @@ const AT_STOP_METRES = 60;
 /** Further than this, the shape does not describe the run. */
 const OFF_SHAPE_METRES = 500;
 
-/** Where a stop falls on a shape: `along` counts segments, with a fraction. */
+/** Where a point falls on a line: `along` counts segments, with a fraction. */
 interface Projection {
   along: number;
   metres: number;
 }
 
-/** The first close pass after `after`, so that a loop is cut in order. */
-function project(
-  shape: LatLon[],
+/** The point of a segment nearest to `point`, at `least` of its length or more. */
+export function projectOnSegment(
   { lat, lon }: Point,
-  after: number
+  from: LatLon,
+  to: LatLon,
+  least = 0
 ): Projection {
   const lonScale = metresPerDegreeOfLongitude(lat);
-  const best = { along: after, metres: Infinity };
+  const x = (from[1] - lon) * lonScale;
+  const y = (from[0] - lat) * METRES_PER_DEGREE;
+  const dx = (to[1] - lon) * lonScale - x;
+  const dy = (to[0] - lat) * METRES_PER_DEGREE - y;
+  const nearest = -(x * dx + y * dy) / (dx * dx + dy * dy) || 0;
+  const along = Math.min(1, Math.max(nearest, least, 0));
+  return {
+    along,
+    metres: Math.sqrt((x + along * dx) ** 2 + (y + along * dy) ** 2),
+  };
+}
+
+/** The first close pass after `after`, so that a loop is cut in order. */
+function project(shape: LatLon[], stop: Point, after: number): Projection {
+  let best = { along: after, metres: Infinity };
   for (let i = Math.floor(after); i + 1 < shape.length; i++) {
-    const x = (shape[i][1] - lon) * lonScale;
-    const y = (shape[i][0] - lat) * METRES_PER_DEGREE;
-    const dx = (shape[i + 1][1] - lon) * lonScale - x;
-    const dy = (shape[i + 1][0] - lat) * METRES_PER_DEGREE - y;
-    const nearest = -(x * dx + y * dy) / (dx * dx + dy * dy) || 0;
-    const share = Math.min(1, Math.max(nearest, after - i, 0));
-    const metres = Math.sqrt((x + share * dx) ** 2 + (y + share * dy) ** 2);
-    if (metres < best.metres) {
-      best.along = i + share;
-      best.metres = metres;
-    } else if (best.metres < AT_STOP_METRES && metres > 2 * AT_STOP_METRES) {
-      break;
-    }
+    const { along, metres } = projectOnSegment(
+      stop,
+      shape[i],
+      shape[i + 1],
+      after - i
+    );
+    if (metres < best.metres) best = { along: i + along, metres };
+    else if (best.metres < AT_STOP_METRES && metres > 2 * AT_STOP_METRES) break;
   }
   return best;
 }

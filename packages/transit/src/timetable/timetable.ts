@@ -131,11 +131,7 @@ export class Timetable {
   boardingPoints(stop: StopIndex): PatternCall[] {
     return this.stopsWithin(stop)
       .flatMap(within => this.patternsAt(within))
-      .filter(
-        ({ pattern, position }) =>
-          this.callFlags(pattern, position) & CAN_BOARD &&
-          position < this.callCount(pattern) - 1
-      );
+      .filter(({ pattern, position }) => this.departsFrom(pattern, position));
   }
 
   patternRoute(pattern: PatternIndex): RouteIndex {
@@ -251,6 +247,21 @@ export class Timetable {
   successor(trip: TripIndex, day: number): TripIndex | undefined {
     return listAt<TripIndex>(this.data.tripSuccessors, trip).find(next =>
       this.runsOn(next, day)
+    );
+  }
+
+  /** Some feeds write a wait as two calls at one stop, and the second departs. */
+  private departsFrom(pattern: PatternIndex, position: number): boolean {
+    const boardsAt = (at: number): boolean =>
+      (this.callFlags(pattern, at) & CAN_BOARD) !== 0;
+    const next = position + 1;
+    return (
+      next < this.callCount(pattern) &&
+      boardsAt(position) &&
+      !(
+        boardsAt(next) &&
+        this.callStop(pattern, next) === this.callStop(pattern, position)
+      )
     );
   }
 

@@ -1,9 +1,11 @@
-// The shared copies of the realtime feeds, each fitted to the timetable in use.
+// The shared copies of the realtime feeds, each applied to the timetable in use.
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import {
+  cancellationsOf,
   LiveTimes,
   readFeedTimestamp,
   type FeedKind,
+  type LiveFeedData,
   type RawFeed,
   type FeedSnapshots,
   type Timetable,
@@ -56,19 +58,19 @@ interface Copy<Kind extends FeedKind> {
   >;
 }
 
-interface Fitted<Kind extends FeedKind> {
+interface Applied<Kind extends FeedKind> {
   snapshot: FeedSnapshots[Kind];
   producedAt: number;
   isLive: boolean;
 }
 
 interface Outcome<Kind extends FeedKind> {
-  copy: Fitted<Kind> | null;
+  copy: Applied<Kind> | null;
   isLoading: boolean;
 }
 
 function freshnessOf(
-  used: Fitted<FeedKind>[],
+  used: Applied<FeedKind>[],
   outcomes: Outcome<FeedKind>[]
 ): Freshness {
   const times = used.map(({ producedAt }) => producedAt);
@@ -78,6 +80,20 @@ function freshnessOf(
     isFailing: lacking.some(({ isLoading }) => !isLoading),
     producedAt: times.length > 0 ? Math.min(...times) : null,
   };
+}
+
+/** An old copy's predictions are dropped, but what it cancelled stays cancelled. */
+function trusted(snapshot: LiveFeedData, isLive: boolean): LiveFeedData[] {
+  const kept = isLive ? snapshot : cancellationsOf(snapshot);
+  return kept ? [kept] : [];
+}
+
+function readySnapshot<Kind extends FeedKind>(
+  { snapshots }: Copy<Kind>,
+  timetable: Timetable
+): FeedSnapshots[Kind] | undefined {
+  const snapshot = snapshots.get(timetable);
+  return snapshot instanceof Promise ? undefined : snapshot;
 }
 
 export class LiveFeeds {
@@ -93,7 +109,6 @@ export class LiveFeeds {
     private readonly clock: Clock
   ) {}
 
-  /** An old copy's predictions are dropped: the timetable is safer. */
   async liveTimes(
     timetable: Timetable,
     networks: Iterable<string>
@@ -101,18 +116,22 @@ export class LiveFeeds {
     const read = await this.readAll('tripUpdates', timetable, networks);
     const used = read.flatMap(({ copy }) => (copy?.isLive ? copy : []));
     return {
-      live: new LiveTimes(used.map(({ snapshot }) => snapshot)),
+      live: new LiveTimes(
+        read.flatMap(({ copy }) =>
+          copy ? trusted(copy.snapshot, copy.isLive) : []
+        )
+      ),
       ...freshnessOf(used, read),
     };
   }
 
-  /** Every live snapshot that is ready. Fetches nothing, keeps nothing warm. */
+  /** Every snapshot that is ready. Fetches nothing, keeps nothing warm. */
   liveTimesAtHand(timetable: Timetable): LiveTimes {
     return new LiveTimes(
       [...this.feeds.tripUpdates.values()].flatMap(feed => {
         const copy = feed.peek();
-        const snapshot = copy?.isLive && copy.value.snapshots.get(timetable);
-        return !snapshot || snapshot instanceof Promise ? [] : [snapshot];
+        const snapshot = copy && readySnapshot(copy.value, timetable);
+        return snapshot ? trusted(snapshot, copy.isLive) : [];
       })
     );
   }
@@ -131,7 +150,7 @@ export class LiveFeeds {
     };
   }
 
-  /** Fits the copies at hand to a timetable that is about to come into use. */
+  /** Applies the copies at hand to a timetable that is about to come into use. */
   async prepare(timetable: Timetable): Promise<void> {
     const feeds: Feed<Copy<FeedKind>>[] = [
       ...this.feeds.tripUpdates.values(),
@@ -139,7 +158,7 @@ export class LiveFeeds {
     ];
     const copies = feeds.flatMap(feed => feed.peek() ?? []);
     await Promise.allSettled(
-      copies.map(({ value }) => this.fit(value, timetable))
+      copies.map(({ value }) => this.apply(value, timetable))
     );
   }
 
@@ -175,20 +194,21 @@ export class LiveFeeds {
     if (!held) return { copy: null, isLoading };
     const { value, isLive } = held;
     const { producedAt } = value.raw;
-    const snapshot = await this.fit(value, timetable).catch(() => null);
+    const snapshot = await this.apply(value, timetable).catch(() => null);
     return { copy: snapshot && { snapshot, isLive, producedAt }, isLoading };
   }
 
-  private async fit<Kind extends FeedKind>(
+  private async apply<Kind extends FeedKind>(
     { raw, snapshots }: Copy<Kind>,
-    timetable: Timetable
+    timetable: Timetable,
+    previous?: RawFeed['previous']
   ): Promise<FeedSnapshots[Kind]> {
     const networks = timetable.networks
       .map(({ name }) => name)
       .filter(name => realtimeFeedsOf(name)?.name === raw.feedName);
     const applying =
       snapshots.get(timetable) ??
-      this.workers.apply(timetable, { ...raw, networks });
+      this.workers.apply(timetable, { ...raw, networks, previous });
     snapshots.set(timetable, applying);
     const snapshot = await applying;
     snapshots.set(timetable, snapshot);
@@ -229,7 +249,19 @@ export class LiveFeeds {
       raw: { kind, feedName: pair.name, bytes, producedAt },
       snapshots: new WeakMap(),
     };
-    await this.fit(copy, this.currentTimetable());
+    const timetable = this.currentTimetable();
+    const previous =
+      kind === 'tripUpdates' ? this.latest(pair, timetable) : undefined;
+    await this.apply(copy, timetable, previous);
     return copy;
+  }
+
+  private latest(
+    pair: RealtimeFeeds,
+    timetable: Timetable
+  ): RawFeed['previous'] {
+    const held = this.feeds.tripUpdates.get(pair)?.peek()?.value;
+    const snapshot = held && readySnapshot(held, timetable);
+    return snapshot && { snapshot, producedAt: held.raw.producedAt };
   }
 }

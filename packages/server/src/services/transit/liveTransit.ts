@@ -1,31 +1,28 @@
 // Answers for boards, maps and tracking, each saying how live it really is.
 import {
   formatCount,
+  formatDate,
   toIso,
+  toWallTime,
   type Bounds,
   type Departure,
   type Envelope,
   type Meta,
-  type SignedRoute,
   type TripProgress,
   type VehiclePosition,
 } from '@sydney-transit/shared';
 import {
-  currentRun,
   departureBoard,
-  headsignOfRun,
+  modesAt,
   networksAt,
   networksIn,
-  nextPosition,
-  publicTripId,
   readPublicTripId,
-  remainingStops,
-  shapeBetween,
-  lineOfRun,
-  vehicleOn,
+  tripProgress,
   vehiclesIn,
-  type TransitSnapshot,
+  type BoardFilter,
+  type Network,
   type Timetable,
+  type TransitSnapshot,
 } from '@sydney-transit/transit';
 import type { Clock } from '../../config/clock';
 import { notFound } from '../errors';
@@ -53,6 +50,18 @@ function metaOf(readings: Freshness[], usesLive: boolean, now: number): Meta {
   };
 }
 
+/** Says so when the networks of a stop have nothing more for it. */
+function timetableNotices(networks: Network[], now: number): string[] {
+  if (networks.length === 0)
+    return ['No service uses this stop in the current timetable.'];
+  const ended = networks.filter(({ lastDay }) => lastDay < toWallTime(now).day);
+  if (ended.length === 0) return [];
+  const date = formatDate(Math.max(...ended.map(({ lastDay }) => lastDay)));
+  return ended.length === networks.length
+    ? [`The timetable ended on ${date}, so later services are not known.`]
+    : [`Part of the timetable ended on ${date}, so services may be missing.`];
+}
+
 export class LiveTransit {
   constructor(
     private readonly feeds: LiveFeeds,
@@ -62,19 +71,34 @@ export class LiveTransit {
 
   async board(
     stopId: string,
-    route: Partial<SignedRoute>
+    filter: BoardFilter = {}
   ): Promise<Envelope<Departure[]>> {
     const timetable = this.currentTimetable();
     const stop = timetable.findStop(stopId);
     if (stop === undefined) throw notFound('That stop is not in the timetable');
-    const times = await this.feeds.liveTimes(
+    const networks = networksAt(timetable, stop);
+    const { snapshot, readings } = await this.read(
       timetable,
-      networksAt(timetable, stop)
+      networks.map(({ name }) => name)
     );
-    const now = this.clock.now();
-    const data = departureBoard(timetable, times.live, { ...route, stop, now });
-    const usesLive = data.some(row => row.realtime);
-    return { data, meta: metaOf([times], usesLive, now) };
+    const [vehicles, times] = readings;
+    const data = departureBoard(snapshot, stop, filter);
+    // While trip updates fail, an estimate can only have come from a position.
+    const usesLive = data.some(row =>
+      times.producedAt === null ? row.estimatedTime : row.realtime
+    );
+    const notices = timetableNotices(networks, snapshot.now);
+    const meta: Meta = {
+      ...metaOf(
+        [times.producedAt === null ? vehicles : times],
+        usesLive,
+        snapshot.now
+      ),
+      liveUnavailable: times.liveUnavailable,
+      modes: modesAt(timetable, stop),
+      ...(notices.length > 0 && { notices }),
+    };
+    return { data, meta };
   }
 
   async vehiclesIn(
@@ -112,30 +136,16 @@ export class LiveTransit {
     );
     if (!reference || !network) throw unknownTrip();
     const { snapshot, readings } = await this.read(timetable, [network.name]);
-    const { live, now } = snapshot;
-    const { trip, gtfsId, day } = reference;
-    const run =
-      trip === undefined
-        ? live.findAdded(gtfsId, day)
-        : currentRun(timetable, live, trip, day);
-    if (!run) throw unknownTrip();
-
-    const last = run.calls.length - 1;
-    const next = Math.min(nextPosition(timetable, run, now), last);
-    const data: TripProgress = {
-      tripId: publicTripId(timetable, run),
-      ...lineOfRun(timetable, run),
-      headsign: headsignOfRun(timetable, run, next),
-      cancelled: run.cancelled,
-      remainingStops: remainingStops(timetable, run, now),
-      encodedShape: shapeBetween(timetable, run, 0, last),
-      vehicle: vehicleOn(snapshot, run),
-    };
+    const data = tripProgress(snapshot, reference);
+    if (!data) throw unknownTrip();
     const usesLive =
       data.vehicle !== null ||
-      data.cancelled ||
-      data.remainingStops.some(stop => stop.cancelled || stop.estimatedTime);
-    return { data, meta: metaOf(readings, usesLive, now) };
+      (readings[1].producedAt !== null &&
+        (data.cancelled ||
+          data.remainingStops.some(
+            stop => stop.cancelled || stop.estimatedTime
+          )));
+    return { data, meta: metaOf(readings, usesLive, snapshot.now) };
   }
 
   private async read(

@@ -1,0 +1,109 @@
+// Reads a vehicle's position as progress along its run: which stops it has yet
+// to reach and, where the feed predicts nothing, how late it is.
+import {
+  distanceMetres,
+  SECOND,
+  type LatLon,
+  type Point,
+} from '@sydney-transit/shared';
+import { NONE } from '../collections/packed';
+import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
+import { runDayStart } from '../timetable/runs';
+import { projectOnSegment } from '../timetable/shapes';
+import type { Timetable } from '../timetable/timetable';
+
+const AT_STOP_METRES = 40;
+/** Roads bend, so a vehicle strays from the straight line between two stops. */
+const OFF_LINE_METRES = 120;
+const OFF_LINE_SHARE = 0.35;
+/** In choosing between two passes, a metre off the line counts as this much. */
+const SECONDS_PER_METRE = 1;
+/** Speed is uneven, so less than this share of a hop's time proves nothing. */
+const UNSURE_SHARE = 0.25;
+const LATE_SECONDS = 60;
+/** Later than this, the vehicle is more likely lost or logged on to the wrong trip. */
+export const LONGEST_LOCATED_DELAY_SECONDS = 30 * 60;
+const LONGEST_DISAGREEMENT_SECONDS = 5 * 60;
+
+export interface Fix extends Point {
+  timestamp: number;
+}
+
+interface Location {
+  firstUnreached: number;
+  delay: number;
+  /** How far out `delay` may be. */
+  margin: number;
+}
+
+/** The delay at the first predicted call; null with no prediction. */
+function predictedDelay(calls: RunCall[]): number | null {
+  for (const { estimatedDeparture, plannedDeparture } of calls)
+    if (estimatedDeparture !== null)
+      return estimatedDeparture - plannedDeparture;
+  return null;
+}
+
+/** A route may pass one place twice: the pass nearer the expected delay wins. */
+function locate(
+  timetable: Timetable,
+  calls: RunCall[],
+  fix: Point,
+  seconds: number,
+  expectedDelay: number
+): Location | null {
+  const points = calls.map(call => timetable.stopPoint(call.stop));
+  const line = points.map(({ lat, lon }): LatLon => [lat, lon]);
+  let best: Location | null = null;
+  let leastCost = Infinity;
+  for (let to = 1; to < calls.length; to++) {
+    const from = to - 1;
+    const { along, metres } = projectOnSegment(fix, line[from], line[to]);
+    const hopSeconds = calls[to].plannedArrival - calls[from].plannedDeparture;
+    const delay = seconds - calls[from].plannedDeparture - along * hopSeconds;
+    const cost = Math.abs(delay - expectedDelay) + metres * SECONDS_PER_METRE;
+    if (cost >= leastCost) continue;
+    const length = distanceMetres(points[from], points[to]);
+    if (metres > Math.max(OFF_LINE_METRES, length * OFF_LINE_SHARE)) continue;
+    const isAtFrom = along * length <= AT_STOP_METRES;
+    leastCost = cost;
+    best = {
+      firstUnreached: isAtFrom ? from : to,
+      delay: Math.round(delay),
+      margin: isAtFrom ? 0 : hopSeconds * UNSURE_SHARE,
+    };
+  }
+  return best;
+}
+
+/** The run, with what `fix` adds to it. The feed's own estimates stay. */
+export function withPosition(timetable: Timetable, run: Run, fix: Fix): Run {
+  if (run.cancelled) return run;
+  const seconds = (fix.timestamp - runDayStart(timetable, run)) / SECOND;
+  const predicted = predictedDelay(run.calls);
+  const location = locate(timetable, run.calls, fix, seconds, predicted ?? 0);
+  if (!location) return run;
+  const { firstUnreached, delay, margin } = location;
+  const latestPlausible =
+    predicted === null
+      ? LONGEST_LOCATED_DELAY_SECONDS
+      : predicted + LONGEST_DISAGREEMENT_SECONDS;
+  if (delay > latestPlausible) return run;
+  if (delay < Math.max(LATE_SECONDS, margin)) return { ...run, firstUnreached };
+
+  const firstPredicted = run.calls.findIndex(
+    (call, at) => at >= firstUnreached && call.estimatedArrival !== null
+  );
+  const end = firstPredicted === NONE ? run.calls.length : firstPredicted;
+  const latest = run.calls[firstPredicted]?.estimatedArrival ?? Infinity;
+  const calls = run.calls.map((call, at) =>
+    at < firstUnreached || at >= end || call.flags & SKIPPED
+      ? call
+      : {
+          ...call,
+          estimatedArrival: Math.min(call.plannedArrival + delay, latest),
+          estimatedDeparture: Math.min(call.plannedDeparture + delay, latest),
+        }
+  );
+  return { ...run, calls, firstUnreached };
+}
