@@ -1,5 +1,4 @@
 // The transit engine's interface. It knows no HTTP, threads or data folder.
-export { packLists, sharedCopy, type PackedLists } from './collections/packed';
 export {
   departureBoard,
   modesAt,
@@ -44,8 +43,6 @@ export { Planner } from './routing/planner';
 export type { Plan, PlanRequest, TripEnd } from './routing/request';
 export {
   indexTimetable,
-  modeBits,
-  type PatternIndex,
   type Network,
   type Route,
   type StopIndex,

@@ -19,12 +19,16 @@ beforeAll(async () => {
   timetable = await timetableOf(
     {
       services: { tuesday: { days: '0100000' } },
- stops: { S1: { parent: 'S' }, Unused: {} },
- routes: { T1: { type: 2 } },
+      stops: { S1: { parent: 'S' }, Unused: {} },
+      routes: { T1: { type: 2 } },
       trips: {
         ...Object.fromEntries(frequent),
         rare: { route: '389', headsign: 'Pyrmont', calls: 'F 15:00, G 15:10' },
-        train: { route: 'T1', headsign: 'Hornsby via Central', calls: 'F 12:00, S1 12:10, H 12:30' },
+        train: {
+          route: 'T1',
+          headsign: 'Hornsby via Central',
+          calls: 'F 12:00, S1 12:10, H 12:30',
+        },
         waits: 'P 08:00, Q 08:11, Q 08:16, U 08:20',
         first: 'A 08:00, B 08:30',
         second: 'A 08:07, B 08:37',
@@ -110,10 +114,16 @@ test('a headsign that has been reworded gives the whole route', async () => {
 test.each([
   ['the other direction', 'Penrith via Central', false],
   ['a reworded sign', 'Hornsby Station', true],
-])("at a station, a favourite's filter knows %s", async (_, headsign, isFound) => {
-  const rows = await over(at('08:00')).rows('S', { routeName: 'T1', headsign });
-  expect(rows.length > 0).toBe(isFound);
-});
+])(
+  "at a station, a favourite's filter knows %s",
+  async (_, headsign, isFound) => {
+    const rows = await over(at('08:00')).rows('S', {
+      routeName: 'T1',
+      headsign,
+    });
+    expect(rows.length > 0).toBe(isFound);
+  }
+);
 
 test('a sign that the route still shows elsewhere has not been reworded', async () => {
   const oneWay = await timetableOf(
@@ -134,14 +144,24 @@ test('a stop listed twice running is one row, at its departure', async () => {
 });
 
 test("a mode's filter reaches past the others, and the stop's modes are given", async () => {
-  const { data, meta } = await over(at('08:00')).transit.board('F', { mode: 'train' });
+  const { data, meta } = await over(at('08:00')).transit.board('F', {
+    mode: 'train',
+  });
   expect(plannedAt(data).slice(0, 2)).toEqual([at('12:00'), at('12:00', 14)]);
   expect(meta.modes).toEqual(['train', 'bus']);
 });
 
 test.each([
-  ['A', '2036-01-02', 'The timetable ended on 31 Dec 2035, so later services are not known.'],
-  ['Unused', '2027-01-13', 'No service uses this stop in the current timetable.'],
+  [
+    'A',
+    '2036-01-02',
+    'The timetable ended on 31 Dec 2035, so later services are not known.',
+  ],
+  [
+    'Unused',
+    '2027-01-13',
+    'No service uses this stop in the current timetable.',
+  ],
 ])('the empty board of %s on %s says why', async (stopId, date, notice) => {
   const { data, meta } = await over(Date.parse(date)).transit.board(stopId);
   expect([data, meta.notices]).toEqual([[], [notice]]);

@@ -40,7 +40,10 @@ test("a station's board is live, and calls only on its own feeds", async () => {
     liveUnavailable: false,
   });
   await firstRow(api, { stopId: 'A1', routeName: '333', headsign: '' });
-  expect(provider.calls.map(call => call.path).sort()).toEqual([UPDATES, '/v1/gtfs/vehiclepos/buses']);
+  expect(provider.calls.map(call => call.path).sort()).toEqual([
+    UPDATES,
+    '/v1/gtfs/vehiclepos/buses',
+  ]);
 
   await api.get('/departures').expect(400);
   await api.get('/departures', { stopId: 'nowhere' }).expect(404);

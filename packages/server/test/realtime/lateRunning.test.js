@@ -11,7 +11,9 @@ let timetable;
 beforeAll(async () => {
   timetable = await timetableOf(
     {
-      stops: Object.fromEntries([...'ABCD'].map((id, i) => [id, Object.values(place(i))])),
+      stops: Object.fromEntries(
+        [...'ABCD'].map((id, i) => [id, Object.values(place(i))])
+      ),
       trips: {
         bus: 'A 08:00, B 08:04, C 08:08, D 08:12',
         next: 'A 08:30, B 08:34, C 08:38, D 08:42',
@@ -23,7 +25,12 @@ beforeAll(async () => {
 });
 
 const tenLate = [{ tripId: 'bus', delay: 600 }];
-const noData = [{ tripId: 'bus', stops: [{ stopId: 'D', relationship: 'noData', departure: { delay: 0 } }] }];
+const noData = [
+  {
+    tripId: 'bus',
+    stops: [{ stopId: 'D', relationship: 'noData', departure: { delay: 0 } }],
+  },
+];
 const busAt = (along, rest) => [{ tripId: 'bus', ...place(along), ...rest }];
 const firstAt = async (live, stopId) => (await live.board(stopId))[0];
 
@@ -43,7 +50,9 @@ describe('when a prediction drops out', () => {
   });
 
   test('a bus that was on time is scheduled again', async () => {
-    const live = transitOver(timetable, at('08:01'), { updates: [{ tripId: 'bus', delay: 20 }] });
+    const live = transitOver(timetable, at('08:01'), {
+      updates: [{ tripId: 'bus', delay: 20 }],
+    });
     expect(await firstAt(live, 'C')).toBe('08:08 on time');
     live.replay(at('08:02'), { updates: noData });
     expect(await firstAt(live, 'C')).toBe('08:08 scheduled');
@@ -55,23 +64,38 @@ describe('a position', () => {
     ['no prediction', noData],
     ['trip updates failing', OUTAGE],
   ])('gives the delay with %s, on every screen', async (_, updates) => {
-    const live = transitOver(timetable, at('08:16'), { updates, vehicles: busAt(1.5) });
+    const live = transitOver(timetable, at('08:16'), {
+      updates,
+      vehicles: busAt(1.5),
+    });
     const { data, meta } = await live.transit.board('C');
     expect(reading(data[0])).toBe('08:08 +10 min');
-    expect(meta).toMatchObject({ source: 'live', liveUnavailable: updates === OUTAGE });
+    expect(meta).toMatchObject({
+      source: 'live',
+      liveUnavailable: updates === OUTAGE,
+    });
     expect(await firstAt(live, 'B')).toBe('08:34 scheduled');
     const trip = (await live.transit.progress(data[0].tripId)).data;
-    expect(trip.remainingStops.map(reading)).toEqual(['08:08 +10 min', '08:12 +10 min']);
+    expect(trip.remainingStops.map(reading)).toEqual([
+      '08:08 +10 min',
+      '08:12 +10 min',
+    ]);
     expect(trip.vehicle.delaySeconds).toBe(600);
   });
 
   test.each([
     ['scheduled', [], '08:08:20'],
     ['+2 min', [{ tripId: 'bus', delay: 120 }], '08:10:30'],
-  ])('keeps a bus that is %s until it arrives', async (label, updates, clock) => {
-    const live = transitOver(timetable, at(clock), { updates, vehicles: busAt(1.9) });
-    expect(await firstAt(live, 'C')).toBe(`08:08 ${label}`);
-  });
+  ])(
+    'keeps a bus that is %s until it arrives',
+    async (label, updates, clock) => {
+      const live = transitOver(timetable, at(clock), {
+        updates,
+        vehicles: busAt(1.9),
+      });
+      expect(await firstAt(live, 'C')).toBe(`08:08 ${label}`);
+    }
+  );
 
   test.each([
     ['stale', busAt(1.5, { timestamp: at('08:13') })],
@@ -93,16 +117,25 @@ test('cancellations outlast an outage, and predictions do not', async () => {
   const live = transitOver(timetable, at('07:50'), {
     updates: [
       { tripId: 'bus', relationship: 'cancelled' },
-      { tripId: 'next', delay: 300, stops: [{ stopId: 'B', relationship: 'skipped' }] },
+      {
+        tripId: 'next',
+        delay: 300,
+        stops: [{ stopId: 'B', relationship: 'skipped' }],
+      },
     ],
   });
   await live.board('A');
   live.replay(at('07:59'), { updates: OUTAGE });
   const { data, meta } = await live.transit.board('A');
-  expect(data.slice(0, 2).map(reading)).toEqual(['08:00 cancelled', '08:30 scheduled']);
+  expect(data.slice(0, 2).map(reading)).toEqual([
+    '08:00 cancelled',
+    '08:30 scheduled',
+  ]);
   expect(meta).toMatchObject({ source: 'scheduled', liveUnavailable: true });
   expect((await live.board('B'))[1]).toBe('08:34 cancelled');
   const [bus] = timetable.tripsWithId('bus');
   const day = Date.parse('2027-01-13') / 86_400_000;
-  expect(live.liveFeeds.liveTimesAtHand(timetable).find(bus, day).cancelled).toBe(true);
+  expect(
+    live.liveFeeds.liveTimesAtHand(timetable).find(bus, day).cancelled
+  ).toBe(true);
 });

@@ -35,7 +35,9 @@ describe.skipIf(!hasReferenceData)('the replay', () => {
   }
 
   async function play(minute) {
-    const madeAt = new Date(readFeedTimestamp(capture('TU', minute))).toISOString();
+    const madeAt = new Date(
+      readFeedTimestamp(capture('TU', minute))
+    ).toISOString();
     provider.answer('/v1/gtfs/realtime/buses', capture('TU', minute));
     provider.answer('/v1/gtfs/vehiclepos/buses', capture('VP', minute));
     api.clock.set(`2020-09-01T08:0${minute}:30+10:00`);
@@ -63,7 +65,10 @@ describe.skipIf(!hasReferenceData)('the replay', () => {
     const shown = [];
     for (const minute of [0, 1, 2]) {
       await play(minute);
-      const { data } = await get('/departures', { stopId: '2160232', routeName: '806' });
+      const { data } = await get('/departures', {
+        stopId: '2160232',
+        routeName: '806',
+      });
       shown.push(reading(data[0]));
     }
     expect(shown).toEqual(['07:54 +9 min', '07:54 +9 min', '07:54 +9 min']);

@@ -176,7 +176,9 @@ describe('changed stops', () => {
     async stopId => {
       const { rows } = live(at('07:55'), { tripId: 'day', ...replacement });
       const today = (await rows(stopId)).filter(row => row.realtime);
-      expect(today).toMatchObject([{ stopId: 'B2', platform: '2', platformChanged: true }]);
+      expect(today).toMatchObject([
+        { stopId: 'B2', platform: '2', platformChanged: true },
+      ]);
     }
   );
 
@@ -189,17 +191,30 @@ describe('changed stops', () => {
   });
 
   test('earlier rows say where a service now ends, and stay its favourite', async () => {
-    const stops = ['C', 'D'].map(stopId => ({ stopId, relationship: 'skipped' }));
+    const stops = ['C', 'D'].map(stopId => ({
+      stopId,
+      relationship: 'skipped',
+    }));
     const { rows } = live(at('07:55'), { tripId: 'day', stops });
-    const [today, tomorrow] = await rows('A', { routeName: 'R', headsign: 'Down' });
-    expect(today).toMatchObject({ headsign: 'B', plannedHeadsign: 'Down', cancelled: false });
+    const [today, tomorrow] = await rows('A', {
+      routeName: 'R',
+      headsign: 'Down',
+    });
+    expect(today).toMatchObject({
+      headsign: 'B',
+      plannedHeadsign: 'Down',
+      cancelled: false,
+    });
     expect(tomorrow.headsign).toBe('Down');
   });
 
-  test.each(['A', 'B'])('a deleted trip is not on the board of %s', async stopId => {
-    const update = { tripId: 'day', relationship: 'deleted' };
-    expect(await live(at('07:55'), update).board(stopId)).toEqual([]);
-  });
+  test.each(['A', 'B'])(
+    'a deleted trip is not on the board of %s',
+    async stopId => {
+      const update = { tripId: 'day', relationship: 'deleted' };
+      expect(await live(at('07:55'), update).board(stopId)).toEqual([]);
+    }
+  );
 
   test('a duplicated trip leaves the original alone', async () => {
     const copy = { tripId: 'day', relationship: 'duplicated', delay: 1800 };

@@ -57,10 +57,13 @@ export function transitOver(timetable, now, feeds = {}) {
     liveFeeds,
     /** Moves the clock, and has the feeds fetched again. */
     replay(instant, changed) {
- context.clock.set(new Date(instant).toISOString());
- Object.assign(bodies, feedBodies(network, context.clock, { ...feeds, ...changed }));
- source.expireCopies();
- },
+      context.clock.set(new Date(instant).toISOString());
+      Object.assign(
+        bodies,
+        feedBodies(network, context.clock, { ...feeds, ...changed })
+      );
+      source.expireCopies();
+    },
     /** The readings of the rows planned within the next few hours. */
     board: async stopId =>
       (await rows(stopId))

@@ -95,19 +95,25 @@ describe('several networks', () => {
   test.each([
     ['buses', 'buses/GSBC001', 700],
     ['complete', 'metro', 401],
-  ])('run a line of %s only on days that %s lacks', async (whole, part, type) => {
-    const routes = { R: { type } };
-    const timetable = await merged({
-      [whole]: { routes, trips: { shared: RIDE, own: { route: 'other', calls: RIDE } } },
-      [part]: {
-        routes,
-        services: { january: { from: '20270101', to: '20270131' } },
-        trips: { exact: { service: 'january', calls: RIDE } },
-      },
-    });
-    expect(runningOn(timetable, '2027-01-13')).toEqual(['exact', 'own']);
-    expect(runningOn(timetable, '2027-02-01')).toEqual(['own', 'shared']);
-  });
+  ])(
+    'run a line of %s only on days that %s lacks',
+    async (whole, part, type) => {
+      const routes = { R: { type } };
+      const timetable = await merged({
+        [whole]: {
+          routes,
+          trips: { shared: RIDE, own: { route: 'other', calls: RIDE } },
+        },
+        [part]: {
+          routes,
+          services: { january: { from: '20270101', to: '20270131' } },
+          trips: { exact: { service: 'january', calls: RIDE } },
+        },
+      });
+      expect(runningOn(timetable, '2027-01-13')).toEqual(['exact', 'own']);
+      expect(runningOn(timetable, '2027-02-01')).toEqual(['own', 'shared']);
+    }
+  );
 
   test('list a diesel train once, by run number and date', async () => {
     const timetable = await merged({

@@ -48,9 +48,12 @@ describe('punctuality', () => {
     ['08:11:00', '08:04:10', '7 min early'],
     ['08:00:50', '08:02:10', '+2 min'],
     ['08:00:50', '08:01:40', 'on time'],
-  ])('agrees with the clocks: %s expected at %s is %s', (planned, estimated, label) => {
-    expect(punctualityOf(row('a', planned, estimated)).label).toBe(label);
-  });
+  ])(
+    'agrees with the clocks: %s expected at %s is %s',
+    (planned, estimated, label) => {
+      expect(punctualityOf(row('a', planned, estimated)).label).toBe(label);
+    }
+  );
 
   test('a cancellation outranks a delay', () => {
     const call = row('a', '08:00:00', '08:10:00', { cancelled: true });
@@ -96,7 +99,10 @@ describe("a favourite bus's next trip", () => {
   test('may be cut short, and names the cancelled trips before it', () => {
     const rows = [
       row('cancelled', '08:02:00', null, { cancelled: true }),
-      row('short', '08:05:00', null, { headsign: 'Paddington', plannedHeadsign: 'North Bondi' }),
+      row('short', '08:05:00', null, {
+        headsign: 'Paddington',
+        plannedHeadsign: 'North Bondi',
+      }),
       row('later', '08:09:00', null, { cancelled: true }),
     ];
     expect(next(rows)).toBe('short');
@@ -118,9 +124,19 @@ test('the map may cover Newcastle to Wollongong, but not the state', () => {
 });
 
 test('my stop is the one with my id and planned time, on any platform', () => {
-  const call = (stopId, clock) => ({ stopId, name: 'Boomerang St', plannedTime: at(clock) });
-  const calls = [call('across', '08:04:00'), call('mine', '08:32:00'), call('mine', '09:00:00')];
+  const call = (stopId, clock) => ({
+    stopId,
+    name: 'Boomerang St',
+    plannedTime: at(clock),
+  });
+  const calls = [
+    call('across', '08:04:00'),
+    call('mine', '08:32:00'),
+    call('mine', '09:00:00'),
+  ];
   expect(boardingCallOf(call('mine', '08:32:00'), calls)).toBe(calls[1]);
-  expect(boardingCallOf(call('old platform', '09:00:00'), calls)).toBe(calls[2]);
+  expect(boardingCallOf(call('old platform', '09:00:00'), calls)).toBe(
+    calls[2]
+  );
   expect(boardingCallOf(call('mine', '07:00:00'), calls)).toBeUndefined();
 });

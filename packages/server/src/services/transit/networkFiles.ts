@@ -121,7 +121,7 @@ async function readNetwork(file: string): Promise<CompiledNetwork> {
       : new Int32Array(bytes.buffer, TIMINGS_AT, count);
   const rest = bytes.subarray(TIMINGS_AT + timings.byteLength);
   const network = { ...(deserialize(rest) as CompiledNetwork), timings };
-  if (version === PREVIOUS_VERSION)
+  if (bytes.readUInt32LE(VERSION_AT) === PREVIOUS_VERSION)
     network.tripDirection = new Int32Array(network.tripId.length).fill(-1);
   return network;
 }
