@@ -5,11 +5,14 @@ import {
   areParallel,
   footOn,
   metresBetween,
+  nodesWithin,
   segmentsByNode,
 } from './geometry.js';
 
 /** From a street's line to its footpath, at most. */
 const FOOTPATH_REACH = 16;
+/** A footpath meets its own street within this many metres. */
+const TO_A_CROSSING = 130;
 const CARRIAGEWAY_REACH = 25;
 const CROSSING_SPACING = 30;
 /** A link ends at a node this close, and so adds none. */
@@ -17,7 +20,7 @@ const NODE_REACH = 4;
 
 const isWalkedStreet = ({ use }) => use & USE.walk && use & USE.street;
 const levelOf = ({ tags }) =>
-  tags.bridge || tags.tunnel ? Number(tags.layer ?? 0) : 0;
+  Number(tags.layer ?? (tags.bridge ? 1 : tags.tunnel === 'yes' ? -1 : 0));
 
 /** Finds the nearest point, within reach, of the streets that are accepted. */
 function footFinder(streets) {
@@ -62,29 +65,52 @@ export function crossAnywhere(segments) {
   }
   const link = (a, b) =>
     a !== b && links.push({ a, b, use: USE.walk, name: '', tags: {} });
-  const streetBeside = (footpath, point) =>
-    nearestFoot(
-      point,
-      FOOTPATH_REACH,
-      street => levelOf(street) === levelOf(footpath)
+  const byNode = segmentsByNode(segments);
+
+  /** A street may be a few metres from a footpath, and at the foot of a cliff. */
+  function streetFinder(footpath) {
+    const isWalked = ({ use }) => use & USE.walk;
+    const met = new Set(
+      [...nodesWithin(footpath.a, TO_A_CROSSING, byNode, isWalked)]
+        .flatMap(node => byNode.get(node).filter(isWalkedStreet))
+        .map(({ name, way }) => name || way)
     );
+    return point =>
+      nearestFoot(
+        point,
+        FOOTPATH_REACH,
+        street =>
+          levelOf(street) === levelOf(footpath) &&
+          met.has(street.name || street.way)
+      );
+  }
+
+  /** False where the footpath goes on past a gap in its street. */
+  function keepsToStreet(footpath) {
+    const feet = [0, 0.25, 0.5, 0.75, 1]
+      .map(share => partWay(footpath, share))
+      .map(streetFinder(footpath));
+    if (!feet.every(Boolean)) return false;
+    const [from, to] = [feet[0].street, feet.at(-1).street];
+    const limit = [footpath, from, to].reduce(
+      (sum, { a, b }) => sum + metresBetween(a, b),
+      2 * FOOTPATH_REACH
+    );
+    return nodesWithin(from.a, limit, byNode, isWalkedStreet).has(to.a);
+  }
 
   const folded = new Set(
     segments.filter(
-      segment =>
-        segment.tags.footway === 'sidewalk' &&
-        [0, 0.25, 0.5, 0.75, 1].every(share =>
-          streetBeside(segment, partWay(segment, share))
-        )
+      segment => segment.tags.footway === 'sidewalk' && keepsToStreet(segment)
     )
   );
-  for (const [node, meeting] of segmentsByNode(segments)) {
+  for (const [node, meeting] of byNode) {
     const footpath = meeting.find(segment => folded.has(segment));
     const leadsOff = meeting.some(
       segment => !folded.has(segment) && segment.use & USE.walk
     );
     if (footpath && leadsOff && !meeting.some(isWalkedStreet))
-      link(node, nodeAt(streetBeside(footpath, node)));
+      link(node, nodeAt(streetFinder(footpath)(node)));
   }
 
   const crossings = [];

@@ -40,3 +40,18 @@ export function segmentsByNode(segments) {
 }
 
 export const otherEnd = ({ a, b }, node) => (node === a ? b : a);
+
+/** The nodes within `limit` metres of one, by segments that are open. */
+export function nodesWithin(from, limit, byNode, isOpen) {
+  const best = new Map([[from, 0]]);
+  const queue = [from];
+  for (const node of queue)
+    for (const segment of byNode.get(node).filter(isOpen)) {
+      const next = otherEnd(segment, node);
+      const metres = best.get(node) + metresBetween(node, next);
+      if (metres > limit || metres >= (best.get(next) ?? Infinity)) continue;
+      best.set(next, metres);
+      queue.push(next);
+    }
+  return new Set(best.keys());
+}

@@ -1,6 +1,11 @@
 // Leaves only the ways that lead somewhere.
 import { DRIVABLE, USE } from '../../packages/shared/src';
-import { metresBetween, otherEnd, segmentsByNode } from './geometry.js';
+import {
+  metresBetween,
+  nodesWithin,
+  otherEnd,
+  segmentsByNode,
+} from './geometry.js';
 
 /** A path is kept only if going round by other ways is this much longer. */
 const WORTHWHILE_SAVING = 6;
@@ -41,21 +46,6 @@ export function connected(segments, centre) {
   });
 }
 
-function isWithin(from, to, limit, byNode, isOpen) {
-  const best = new Map([[from, 0]]);
-  const queue = [from];
-  for (const node of queue)
-    for (const segment of byNode.get(node).filter(isOpen)) {
-      const next = otherEnd(segment, node);
-      const metres = best.get(node) + metresBetween(node, next);
-      if (metres > limit || metres >= (best.get(next) ?? Infinity)) continue;
-      if (next === to) return true;
-      best.set(next, metres);
-      queue.push(next);
-    }
-  return false;
-}
-
 /** Drops the stubs and loops that crossings and driveways leave beside a street. */
 export function withoutNeedlessPaths(segments) {
   const byNode = segmentsByNode(segments);
@@ -90,14 +80,12 @@ export function withoutNeedlessPaths(segments) {
       const isNeedless =
         one.isDeadEnd ||
         other.isDeadEnd ||
-        one.node === other.node ||
-        isWithin(
+        nodesWithin(
           one.node,
-          other.node,
           metres + WORTHWHILE_SAVING,
           byNode,
           way => isOpen(way) && !run.includes(way)
-        );
+        ).has(other.node);
       if (isNeedless) for (const piece of run) dropped.add(piece);
     }
   }

@@ -21,7 +21,7 @@ export const isUnderground = tags =>
   (Number(tags.layer) < 0 && Number.parseFloat(tags.level) <= -1);
 
 export function isIndoors(tags) {
-  if (isRoad(tags) && !isDriveway(tags)) return false;
+  if (isRoad(tags) && tags.highway !== 'service') return false;
   return (
     has(tags.indoor) ||
     isUnderground(tags) ||

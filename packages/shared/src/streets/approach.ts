@@ -73,12 +73,12 @@ export function approachTo(
   graph: StreetGraph,
   zone: Kerbside
 ): Approach | null {
-  const { berth } = kerbOf(graph, zone);
+  const { berth, hand } = kerbOf(graph, zone);
   if (!berth) return null;
   const { x, y } = directionOf(graph, berth.arc);
   return {
     bearing: Math.round((Math.atan2(x, y) * 180) / Math.PI + 360) % 360,
-    hand: berth.hand,
+    hand,
     oneWay: !mayDrive(graph, berth.arc ^ 1),
     ...wayIn(graph, berth.arc),
   };

@@ -2,6 +2,7 @@
 // turn on or off it. A link is a turn, and costs the block that it leaves.
 import { oncePer, type StreetGraph } from './graph';
 import { metresInto, type Spot } from './nearest';
+import type { Xy } from './plane';
 import type { Network } from './shortestPaths';
 import { USE } from './streetData';
 import { turnsOf } from './turns';
@@ -10,7 +11,7 @@ import { turnsOf } from './turns';
  * Added on entering a street that is for local traffic only. It is longer than
  * any drive, so a cost's remainder is its metres.
  */
-export const LOCAL_ENTRY_COST = 2 ** 17;
+export const LOCAL_ENTRY_COST = 2 ** 14;
 
 interface Blocks extends Network {
   /** By block, in driving order. */
@@ -21,7 +22,8 @@ interface Blocks extends Network {
 }
 
 /** A van's place and direction. */
-export interface Position extends Spot {
+export interface Position extends Xy {
+  segment: number;
   arc: number;
   block: number;
   /** Metres from the start of its block. */
@@ -79,9 +81,6 @@ export const blocksOf = oncePer((graph: StreetGraph): Blocks => {
     first,
     to: Int32Array.from(to),
     cost: Float64Array.from(cost),
-    isThrough: Uint8Array.from(arcs, ([head]) =>
-      Number(from[head].length === 1)
-    ),
     arcs,
     blockOf,
     metresBefore,
@@ -95,5 +94,6 @@ export function positionOn(
 ): Position {
   const { blockOf, metresBefore } = blocksOf(graph);
   const intoBlock = metresBefore[arc] + metresInto(graph, arc, spot);
-  return { ...spot, arc, block: blockOf[arc], intoBlock };
+  const { x, y, segment } = spot;
+  return { x, y, segment, arc, block: blockOf[arc], intoBlock };
 }

@@ -40,18 +40,16 @@ export interface KerbEnd extends Spot {
 }
 
 /** Where a van stands. */
-export interface Berth extends Position {
-  hand: 'left' | 'right';
-}
-
 export interface Kerb {
   centre: Xy;
   /** Half of its length along the street. */
   halfLength: number;
   /** Its two ends and its middle, for a walk; none if no street is near. */
   ends: KerbEnd[];
-  /** Null where no road reaches it. */
-  berth: Berth | null;
+  /** Where a van stands; null where no road reaches it. */
+  berth: Position | null;
+  /** The driver's hand on which the kerb lies. */
+  hand: 'left' | 'right';
 }
 
 function preferring(graph: StreetGraph, street: string, use: number): Handicap {
@@ -75,27 +73,29 @@ function isOnLeft(spot: Spot, ahead: Xy, centre: Xy, side: string): boolean {
     : metresLeft > 0;
 }
 
+const NO_BERTH = { berth: null, hand: 'left' } as const;
+
 function berthOf(
   graph: StreetGraph,
   { street, side }: Kerbside,
   { centre, halfLength }: Pick<Kerb, 'centre' | 'halfLength'>,
   middle: Spot
-): Berth | null {
+): Pick<Kerb, 'berth' | 'hand'> {
   const onRoad = preferring(graph, street, DRIVABLE);
   const spot = nearestSpot(graph, centre, KERB_REACH, segment =>
     graph.name[segment] === graph.name[middle.segment]
       ? onRoad(segment)
       : Infinity
   );
-  if (!spot) return null;
+  if (!spot) return NO_BERTH;
   const forward = 2 * spot.segment;
   const ahead = directionOf(graph, forward);
   if (Math.abs(metresAhead(spot, ahead, centre)) > halfLength + ROAD_SHORTFALL)
-    return null;
+    return NO_BERTH;
   const leftArc = isOnLeft(spot, ahead, centre, side) ? forward : forward ^ 1;
   return mayDrive(graph, leftArc)
-    ? { ...positionOn(graph, spot, leftArc), hand: 'left' }
-    : { ...positionOn(graph, spot, leftArc ^ 1), hand: 'right' };
+    ? { berth: positionOn(graph, spot, leftArc), hand: 'left' }
+    : { berth: positionOn(graph, spot, leftArc ^ 1), hand: 'right' };
 }
 
 function place(graph: StreetGraph, zone: Kerbside): Kerb {
@@ -108,7 +108,7 @@ function place(graph: StreetGraph, zone: Kerbside): Kerb {
   };
   const onStreet = preferring(graph, zone.street, USE.walk | DRIVABLE);
   const middle = nearestSpot(graph, centre, KERB_REACH, onStreet);
-  if (!middle) return { centre, halfLength: 0, ends: [], berth: null };
+  if (!middle) return { centre, halfLength: 0, ends: [], ...NO_BERTH };
 
   const ahead = directionOf(graph, 2 * middle.segment);
   const reaches = corners.map(corner => metresAhead(centre, ahead, corner));
@@ -126,10 +126,13 @@ function place(graph: StreetGraph, zone: Kerbside): Kerb {
     const spot = nearestSpot(graph, end, KERB_REACH, onPath);
     if (!spot) return [];
     const gap = distanceToPolygon(zone.polygon, toPoint(fromPlane(spot)));
-    return { ...spot, gap };
+    // Spelt out: objects made by spreading are many times slower to read.
+    const { x, y, segment, along, away } = spot;
+    return { x, y, segment, along, away, gap };
   });
-  const extent = { centre, halfLength: (front - back) / 2 };
-  return { ...extent, ends, berth: berthOf(graph, zone, extent, middle) };
+  const halfLength = (front - back) / 2;
+  const { berth, hand } = berthOf(graph, zone, { centre, halfLength }, middle);
+  return { centre, halfLength, ends, berth, hand };
 }
 
 const kerbsOf = oncePer((_: StreetGraph) => new WeakMap<LatLon[], Kerb>());

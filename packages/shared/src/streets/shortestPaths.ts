@@ -1,4 +1,5 @@
-// Dijkstra's search, over the network of either a walk or a drive.
+// Shortest paths over the network of a walk or a drive, by Dial's method:
+// Dijkstra's search with buckets of like cost in place of a heap.
 
 /** The links from a vertex are those from `first[vertex]` to `first[vertex + 1]`. */
 export interface Network {
@@ -6,8 +7,6 @@ export interface Network {
   /** By link. */
   to: Int32Array;
   cost: Float64Array;
-  /** By vertex: 1 where no ways meet, so the search need not queue there. */
-  isThrough: Uint8Array;
 }
 
 export interface PathTree {
@@ -19,81 +18,70 @@ export interface PathTree {
 
 export type Source = [vertex: number, cost: number];
 
-// A binary heap from index 1, shared by all searches since none overlap.
-let heapCost = new Float64Array(0);
-let heapVertex = new Int32Array(0);
+/** A vertex whose cost falls is queued again, so the sizes affect only speed. */
+const BUCKET_METRES = 16;
+/** Buckets are a ring, of a power of two. */
+const LAST_BUCKET = 2047;
 
-/** The heap is written out in place: phones have no compiler to inline it. */
+// Shared by all searches, since making them anew costs more than a short one.
+// Each bucket is a linked list of entries, which count from 1.
+const newestIn = new Int32Array(LAST_BUCKET + 1);
+const entryBefore = [0];
+const entryVertex = [0];
+const entryCost = [0];
+let tree: PathTree = {
+  cost: new Float64Array(0),
+  previous: new Int32Array(0),
+};
+
+/** The tree holds only until the next search. */
 export function shortestPaths(
-  { first, to, cost: linkCost, isThrough }: Network,
+  { first, to, cost: linkCost }: Network,
   sources: Source[],
   limit = Infinity
 ): PathTree {
-  const cost = new Float64Array(isThrough.length).fill(Infinity);
-  const previous = new Int32Array(isThrough.length).fill(-1);
-  const capacity = 2 * to.length + sources.length + 2;
-  if (heapCost.length < capacity) {
-    heapCost = new Float64Array(capacity);
-    heapVertex = new Int32Array(capacity);
-  }
-  const costs = heapCost;
-  const vertices = heapVertex;
-  let size = 0;
-  /** Vertices to go on from before the heap is asked again. */
-  const ready: number[] = [];
-  for (const [vertex, start] of sources) {
-    if (start < cost[vertex]) cost[vertex] = start;
-    ready.push(vertex);
+  if (tree.cost.length < first.length)
+    tree = {
+      cost: new Float64Array(first.length),
+      previous: new Int32Array(first.length),
+    };
+  const { cost, previous } = tree;
+  cost.fill(Infinity, 0, first.length);
+  let entries = 0;
+
+  function reach(vertex: number, total: number, from: number): void {
+    const bucket = (total / BUCKET_METRES) & LAST_BUCKET;
+    cost[vertex] = total;
+    previous[vertex] = from;
+    entryBefore[++entries] = newestIn[bucket];
+    entryVertex[entries] = vertex;
+    entryCost[entries] = total;
+    newestIn[bucket] = entries;
   }
 
-  for (;;) {
-    let vertex = ready.pop();
-    if (vertex === undefined) {
-      if (size === 0) return { cost, previous };
-      vertex = vertices[1];
-      const isStale = costs[1] > cost[vertex];
-      const lastCost = costs[size];
-      const lastVertex = vertices[size--];
-      let hole = 1;
-      for (let child = 2; child <= size; child = 2 * hole) {
-        if (child < size && costs[child + 1] < costs[child]) child++;
-        if (costs[child] >= lastCost) break;
-        costs[hole] = costs[child];
-        vertices[hole] = vertices[child];
-        hole = child;
-      }
-      costs[hole] = lastCost;
-      vertices[hole] = lastVertex;
-      if (isStale) continue;
-    }
-    const here = cost[vertex];
+  for (const [vertex, total] of sources)
+    if (total < cost[vertex]) reach(vertex, total, -1);
+  for (let taken = 0, bucket = 0; taken < entries; taken++) {
+    while (newestIn[bucket] === 0) bucket = (bucket + 1) & LAST_BUCKET;
+    const entry = newestIn[bucket];
+    newestIn[bucket] = entryBefore[entry];
+    const vertex = entryVertex[entry];
+    const here = entryCost[entry];
+    if (here > cost[vertex]) continue;
     for (
       let link = first[vertex], end = first[vertex + 1];
       link < end;
       link++
     ) {
-      const next = to[link];
       const there = here + linkCost[link];
-      if (there >= cost[next] || there > limit) continue;
-      cost[next] = there;
-      previous[next] = vertex;
-      if (isThrough[next]) {
-        ready.push(next);
-        continue;
-      }
-      let hole = ++size;
-      for (let up = hole >> 1; up > 0 && costs[up] > there; up >>= 1) {
-        costs[hole] = costs[up];
-        vertices[hole] = vertices[up];
-        hole = up;
-      }
-      costs[hole] = there;
-      vertices[hole] = next;
+      if (there < cost[to[link]] && there <= limit)
+        reach(to[link], there, vertex);
     }
   }
+  return tree;
 }
 
-/** From a source to `vertex`, both included; empty for -1. */
+/** From a source to a vertex that was reached, both included; empty for -1. */
 export function verticesTo({ previous }: PathTree, vertex: number): number[] {
   const path: number[] = [];
   for (let at = vertex; at >= 0; at = previous[at]) path.push(at);

@@ -20,7 +20,7 @@ export interface Door extends Point {
   address?: string;
 }
 
-/** The ways from one start. */
+/** The ways from one start, until another is asked for. */
 export interface Ways {
   /** Infinity where there is none. */
   metresTo(kerb: Kerb): number;
@@ -40,7 +40,6 @@ const walkNetworkOf = oncePer((graph: StreetGraph): Network => {
   const first = new Int32Array(x.length + 1);
   const to = new Int32Array(tail.length);
   const cost = new Float64Array(tail.length);
-  const isThrough = new Uint8Array(x.length);
   for (let node = 0, link = 0; node < x.length; node++) {
     for (let slot = firstLeaving[node]; slot < firstLeaving[node + 1]; slot++) {
       const arc = leaving[slot];
@@ -49,9 +48,8 @@ const walkNetworkOf = oncePer((graph: StreetGraph): Network => {
       cost[link++] = metres[arc >> 1];
     }
     first[node + 1] = link;
-    isThrough[node] = link - first[node] <= 2 ? 1 : 0;
   }
-  return { first, to, cost, isThrough };
+  return { first, to, cost };
 });
 
 function doorstepOf(graph: StreetGraph, door: Door): Spot | null {
