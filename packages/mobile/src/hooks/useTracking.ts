@@ -3,6 +3,8 @@ import {
   BOARD_REFRESH_MS,
   SECOND,
   VEHICLE_REFRESH_MS,
+  cancelledBeforeNext,
+  fitsVehicleBox,
   nextDepartureOf,
   withoutEstimate,
   type Bounds,
@@ -16,6 +18,7 @@ import {
   tripProgressResource,
   vehiclesResource,
 } from '../services/api/live';
+import { hasLeftTimetable } from './useBoard';
 import {
   WHILE_CHANGING,
   useResource,
@@ -27,29 +30,35 @@ import {
 /** The backend's copy can be 15 s old, and the age shown should stay under 30 s. */
 const TRACKING_REFRESH_MS = 5 * SECOND;
 
-/** The map shows no ages, so it shows no vehicle that is not live. */
+/** Null bounds, or any too wide to ask for, give none. So does an old reply. */
 export function useVehicles(
   bounds: Bounds | null
 ): ResourceState<VehiclePosition[]> {
-  const vehicles = useResource(bounds && vehiclesResource(bounds), {
-    ...WHILE_CHANGING,
-    refreshMs: VEHICLE_REFRESH_MS,
-  });
+  const vehicles = useResource(
+    bounds && fitsVehicleBox(bounds) ? vehiclesResource(bounds) : null,
+    {
+      ...WHILE_CHANGING,
+      refreshMs: VEHICLE_REFRESH_MS,
+    }
+  );
   return vehicles.isOld ? { ...vehicles, data: null } : vehicles;
 }
 
 export function useNextDeparture(favourite: FavouriteBus | null): {
   next: Departure | null;
+  /** The cancelled trips that come before it. */
+  cancelled: Departure[];
   resource: ResourceStatus;
 } {
   const resource = useResource(
     favourite && favouriteDeparturesResource(favourite),
     { refreshMs: BOARD_REFRESH_MS }
   );
-  const next =
-    favourite && resource.data && nextDepartureOf(favourite, resource.data);
+  if (!favourite || !resource.data || hasLeftTimetable(resource))
+    return { next: null, cancelled: [], resource: withoutReply(resource) };
   return {
-    next: next && resource.isOld ? withoutEstimate(next) : next,
+    next: nextDepartureOf(favourite, resource.data),
+    cancelled: cancelledBeforeNext(favourite, resource.data),
     resource,
   };
 }

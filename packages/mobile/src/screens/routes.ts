@@ -2,6 +2,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   Alert,
+  Boarding,
   FavouriteBus,
   FuelStation,
   Page,
@@ -29,8 +30,9 @@ export type Routes = {
   Saved: undefined;
 
   Map: undefined;
-  /** `stopName` is where the user gets on. A favourite is followed on its next trip. */
-  Tracking: { tripId: string; stopName?: string } | { favourite: FavouriteBus };
+  /** A favourite is followed on its next trip. */
+  Tracking:
+    { tripId: string; boarding?: Boarding } | { favourite: FavouriteBus };
 
   Boards: undefined;
   Board: { stopId: string; name: string };

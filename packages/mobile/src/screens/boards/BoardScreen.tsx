@@ -1,16 +1,20 @@
 // A Departure Board: the next 20 services from a stop.
 import {
   isSameRoute,
+  signedRouteOf,
   type Departure,
   type FavouriteBus,
+  type TransitMode,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
+import { ChipChoice, ChipLine } from '../../components/Chip';
 import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
 import { RefusalDialog } from '../../components/RefusalDialog';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { MODE_OPTIONS } from '../../helpers/modes';
 import { useBoard } from '../../hooks/useBoard';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../routes';
@@ -22,6 +26,9 @@ import {
 } from '../../stores/saved';
 import { useStored } from '../../stores/stored';
 import { DepartureRow } from './DepartureRow';
+import { NoDepartures } from './NoDepartures';
+
+const EVERY_MODE = { value: undefined, label: 'All' };
 
 export function BoardScreen({
   navigation,
@@ -30,7 +37,11 @@ export function BoardScreen({
   const { stopId, name } = route.params;
   const now = useNow();
   const offline = useIsOffline();
-  const board = useBoard(stopId);
+  const [mode, setMode] = useState<TransitMode>();
+  const board = useBoard(stopId, mode);
+  const modeOptions = MODE_OPTIONS.filter(
+    ({ value }) => value === mode || board.modes.includes(value)
+  );
   const favouriteStop = useStored('favouriteStops').find(
     stop => stop.stopId === stopId
   );
@@ -43,14 +54,16 @@ export function BoardScreen({
     if (favouriteStop) deleteSaved('favouriteStops', favouriteStop);
     else setRefusal(addFavouriteStop({ stopId, name }));
   };
-  const toggleBus = (
-    { routeName, headsign, mode }: Departure,
-    favourite?: FavouriteBus
-  ): void => {
+  const toggleBus = (departure: Departure, favourite?: FavouriteBus): void => {
     if (favourite) deleteSaved('favouriteBuses', favourite);
     else
       setRefusal(
-        addFavouriteBus({ stopId, stopName: name, routeName, headsign, mode })
+        addFavouriteBus({
+          stopId,
+          stopName: name,
+          mode: departure.mode,
+          ...signedRouteOf(departure),
+        })
       );
   };
 
@@ -67,7 +80,21 @@ export function BoardScreen({
         />
       }
     >
+      {(mode || modeOptions.length > 1) && (
+        <Stack pinned>
+          <ChipLine>
+            <ChipChoice
+              oneLine
+              label="Mode"
+              options={[EVERY_MODE, ...modeOptions]}
+              value={mode}
+              onChange={setMode}
+            />
+          </ChipLine>
+        </Stack>
+      )}
       <List
+        key={mode}
         resource={board}
         items={board.data}
         keyOf={({ tripId, plannedTime }) => `${tripId} ${plannedTime}`}
@@ -76,7 +103,7 @@ export function BoardScreen({
         header={<Notices resource={board} />}
         renderRow={departure => {
           const favourite = favouriteBuses.find(bus =>
-            isSameRoute(bus, departure)
+            isSameRoute(bus, signedRouteOf(departure))
           );
           return (
             <DepartureRow
@@ -90,14 +117,18 @@ export function BoardScreen({
                   : () =>
                       navigation.navigate('Tracking', {
                         tripId: departure.tripId,
-                        stopName: name,
+                        boarding: {
+                          stopId: departure.stopId,
+                          name,
+                          plannedTime: departure.plannedTime,
+                        },
                       })
               }
             />
           );
         }}
         placeholder={
-          <Placeholder
+          <NoDepartures
             resource={board}
             empty={{
               icon: 'board',

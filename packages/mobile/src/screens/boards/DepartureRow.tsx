@@ -30,14 +30,17 @@ const COUNTDOWN_MINUTES = 90;
 /** A headsign wraps beside its line's tag, unless that leaves it too narrow. */
 const BESIDE_THE_LINE = { flexGrow: 1, flexBasis: 130 };
 
-/** "now", "12 min", or the day when it is far off. */
-function formatWait(leavesAt: number, now: number): string {
+/** "now", "12 min", or the day when it is another's or far off. */
+function formatWait(departure: Departure, now: number): string {
+  const leavesAt = expectedAt(departure);
   const minutes = Math.floor(leavesAt / MINUTE) - now / MINUTE;
+  const { day } = toWallTime(leavesAt);
+  const isFarOff =
+    minutes < 0 ? day < toWallTime(now).day : minutes > COUNTDOWN_MINUTES;
+  if (isFarOff) return formatRelativeDay(day, now);
+  if (minutes > 0) return formatDuration(minutes);
   // Not "gone": a row shown at its timetable time may be running late.
-  if (minutes < 0) return 'was due';
-  if (minutes === 0) return 'now';
-  if (minutes <= COUNTDOWN_MINUTES) return formatDuration(minutes);
-  return formatRelativeDay(toWallTime(leavesAt).day, now);
+  return minutes < 0 && !departure.estimatedTime ? 'was due' : 'now';
 }
 
 export function DepartureRow({
@@ -54,6 +57,8 @@ export function DepartureRow({
     plannedTime,
     estimatedTime,
     platform,
+    platformChanged,
+    plannedHeadsign,
     cancelled,
   } = departure;
   return (
@@ -64,7 +69,7 @@ export function DepartureRow({
         <IconButton
           icon="star"
           active={starred}
-          label={`${starred ? 'Unstar' : 'Star'} ${routeName} to ${headsign}`}
+          label={`${starred ? 'Unstar' : 'Star'} ${routeName} to ${plannedHeadsign ?? headsign}`}
           onPress={onStar}
         />
       }
@@ -85,11 +90,20 @@ export function DepartureRow({
           <Inline wrap style={{ rowGap: 0 }}>
             <DelayStatus punctuality={punctualityOf(departure)} />
             {platform ? (
-              <Text variant="detail" tone="muted">
+              <Text
+                variant={platformChanged ? 'tag' : 'detail'}
+                tone={platformChanged ? 'warning' : 'muted'}
+              >
                 {formatPlatform(mode, platform)}
+                {platformChanged && ' (changed)'}
               </Text>
             ) : null}
           </Inline>
+          {plannedHeadsign !== undefined && !cancelled && (
+            <Text variant="tag" tone="warning">
+              Changed from {plannedHeadsign}
+            </Text>
+          )}
         </Stack>
         <Stack gap="none" style={{ alignItems: 'flex-end' }}>
           <PlannedTime
@@ -99,7 +113,7 @@ export function DepartureRow({
           />
           {!cancelled && (
             <Text variant="tag" tone="info">
-              {formatWait(expectedAt(departure), now)}
+              {formatWait(departure, now)}
             </Text>
           )}
         </Stack>

@@ -1,16 +1,20 @@
 // Map: me, the stops around the middle of the map, and live vehicles.
 import {
   SYDNEY_CENTRE,
+  VEHICLE_REFRESH_MS,
   boundsAround,
   boundsCentre,
   distanceMetres,
+  fitsVehicleBox,
   formatPoint,
+  isPositionStale,
   type Point,
   type Stop,
+  type TransitMode,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { Notices } from '../../components/DataBanners';
+import { DataBanners, Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { LocationBanner } from '../../components/LocationBanner';
 import { MapMarker } from '../../components/map/MapCanvas';
@@ -28,6 +32,7 @@ import { Placeholder } from '../../components/Placeholder';
 import { Section } from '../../components/Section';
 import { useLocation } from '../../hooks/useLocation';
 import { useMapView } from '../../hooks/useMapView';
+import { useNow } from '../../hooks/useNow';
 import { usePlaceAt } from '../../hooks/usePlaces';
 import { useNearbyStops } from '../../hooks/useStops';
 import { useVehicles } from '../../hooks/useTracking';
@@ -39,7 +44,7 @@ import { pickPlace } from '../places/pickPlace';
 import { PressedPlace } from './PressedPlace';
 import { SelectedVehicle } from './SelectedVehicle';
 import { StopRow } from '../boards/StopRow';
-import { VehicleMarker } from './VehicleMarker';
+import { LAYERS, VehicleMarker } from './VehicleMarker';
 
 const VIEW_RADIUS_METRES = 600;
 /** With more vehicles than this, their names would only cover each other. */
@@ -72,6 +77,15 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
         )
       : undefined;
 
+  const now = useNow(VEHICLE_REFRESH_MS);
+  const inView = vehicles.data ?? [];
+  const otherThanBuses = inView.filter(({ mode }) => mode !== 'bus');
+  const isCrowded = (mode: TransitMode): boolean =>
+    (mode === 'bus' ? inView : otherThanBuses).length > MOST_NAMED_VEHICLES;
+  const isAllStale =
+    inView.length > 0 && inView.every(vehicle => isPositionStale(vehicle, now));
+  const isTooWide = view !== null && !fitsVehicleBox(view.bounds);
+
   // Stops can come from the timetable while vehicles have never answered.
   const lacksVehicles =
     vehicles.failure?.kind === 'unavailable' && !vehicles.meta && !!stops.meta;
@@ -94,6 +108,15 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
       onViewChange={setView}
       onPress={clear}
       onLongPress={point => setSelection({ pressed: point })}
+      top={
+        isTooWide ? (
+          <Banner icon="search" text="Zoom in to see vehicles" />
+        ) : (
+          isAllStale && (
+            <Banner tone="warning" icon="warning" text="Positions are stale" />
+          )
+        )
+      }
       buttons={
         <>
           <IconButton
@@ -127,7 +150,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
               look={stop.modes[0]}
               label={stop.name}
               // A station stays in sight among its bus stands.
-              layer={stop.modes[0] === 'bus' ? 1 : 2}
+              layer={stop.modes[0] === 'bus' ? LAYERS.busStop : LAYERS.station}
               onPress={() => openBoard(stop)}
             >
               <Pill
@@ -138,12 +161,13 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
               />
             </MapMarker>
           ))}
-          {vehicles.data?.map((vehicle, _index, all) => (
+          {vehicles.data?.map(vehicle => (
             <VehicleMarker
               key={vehicle.vehicleId}
               vehicle={vehicle}
               selected={vehicle === selected}
-              compact={all.length > MOST_NAMED_VEHICLES}
+              compact={isCrowded(vehicle.mode)}
+              stale={isPositionStale(vehicle, now)}
               onPress={() => setSelection({ vehicleId: vehicle.vehicleId })}
             />
           ))}
@@ -153,24 +177,27 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
       }
     >
       {selected || pressed ? (
-        <SheetScroll>
-          {pressed && (
-            <PressedPlace
-              key={formatPoint(pressed)}
-              place={pressed}
-              onClose={clear}
-            />
-          )}
-          {selected && (
-            <SelectedVehicle
-              vehicle={selected}
-              onClose={clear}
-              onTrack={() =>
-                navigation.navigate('Tracking', { tripId: selected.tripId })
-              }
-            />
-          )}
-        </SheetScroll>
+        <>
+          {selected && <DataBanners pinned resource={vehicles} />}
+          <SheetScroll>
+            {pressed && (
+              <PressedPlace
+                key={formatPoint(pressed)}
+                place={pressed}
+                onClose={clear}
+              />
+            )}
+            {selected && (
+              <SelectedVehicle
+                vehicle={selected}
+                onClose={clear}
+                onTrack={() =>
+                  navigation.navigate('Tracking', { tripId: selected.tripId })
+                }
+              />
+            )}
+          </SheetScroll>
+        </>
       ) : (
         <SheetList
           resource={vehicles}

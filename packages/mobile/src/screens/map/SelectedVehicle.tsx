@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Inline } from '../../components/Stack';
 import { LineTag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { PositionAge } from './PositionAge';
 
 interface Props {
   vehicle: VehiclePosition;
@@ -37,7 +38,10 @@ export function SelectedVehicle({
         </Inline>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </Inline>
-      <DelayStatus punctuality={punctualityOfDelay(vehicle.delaySeconds)} />
+      <Inline wrap>
+        <DelayStatus punctuality={punctualityOfDelay(vehicle.delaySeconds)} />
+        <PositionAge vehicle={vehicle} />
+      </Inline>
       <Button label="Track" onPress={onTrack} />
     </>
   );

@@ -1,64 +1,51 @@
 // Vehicle Tracking: one vehicle, how fresh its position is, and its stops to come.
 import {
-  SECOND,
   SYDNEY_CENTRE,
+  boardingCallOf,
   boundsAround,
   boundsContain,
-  expectedAt,
-  punctualityOf,
-  formatExactAge,
   formatClockFrom,
-  isPositionStale,
   type Bounds,
   type Point,
   type StopCall,
-  type VehiclePosition,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { CallEntry } from '../../components/CallEntry';
 import { DataBanners } from '../../components/DataBanners';
-import { DelayStatus } from '../../components/DelayStatus';
+import { IconButton } from '../../components/IconButton';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { PinMarker, StopDot } from '../../components/map/markers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { Placeholder } from '../../components/Placeholder';
-import { Inline, Stack } from '../../components/Stack';
-import { LineTag, Tag } from '../../components/Tag';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useNextDeparture, useTripProgress } from '../../hooks/useTracking';
-import type { ScreenProps } from '../routes';
 import { lineColour } from '../../theme/transitColours';
+import { NoDepartures } from '../boards/NoDepartures';
+import type { ScreenProps } from '../routes';
+import { TripSummary } from './TripSummary';
 import { VehicleMarker } from './VehicleMarker';
 
 const VIEW_RADIUS_METRES = 900;
+const MOST_CANCELLED_NAMED = 3;
+const NO_TRIPS = {
+  icon: 'bus',
+  title: 'No trips coming',
+  hint: 'The timetable has no more of these from this stop. Check its board for others.',
+} as const;
 
 const keyOf = ({ stopId, plannedTime }: StopCall): string =>
   `${stopId} ${plannedTime}`;
 
 /** Moves only when the point nears its edge, so the user can pan in between. */
-function useFollowingFrame(point: Point | undefined): Bounds {
-  const [frame, setFrame] = useState(() =>
-    boundsAround(point ?? SYDNEY_CENTRE, VIEW_RADIUS_METRES)
-  );
-  if (point && !boundsContain(frame, point))
-    setFrame(boundsAround(point, VIEW_RADIUS_METRES));
-  return frame;
-}
-
-function PositionAge({ vehicle }: { vehicle: VehiclePosition }): ReactElement {
-  const now = useNow(SECOND);
-  return (
-    <>
-      <Text variant="detail" tone="muted">
-        Updated {formatExactAge(Date.parse(vehicle.timestamp), now)}
-      </Text>
-      {isPositionStale(vehicle, now) && (
-        <Tag tone="warning" icon="warning" label="stale" />
-      )}
-    </>
-  );
+function useFollowingFrame(point: Point | undefined): [Bounds, () => void] {
+  const around = (): Bounds =>
+    boundsAround(point ?? SYDNEY_CENTRE, VIEW_RADIUS_METRES);
+  const [frame, setFrame] = useState(around);
+  if (point && !boundsContain(frame, point)) setFrame(around());
+  return [frame, () => setFrame(around())];
 }
 
 export function TrackingScreen({
@@ -67,37 +54,48 @@ export function TrackingScreen({
 }: ScreenProps<'Tracking'>): ReactElement {
   const now = useNow();
   const favourite = 'favourite' in params ? params.favourite : null;
-  const { next, resource: nextResource } = useNextDeparture(favourite);
-  const tripId = 'tripId' in params ? params.tripId : (next?.tripId ?? null);
-  const progress = useTripProgress(tripId);
-  const resource = tripId ? progress : nextResource;
+  const { next, cancelled, resource: board } = useNextDeparture(favourite);
+  const { tripId, boarding } =
+    'tripId' in params
+      ? params
+      : {
+          tripId: next?.tripId,
+          boarding: next
+            ? { ...next, name: params.favourite.stopName }
+            : undefined,
+        };
+  const progress = useTripProgress(tripId ?? null);
   const trip = progress.data;
-  const nextCall = trip?.remainingStops[0];
-  const stopName =
-    'favourite' in params ? params.favourite.stopName : params.stopName;
-  const myCall = trip?.remainingStops
-    .slice(0, -1)
-    .find(({ name }) => name === stopName);
-  const boarding = myCall ?? next;
-  const frame = useFollowingFrame(trip?.vehicle ?? nextCall);
+  const myCall =
+    boarding && boardingCallOf(boarding, trip?.remainingStops ?? []);
+  const [frame, recentre] = useFollowingFrame(
+    trip?.vehicle ?? trip?.remainingStops[0]
+  );
+  const colour = trip ? lineColour(trip.mode, trip.colour) : '';
+  const cancelledTimes = cancelled
+    .slice(0, MOST_CANCELLED_NAMED)
+    .map(row => formatClockFrom(Date.parse(row.plannedTime), now));
 
   return (
     <MapSheet
       frame={frame}
       onBack={() => navigation.goBack()}
+      buttons={
+        trip?.vehicle && (
+          <IconButton
+            floating
+            icon={trip.mode}
+            label="Show the vehicle"
+            onPress={recentre}
+          />
+        )
+      }
       overlays={
         trip && (
           <>
-            <RouteLine
-              encodedShape={trip.encodedShape}
-              colour={lineColour(trip.mode, trip.colour)}
-            />
+            <RouteLine encodedShape={trip.encodedShape} colour={colour} />
             {trip.remainingStops.map(call => (
-              <StopDot
-                key={keyOf(call)}
-                point={call}
-                colour={lineColour(trip.mode, trip.colour)}
-              />
+              <StopDot key={keyOf(call)} point={call} colour={colour} />
             ))}
             {myCall && <PinMarker point={myCall} label={myCall.name} />}
             {trip.vehicle && (
@@ -111,71 +109,43 @@ export function TrackingScreen({
         )
       }
     >
+      <DataBanners pinned resource={tripId ? progress : board} />
       <SheetScroll>
-        {trip && (
-          <Stack>
-            <Inline wrap>
-              <LineTag
-                mode={trip.mode}
-                name={trip.routeName}
-                colour={trip.colour}
-                struck={trip.cancelled}
-              />
-              <Text variant="title" role="heading" struck={trip.cancelled}>
-                {trip.headsign}
-              </Text>
-            </Inline>
-            {boarding && !boarding.cancelled && (
-              <Text>
-                Leaves {stopName} at{' '}
-                {formatClockFrom(expectedAt(boarding), now)}
-              </Text>
-            )}
-            <Inline wrap>
-              {nextCall && (
-                <DelayStatus
-                  punctuality={punctualityOf({
-                    ...nextCall,
-                    cancelled: trip.cancelled,
-                  })}
-                />
-              )}
-              {trip.vehicle && <PositionAge vehicle={trip.vehicle} />}
-            </Inline>
-            {!trip.vehicle && (
-              <Banner
-                tone="neutral"
-                icon="locate"
-                text="Live position not available"
-              />
-            )}
-          </Stack>
-        )}
-        <DataBanners resource={resource} />
-        {trip ? (
-          <Stack gap="none">
-            {trip.remainingStops.length === 0 && (
-              <Text tone="muted">This trip has finished.</Text>
-            )}
-            {trip.remainingStops.map((call, index, calls) => (
-              <CallEntry
-                key={keyOf(call)}
-                call={call}
-                mode={trip.mode}
-                colour={lineColour(trip.mode, trip.colour)}
-                isLast={index === calls.length - 1}
-              />
-            ))}
-          </Stack>
-        ) : (
-          <Placeholder
-            resource={resource}
-            empty={{
-              icon: 'bus',
-              title: 'No trips coming',
-              hint: 'This route has no more departures from this stop in the timetable.',
-            }}
+        {cancelled.length > 0 && (
+          <Banner
+            tone="bad"
+            icon="warning"
+            text={`Cancelled: ${cancelledTimes.join(', ')}${cancelled.length > MOST_CANCELLED_NAMED ? ' and more' : ''}`}
+            detail={next ? 'This is the next one that runs.' : undefined}
           />
+        )}
+        {trip ? (
+          <>
+            <TripSummary
+              trip={trip}
+              boarding={boarding}
+              myCall={myCall}
+              now={now}
+            />
+            <Stack gap="none">
+              {trip.remainingStops.length === 0 && !trip.cancelled && (
+                <Text tone="muted">This trip has finished.</Text>
+              )}
+              {trip.remainingStops.map((call, index, calls) => (
+                <CallEntry
+                  key={keyOf(call)}
+                  call={call}
+                  mode={trip.mode}
+                  colour={colour}
+                  isLast={index === calls.length - 1}
+                />
+              ))}
+            </Stack>
+          </>
+        ) : tripId ? (
+          <Placeholder resource={progress} empty={NO_TRIPS} />
+        ) : (
+          <NoDepartures resource={board} empty={NO_TRIPS} />
         )}
       </SheetScroll>
     </MapSheet>

@@ -1,42 +1,85 @@
 // A vehicle on the map, gliding to each new position.
 import type { VehiclePosition } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MapMarker } from '../../components/map/MapCanvas';
-import { LinePill } from '../../components/map/markers';
+import { LinePill, Pill } from '../../components/map/markers';
 import { MODE_NAMES } from '../../helpers/modes';
+import { radius } from '../../theme/tokens';
+import { lineColour } from '../../theme/transitColours';
+import { useTheme } from '../../theme/useTheme';
 
 interface Props {
   vehicle: VehiclePosition;
   selected?: boolean;
-  /** Leaves out the route's name, on a crowded map. */
+  /** A dot beneath the stops, on a crowded map. */
   compact?: boolean;
+  stale?: boolean;
   onPress?: () => void;
 }
 
+/** Stops lie between the first two. */
+export const LAYERS = {
+  dot: 1,
+  busStop: 2,
+  station: 3,
+  named: 4,
+  selected: 950,
+};
+
 export function VehicleMarker({
   vehicle,
-  selected,
-  compact,
+  selected = false,
+  compact = false,
+  stale = false,
   onPress,
 }: Props): ReactElement {
+  const { colours } = useTheme();
   const { mode, routeName, headsign } = vehicle;
-  const name = compact && !selected ? '' : routeName;
+  const kind = selected ? 'selected' : compact ? 'dot' : 'named';
   return (
     <MapMarker
       glides
       testID="vehicle"
       point={vehicle}
-      look={`${mode} ${name} ${selected}`}
-      label={`${MODE_NAMES[mode]} ${routeName} to ${headsign}`}
-      layer={selected ? 950 : 3}
+      look={`${mode} ${routeName} ${kind} ${stale}`}
+      label={`${MODE_NAMES[mode]} ${routeName} to ${headsign}${stale ? ', stale' : ''}`}
+      layer={LAYERS[kind]}
       onPress={onPress}
     >
-      <LinePill
-        mode={mode}
-        name={name}
-        colour={selected ? vehicle.colour : null}
-        selected={selected}
-      />
+      {kind === 'dot' ? (
+        <View
+          style={[
+            styles.dot,
+            stale
+              ? { backgroundColor: colours.card, borderColor: colours.muted }
+              : {
+                  backgroundColor: lineColour(mode),
+                  borderColor: colours.markerEdge,
+                },
+          ]}
+        />
+      ) : stale ? (
+        <Pill
+          ground={colours.fill}
+          ink={colours.muted}
+          edge={colours.muted}
+          icon="warning"
+          text={routeName}
+          selected={selected}
+        />
+      ) : (
+        <LinePill
+          mode={mode}
+          name={routeName}
+          colour={selected ? vehicle.colour : null}
+          selected={selected}
+        />
+      )}
     </MapMarker>
   );
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 14, height: 14, borderWidth: 1.5, borderRadius: radius.round },
+});

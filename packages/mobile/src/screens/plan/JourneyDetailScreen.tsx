@@ -134,7 +134,11 @@ export function JourneyDetailScreen({
                       ? () =>
                           navigation.navigate('Tracking', {
                             tripId,
-                            stopName: leg.fromStop.name,
+                            boarding: {
+                              stopId: leg.fromStop.stopId ?? '',
+                              name: leg.fromStop.name,
+                              plannedTime: leg.plannedDep,
+                            },
                           })
                       : undefined
                   }

@@ -6,6 +6,7 @@ import {
   type FavouriteBus,
   type Point,
   type Stop,
+  type TransitMode,
   type TripProgress,
   type VehiclePosition,
 } from '@sydney-transit/shared';
@@ -25,8 +26,11 @@ export function nearbyStopsResource(point: Point): Resource<Stop[]> {
   return defineResource('/stops', { near: formatPoint(point) });
 }
 
-export function boardResource(stopId: string): Resource<Departure[]> {
-  return defineResource('/departures', { stopId }, 'boardReplies');
+export function boardResource(
+  stopId: string,
+  mode?: TransitMode
+): Resource<Departure[]> {
+  return defineResource('/departures', { stopId, mode }, 'boardReplies');
 }
 
 export function favouriteDeparturesResource({
