@@ -1,8 +1,9 @@
-// Remakes the bundled street graph from an OpenStreetMap extract. Needs osmium.
+// Remakes the street graph and base map from an OpenStreetMap extract, with osmium.
 // Usage: npx tsx scripts/bundle-streets.js EXTRACT.osm.pbf
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { basemapOf } from './streets/basemap.js';
 import {
   readFeatures,
   readTimestamp,
@@ -33,3 +34,4 @@ writeAsset('server/assets/streets.json', {
   updatedAt: readTimestamp(extract),
   streets: streetDataOf(ways, readTurnRestrictions(extract)),
 });
+writeAsset('mobile/src/assets/basemap.json', basemapOf(lines, areas));

@@ -1,4 +1,5 @@
 // Lines on the plane.
+import { UNITS_PER_METRE } from '../../packages/shared/src';
 
 export const metresBetween = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -55,3 +56,27 @@ export function nodesWithin(from, limit, byNode, isOpen) {
     }
   return new Set(best.keys());
 }
+
+/** A closed ring's centre of mass, and its area. */
+export function centroidOf(ring) {
+  let [doubled, x, y] = [0, 0, 0];
+  ring.slice(1).forEach((b, index) => {
+    const a = ring[index];
+    const cross = a.x * b.y - b.x * a.y;
+    doubled += cross;
+    x += (a.x + b.x) * cross;
+    y += (a.y + b.y) * cross;
+  });
+  return {
+    x: x / (3 * doubled),
+    y: y / (3 * doubled),
+    area: Math.abs(doubled / 2),
+  };
+}
+
+export const inUnits = ({ x, y }) =>
+  [x, y].map(metres => Math.round(metres * UNITS_PER_METRE));
+
+/** Each value less the one `stride` before it, which makes for short numbers. */
+export const differences = (values, stride = 1) =>
+  values.map((value, index) => value - (values[index - stride] ?? 0));

@@ -3,7 +3,6 @@ import {
   CBD_BOUNDS,
   DRIVABLE,
   STREET_DATA_FORMAT,
-  UNITS_PER_METRE,
   USE,
   boundsCentre,
   distanceMetres,
@@ -13,6 +12,8 @@ import {
 import { crossAnywhere } from './crossAnywhere.js';
 import { OSM_CREDIT } from './extract.js';
 import {
+  differences,
+  inUnits,
   metresBetween,
   otherEnd,
   segmentsByNode,
@@ -126,9 +127,6 @@ function bannedTurnsOf(lines, restrictions) {
   });
 }
 
-const differences = (values, stride = 1) =>
-  values.map((value, index) => value - (values[index - stride] ?? 0));
-
 export function streetDataOf(ways, restrictions) {
   const centre = toPlane(boundsCentre(CBD_BOUNDS));
   const segments = withoutNeedlessPaths(
@@ -147,12 +145,7 @@ export function streetDataOf(ways, restrictions) {
     format: STREET_DATA_FORMAT,
     credit: OSM_CREDIT,
     names,
-    nodes: differences(
-      nodes.flatMap(({ x, y }) =>
-        [x, y].map(m => Math.round(m * UNITS_PER_METRE))
-      ),
-      2
-    ),
+    nodes: differences(nodes.flatMap(inUnits), 2),
     lines: lines.map(line => [
       names.indexOf(line.name),
       line.use,

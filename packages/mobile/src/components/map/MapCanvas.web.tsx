@@ -1,4 +1,4 @@
-// The preview's map: MapLibre, drawing only what the backend gives it.
+// The preview's map: MapLibre, with no tile service.
 import {
   metresPerDegreeOfLongitude,
   nearestWithin,
@@ -30,6 +30,7 @@ import {
   type MapView,
 } from '../../helpers/mapTypes';
 import { onLongPress as watchLongPress } from './web/longPress';
+import { MapCredit } from './web/MapCredit';
 import { MapContext, Shapes, type MapParts } from './web/shapes';
 import { mapStyle, paintMap, setSourceData } from './web/style';
 import { useBasemap } from './web/useBasemap';
@@ -108,7 +109,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   }, [limits]);
 
   useEffect(() => {
-    if (parts) setSourceData(parts.map, 'basemap', basemap);
+    if (parts && basemap) setSourceData(parts.map, 'basemap', basemap);
   }, [parts, basemap]);
 
   useEffect(() => {
@@ -142,6 +143,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       style={{ position: 'absolute', inset: 0, zIndex: 0 }}
     >
       {parts && <MapContext value={parts}>{children}</MapContext>}
+      {basemap?.attribution && (
+        <MapCredit text={basemap.attribution} bottom={insets.bottom} />
+      )}
     </div>
   );
 }

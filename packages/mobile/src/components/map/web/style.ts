@@ -8,61 +8,18 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import type { Theme } from '../../../theme/palettes';
+import { ROUND, groundLayers, labelLayers } from './baseLayers';
 
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
-
-function drawing(
-  source: string,
+const shape = (
   kind: string
-): { source: string; filter: FilterSpecification } {
-  return { source, filter: ['==', ['get', 'kind'], kind] };
-}
+): { source: string; filter: FilterSpecification } => ({
+  source: 'shapes',
+  filter: ['==', ['get', 'kind'], kind],
+});
 
 function layersOf({ map }: Theme): LayerSpecification[] {
-  const base = (kind: string): ReturnType<typeof drawing> =>
-    drawing('basemap', kind);
-  const shape = (kind: string): ReturnType<typeof drawing> =>
-    drawing('shapes', kind);
   return [
-    { id: 'land', type: 'background', paint: { 'background-color': map.land } },
-    {
-      id: 'parks',
-      type: 'fill',
-      ...base('park'),
-      paint: { 'fill-color': map.park },
-    },
-    {
-      id: 'buildings',
-      type: 'fill',
-      ...base('building'),
-      paint: { 'fill-color': map.building },
-    },
-    {
-      id: 'paths',
-      type: 'line',
-      ...base('path'),
-      paint: { 'line-color': map.street, 'line-width': 1 },
-    },
-    {
-      id: 'streets',
-      type: 'line',
-      ...base('street'),
-      layout: ROUND,
-      paint: {
-        'line-color': map.street,
-        'line-width': [
-          'interpolate',
-          ['exponential', 2],
-          ['zoom'],
-          11,
-          1.5,
-          14,
-          6,
-          19,
-          150,
-        ],
-      },
-    },
+    ...groundLayers(map),
     {
       id: 'areas',
       type: 'fill',
@@ -96,22 +53,7 @@ function layersOf({ map }: Theme): LayerSpecification[] {
         'line-dasharray': [0.1, 2],
       },
     },
-    {
-      id: 'names',
-      type: 'symbol',
-      ...base('street'),
-      layout: {
-        'symbol-placement': 'line',
-        'text-field': ['get', 'name'],
-        'text-font': ['Inter-Medium'],
-        'text-size': 12,
-      },
-      paint: {
-        'text-color': map.label,
-        'text-halo-color': map.street,
-        'text-halo-width': 1.5,
-      },
-    },
+    ...labelLayers(map),
   ];
 }
 
@@ -122,7 +64,8 @@ export function mapStyle(theme: Theme): StyleSpecification {
   } satisfies StyleSpecification['sources'][string];
   return {
     version: 8,
-    sources: { basemap: empty, shapes: empty },
+    // Past its maxzoom the base map is enlarged, not cut into tiles again.
+    sources: { basemap: { ...empty, maxzoom: 16 }, shapes: empty },
     layers: layersOf(theme),
   };
 }
