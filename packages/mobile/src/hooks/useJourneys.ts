@@ -44,7 +44,8 @@ export function useJourneys(
   if (isPulled && !plan.refreshing) setIsPulled(false);
 
   // Each asks for one new plan, even if the planner then offers it again.
-  const lapsed = followed.data
+  // Old times cannot say: a late service would seem to have gone.
+  const lapsed = (followed.isOld ? null : followed.data)
     ?.filter(
       (journey, index) =>
         (query?.time === null && hasJourneyGone(journey, now)) ||
