@@ -63,6 +63,13 @@ test('a loop is followed at the call that was planned, whatever its stop is name
   expect(clock(legs[0].estimatedDep)).toBe('09:12');
 });
 
+test('two stands of one station, in one minute, are told apart', async () => {
+  const stops = { S1: { parent: 'S' }, A: { parent: 'S' } };
+  const trips = { t: 'S1 09:10 noPickup, A 09:10, C 09:20' };
+  const { follow } = await planned({ stops, trips }, 'C');
+  expect((await follow(0)).legs).toMatchObject([{ stops: [] }]);
+});
+
 test('a trip that has left the timetable is said to have, and a bad key is refused', async () => {
   const { api, keys } = await planned(twoBuses, 'C');
   const { body } = await api.get('/rides', { keys: `x${keys}` }).expect(200);

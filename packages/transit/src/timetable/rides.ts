@@ -27,13 +27,16 @@ export function findCall(
   const seconds = (planned - runDayStart(timetable, run)) / SECOND;
   const offBy = (position: number): number => {
     const { plannedArrival, plannedDeparture } = run.calls[position];
-    return Math.max(plannedArrival - seconds, seconds - plannedDeparture);
+    return Math.max(0, plannedArrival - seconds, seconds - plannedDeparture);
   };
+  // A bus can call at two stands of one station in the same minute.
+  const isElsewhere = (position: number): number =>
+    Number(run.calls[position].stop !== stop);
   return [...run.calls.keys()]
     .filter(
       i => i > after && timetable.stationOf(run.calls[i].stop) === station
     )
-    .sort((a, b) => offBy(a) - offBy(b))
+    .sort((a, b) => offBy(a) - offBy(b) || isElsewhere(a) - isElsewhere(b))
     .at(0);
 }
 
