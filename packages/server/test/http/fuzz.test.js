@@ -99,6 +99,9 @@ const knownId = fc.constantFrom(
 const editedId = fc
   .tuple(knownId, fc.nat(20), awkward)
   .map(([id, at, text]) => id.slice(0, at) + text + id.slice(at + 1));
+const rideKey = fc
+  .tuple(fc.oneof(knownId, editedId), knownId, fc.nat(), knownId, fc.nat())
+  .map(parts => parts.map(encodeURIComponent).join('/'));
 const words = fc
   .array(
     fc.oneof(
@@ -123,11 +126,9 @@ function plausible(schema) {
       .map(([[lat, lon], size]) => `${[lat, lon, lat + size, lon + size]}`);
   if (description.startsWith('ISO') || format === 'date-time') return time;
   if (description.endsWith('commas'))
-    return fc.constantFrom(
-      'bus',
-      'train,ferry',
-      'toilets,bbq',
-      board[0].lineId
+    return fc.oneof(
+      fc.constantFrom('bus', 'train,ferry', 'toilets,bbq', board[0].lineId),
+      rideKey
     );
   if (format === 'uuid') return fc.oneof(fc.constant(api.installId), fc.uuid());
   if (type === 'array') return fc.array(valueOf(items), { maxLength: 3 });
