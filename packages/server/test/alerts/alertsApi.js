@@ -31,7 +31,7 @@ export const NETWORK = {
   trips: Object.fromEntries(
     Object.keys(routes).map(route => [
       `${route}-trip`,
-      { route, calls: 'central16 09:10, chatswood 09:30' },
+      { route, direction: 1, calls: 'central16 09:10, chatswood 09:30' },
     ])
   ),
   files: {

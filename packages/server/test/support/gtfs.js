@@ -145,6 +145,7 @@ export function feedFiles({
         service_id: trip.service,
         trip_id: trip.id,
         trip_headsign: trip.headsign,
+        direction_id: trip.direction,
         block_id: trip.block,
         shape_id: trip.shape,
       }))

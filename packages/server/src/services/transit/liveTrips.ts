@@ -59,12 +59,15 @@ export function addAlerts(
   const stops = [leg.fromStop, leg.toStop].flatMap(
     ({ stopId = '' }) => timetable.findStop(stopId) ?? []
   );
+  const run = readPublicTripId(timetable, leg.tripId);
   leg.alerts = index.forLeg({
     lineId: leg.lineId,
     stopIds: stops
       .flatMap(stop => [stop, timetable.stationOf(stop)])
       .map(stop => timetable.stopId(stop)),
-    trip: readPublicTripId(timetable, leg.tripId),
+    trip: run,
+    directionId:
+      run?.trip === undefined ? null : timetable.tripDirection(run.trip),
     from: Date.parse(leg.estimatedDep ?? leg.plannedDep),
     to: Date.parse(leg.estimatedArr ?? leg.plannedArr),
   });
