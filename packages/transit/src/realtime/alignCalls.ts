@@ -1,6 +1,7 @@
 // Decides which planned call each stop of a trip update means. A loop visits a
 // station twice, so the whole list is aligned at once, in order.
 import { NONE } from '../collections/packed';
+import type { StopIndex } from '../timetable/layout';
 import type { RunCall } from '../timetable/liveTimes';
 import type { FeedIndex } from './feedIndex';
 import type { StopTimeEvent, StopTimeUpdate } from './generated/gtfsRealtime';
@@ -24,6 +25,14 @@ export interface Matching {
   now: number;
 }
 
+export interface AlignedUpdate {
+  update: StopTimeUpdate;
+  /** Undefined where the timetable lacks the id. */
+  stop: StopIndex | undefined;
+  /** In `planned`, or NONE. */
+  position: number;
+}
+
 /** One stop of the update taken as one planned call, ending a chain of such. */
 interface Pairing {
   update: number;
@@ -44,8 +53,8 @@ export function impliedPlannedTime(
 }
 
 function scoreOf(
-  { index, planned, sequences, dayStart, now }: Matching,
-  update: StopTimeUpdate,
+  { planned, sequences, dayStart, now }: Matching,
+  { update, stop }: AlignedUpdate,
   position: number
 ): number {
   const call = planned[position];
@@ -64,7 +73,7 @@ function scoreOf(
   // A time without a delay is when the call was made, which may be far off.
   if (implied !== null && event?.hasDelay && gap <= SAME_TIME_SECONDS)
     score += SCORE.plannedTime;
-  if (index.stop(update.stopId) === call.stop) score += SCORE.platform;
+  if (stop === call.stop) score += SCORE.platform;
   return score;
 }
 
@@ -84,25 +93,29 @@ function bestBefore(
   return found;
 }
 
-/** For each update, its position in `planned`, or NONE. Positions ascend. */
+/** The positions that are found ascend. */
 export function alignCalls(
   matching: Matching,
   updates: StopTimeUpdate[]
-): number[] {
+): AlignedUpdate[] {
   const { index, planned, sequences } = matching;
   const stations = planned.map(call => index.timetable.stationOf(call.stop));
+  const aligned = updates.map(update => ({
+    update,
+    stop: index.stop(update.stopId),
+    position: NONE,
+  }));
   const pairings: Pairing[] = [];
   const pair = (update: number, position: number): void => {
     const previous = bestBefore(pairings, update, position);
     const score =
-      (previous?.score ?? 0) + scoreOf(matching, updates[update], position);
+      (previous?.score ?? 0) + scoreOf(matching, aligned[update], position);
     const best = pairings.at(-1)?.best;
     const pairing: Pairing = { update, position, score, previous, best };
     if (!best || score > best.score) pairing.best = pairing;
     pairings.push(pairing);
   };
-  updates.forEach(({ stopId, hasSequence, sequence }, update) => {
-    const stop = index.stop(stopId);
+  aligned.forEach(({ stop, update: { hasSequence, sequence } }, update) => {
     if (stop === undefined) {
       const position = hasSequence ? sequences.indexOf(sequence) : NONE;
       if (position !== NONE) pair(update, position);
@@ -114,8 +127,7 @@ export function alignCalls(
       pair(update, position);
   });
 
-  const positions = updates.map(() => NONE);
   for (let link = pairings.at(-1)?.best; link; link = link.previous)
-    positions[link.update] = link.position;
-  return positions;
+    aligned[link.update].position = link.position;
+  return aligned;
 }

@@ -1,11 +1,6 @@
 // Reads a vehicle's position as progress along its run: which stops it has yet
 // to reach and, where the feed predicts nothing, how late it is.
-import {
-  distanceMetres,
-  SECOND,
-  type LatLon,
-  type Point,
-} from '@sydney-transit/shared';
+import { distanceMetres, SECOND, type Point } from '@sydney-transit/shared';
 import { NONE } from '../collections/packed';
 import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
 import { runDayStart } from '../timetable/runs';
@@ -52,18 +47,25 @@ function locate(
   seconds: number,
   expectedDelay: number
 ): Location | null {
-  const points = calls.map(call => timetable.stopPoint(call.stop));
-  const line = points.map(({ lat, lon }): LatLon => [lat, lon]);
   let best: Location | null = null;
   let leastCost = Infinity;
   for (let to = 1; to < calls.length; to++) {
     const from = to - 1;
-    const { along, metres } = projectOnSegment(fix, line[from], line[to]);
+    // This hop and all after it are too far in the future to fit better.
+    if (calls[from].plannedDeparture + expectedDelay - seconds >= leastCost)
+      break;
+    const start = timetable.stopPoint(calls[from].stop);
+    const end = timetable.stopPoint(calls[to].stop);
+    const { along, metres } = projectOnSegment(
+      fix,
+      [start.lat, start.lon],
+      [end.lat, end.lon]
+    );
     const hopSeconds = calls[to].plannedArrival - calls[from].plannedDeparture;
     const delay = seconds - calls[from].plannedDeparture - along * hopSeconds;
     const cost = Math.abs(delay - expectedDelay) + metres * SECONDS_PER_METRE;
     if (cost >= leastCost) continue;
-    const length = distanceMetres(points[from], points[to]);
+    const length = distanceMetres(start, end);
     if (metres > Math.max(OFF_LINE_METRES, length * OFF_LINE_SHARE)) continue;
     const isAtFrom = along * length <= AT_STOP_METRES;
     leastCost = cost;

@@ -30,14 +30,13 @@ export function matchPlannedCalls(
 ): MatchedCalls {
   const { index, planned } = matching;
   const updates = new Array<StopTimeUpdate | undefined>(planned.length);
-  alignCalls(matching, stops).forEach((position, i) => {
-    if (position === NONE) return;
-    updates[position] = stops[i];
-    const stop = index.stop(stops[i].stopId);
+  for (const { update, stop, position } of alignCalls(matching, stops)) {
+    if (position === NONE) continue;
+    updates[position] = update;
     // A station's own id names no platform.
     if (stop !== undefined && index.timetable.stationOf(stop) !== stop)
       planned[position].stop = stop;
-  });
+  }
   return { calls: planned, updates };
 }
 
@@ -95,7 +94,7 @@ export function matchListedCalls(
   matching: Matching,
   stops: StopTimeUpdate[]
 ): MatchedCalls {
-  const { index, planned, dayStart, now } = matching;
+  const { planned, dayStart, now } = matching;
   const matched: MatchedCalls = { calls: [], updates: [] };
   const add = (call: RunCall, update?: StopTimeUpdate): void => {
     matched.calls.push(call);
@@ -118,10 +117,7 @@ export function matchListedCalls(
     sawUnknownStop = false;
   };
 
-  const positions = alignCalls(matching, stops);
-  stops.forEach((update, i) => {
-    const stop = index.stop(update.stopId);
-    const position = positions[i];
+  for (const { update, stop, position } of alignCalls(matching, stops)) {
     if (position !== NONE) {
       leaveOutUntil(position);
       const call = planned[position];
@@ -132,7 +128,7 @@ export function matchListedCalls(
       const call = unplannedCall(update, stop, dayStart);
       if (call) add(call, update);
     }
-  });
+  }
   leaveOutUntil(planned.length);
   openListedCalls(matched, planned);
   return matched;

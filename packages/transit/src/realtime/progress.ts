@@ -15,15 +15,20 @@ function eventAt({ calls }: Run, position: number): 'Arrival' | 'Departure' {
 }
 
 /** A vehicle that has not reached a stop has not left it, whatever the clock says. */
+const isAhead = (run: Run, position: number, seconds: number): boolean =>
+  position >= (run.firstUnreached ?? Infinity) ||
+  expectedDeparture(run.calls[position]) >= seconds;
+
+const secondsOf = (timetable: Timetable, run: Run, now: number): number =>
+  (now - runDayStart(timetable, run)) / SECOND;
+
 export function hasLeft(
   timetable: Timetable,
   run: Run,
   position: number,
   now: number
 ): boolean {
-  if (position >= (run.firstUnreached ?? Infinity)) return false;
-  const seconds = expectedDeparture(run.calls[position]);
-  return runDayStart(timetable, run) + seconds * SECOND < now;
+  return !isAhead(run, position, secondsOf(timetable, run, now));
 }
 
 /** The position of the next stop served; null once the run is over. */
@@ -32,9 +37,9 @@ export function nextPosition(
   run: Run,
   now: number
 ): number | null {
+  const seconds = secondsOf(timetable, run, now);
   const next = run.calls.findIndex(
-    (call, position) =>
-      isServed(call) && !hasLeft(timetable, run, position, now)
+    (call, position) => isServed(call) && isAhead(run, position, seconds)
   );
   return next < 0 ? null : next;
 }
