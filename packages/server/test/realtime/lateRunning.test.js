@@ -86,6 +86,11 @@ describe('a position', () => {
   test.each([
     ['scheduled', [], '08:08:20'],
     ['+2 min', [{ tripId: 'bus', delay: 120 }], '08:10:30'],
+    [
+      'on time',
+      [{ tripId: 'bus', stops: [{ stopId: 'D', arrival: { delay: 0 } }] }],
+      '08:08:20',
+    ],
   ])(
     'keeps a bus that is %s until it arrives',
     async (label, updates, clock) => {

@@ -91,11 +91,14 @@ export function withPosition(timetable: Timetable, run: Run, fix: Fix): Run {
       ? LONGEST_LOCATED_DELAY_SECONDS
       : predicted + LONGEST_DISAGREEMENT_SECONDS;
   if (delay > latestPlausible) return run;
-  if (delay < Math.max(LATE_SECONDS, margin)) return { ...run, firstUnreached };
 
   const firstPredicted = run.calls.findIndex(
     (call, at) => at >= firstUnreached && call.estimatedArrival !== null
   );
+  // With no prediction ahead, a position can show lateness but not punctuality.
+  if (firstPredicted === NONE && delay < Math.max(LATE_SECONDS, margin))
+    return { ...run, firstUnreached };
+  const lateness = Math.max(delay, 0);
   const end = firstPredicted === NONE ? run.calls.length : firstPredicted;
   const latest = run.calls[firstPredicted]?.estimatedArrival ?? Infinity;
   const calls = run.calls.map((call, at) =>
@@ -103,8 +106,11 @@ export function withPosition(timetable: Timetable, run: Run, fix: Fix): Run {
       ? call
       : {
           ...call,
-          estimatedArrival: Math.min(call.plannedArrival + delay, latest),
-          estimatedDeparture: Math.min(call.plannedDeparture + delay, latest),
+          estimatedArrival: Math.min(call.plannedArrival + lateness, latest),
+          estimatedDeparture: Math.min(
+            call.plannedDeparture + lateness,
+            latest
+          ),
         }
   );
   return { ...run, calls, firstUnreached };
