@@ -1,4 +1,4 @@
-// Lower bounds on the rides left to the target, which prune a search.
+// Lower bounds on the rides and the time left to the target, which prune a search.
 import {
   METRES_PER_DEGREE,
   metresPerDegreeOfLongitude,
@@ -6,7 +6,6 @@ import {
 import { NONE } from '../collections/packed';
 import type { Timetable } from '../timetable/timetable';
 import type { Direction } from './direction';
-import { MAX_RIDES } from './labels';
 import type { Nodes } from './nodes';
 import { routeOf } from './raptorData';
 import { TRANSFER } from './transfers';
@@ -23,16 +22,14 @@ export interface LowerBounds {
 /** In a straight line and with its stops, no service averages 110 km/h. */
 const TOP_METRES_PER_SECOND = 30;
 
-/** Rules out what is too far from the target to get there by a deadline. */
-export class CrowFlies implements LowerBounds {
+/** The least time in which the target could be reached from each node. */
+export class CrowFlies {
   /** North, then east, for each node: in seconds at the top speed. */
   private readonly points: Float32Array;
-  private callNode: Int32Array = new Int32Array(0);
-  private north = 0;
-  private east = 0;
-  private deadline = 0;
+  private readonly seconds: Int32Array;
 
   constructor(timetable: Timetable, nodes: Nodes) {
+    this.seconds = new Int32Array(nodes.count);
     this.points = new Float32Array(nodes.count * 2);
     // The narrowest degree keeps every distance an underestimate.
     const furthest = timetable.data.stopLat.reduce(
@@ -47,30 +44,19 @@ export class CrowFlies implements LowerBounds {
     }
   }
 
-  aim({ data }: Direction, target: number[], deadline: number): void {
-    this.callNode = data.callNode;
-    this.north = this.points[target[0] * 2];
-    this.east = this.points[target[0] * 2 + 1];
-    this.deadline =
-      deadline + Math.max(...target.map(node => this.secondsFrom(node)));
-  }
-
-  afterCall(call: number, time: number): number {
-    return this.afterBoarding(this.callNode[call], time);
-  }
-
-  afterBoarding(node: number, time: number): number {
-    return time + this.secondsFrom(node) > this.deadline ? MAX_RIDES : 0;
-  }
-
-  afterAlighting(node: number, time: number): number {
-    return this.afterBoarding(node, time);
-  }
-
-  private secondsFrom(node: number): number {
-    const north = this.points[node * 2] - this.north;
-    const east = this.points[node * 2 + 1] - this.east;
-    return Math.sqrt(north * north + east * east);
+  secondsTo(target: number[]): Int32Array {
+    const { points, seconds } = this;
+    const [north, east] = points.subarray(target[0] * 2);
+    for (let node = 0; node < seconds.length; node++) {
+      const y = points[node * 2] - north;
+      const x = points[node * 2 + 1] - east;
+      seconds[node] = Math.sqrt(x * x + y * y);
+    }
+    const radius = 1 + Math.max(...target.map(node => seconds[node]));
+    for (let node = 0; node < seconds.length; node++) {
+      seconds[node] = Math.max(0, seconds[node] - radius);
+    }
+    return seconds;
   }
 }
 

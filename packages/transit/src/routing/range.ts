@@ -14,7 +14,7 @@ import type { Direction } from './direction';
 
 /** How much time is worth giving up to save changes, in seconds. */
 export const ARRIVAL_SLACK = 40 * 60;
-/** What rides beyond the usual number must save, in seconds. */
+/** What each ride beyond the usual number must save, in seconds. */
 export const EXTRA_RIDE_SAVING = 30 * 60;
 /** How many seconds of arrivals are listed at once. */
 const BATCH = 15 * 60;
@@ -157,22 +157,25 @@ export class RangeSearch {
     time: number,
     usualArrival: number
   ): number {
-    const { main, crowFlies: bounds } = this;
+    const { main, rideCounts: bounds } = this;
+    const deadlineOf = (rides: number): number =>
+      usualArrival - (rides - usualRides) * EXTRA_RIDE_SAVING;
+    const lastArrival = this.lastArrivalBy(reverse, deadlineOf(usualRides + 1));
+    if (lastArrival < time) return usualRides;
+    const secondsLeft = this.crowFlies.secondsTo(target.map(walk => walk.node));
+    main.reset({ direction, target, maxRides: MAX_RIDES, bounds, secondsLeft });
+    main.tightenBound(lastArrival + 1);
+    for (let round = usualRides + 1; round < MAX_RIDES; round++) {
+      main.tightenBound(
+        this.lastArrivalBy(reverse, deadlineOf(round + 1)) + 1,
+        round
+      );
+    }
     let needed = usualRides;
-    let bound =
-      1 + this.lastArrivalBy(reverse, usualArrival - EXTRA_RIDE_SAVING);
-    if (bound <= time) return needed;
-    bounds.aim(
-      direction,
-      target.map(walk => walk.node),
-      bound
-    );
-    main.reset({ direction, target, maxRides: MAX_RIDES, bounds });
-    main.tightenBound(bound);
-    for (const arrival of main.run(time, origin)) {
-      if (arrival.time >= bound) continue;
-      needed = arrival.rides.length;
-      bound = arrival.time - EXTRA_RIDE_SAVING;
+    let mostSaved = 0;
+    for (const { time: arrival, rides } of main.run(time, origin)) {
+      const saved = deadlineOf(rides.length) - arrival;
+      if (saved > mostSaved) [needed, mostSaved] = [rides.length, saved];
     }
     return needed;
   }

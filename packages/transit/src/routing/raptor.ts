@@ -32,6 +32,8 @@ export interface RaptorQuery {
   target: AccessEgress[];
   maxRides: number;
   bounds: LowerBounds;
+  /** By node, a lower bound on the time to the target. */
+  secondsLeft?: Int32Array;
 }
 
 /** A finished search gives lower bounds to one in the opposite direction. */
@@ -46,6 +48,7 @@ export class Raptor implements LowerBounds {
 
   private direction!: Direction;
   private bounds!: LowerBounds;
+  private secondsLeft: Int32Array | undefined;
   private maxRides = MAX_RIDES;
   private round = 0;
   private readonly parents = new Parents();
@@ -86,7 +89,14 @@ export class Raptor implements LowerBounds {
     return this.ready.firstRoundBy(node, 0 - time);
   }
 
-  reset({ direction, target, maxRides, bounds }: RaptorQuery): void {
+  reset({
+    direction,
+    target,
+    maxRides,
+    bounds,
+    secondsLeft,
+  }: RaptorQuery): void {
+    this.secondsLeft = secondsLeft;
     this.direction = direction;
     this.bounds = bounds;
     this.maxRides = maxRides;
@@ -147,23 +157,26 @@ export class Raptor implements LowerBounds {
     for (let i = 0; i < nodeCount; i++) {
       const node = nodes[i];
       const time = ready[node];
-      if (!this.isPromising(bounds.afterBoarding(node, time), time)) continue;
+      if (!this.isPromising(bounds.afterBoarding(node, time), node, time))
+        continue;
       const end = start[node + 1];
       for (let at = start[node]; at < end; at++) {
         const call = items[at];
-        if (this.isDeadEnd(call, time)) continue;
+        if (this.isDeadEnd(call, node, time)) continue;
         if (!reached.isTooLate(call, round, time)) boardings.add(call);
       }
     }
   }
 
   /** Whether that many more rides, from `time` on, might beat the target bound. */
-  private isPromising(moreRides: number, time: number): boolean {
-    return time < this.targetBound[this.round + moreRides];
+  private isPromising(moreRides: number, node: number, time: number): boolean {
+    const { secondsLeft } = this;
+    const soonest = secondsLeft ? time + secondsLeft[node] : time;
+    return soonest < this.targetBound[this.round + moreRides];
   }
 
-  private isDeadEnd(call: number, time: number): boolean {
-    return !this.isPromising(this.bounds.afterCall(call, time), time);
+  private isDeadEnd(call: number, node: number, time: number): boolean {
+    return !this.isPromising(this.bounds.afterCall(call, time), node, time);
   }
 
   private scanRoutes(): void {
@@ -210,7 +223,10 @@ export class Raptor implements LowerBounds {
         run = this.board(route, call, run);
         continue;
       }
-      if (this.isDeadEnd(call, direction.departure(run, position))) return call;
+      if (
+        this.isDeadEnd(call, callNode[call], direction.departure(run, position))
+      )
+        return call;
       reached.note(call, round, run, deadline);
       call += sign;
       position += sign;
@@ -254,11 +270,12 @@ export class Raptor implements LowerBounds {
     const { direction, boardedPosition } = this;
     const end = direction.endOf(direction.data.routeRuns, route);
     const call = direction.data.routeCalls[route] + boardedPosition;
+    const node = direction.data.callNode[call];
     const latest =
       direction.departure(caught, boardedPosition) + CONTINUATION_WINDOW;
     for (let run = caught; run !== end; run += direction.sign) {
       const time = direction.departure(run, boardedPosition);
-      if (time > latest || this.isDeadEnd(call, time)) return;
+      if (time > latest || this.isDeadEnd(call, node, time)) return;
       this.boardedRun = run;
       let next = direction.onward[run];
       for (let hop = 0; hop < MAX_CONTINUATIONS && next !== NONE; hop++) {
@@ -282,7 +299,7 @@ export class Raptor implements LowerBounds {
       const position = call - routeCalls[route];
       const time = direction.arrival(run, position);
       // An earlier run has been this way, and does better from here on.
-      if (time > this.reached.arrivals[call]) break;
+      if (this.reached.firstRoundBy(call, time - 1) < MAX_RIDES) break;
       if (this.isHeuristic) this.reached.arrive(call, round, time);
       if ((callFlags[call] & direction.alightFlag) === 0) continue;
       if (time < this.alighted.rounds[round][callNode[call]]) {
@@ -335,7 +352,7 @@ export class Raptor implements LowerBounds {
       const from = nodes[i];
       const alightedAt = alighted[from];
       const moreRides = Math.max(1, bounds.afterAlighting(from, alightedAt));
-      if (!this.isPromising(moreRides, alightedAt)) continue;
+      if (!this.isPromising(moreRides, from, alightedAt)) continue;
       const step = this.alightedStep[from];
       const end = start[from + 1];
       for (let at = start[from]; at < end; at += TRANSFER.size) {

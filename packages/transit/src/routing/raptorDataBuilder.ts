@@ -38,8 +38,6 @@ interface SearchedDay {
 export interface BuildContext {
   timetable: Timetable;
   nodes: Nodes;
-  packer: RoutePacker;
-  liveTimings: IntList;
   /** For each pattern, the latest time of day at which a trip ends. */
   patternEnds: Int32Array;
 }
@@ -77,6 +75,7 @@ export class RaptorDataBuilder {
   /** `date` is a day in Sydney. */
   constructor(
     private readonly context: BuildContext,
+    private readonly packer: RoutePacker,
     date: number
   ) {
     this.origin = fromWallTime({ day: date, minute: 0 });
@@ -84,8 +83,8 @@ export class RaptorDataBuilder {
   }
 
   build(feeds: readonly LiveFeedData[]): RaptorData {
-    const { timetable, nodes, packer, liveTimings } = this.context;
-    liveTimings.length = 0;
+    const { origin, firstDay, liveRows, packer } = this;
+    const { timetable, nodes } = this.context;
     for (const feed of feeds) {
       for (let row = 0; row < feed.runs.length; row += RUN.size) {
         this.addLiveRun({ feed, row });
@@ -101,18 +100,8 @@ export class RaptorDataBuilder {
       for (const entry of entries) packer.addRun(...entry);
       packer.pack(pattern);
     }
-    const columns = packer.finish(nodes.count);
-    const data = {
-      origin: this.origin,
-      firstDay: this.firstDay,
-      dayCount: DAY_COUNT,
-      timings: timetable.data.timings,
-      liveTimings: liveTimings.view().slice(),
-      liveRows: this.liveRows,
-      runNext: new Int32Array(columns.runStart.length),
-      runPrevious: new Int32Array(columns.runStart.length),
-      ...columns,
-    };
+    const header = { origin, firstDay, liveRows, dayCount: DAY_COUNT };
+    const data = packer.finish(header, nodes.count);
     linkThroughRuns(timetable, nodes, data);
     return data;
   }
@@ -132,7 +121,7 @@ export class RaptorDataBuilder {
   }
 
   private addPlannedRuns(pattern: PatternIndex, days: SearchedDay[]): void {
-    const { timetable, nodes, packer, patternEnds } = this.context;
+    const { timetable, nodes, patternEnds } = this.context;
     const { tripService, tripStart, tripTiming } = timetable.data;
     const { network } = timetable.routes[timetable.patternRoute(pattern)];
     const { first, end } = timetable.patternTrips(pattern);
@@ -157,7 +146,7 @@ export class RaptorDataBuilder {
         if (hasTripNodes && nodes.tripsWithNodes.has(trip)) {
           const run = plannedRun(timetable, trip, this.firstDay + offset);
           this.addModified(run, [start, tripTiming[trip], source]);
-        } else packer.addRun(start, tripTiming[trip], source);
+        } else this.packer.addRun(start, tripTiming[trip], source);
       }
     }
   }
@@ -194,7 +183,8 @@ export class RaptorDataBuilder {
   }
 
   private timeRun(run: Run, source: number): RunEntry {
-    const { timetable, liveTimings } = this.context;
+    const { timetable } = this.context;
+    const { liveTimings } = this.packer;
     const at = liveTimings.length;
     appendExpectedTimes(run.calls, liveTimings);
     const { values, length } = liveTimings;

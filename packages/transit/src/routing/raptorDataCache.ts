@@ -1,6 +1,5 @@
 // Keeps the RAPTOR data of the dates last asked about.
-import { IntList } from '../collections/pools';
-import type { PatternIndex, TripIndex } from '../timetable/layout';
+import type { TripIndex } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import type { Nodes } from './nodes';
@@ -13,35 +12,45 @@ const ENTRIES_KEPT = 3;
 function patternEndsOf(timetable: Timetable): Int32Array {
   const ends = new Int32Array(timetable.patternCount);
   for (let trip = 0 as TripIndex; trip < timetable.tripCount; trip++) {
-    const pattern: PatternIndex = timetable.tripPattern(trip);
+    const pattern = timetable.tripPattern(trip);
     const end = timetable.arrival(trip, timetable.callCount(pattern) - 1);
     ends[pattern] = Math.max(ends[pattern], end);
   }
   return ends;
 }
 
+interface CacheEntry {
+  /** A date's live data is kept apart from its planned data. */
+  key: string;
+  feedIds: string;
+  data: RaptorData;
+  /** Owns the memory of `data`, which the entry that replaces it reuses. */
+  packer: RoutePacker;
+}
+
 export class RaptorDataCache {
-  /** A date's live data and its planned data are apart. Latest used first. */
-  private entries: { key: string; feedIds: string; data: RaptorData }[] = [];
+  /** The one used last comes first. */
+  private readonly entries: CacheEntry[] = [];
   private readonly context: BuildContext;
 
   constructor(timetable: Timetable, nodes: Nodes) {
-    const liveTimings = new IntList();
-    const packer = new RoutePacker(timetable.data.timings, liveTimings);
-    const patternEnds = patternEndsOf(timetable);
-    this.context = { timetable, nodes, packer, liveTimings, patternEnds };
+    this.context = { timetable, nodes, patternEnds: patternEndsOf(timetable) };
   }
 
+  /** The data may be overwritten by the next call. */
   get(date: number, feeds: readonly LiveFeedData[]): RaptorData {
+    const { entries, context } = this;
     const key = `${date} ${feeds.length > 0}`;
     const feedIds = feeds.map(feed => feed.id).join();
-    const kept = this.entries.find(entry => entry.key === key);
-    const data =
-      kept?.feedIds === feedIds
-        ? kept.data
-        : new RaptorDataBuilder(this.context, date).build(feeds);
-    const others = this.entries.filter(entry => entry !== kept);
-    this.entries = [{ key, feedIds, data }, ...others].slice(0, ENTRIES_KEPT);
-    return data;
+    const at = entries.findIndex(entry => entry.key === key);
+    let entry = entries.splice(at === -1 ? ENTRIES_KEPT - 1 : at, 1).at(0);
+    if (entry?.key !== key || entry.feedIds !== feedIds) {
+      const packer =
+        entry?.packer ?? new RoutePacker(context.timetable.data.timings);
+      const data = new RaptorDataBuilder(context, packer, date).build(feeds);
+      entry = { key, feedIds, data, packer };
+    }
+    entries.unshift(entry);
+    return entry.data;
   }
 }

@@ -1,6 +1,9 @@
 // The earliest run already scanned from each call, so none is scanned twice.
 import { NONE } from '../collections/packed';
-import { MAX_RIDES, NEVER } from './labels';
+import { MAX_RIDES } from './labels';
+
+/** A round later than any. The other columns mean nothing where it stands. */
+const UNSET = 0xff;
 
 export class ReachedTrips {
   private readonly runs: Int32Array;
@@ -8,7 +11,7 @@ export class ReachedTrips {
   /** When the run before it leaves: to be ready later than that gains nothing. */
   private readonly deadlines: Int32Array;
   /** The first time and the first round in which any run gets to each call. */
-  readonly arrivals: Int32Array;
+  private readonly arrivals: Int32Array;
   private readonly arrivalRounds: Uint8Array;
 
   constructor(readonly size: number) {
@@ -20,9 +23,8 @@ export class ReachedTrips {
   }
 
   clear(): void {
-    this.runs.fill(NONE);
-    this.deadlines.fill(NEVER);
-    this.arrivals.fill(NEVER);
+    this.rounds.fill(UNSET);
+    this.arrivalRounds.fill(UNSET);
   }
 
   note(call: number, round: number, run: number, deadline: number): void {
@@ -33,13 +35,15 @@ export class ReachedTrips {
 
   /** Rounds must come in order, so only a heuristic search calls it. */
   arrive(call: number, round: number, time: number): void {
-    if (this.arrivals[call] === NEVER) this.arrivalRounds[call] = round;
-    if (time < this.arrivals[call]) this.arrivals[call] = time;
+    if (this.arrivalRounds[call] === UNSET) this.arrivalRounds[call] = round;
+    else if (time >= this.arrivals[call]) return;
+    this.arrivals[call] = time;
   }
 
   /** No run gets there by `time` in an earlier round than this. */
   firstRoundBy(call: number, time: number): number {
-    return this.arrivals[call] > time ? MAX_RIDES : this.arrivalRounds[call];
+    const round = this.arrivalRounds[call];
+    return round === UNSET || this.arrivals[call] > time ? MAX_RIDES : round;
   }
 
   /** The run to beat in this round, or NONE. */
@@ -48,6 +52,6 @@ export class ReachedTrips {
   }
 
   isTooLate(call: number, round: number, ready: number): boolean {
-    return ready > this.deadlines[call] && this.rounds[call] <= round;
+    return this.rounds[call] <= round && ready > this.deadlines[call];
   }
 }

@@ -10,27 +10,21 @@ export interface StopPattern {
   flags: ArrayLike<number>;
 }
 
-type RouteColumns = Pick<
+/** The parts of the data that are known before its routes are. */
+type DataHeader = Pick<
   RaptorData,
-  | `route${'Kind' | 'Calls' | 'Runs'}`
-  | `call${'Node' | 'Flags' | 'Route'}`
-  | `run${'Start' | 'Timing' | 'Source'}`
-  | 'nodeCalls'
+  'origin' | 'firstDay' | 'dayCount' | 'liveRows'
 >;
 
-function callsByNode(callNode: Int32Array, nodeCount: number): PackedLists {
-  const start = new Int32Array(nodeCount + 1);
-  const items = new Int32Array(callNode.length);
-  for (let call = 0; call < items.length; call++) start[callNode[call]]++;
-  for (let node = 0; node < nodeCount; node++) start[node + 1] += start[node];
-  for (let call = items.length - 1; call >= 0; call--) {
-    items[--start[callNode[call]]] = call;
-  }
-  return { start, items };
+/** That many zeros, in the list's own memory. */
+function zerosIn(list: IntList, count: number): Int32Array {
+  if (list.values.length < count) list.values = new Int32Array(count * 2);
+  return list.values.subarray(0, count).fill(0);
 }
 
-/** Its lists are reused from one build to the next. */
+/** The data that it gives lies in its lists, and lasts until it packs again. */
 export class RoutePacker {
+  readonly liveTimings = new IntList();
   private readonly routeKind = new IntList();
   private readonly routeCalls = new IntList();
   private readonly routeRuns = new IntList();
@@ -40,13 +34,14 @@ export class RoutePacker {
   private readonly runStart = new IntList();
   private readonly runTiming = new IntList();
   private readonly runSource = new IntList();
+  private readonly runNext = new IntList();
+  private readonly runPrevious = new IntList();
+  private readonly nodeStart = new IntList();
+  private readonly nodeItems = new IntList();
   /** The start, timing and source of each run not yet packed, earliest first. */
   private readonly waiting = new IntList();
 
-  constructor(
-    private readonly timings: RaptorData['timings'],
-    private readonly liveTimings: IntList
-  ) {}
+  constructor(private readonly timings: RaptorData['timings']) {}
 
   /** Runs come nearly in order, so an insertion sort has little to move. */
   addRun(start: number, timing: number, source: number): void {
@@ -98,29 +93,50 @@ export class RoutePacker {
     }
   }
 
-  finish(nodeCount: number): RouteColumns {
+  finish(
+    { origin, firstDay, dayCount, liveRows }: DataHeader,
+    nodeCount: number
+  ): RaptorData {
+    const runCount = this.runStart.length;
     this.routeCalls.push(this.callNode.length);
-    this.routeRuns.push(this.runStart.length);
-    const callFlags = new Uint8Array(this.callFlags.view());
-    const nodeCalls = callsByNode(this.callNode.view(), nodeCount);
-    this.callFlags.length = 0;
+    this.routeRuns.push(runCount);
     const take = (list: IntList): Int32Array => {
-      const values = list.view().slice();
+      const values = list.view();
       list.length = 0;
       return values;
     };
     return {
+      origin,
+      firstDay,
+      dayCount,
+      liveRows,
+      timings: this.timings,
+      liveTimings: take(this.liveTimings),
+      nodeCalls: this.callsByNode(nodeCount),
       routeKind: take(this.routeKind),
       routeCalls: take(this.routeCalls),
       routeRuns: take(this.routeRuns),
       callNode: take(this.callNode),
-      callFlags,
+      callFlags: new Uint8Array(take(this.callFlags)),
       callRoute: take(this.callRoute),
-      nodeCalls,
       runStart: take(this.runStart),
       runTiming: take(this.runTiming),
       runSource: take(this.runSource),
+      runNext: zerosIn(this.runNext, runCount),
+      runPrevious: zerosIn(this.runPrevious, runCount),
     };
+  }
+
+  private callsByNode(nodeCount: number): PackedLists {
+    const callNode = this.callNode.view();
+    const start = zerosIn(this.nodeStart, nodeCount + 1);
+    const items = zerosIn(this.nodeItems, callNode.length);
+    for (let call = 0; call < items.length; call++) start[callNode[call]]++;
+    for (let node = 0; node < nodeCount; node++) start[node + 1] += start[node];
+    for (let call = items.length - 1; call >= 0; call--) {
+      items[--start[callNode[call]]] = call;
+    }
+    return { start, items };
   }
 
   /** Whether a run is anywhere ahead of the last one packed. */

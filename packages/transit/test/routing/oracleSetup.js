@@ -73,7 +73,8 @@ export function searchOn(timetable, day, feeds) {
 export function ridesNeeded(arrivals, usualRides) {
   return arrivals.reduce(
     (needed, arrival, i) =>
-      i >= needed && arrival < arrivals[needed - 1] - EXTRA_RIDE_SAVING
+      i >= needed &&
+      arrival < arrivals[needed - 1] - (i + 1 - needed) * EXTRA_RIDE_SAVING
         ? i + 1
         : needed,
     usualRides
