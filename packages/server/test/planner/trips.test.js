@@ -61,6 +61,10 @@ describe('on the stand-in', () => {
     expect([...new Set(alerted.map(leg => leg.routeName))]).toEqual(['T1']);
   });
 
+  test('falls back on the point of a stop that has left the timetable', async () => {
+    expect(await journeys({ toStop: 'gone' })).toEqual(await journeys());
+  });
+
   test.each([
     [{ time: '2027-01-13T07:59:00+11:00' }, 400, /1 hour ago to 28 days/],
     [{ time: '2027-02-10T09:01:00+11:00' }, 400, /1 hour ago to 28 days/],

@@ -2,8 +2,13 @@
 import { NONE } from './packed';
 
 export class IntList {
-  values = new Int32Array(16);
+  values: Int32Array;
   length = 0;
+
+  /** Room that is never written to takes no memory, and saves copying. */
+  constructor(room = 0) {
+    this.values = new Int32Array(Math.max(room, 16));
+  }
 
   push(value: number): void {
     if (this.length === this.values.length) {

@@ -25,6 +25,8 @@ type Positions = ReadonlyMap<string, number>;
 const KINDS = ['recommended', 'timed', 'minimum', 'forbidden'] as const;
 const STAY_ABOARD = 4;
 const MUST_ALIGHT = 5;
+/** The planner's memory for a stop grows with the square of these. */
+const MAX_NAMED_AT_STOP = 1000;
 const ID_COLUMNS = [
   'from_stop_id',
   'to_stop_id',
@@ -40,6 +42,7 @@ export async function readTransfers(
 ): Promise<{ transfers: FeedTransfer[]; links: TripLink[] }> {
   const transfers: FeedTransfer[] = [];
   const links: TripLink[] = [];
+  const namedAt = new Map<number, Set<string>>();
   const lookUps = [known.stops, known.routes, known.trips];
   await feed.readIfPresent(
     'transfers.txt',
@@ -68,6 +71,13 @@ export async function readTransfers(
       // A rule for a hidden route or trip must not become a rule for all.
       if (ID_COLUMNS.some((column, i) => found[i] === NONE && row.text(column)))
         return;
+      [from, to].forEach((stop, end) => {
+        const named = namedAt.get(stop) ?? new Set();
+        namedAt.set(stop, named.add(`${found[2 + end]} ${found[4 + end]}`));
+        if (named.size <= MAX_NAMED_AT_STOP) return;
+        const fault = `has rules for over ${MAX_NAMED_AT_STOP} routes and trips`;
+        throw badCell(row, ID_COLUMNS[end], fault);
+      });
       const seconds = wholeNumberIn(row, 'min_transfer_time', NONE);
       transfers.push({
         kind: KINDS[type],

@@ -105,16 +105,17 @@ export class Raptor implements LowerBounds {
     this.alighted.reset(maxRides);
     this.targetBound.fill(NEVER).fill(-NEVER, maxRides);
     this.target = target;
+    // With room to spare, since each date and each live update differs in size.
     if (this.joined.length < direction.onward.length) {
-      this.joined = new Uint8Array(direction.onward.length);
+      this.joined = new Uint8Array(2 * direction.onward.length);
     }
-    this.joined.fill(0xff);
+    this.joined.fill(0xff, 0, direction.onward.length);
     const callCount = direction.data.callNode.length;
     if (this.reached.size < callCount) {
-      this.reached = new ReachedTrips(callCount);
-      this.boardings = new Marks(callCount);
+      this.reached = new ReachedTrips(2 * callCount);
+      this.boardings = new Marks(2 * callCount);
     }
-    this.reached.clear();
+    this.reached.clear(callCount);
   }
 
   /** From this round on, only arrivals before `time` are wanted. */

@@ -45,8 +45,7 @@ export class RaptorDataCache {
     const at = entries.findIndex(entry => entry.key === key);
     let entry = entries.splice(at === -1 ? ENTRIES_KEPT - 1 : at, 1).at(0);
     if (entry?.key !== key || entry.feedIds !== feedIds) {
-      const packer =
-        entry?.packer ?? new RoutePacker(context.timetable.data.timings);
+      const packer = entry?.packer ?? new RoutePacker(context.timetable.data);
       const data = new RaptorDataBuilder(context, packer, date).build(feeds);
       entry = { key, feedIds, data, packer };
     }

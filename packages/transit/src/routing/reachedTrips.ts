@@ -22,9 +22,9 @@ export class ReachedTrips {
     this.arrivalRounds = new Uint8Array(size);
   }
 
-  clear(): void {
-    this.rounds.fill(UNSET);
-    this.arrivalRounds.fill(UNSET);
+  clear(callCount: number): void {
+    this.rounds.fill(UNSET, 0, callCount);
+    this.arrivalRounds.fill(UNSET, 0, callCount);
   }
 
   note(call: number, round: number, run: number, deadline: number): void {

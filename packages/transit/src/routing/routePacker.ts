@@ -1,6 +1,7 @@
 // Groups runs with the same stop pattern into routes, and packs them.
 import type { PackedLists } from '../collections/packed';
 import { IntList } from '../collections/pools';
+import type { TimetableData } from '../timetable/layout';
 import type { RaptorData } from './raptorData';
 
 /** The calls that some runs share. */
@@ -28,12 +29,12 @@ export class RoutePacker {
   private readonly routeKind = new IntList();
   private readonly routeCalls = new IntList();
   private readonly routeRuns = new IntList();
-  private readonly callNode = new IntList();
-  private readonly callFlags = new IntList();
-  private readonly callRoute = new IntList();
-  private readonly runStart = new IntList();
-  private readonly runTiming = new IntList();
-  private readonly runSource = new IntList();
+  private readonly callNode: IntList;
+  private readonly callFlags: IntList;
+  private readonly callRoute: IntList;
+  private readonly runStart: IntList;
+  private readonly runTiming: IntList;
+  private readonly runSource: IntList;
   private readonly runNext = new IntList();
   private readonly runPrevious = new IntList();
   private readonly nodeStart = new IntList();
@@ -41,7 +42,17 @@ export class RoutePacker {
   /** The start, timing and source of each run not yet packed, earliest first. */
   private readonly waiting = new IntList();
 
-  constructor(private readonly timings: RaptorData['timings']) {}
+  private readonly timings: RaptorData['timings'];
+
+  constructor({ timings, callStop, tripStart }: TimetableData) {
+    this.timings = timings;
+    [this.callNode, this.callFlags, this.callRoute] = [1, 2, 3].map(
+      () => new IntList(2 * callStop.length)
+    );
+    [this.runStart, this.runTiming, this.runSource] = [1, 2, 3].map(
+      () => new IntList(5 * tripStart.length)
+    );
+  }
 
   /** Runs come nearly in order, so an insertion sort has little to move. */
   addRun(start: number, timing: number, source: number): void {

@@ -26,6 +26,8 @@ const CROSS_PLATFORM_METRES = 15;
 const NEARBY_METRES = 100;
 /** Out to here, a stop is linked if it is the nearest of some pattern. */
 const MAX_TRANSFER_METRES = 800;
+/** More than a node has on average. */
+const USUAL_TRANSFERS = 16;
 
 /** Offsets in one transfer. A node's list holds its transfers end to end. */
 export const TRANSFER = {
@@ -71,7 +73,7 @@ function isCrossPlatform(
 
 class TransferFinder {
   /** Lists for the nodes in order, as in `Transfers.onward`. */
-  readonly items = new IntList();
+  readonly items: IntList;
   private readonly rulesFrom = new Map<number, TransferRule[]>();
   /** For each pattern, the last node from which it was found within reach. */
   private readonly reachedFrom: Int32Array;
@@ -81,6 +83,7 @@ class TransferFinder {
     private readonly walking: Walking,
     private readonly nodes: Nodes
   ) {
+    this.items = new IntList(nodes.count * USUAL_TRANSFERS * TRANSFER.size);
     this.reachedFrom = new Int32Array(timetable.patternCount).fill(NONE);
     for (const rule of timetable.data.transfers) {
       for (const stop of timetable.stopsWithin(rule.from)) {
@@ -213,7 +216,7 @@ export function findTransfers(
     finder.addTransfersFrom(node);
     start[node + 1] = finder.items.length;
   }
-  const onward = { start, items: finder.items.view().slice() };
+  const onward = { start, items: finder.items.view() };
   return { onward, inward: reversed(onward) };
 }
 

@@ -67,6 +67,15 @@ test('honours every rule at a stop that singles out hundreds of trips', async ()
   expect(sketches('A', 'B', '06:55')).toEqual(['07:00-11:19 A>P2 P1>B']);
 });
 
+test('refuses a feed that singles out over 1,000 trips at a stop', async () => {
+  const ids = Array.from({ length: 1001 }, (_, i) => `t${i}`);
+  const importing = wednesday({
+    trips: Object.fromEntries(ids.map(id => [id, 'P2 08:00, P1 08:10'])),
+    transfers: ids.map(id => rule({ ...forbidden, to_trip_id: id })),
+  });
+  await expect(importing).rejects.toThrow(/transfers.txt.*P1.*over 1000/);
+});
+
 test('does not mistake an arrival at 27:39 for one before 02:01', async () => {
   const { sketches } = await wednesday({ trips: { t: 'A 25:00, B 27:39' } });
   expect(sketches('A', 'B', '2027-01-14T02:01+11:00', arriveBy)).toEqual([]);
@@ -168,6 +177,17 @@ test('leaves out a journey that is beaten in the minutes shown', async () => {
   ].map(times => `${times} A>B`);
   expect(sketches('A', 'B', '07:55')).toEqual(expected);
   expect(sketches('A', 'B', '09:00', arriveBy)).toEqual(expected.reverse());
+});
+
+test('leaves out a long way round that arrives no sooner', async () => {
+  const { sketches } = await wednesday({
+    trips: {
+      slow: 'A 05:00, B 08:30',
+      first: 'A 08:00, C 08:10',
+      second: 'C 08:15, B 08:30',
+    },
+  });
+  expect(sketches('A', 'B', '04:55')).toEqual(['08:00-08:30 A>C C>B']);
 });
 
 test('takes the first service between two changes', async () => {

@@ -7,7 +7,7 @@ import {
 } from '../../../server/test/support/testApi';
 import { earliestArrivals } from './oracle';
 import { oracleNetwork, ridesNeeded, searchOn } from './oracleSetup';
-import { plannerFor } from './support';
+import { plannerFor, sketch } from './support';
 
 const DAY = Date.UTC(2022, 6, 6) / 86_400_000;
 const at = clock => `2022-07-06T${clock}+10:00`;
@@ -102,3 +102,36 @@ describe.skipIf(!hasReferenceData)('on the complete bundle', () => {
     ]);
   });
 });
+
+describe.skipIf(!hasReferenceData)(
+  "on Sydney Trains' bundle of 24 January 2019",
+  () => {
+    let firstJourney;
+    beforeAll(async () => {
+      const file = referenceFile('transit/gtfs/sydneytrains-2019-01-24.zip');
+      const { timetable, plan } = await plannerFor(file, 'sydneytrains');
+      const idOf = name => {
+        const { stop } = timetable
+          .servedStations()
+          .find(({ stop }) => timetable.stopName(stop) === `${name} Station`);
+        return timetable.stopId(stop);
+      };
+      firstJourney = (from, to, clock) => {
+        const [journey] = plan(
+          idOf(from),
+          idOf(to),
+          `2019-01-24T${clock}+11:00`
+        ).journeys;
+        return `${sketch(journey).split(' ')[0]}, ${journey.changes} changes`;
+      };
+    });
+
+    test.each([
+      ['Central', 'Katoomba', '16:00', /^16:02-.*, 0 changes/],
+      ['Bankstown', 'Lidcombe', '10:00', /^10:05-10:22, 0 changes/],
+      ['Birrong', 'Regents Park', '10:05', /^10:1\d-10:1\d, 0 changes/],
+    ])('goes direct from %s to %s at %s', (from, to, clock, expected) => {
+      expect(firstJourney(from, to, clock)).toMatch(expected);
+    });
+  }
+);
