@@ -174,7 +174,11 @@ test('the second half of a double tap neither starts a stop nor ends one', async
 
   await skipAhead(app);
   await tap(app, "I've stopped");
-  await expect(app.getByRole('timer')).toBeAttached();
+  // The screen is laid out by timers, so the stopped clock is nudged along.
+  await expect(async () => {
+    await app.clock.runFor(20);
+    expect(await app.getByRole('timer').count()).toBe(1);
+  }).toPass({ intervals: [0] });
   await app.clock.runFor(200);
   await thumb("I've left");
   await expect(app.getByRole('timer')).toBeVisible();

@@ -38,9 +38,9 @@ function Bar({ stop }: { stop: ZoneStop }): ReactElement {
       onPress={openStopTimer}
       style={[styles.bar, { backgroundColor: solid }]}
     >
-      <Inline>
+      <Inline wrap style={styles.times}>
         <Icon name={isSilent ? 'warning' : 'timer'} colour={onSolid} />
-        <Text {...text} variant="item" numberOfLines={1} style={styles.fill}>
+        <Text {...text} variant="item" style={styles.fill}>
           {headline}
         </Text>
         <Text {...text} variant="item" style={styles.remaining}>
@@ -92,6 +92,7 @@ export function StopTimerBar({
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.base, paddingVertical: space.hair },
-  fill: { flex: 1 },
+  times: { rowGap: 0 },
+  fill: { flexGrow: 1 },
   remaining: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });

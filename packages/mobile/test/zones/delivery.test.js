@@ -9,6 +9,7 @@ import {
   tap,
   tapFirst,
   toLatLng,
+  touchMap,
   type,
 } from '../support/phone';
 import { DAY, HOUR, MINUTE, zoneCentre } from '@sydney-transit/shared';
@@ -59,7 +60,7 @@ test('a running stop is replaced only when the driver says so', async () => {
   await tap('Cancel');
   expect(getStored('stopTimer')).toBe(first);
   await tap("I've stopped");
-  await tap('Start new stop');
+  await tapGuarded('Start new stop');
   expect(getStored('stopTimer').zoneId).not.toBe(first.zoneId);
   expect(getStored('stopRecord')).toMatchObject([
     { zoneId: first.zoneId, leftAt: null },
@@ -70,7 +71,7 @@ test('a stop inside a ban is proposed no green minutes', async () => {
   await start([164], START + 6 * HOUR);
   await stopInFirstZone();
   expect(screen.getByText('Leave by 15:02, in 2 min')).toBeOnTheScreen();
-  await tap('Start timer');
+  await tapGuarded('Start timer');
   await tap('Back');
   expect(bar()).toHaveTextContent(/No Stopping until 20:00/);
 });
@@ -154,11 +155,52 @@ test('"Zones near me" follows the van, whose dot hides no zone', async () => {
   );
 });
 
+test('a much closer zone that closes too soon is mentioned, with what follows it', async () => {
+  jest.setSystemTime(START + 350 * MINUTE);
+  await launch(DRIVER);
+  await openZones();
+  await touchMap('longPress', zoneCentre(zoneById(164)));
+  expect(screen.getAllByTestId('zone')[0]).toHaveTextContent(/Leave by 15:20/);
+  expect(screen.getByTestId('closer-zone')).toHaveTextContent(
+    /Closer: Castlereagh Street.*closes in 10 min.*No Stopping from 15:00/
+  );
+});
+
+test('when no zone allows the time needed, garages are offered with their heights', async () => {
+  await start([1]);
+  const { answer: backend } = network;
+  const garage = {
+    ...zoneCentre(zoneById(1)),
+    id: 'garage-1',
+    kind: 'garage',
+    name: 'Goulburn Street Car Park',
+    address: '101 Goulburn St',
+    totalSpots: 700,
+    freeSpots: null,
+    updatedAt: '2016-03-01T00:00:00Z',
+    heightMetres: 2.1,
+  };
+  network.answer = async request => {
+    const reply = await backend(request);
+    return request.url === '/parking'
+      ? { ...reply, data: { data: [garage], meta: { source: 'published' } } }
+      : reply;
+  };
+  await touchMap('longPress', garage);
+  expect(screen.queryByText('Garages nearby')).toBeNull();
+  await tap(/^Time needed/);
+  await tap('45 min');
+  await tap('Garages nearby');
+  expect(screen.getByTestId('garage')).toHaveTextContent(
+    /Goulburn Street Car Park.*height limit 2.1\sm/
+  );
+});
+
 test('a first run is led from Plan to the zones, and with no backend can try again', async () => {
   const { answer: backend } = network;
   network.answer = () => Promise.reject(new Error('No signal'));
   await launch();
-  await tap('Delivering? Find a loading zone');
+  await tap('Find a CBD loading zone');
   await tap('Goods vehicle');
   expect(screen.queryByLabelText(/^Delivery address/)).toBeNull();
   network.answer = backend;

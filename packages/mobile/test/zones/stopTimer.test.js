@@ -88,7 +88,7 @@ test('it warns five minutes before and at the end, even in quiet hours, until th
 
   await tapGuarded('Change time');
   await tap('5 minutes later');
-  await tap('Set time');
+  await tapGuarded('Set time');
   expect(alarmsSet()).toEqual([
     ['Leave by 09:35', LEAVE_BY],
     ['Time to leave', LEAVE_BY + 5 * MINUTE],

@@ -41,8 +41,14 @@ export function zoneAnswer(
   now: number = at
 ): ZoneAnswer {
   const use = kerbUseFor(zone, status, at);
+  // What follows the hours is not named twice.
+  const { follows } = status;
+  const isNamed = follows && use && follows.use === use.name;
+  const said = isNamed
+    ? { ...status, follows: { ...follows, use: null } }
+    : status;
   return {
-    ...describeStatus(status, at, now),
+    ...describeStatus(said, at, now),
     kerb: use && {
       text: describeKerbUse(use, at),
       isBan: isProhibition(use.name),

@@ -1,6 +1,7 @@
 // The layout of every map screen: the map, what floats on it, and a sheet over it.
 import BottomSheet, {
   BottomSheetScrollView,
+  useBottomSheet,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -9,6 +10,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useEffectEvent,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -18,7 +20,9 @@ import {
   type RefObject,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import {
   TOUCH_TARGET,
   floatingShadow,
@@ -67,6 +71,23 @@ function SheetGround(): ReactElement {
   return <View style={[styles.ground, { backgroundColor: colours.ground }]} />;
 }
 
+/** The sheet's own `onChange` misses a drag that ends right on a snap point. */
+function RaisedWatch({
+  onChange,
+}: {
+  onChange: (isRaised: boolean) => void;
+}): null {
+  const { animatedIndex } = useBottomSheet();
+  useAnimatedReaction(
+    () => animatedIndex.get() > RAISED - 0.001,
+    (isRaised, wasRaised) => {
+      if (isRaised !== wasRaised) scheduleOnRN(onChange, isRaised);
+    },
+    [animatedIndex, onChange]
+  );
+  return null;
+}
+
 export function MapSheet({
   onBack,
   top,
@@ -108,10 +129,12 @@ export function MapSheet({
     wasListRaised.current = false;
     sheet.current?.snapToIndex(RESTING);
   }, [subject]);
-  useEffect(() => {
+  const swapContent = useEffectEvent(() => {
     const isBackToRaised = !hasDetail && wasListRaised.current;
+    wasListRaised.current = hasDetail && isRaised;
     sheet.current?.snapToIndex(isBackToRaised ? RAISED : RESTING);
-  }, [hasDetail]);
+  });
+  useEffect(() => swapContent(), [hasDetail]);
 
   // Mounted while the phone is busy, the sheet can miss its own first placing.
   const isPlaced = useRef(false);
@@ -169,12 +192,9 @@ export function MapSheet({
             accessibilityLabel={null}
             handleComponent={renderHandle}
             backgroundComponent={SheetGround}
-            onChange={index => {
-              isPlaced.current = true;
-              setIsRaised(index === RAISED);
-              if (!hasDetail) wasListRaised.current = index === RAISED;
-            }}
+            onChange={() => (isPlaced.current = true)}
           >
+            <RaisedWatch onChange={setIsRaised} />
             {/* Until measured, the sheet has no height, and a list would draw every row. */}
             <View
               testID="sheet-content"

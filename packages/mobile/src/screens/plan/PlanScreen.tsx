@@ -89,7 +89,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
         <LocationBanner />
         {isFirstRun && (
           <Row onPress={() => navigation.navigate('LoadingZones')}>
-            <Titled icon="truck" title="Delivering? Find a loading zone" />
+            <Titled icon="truck" title="Find a CBD loading zone" />
           </Row>
         )}
         <EndsCard

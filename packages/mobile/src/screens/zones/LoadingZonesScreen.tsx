@@ -2,6 +2,7 @@
 import {
   CBD_BOUNDS,
   boundsCentre,
+  formatPoint,
   isInCbd,
   nearestZone,
   toPoint,
@@ -12,6 +13,7 @@ import {
 } from '@sydney-transit/shared';
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { MyPositionMarker } from '../../components/map/markers';
@@ -45,7 +47,8 @@ const LIMITS: Bounds = {
   east: CBD_BOUNDS.east + STRAY_DEGREES,
 };
 const THUMB_REACH = TOUCH_TARGET * 0.7;
-const RESTING_SHARE = 0.5;
+/** On a short screen the sheet takes more, so that a zone's buttons are in view. */
+const restingShareOf = (height: number): number => (height < 640 ? 0.59 : 0.52);
 const NO_NUMBERS = new Map<string, string>();
 
 function FirstQuestion(): ReactElement {
@@ -66,6 +69,7 @@ export function LoadingZonesScreen({
   navigation,
 }: ScreenProps<'LoadingZones'>): ReactElement {
   const now = useNow();
+  const { height } = useWindowDimensions();
   const { zones, resource } = useKnownZones();
   const streets = useStreets();
   const vehicle = useStored('vehicle');
@@ -100,9 +104,14 @@ export function LoadingZonesScreen({
   const selected = zones.find(({ id }) => id === selectedId);
   const delivery = selected ? scene.deliveryFrom(selected) : {};
   const walk = useWalk(streets, zones, selectedId, delivery.door);
+  const followed = scene.followsDriver && !selected && position;
   const { frame, showAll } = useZoneCamera({
     zones,
-    subject: `${scene.subject} ${recentred}`,
+    subject: [
+      scene.subject,
+      recentred,
+      followed && formatPoint(followed),
+    ].join(),
     selectedId,
     focus: selected
       ? [zoneCentre(selected), ...(walk?.path.map(toPoint) ?? [])]
@@ -131,7 +140,7 @@ export function LoadingZonesScreen({
     <MapSheet
       frame={frame}
       limits={LIMITS}
-      restingShare={RESTING_SHARE}
+      restingShare={restingShareOf(height)}
       subject={scene.subject}
       onBack={() => navigation.goBack()}
       onPress={vehicle ? tap : undefined}

@@ -40,6 +40,20 @@ const toSign = (typed: string): string =>
     .filter(Boolean)
     .join(' | ');
 
+function Panels({ sign }: { sign: string }): ReactElement {
+  return (
+    <Stack>
+      {toLines(sign)
+        .split('\n')
+        .map((panel, index) => (
+          <Text key={index} variant="strong">
+            {panel}
+          </Text>
+        ))}
+    </Stack>
+  );
+}
+
 export function SignDialog({
   zone,
   known,
@@ -62,7 +76,7 @@ export function SignDialog({
     const [seen] = withSightings([zone], [sightingOf(zone.id, sign)]);
     return (
       <Dialog holdsTypedText title="Is this the sign?" onClose={onClose}>
-        <Text variant="strong">{toLines(sign)}</Text>
+        <Panels sign={sign} />
         <Text tone="muted">
           {maxStayMin === null
             ? 'No loading at any time.'
@@ -90,7 +104,7 @@ export function SignDialog({
           testID="known-sign"
           onPress={() => check(toLines(wording))}
         >
-          <Text>{toLines(wording)}</Text>
+          <Panels sign={wording} />
         </Row>
       ))}
       <Section title={known.length > 0 ? 'Or type it' : 'Type it'}>

@@ -16,14 +16,26 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useCarParks } from '../../../hooks/useDrive';
 
-const MOST_GARAGES = 3;
+const NEAREST_GARAGES = 3;
 const FARTHEST_METRES = 800;
 
 const describeGarage = ({
   distanceMetres = 0,
   heightMetres,
 }: CarPark): string =>
-  `${formatDistance(distanceMetres)} away · ${heightMetres ? `height limit ${heightMetres} m` : 'height not published'}`;
+  `${formatDistance(distanceMetres)} away · ${heightMetres ? `height limit ${heightMetres}\u00a0m` : 'height not published'}`;
+
+/** The nearest few and, since most are too low for a van, the one with most headroom. */
+function garagesToOffer(nearestFirst: CarPark[]): CarPark[] {
+  const near = nearestFirst.filter(
+    ({ kind, distanceMetres = Infinity }) =>
+      kind === 'garage' && distanceMetres <= FARTHEST_METRES
+  );
+  const highest = [...near]
+    .sort((a, b) => (b.heightMetres ?? 0) - (a.heightMetres ?? 0))
+    .slice(0, 1);
+  return [...new Set([...near.slice(0, NEAREST_GARAGES), ...highest])];
+}
 
 function Garage({ garage }: { garage: CarPark }): ReactElement {
   const { name, address, note, updatedAt } = garage;
@@ -43,12 +55,7 @@ function Garage({ garage }: { garage: CarPark }): ReactElement {
 export function Garages({ near }: { near: Point }): ReactElement | null {
   const { data, meta } = useCarParks(near);
   const [isOpen, setIsOpen] = useState(false);
-  const garages = (data ?? [])
-    .filter(
-      ({ kind, distanceMetres = Infinity }) =>
-        kind === 'garage' && distanceMetres <= FARTHEST_METRES
-    )
-    .slice(0, MOST_GARAGES);
+  const garages = garagesToOffer(data ?? []);
   if (garages.length === 0) return null;
   const isSample = meta?.source === 'sample';
   return (

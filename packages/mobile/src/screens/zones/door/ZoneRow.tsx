@@ -4,6 +4,7 @@ import {
   describeSpaces,
   describeTravel,
   hasNotice,
+  type ZoneMatch,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -43,7 +44,7 @@ export function ZoneRow({ row, at, now, onPress }: Props): ReactElement {
             {short}
           </Text>
           <Text variant="detail" tone="muted">
-            {[describeSide(zone), describeSpaces(zone)]
+            {[describeSide(zone), zone.spaces !== null && describeSpaces(zone)]
               .filter(Boolean)
               .join(' · ')}
           </Text>
@@ -60,6 +61,32 @@ export function ZoneRow({ row, at, now, onPress }: Props): ReactElement {
           )}
         </Inline>
       )}
+    </Row>
+  );
+}
+
+/** One line for a zone that is not an answer, but is worth a look. */
+export function CloserRow({
+  row,
+  at,
+  now,
+  onPress,
+}: Omit<Props, 'row'> & { row: ZoneMatch }): ReactElement {
+  const { look, short, kerb } = useZoneAnswer(row, at, now);
+  return (
+    <Row testID="closer-zone" onPress={onPress}>
+      <Inline>
+        <ZoneBadge look={look} />
+        <Stack grow gap="none">
+          <Text variant="tag">
+            Closer: {row.zone.street}, {describeTravel(row.travel)}
+          </Text>
+          <Text variant="tag" tone={ZONE_LOOKS[look].tone}>
+            {short}
+          </Text>
+          {kerb && <KerbUseLine line={kerb} variant="tag" />}
+        </Stack>
+      </Inline>
     </Row>
   );
 }

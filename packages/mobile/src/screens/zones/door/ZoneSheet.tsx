@@ -11,7 +11,7 @@ import { FieldButton } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { LocationBanner } from '../../../components/LocationBanner';
 import { SheetList, SheetScroll } from '../../../components/map/MapSheet';
-import { Placeholder } from '../../../components/Placeholder';
+import { Empty, Placeholder } from '../../../components/Placeholder';
 import { Section } from '../../../components/Section';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -22,7 +22,7 @@ import { ZoneLegend } from '../parts/ZoneSymbol';
 import { Garages } from './Garages';
 import type { ZoneList } from './zoneList';
 import { ZoneOptions } from './ZoneOptions';
-import { ZoneRow } from './ZoneRow';
+import { CloserRow, ZoneRow } from './ZoneRow';
 
 interface Props {
   stage: Stage;
@@ -43,7 +43,7 @@ interface Props {
 
 export function ZoneSheet({
   stage: { resource, vehicle, now, select },
-  list: { rows, message, isNo },
+  list: { rows, message, closer, isNo },
   at,
   heading,
   caveat,
@@ -119,10 +119,28 @@ export function ZoneSheet({
             now={now}
             onPress={() => select(row.zone)}
           />
+          {closer && index === 0 && (
+            <CloserRow
+              row={closer}
+              at={at}
+              now={now}
+              onPress={() => select(closer.zone)}
+            />
+          )}
           {!anchor && index === 0 && legend}
         </Stack>
       )}
-      placeholder={legend}
+      placeholder={
+        vehicle === 'passengerVehicle' ? (
+          legend
+        ) : (
+          <Empty
+            icon="walk"
+            title="No zone to offer"
+            hint="Try another door, time or length of stay."
+          />
+        )
+      }
     />
   );
 }

@@ -92,15 +92,18 @@ export function useDoorScene(
   const anchor = door ?? (isNearMe ? van : null);
   const best = list.rows.slice(0, FRAMED_ZONES);
   const isInReach = anchor && (isInCbd(anchor) || best.length > 0);
-  const isOutside = [mapCentre, door ?? position].some(
+  // For a door, the sheet says so.
+  const isOutside = [mapCentre, !anchor && position].some(
     point => point && !isInCbd(point)
   );
   const picked = formatPickedTime(at, now);
   return {
     at,
-    subject: anchor
-      ? [formatPoint(anchor), time, minutes, !streets].join()
-      : '',
+    subject: [
+      door ? formatPoint(door) : isNearMe,
+      anchor && [time, minutes, !streets],
+    ].join(),
+    followsDriver: isNearMe,
     focus: isInReach
       ? [anchor, ...best.map(({ zone }) => zoneCentre(zone))]
       : [],

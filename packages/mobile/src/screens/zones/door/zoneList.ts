@@ -1,6 +1,7 @@
 // What the sheet lists: the answers to a search, or else every zone.
 import {
   findZones,
+  proposalOf,
   zonesByDistance,
   type ZoneMatch,
   type ZoneQuery,
@@ -19,6 +20,8 @@ export interface ZoneList {
   rows: ListedZone[];
   /** Why nothing close is usable. */
   message: string | null;
+  /** Much closer than the first row, but in doubt or closing too soon. */
+  closer: ZoneMatch | null;
   /** No zone close by will do, so a garage may. */
   isNo: boolean;
 }
@@ -26,6 +29,8 @@ export interface ZoneList {
 type Kerbs = Pick<Stage, 'zones' | 'streets' | 'fullIds'>;
 
 const NUMBERED_ROWS = 5;
+/** A shorter saving is not worth a doubt. */
+const MUCH_CLOSER_METRES = 80;
 
 /** A zone found full sinks below the first rows, where it can still be found. */
 function group(
@@ -53,9 +58,31 @@ export function listAllZones(
   query: ZoneQuery,
   heading: string
 ): ZoneList {
-  const matches = zonesByDistance(kerbs.zones, query, kerbs.streets);
+  // A zone that may never have been built is of no interest outside its hours.
+  const matches = zonesByDistance(kerbs.zones, query, kerbs.streets).filter(
+    ({ zone, status }) => status.state !== 'closed' || !proposalOf(zone)
+  );
   const rows = numbered(group(heading, matches, kerbs));
-  return { rows, message: null, isNo: false };
+  return { rows, message: null, closer: null, isNo: false };
+}
+
+/** A driver who passes it can read its sign, or may need less time than they said. */
+function closerThan(
+  best: ZoneMatch,
+  { zones, streets, fullIds }: Kerbs,
+  query: ZoneQuery
+): ZoneMatch | null {
+  const reach = best.travel.metres - MUCH_CLOSER_METRES;
+  const closer = zonesByDistance(zones, query, streets).filter(
+    ({ zone, travel }) => travel.metres <= reach && !fullIds.has(zone.id)
+  );
+  const mayLoad = ({ status: { state, reason, use } }: ZoneMatch): boolean =>
+    state === 'unknown' && reason !== 'maybeRemoved' && use === null;
+  return (
+    closer.find(({ status }) => status.state === 'open') ??
+    closer.find(mayLoad) ??
+    null
+  );
 }
 
 export function listZonesFor(kerbs: Kerbs, query: ZoneQuery): ZoneList {
@@ -69,5 +96,6 @@ export function listZonesFor(kerbs: Kerbs, query: ZoneQuery): ZoneList {
     ...group('Close by', fallbacks, kerbs),
     ...group(isNo ? 'Usable, farther away' : undefined, usable, kerbs),
   ]);
-  return { rows, message, isNo };
+  const closer = outcome === 'found' ? closerThan(rows[0], kerbs, query) : null;
+  return { rows, message, closer, isNo };
 }

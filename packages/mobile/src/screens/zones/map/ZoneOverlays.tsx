@@ -19,9 +19,10 @@ import { BearingArrow } from '../parts/KerbLines';
 import { ZONE_LOOKS, lookOf, type ZoneLook } from '../parts/zoneLook';
 import { Flagged, ZoneSymbol } from '../parts/ZoneSymbol';
 import { SYMBOL_SIZE, chooseMarkers, isOverview } from './chooseMarkers';
+import { Stem } from './DeliveryOverlays';
 
-/** Above the driver's dot, whose halo still shows round the zone that they are in. */
-const LAYERS = { symbol: 810, pill: 830, selected: 850, approach: 860 };
+/** Above the driver's dot, whose halo still shows round the zone that they are in. The chosen zone is above the door's pin too. */
+const LAYERS = { symbol: 810, pill: 830, selected: 905 };
 
 interface MarkerProps {
   zone: LoadingZone;
@@ -75,7 +76,7 @@ const PillMarker = memo(function PillMarker({
       testID={`marker-${zone.id}`}
       point={zoneCentre(zone)}
       look={[look, text, stem, selected, flagged].join()}
-      layer={selected ? LAYERS.selected : LAYERS.pill}
+      layer={LAYERS[selected ? 'selected' : 'pill']}
       onPress={() => onSelect(zone)}
     >
       <Flagged flagged={flagged} flagSize={14}>
@@ -87,7 +88,9 @@ const PillMarker = memo(function PillMarker({
           selected={selected}
         />
       </Flagged>
-      <View style={[styles.stem, { height: stem, backgroundColor: solid }]} />
+      <View style={styles.stem}>
+        <Stem length={stem} colour={solid} />
+      </View>
     </MapMarker>
   );
 });
@@ -97,8 +100,9 @@ const ApproachMarker = memo(function ApproachMarker({
   zone,
   look,
   bearing,
+  selected,
   onSelect,
-}: MarkerProps & { bearing: number }) {
+}: MarkerProps & { bearing: number; selected: boolean }) {
   const { colours, tones } = useTheme();
   const borderColor = tones[ZONE_LOOKS[look].tone].solid;
   return (
@@ -106,7 +110,7 @@ const ApproachMarker = memo(function ApproachMarker({
       testID={`approach-${zone.id}`}
       point={zoneCentre(zone)}
       look={`${look} ${bearing}`}
-      layer={LAYERS.approach}
+      layer={LAYERS[selected ? 'selected' : 'pill'] + 1}
       onPress={() => onSelect(zone)}
     >
       <View
@@ -168,7 +172,14 @@ export function ZoneOverlays({
       const bearing = zone.approach?.bearing;
       const arrow =
         bearing !== undefined && markers?.arrows.has(id)
-          ? [<ApproachMarker key={`way ${id}`} {...marker} bearing={bearing} />]
+          ? [
+              <ApproachMarker
+                key={`way ${id}`}
+                {...marker}
+                bearing={bearing}
+                selected={selected}
+              />,
+            ]
           : [];
       return [area, <PillMarker key={`pill ${id}`} {...pill} />, ...arrow];
     }
@@ -182,7 +193,8 @@ export function ZoneOverlays({
 }
 
 const styles = StyleSheet.create({
-  stem: { alignSelf: 'center', width: 2, marginTop: -6 },
+  // Closes the gap that the flag's padding leaves.
+  stem: { marginTop: -6 },
   arrow: {
     width: SYMBOL_SIZE.large,
     height: SYMBOL_SIZE.large,

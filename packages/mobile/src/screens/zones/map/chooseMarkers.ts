@@ -17,7 +17,10 @@ const OVERVIEW_SCALE = 3.5;
 
 /** In points. */
 export const SYMBOL_SIZE = { small: 14, large: 22 };
-const PILL = { width: 44, height: 28, stem: 16 };
+const PILL = { width: 44, height: 28 };
+const STEMS = [16, 44, 72];
+/** These are shown however crowded the map is. */
+const SURE_PILLS = 2;
 /** Symbols reach this far beyond the view, so that a short pan finds them drawn. */
 const MARGIN = 40;
 
@@ -66,29 +69,25 @@ export function chooseMarkers(
         Math.min(x, y, corner.x - x, corner.y - y) > -MARGIN
     );
 
-  const feet = pillIds
+  const kerbs = pillIds
     .flatMap(id => spots.find(spot => spot.id === id) ?? [])
-    .slice(0, MOST_ZONE_MARKERS - MOST_ARROWS);
-  const taken: Box[] = feet.map(spot => ({
-    ...spot,
-    width: size,
-    height: size,
-  }));
+    .slice(0, MOST_ZONE_MARKERS - MOST_ARROWS)
+    .map(spot => ({ ...spot, width: size * 0.8, height: size * 0.8 }));
+  const taken: Box[] = [...kerbs];
   const pills = new Map<string, number>();
-  for (const spot of feet) {
+  for (const spot of kerbs) {
     const on = (stem: number): Box => ({
       ...PILL,
       x: spot.x,
       y: spot.y - stem - PILL.height / 2,
     });
-    // A pill that would cover another, or another's kerb, stands taller.
-    const stem =
-      [0, 1, 2]
-        .map(storeys => PILL.stem + storeys * PILL.height)
-        .find(length => !taken.some(box => overlaps(box, on(length)))) ??
-      PILL.stem;
-    pills.set(spot.id, stem);
-    taken.push(on(stem));
+    // A pill that would cover another, or another's kerb, stands taller, or waits for a closer zoom.
+    const stem = STEMS.find(
+      length => !taken.some(box => overlaps(box, on(length)))
+    );
+    if (stem === undefined && pills.size >= SURE_PILLS) continue;
+    pills.set(spot.id, stem ?? STEMS[0]);
+    taken.push(on(stem ?? STEMS[0]));
   }
 
   const spreadBy = (gap: number): string[] => {
@@ -100,8 +99,17 @@ export function chooseMarkers(
       return id;
     });
   };
+  const pilled = isOverview(view)
+    ? []
+    : kerbs.filter(({ id }) => pills.has(id));
   const arrows = new Set(
-    isOverview(view) ? [] : [...pills.keys()].slice(0, MOST_ARROWS)
+    pilled
+      .filter(
+        (kerb, index) =>
+          !pilled.slice(0, index).some(other => overlaps(kerb, other))
+      )
+      .slice(0, MOST_ARROWS)
+      .map(({ id }) => id)
   );
   const room = MOST_ZONE_MARKERS - pills.size - arrows.size;
   let gap = size * 0.8;

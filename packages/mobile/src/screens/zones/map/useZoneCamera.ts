@@ -10,20 +10,23 @@ import {
 } from '@sydney-transit/shared';
 import { useState } from 'react';
 
-const CLOSE_RADIUS_METRES = 60;
+const CLOSE_RADIUS_METRES = 40;
+const HEADROOM_SHARE = 0.2;
 const NEIGHBOURHOOD_RADIUS_METRES = 220;
 
-/** Shows every point, with some street around the first. */
+/** Shows every point, with some street around the first, and headroom for the pills. */
 export function closeAround(points: Point[]): Bounds {
   const { south, west, north, east } = boundsAround(
     points[0],
     CLOSE_RADIUS_METRES
   );
-  return boundsOf([
+  const bounds = boundsOf([
     ...points,
     { lat: south, lon: west },
     { lat: north, lon: east },
   ]);
+  const headroom = (bounds.north - bounds.south) * HEADROOM_SHARE;
+  return { ...bounds, north: bounds.north + headroom };
 }
 
 interface Shot {

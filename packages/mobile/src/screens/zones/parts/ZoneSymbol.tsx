@@ -46,7 +46,7 @@ export function ZoneBadge({
   number,
 }: {
   look: ZoneLook;
-  number: string | undefined;
+  number?: string;
 }): ReactElement {
   const { tone, icon } = ZONE_LOOKS[look];
   const { solid, onSolid } = useTheme().tones[tone];

@@ -33,6 +33,8 @@ export interface Scene {
   subject: string;
   /** What the camera shows. With none, the driver's neighbourhood or the whole CBD. */
   focus: Point[];
+  /** The camera also moves whenever the driver does. */
+  followsDriver?: boolean;
   /** By zone id, the number on its marker. */
   numbers: ReadonlyMap<string, string>;
   /** Pins and lines, beside the zones, the van and the driver. */

@@ -19,6 +19,7 @@ import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { DateTimePicker } from '../../../components/picker/DateTimePicker';
 import { useStored } from '../../../stores/stored';
+import { TapGuard } from '../parts/TapGuard';
 
 interface Props {
   stop: ZoneStop;
@@ -42,13 +43,14 @@ export function StopEndDialog({
   const problem = stopEndProblem(endsAt, now);
   const lead = useStored('warningLeadMin');
   const { caution } = stopStanding({ ...stop, endsAt }, now, lead);
+  const isSaidByAdvice = !caution?.isBan && stop.terms?.leaveBy === null;
   const confirm = (): void => {
     onClose();
     onConfirm(endsAt);
   };
   return (
     <Dialog title="When must you leave?" onClose={onClose}>
-      {caution && !problem && (
+      {caution && !problem && !isSaidByAdvice && (
         <Banner
           tone={caution.isBan ? 'bad' : 'caution'}
           icon={caution.isBan ? 'ban' : 'warning'}
@@ -57,12 +59,6 @@ export function StopEndDialog({
       )}
       <Text>{advice}</Text>
       <Inline wrap>
-        <Chip
-          icon="minus"
-          label="5 min"
-          spokenLabel="5 minutes earlier"
-          onPress={() => setEndsAt(endsAt - STEP)}
-        />
         <DateTimePicker
           mode="time"
           label="Leave by"
@@ -71,12 +67,20 @@ export function StopEndDialog({
             setEndsAt(stopEndAtClock(toWallTime(picked).minute, now))
           }
         />
-        <Chip
-          icon="plus"
-          label="5 min"
-          spokenLabel="5 minutes later"
-          onPress={() => setEndsAt(endsAt + STEP)}
-        />
+        <Inline>
+          <Chip
+            icon="minus"
+            label="5 min"
+            spokenLabel="5 minutes earlier"
+            onPress={() => setEndsAt(endsAt - STEP)}
+          />
+          <Chip
+            icon="plus"
+            label="5 min"
+            spokenLabel="5 minutes later"
+            onPress={() => setEndsAt(endsAt + STEP)}
+          />
+        </Inline>
       </Inline>
       <Text
         variant="strong"
@@ -86,11 +90,14 @@ export function StopEndDialog({
         {problem ??
           `Leave by ${formatClockFrom(endsAt, now)}, in ${formatDuration((endsAt - now) / MINUTE)}`}
       </Text>
-      <Button
-        label={confirmLabel}
-        disabled={problem !== null}
-        onPress={confirm}
-      />
+      <TapGuard>
+        {' '}
+        <Button
+          label={confirmLabel}
+          disabled={problem !== null}
+          onPress={confirm}
+        />
+      </TapGuard>{' '}
     </Dialog>
   );
 }

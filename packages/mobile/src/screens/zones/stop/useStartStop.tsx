@@ -9,11 +9,14 @@ import {
   type Vehicle,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../../../components/Dialog';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { Text } from '../../../components/Text';
 import { startStop } from '../../../services/stopTimer';
 import { now } from '../../../stores/clock';
 import { getStored, useStored } from '../../../stores/stored';
 import { changeZoneSearch } from '../../../stores/zoneSearch';
+import { TapGuard } from '../parts/TapGuard';
 import { StopEndDialog } from './StopEndDialog';
 
 interface StopStarter {
@@ -48,13 +51,13 @@ export function useStartStop(
     ? `This ends your stop on ${running.street}, which began at ${formatClock(running.startedAt)}.`
     : '';
   const dialog = isAllowed(proposed) ? (
-    <ConfirmDialog
-      title={`Start a stop on ${proposed.street}?`}
-      message={replaces}
-      confirmLabel="Start new stop"
-      onConfirm={() => start(proposed)}
-      onClose={close}
-    />
+    <Dialog title={`Start a stop on ${proposed.street}?`} onClose={close}>
+      <Text>{replaces}</Text>
+      <TapGuard>
+        <Button label="Start new stop" onPress={() => start(proposed)} />
+      </TapGuard>
+      <Button kind="plain" label="Cancel" onPress={close} />
+    </Dialog>
   ) : (
     <StopEndDialog
       stop={proposed}
