@@ -4,8 +4,15 @@ import { modeBits, type StopIndex } from '../timetable/layout';
 import type { Nodes } from './nodes';
 import type { Itinerary } from './optimiseTransfers';
 import { EXTRA_RIDE_SAVING } from './range';
-import { callOf, routeOf, type RaptorData, type Ride } from './raptorData';
-import { walkMetres, type Walking } from './walking';
+import {
+  arrivalAt,
+  departureAt,
+  callOf,
+  routeOf,
+  type RaptorData,
+  type Ride,
+} from './raptorData';
+import { walkMetres, walkSeconds, type WalkEnd, type Walking } from './walking';
 
 /** The modes on which a seat must be booked. */
 export const BOOKED = modeBits(['regionalTrain', 'coach']);
@@ -23,7 +30,7 @@ const LOOP_DEPTH = 3;
 
 /** The seconds that a journey must save to be worth each. */
 const SHORT_BUS_PENALTY = 20 * 60;
-const LONG_WALK_PENALTY = 30 * 60;
+const LONG_WALK_PENALTY = 10 * 60;
 
 /** Rides `first` to `last` of a journey, inclusive. */
 export interface OutAndBack {
@@ -80,10 +87,53 @@ export class Flaws {
     return undefined;
   }
 
+  /** Whether walking from the start would beat its rides up to some change. */
+  startsSlowerThanWalking(
+    { rides, departure }: Itinerary,
+    start: WalkEnd
+  ): boolean {
+    return rides
+      .slice(1)
+      .some(([{ run, from }]) =>
+        this.isQuickerOnFoot(
+          start,
+          run,
+          from,
+          departureAt(this.data, run, from) - departure
+        )
+      );
+  }
+
+  endsSlowerThanWalking({ rides, arrival }: Itinerary, end: WalkEnd): boolean {
+    return rides.slice(0, -1).some(ride => {
+      const { run, to } = ride[ride.length - 1];
+      return this.isQuickerOnFoot(
+        end,
+        run,
+        to,
+        arrival - arrivalAt(this.data, run, to)
+      );
+    });
+  }
+
   /** Where a ride is boarded, and where it is left. */
   endsOf(ride: Ride): StopIndex[] {
     const [first, last] = [ride[0], ride[ride.length - 1]];
     return [this.stopAt(first.run, first.from), this.stopAt(last.run, last.to)];
+  }
+
+  private isQuickerOnFoot(
+    end: WalkEnd,
+    run: number,
+    position: number,
+    seconds: number
+  ): boolean {
+    const stop = this.walking.spotOf(this.stopAt(run, position));
+    const metres = walkMetres(end, stop);
+    return (
+      walkSeconds(metres) < seconds &&
+      this.walking.isPossible(end, stop, metres)
+    );
   }
 
   private stopsOf(ride: Ride): StopIndex[] {

@@ -18,6 +18,9 @@ import { accessSeconds, walkMetres, type Walking } from './walking';
 const MAX_CONSIDERED = 30;
 /** One for a booked hop, and one for a ride out and back. */
 const MAX_RETRIES = 2;
+/** Times the walking limit. */
+const JUST_OVER = 1.15;
+const STATION_MODES = modeBits(['metro', 'train', 'lightRail', 'ferry']);
 
 export interface ItineraryQuery {
   data: RaptorData;
@@ -79,7 +82,35 @@ export class ItineraryFinder {
       }
     };
     fill(asked, MAX_RETRIES);
+    const [start, end] = asked.ends;
+    const { best } = shortlist;
+    const ends = [
+      best.some(found => flaws.startsSlowerThanWalking(found, start.spot))
+        ? this.withStationsJustOver(start, asked)
+        : start,
+      best.some(found => flaws.endsSlowerThanWalking(found, end.spot))
+        ? this.withStationsJustOver(end, asked)
+        : end,
+    ];
+    if (ends[0] !== start || ends[1] !== end) fill({ ...asked, ends }, 0);
     return { itineraries: shortlist.best, plainWalk };
+  }
+
+  /** The same end, if no station or wharf is just over the walking limit. */
+  private withStationsJustOver(
+    end: JourneyEnd,
+    { maxWalk, kinds }: ItineraryQuery
+  ): JourneyEnd {
+    const { walking } = this;
+    const stations = [
+      ...walking.metresToStops(end.spot, maxWalk * JUST_OVER),
+    ].filter(
+      ([stop]) =>
+        !end.stops.has(stop) && walking.stopModes[stop] & kinds & STATION_MODES
+    );
+    return stations.length === 0
+      ? end
+      : { ...end, stops: new Map([...stations, ...end.stops]) };
   }
 
   /** Allows the one walk that makes a ride out and back needless. */

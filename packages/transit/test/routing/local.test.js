@@ -90,6 +90,27 @@ test('offers a walk over the limit, saying so, for a ride out and back', async (
   expect(sketches('Quay', hall, '08:00')).toEqual(['08:00-08:11 walk']);
 });
 
+test('does not get off early for a ferry that is slower than walking', async () => {
+  const { sketches, plan } = await wednesday({
+    stops: {
+      Before: north(-900),
+      Pier: north(-1000),
+      Quay: north(0),
+      Wharf: north(100),
+    },
+    routes: { T: TRAIN, F: FERRY },
+    trips: {
+      there: { route: 'T', calls: 'A 08:00, Before 08:08, Quay 08:10' },
+      out: { route: 'F', calls: 'Pier 08:20, Wharf 08:30' },
+      back: { route: 'F', calls: 'Wharf 08:40, Pier 08:50' },
+      home: { route: 'T', calls: 'Quay 09:00, Before 09:02, A 09:10' },
+    },
+  });
+  expect(sketches('A', hall, '07:55')).toEqual(['08:00-08:21 A>Quay walk']);
+  expect(sketches(hall, 'A', '07:55')).toEqual(['08:49-09:10 walk Quay>A']);
+  expect(plan('A', hall, '07:55').notices).toEqual(OVER_LIMIT);
+});
+
 test('does not stay aboard around a loop to save a walk', async () => {
   const { sketches } = await harbour({
     out: { route: 'F', calls: 'Wharf 08:20, Point 08:30, Wharf 08:40' },
