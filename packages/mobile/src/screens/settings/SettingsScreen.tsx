@@ -74,7 +74,7 @@ function Privacy(): ReactElement {
         <ConfirmDialog
           destructive
           title="Delete all your data?"
-          message="This erases your places, trips, favourites, followed lines, settings and any running timer. The server's record of your lines is erased too, as soon as it can be reached. It cannot be undone."
+          message="This erases your places, trips, favourites, followed lines, settings, any running timer or run, and your record of stops, signs and notes. The server's record of your lines is erased too, as soon as it can be reached. It cannot be undone."
           confirmLabel="Delete everything"
           onConfirm={() => void deleteMyData()}
           onClose={() => setConfirming(false)}

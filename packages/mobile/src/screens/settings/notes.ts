@@ -7,9 +7,14 @@ export const PRIVACY_NOTE = [
       'Your places, trips, favourites and settings are stored only here. There is no account or advertising.',
   },
   {
+    title: 'Your deliveries',
+    detail:
+      'Your stops are kept on this phone for 90 days, each with its zone, docket, times and the hours shown. Your run, notes and the signs you saw stay until you remove them. The server keeps none of it, and nobody else gets it unless you tap Share.',
+  },
+  {
     title: 'Sent to the server',
     detail:
-      "A random install id, what you search for, the stops you open and the points you ask about, including your location. They travel encrypted, and the server doesn't store or log them.",
+      "A random install id, what you search for (dockets too), the stops you open and the points you ask about, including your location. They travel encrypted, and the server doesn't store or log them.",
   },
   {
     title: 'Kept by the server',
