@@ -30,15 +30,16 @@ function stopOf(
   const readyAt = route.clock[position] + drive;
   const parksAt = parkingTime(problem, stop, readyAt);
   const deliveries: RunDelivery[] = [];
-  const leavesAt = walkDoors(problem, stop, parksAt, (index, reachedAt) => {
-    const { docket, job, options } = calls[index];
+  const leavesAt = walkDoors(problem, stop, parksAt, (index, seconds) => {
+    const { docket, dueAt, options } = calls[index];
+    const reachedAt = survey.instantAt(seconds);
     const walk = options.find(({ zone }) => zone === stop.zone)!;
     deliveries.push({
       docket: docket.id,
       walkMetres: walk.metres,
       isStraight: walk.isStraight,
-      reachedAt: survey.instantAt(reachedAt),
-      lateMin: Math.ceil(Math.max(0, reachedAt - job.latest) / 60),
+      reachedAt,
+      lateMin: Math.ceil(Math.max(0, reachedAt - dueAt) / MINUTE),
     });
   });
   const { spans, stayLimit } = problem.kerbs[stop.zone];

@@ -15,8 +15,8 @@ export function docketDoorOf(place: Place): DocketDoor {
 }
 
 /** As a pin, a note or a stop's record names it. */
-export function doorPlace({ lat, lon, address }: DocketDoor): PlaceRef {
-  return { name: address.split(', ')[0], lat, lon };
+export function doorPlace(door: DocketDoor): PlaceRef & DocketDoor {
+  return { ...door, name: door.address.split(', ')[0] };
 }
 
 export function doorFound({
@@ -28,4 +28,8 @@ export function doorFound({
   if (!isInCbd(door)) return { door, doubt: OUTSIDE_CBD };
   const guess = place.note ?? 'This door is a guess';
   return { door, doubt: status === 'guess' ? guess : null };
+}
+
+export function doubtfulFirst(dockets: readonly Docket[]): Docket[] {
+  return [...dockets].sort((a, b) => Number(!a.doubt) - Number(!b.doubt));
 }

@@ -1,13 +1,18 @@
 // A delivery run: its dockets, what is asked of the planner, and the plan.
 import type { Point } from '../model/places';
 import type { Door, ZoneRoutes } from '../streets';
-import type { LoadingZone, Vehicle } from '../zones';
+import {
+  DRIVE_METRES_PER_MIN,
+  WALK_METRES_PER_MIN,
+  type LoadingZone,
+  type Vehicle,
+} from '../zones';
 import type { DocketTimes } from './dockets/times';
 
 /** The estimates behind every time in a plan. */
 export const RUN_TIMING = {
-  driveMetresPerMin: 250,
-  walkMetresPerMin: 70,
+  driveMetresPerMin: DRIVE_METRES_PER_MIN,
+  walkMetresPerMin: WALK_METRES_PER_MIN,
   /** To pull in, take a ticket and leave. */
   stoppingMin: 3,
   doorMin: 5,
@@ -56,7 +61,7 @@ export interface RunRequest {
   from?: Point | string | null;
   /** The zone of the stop just made, which cannot also be the next. */
   lastZoneId?: string | null;
-  /** Zones seen to be full, and until when to stay away. */
+  /** Zones just seen to be full: none is the next stop, or any stop before its time here. */
   fullUntil?: Readonly<Record<string, number>>;
   /** The driver's own default for the time at a door. */
   doorMin?: number;
@@ -64,12 +69,15 @@ export interface RunRequest {
   order?: readonly StopOrder[];
 }
 
-export interface RunDelivery {
+export interface DocketWalk {
   docket: number;
   /** One way. */
   walkMetres: number;
   /** No way was found, so the walk is the straight line. */
   isStraight: boolean;
+}
+
+export interface RunDelivery extends DocketWalk {
   reachedAt: number;
   /** Whole minutes past its deadline; 0 if on time. */
   lateMin: number;

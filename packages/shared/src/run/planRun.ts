@@ -65,8 +65,8 @@ function keptRoute(
   const waiting = new Map(calls.map(({ docket }, job) => [docket.id, job]));
   const stops: Stop[] = [];
   for (const { zoneId, dockets } of survey.request.order ?? []) {
-    const zone = survey.zoneIndex(zoneId);
-    if (zone === undefined) continue;
+    const zone = survey.request.zones.findIndex(({ id }) => id === zoneId);
+    if (zone < 0) continue;
     const jobs = [...new Set(dockets)]
       .flatMap(docket => waiting.get(docket) ?? [])
       .filter(job => problem.jobs[job].walks[zone] < Infinity);

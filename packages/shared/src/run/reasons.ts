@@ -15,15 +15,15 @@ export const NOT_FOUND = 'Address not found';
 export const OUTSIDE_CBD = `Outside the CBD. ${ZONE_WORDING.outsideCbd}`;
 
 export function whyLeftOut(
-  { zones, routes, vehicle, startsAt, lastZoneId }: RunRequest,
+  { zones, routes, vehicle, startsAt, lastZoneId, fullUntil = {} }: RunRequest,
   { door, job, options }: Call,
   earliest: number
 ): string {
   if (options.length > 0) {
-    const isOnlyZone = options.every(
-      ({ zone }) => zones[zone].id === lastZoneId
-    );
-    return isOnlyZone
+    const ids = options.map(({ zone }) => zones[zone].id);
+    if (ids.some(id => id in fullUntil))
+      return 'The zones within reach are full. It is tried again in a few minutes';
+    return ids.every(id => id === lastZoneId)
       ? 'Its only zone is the one just used, and a stay cannot be renewed on the spot'
       : 'There is no time left for it in the zones within reach';
   }

@@ -30,6 +30,8 @@ export interface Call {
   docket: Docket;
   job: Omit<Job, 'zones' | 'walks'>;
   door: DocketDoor;
+  /** An instant; Infinity with no deadline. */
+  dueAt: number;
   /** Nearest first. */
   options: ZoneOption[];
 }
@@ -45,16 +47,17 @@ export class Survey {
   /** The instant that the optimiser's seconds count from. */
   private readonly epoch: number;
   private readonly base: Problem;
-  private readonly zoneIndexes: Map<string, number>;
+
   private readonly doors = new Map<string, number>();
 
   constructor(readonly request: RunRequest) {
-    const { zones, vehicle, startsAt, fullUntil = {} } = request;
+    const { zones, vehicle, startsAt, lastZoneId, fullUntil = {} } = request;
     this.epoch = floorToMinute(startsAt);
-    this.zoneIndexes = new Map(zones.map(({ id }, index) => [id, index]));
+
     const hoursOf = openingHours(vehicle, this.epoch);
     const kerbs = zones.map((zone): Kerb => ({
       stayLimit: stayLimitMin(zone, vehicle) * 60,
+      isBarredFirst: zone.id === lastZoneId || zone.id in fullUntil,
       spans: hoursOf(zone).map(({ from, to }) => ({
         from: this.secondsAt(Math.max(from, fullUntil[zone.id] ?? from)),
         to: this.secondsAt(to - RUN_TIMING.spareMin * MINUTE),
@@ -68,13 +71,9 @@ export class Survey {
       kerbs,
       startsAt: this.secondsAt(startsAt),
       stopping: RUN_TIMING.stoppingMin * 60,
-      lastZone: this.zoneIndex(request.lastZoneId) ?? START,
+
       drivesFrom: zone => (rows[zone + 1] ??= this.driveSeconds(zone)),
     };
-  }
-
-  zoneIndex(id: string | null | undefined): number | undefined {
-    return id ? this.zoneIndexes.get(id) : undefined;
   }
 
   instantAt(seconds: number): number {
@@ -100,15 +99,15 @@ export class Survey {
   ): Call {
     const { startsAt, beganAt = startsAt, doorMin, routes } = this.request;
     const { from, to } = doorWindow(docket, beganAt);
+    const { notBefore = 0 } = docket;
     const key = `${door.lat},${door.lon}`;
     if (!this.doors.has(key)) this.doors.set(key, this.doors.size);
     const job = {
       door: this.doors.get(key)!,
       atDoor: (docket.minutes ?? doorMin ?? RUN_TIMING.doorMin) * 60,
-      earliest: this.secondsAt(
-        Math.max(from, docket.notBefore ?? 0, this.epoch)
-      ),
-      latest: this.secondsAt(to),
+      earliest: this.secondsAt(Math.max(from, notBefore, this.epoch)),
+      // The van must not stand idle for a docket that was put back past its deadline.
+      latest: notBefore > to ? Infinity : this.secondsAt(to),
     };
     const { metres, isStraight } = routes.walksFrom(door, withinMetres);
     const walks: ZoneOption[] = [];
@@ -121,16 +120,16 @@ export class Survey {
           opensAt: Infinity,
         });
     walks.sort((a, b) => a.metres - b.metres || a.zone - b.zone);
-    const alone = this.problemOf([{ docket, door, job, options: walks }]);
+    const alone = this.problemOf([{ job, options: walks }]);
     for (const walk of walks) {
       const stop = stopAt(alone, walk.zone, [0]);
       if (stop) walk.opensAt = parkingTime(alone, stop, alone.startsAt);
     }
     const options = walks.filter(({ opensAt }) => opensAt < Infinity);
-    return { docket, door, job, options };
+    return { docket, door, dueAt: to, job, options };
   }
 
-  problemOf(calls: readonly Call[]): Problem {
+  problemOf(calls: readonly Pick<Call, 'job' | 'options'>[]): Problem {
     const jobs = calls.map(({ job, options }): Job => {
       const walks = new Array<number>(this.base.kerbs.length).fill(Infinity);
       for (const { zone, metres } of options)

@@ -13,6 +13,7 @@ import {
   CLOSE_WALK_METRES,
   type RunDelivery,
   type Docket,
+  type DocketWalk,
   type RunPlan,
   type RunStop,
 } from './model';
@@ -86,7 +87,7 @@ export function describeWait(
   return `Wait ${formatDuration(wait.minutes)} first: ${cause}`;
 }
 
-export function describeWalk({ walkMetres, isStraight }: RunDelivery): string {
+export function describeWalk({ walkMetres, isStraight }: DocketWalk): string {
   const walk = describeTravel({ by: 'walk', metres: walkMetres, isStraight });
   return walkMetres > CLOSE_WALK_METRES
     ? `${walk}: no usable zone within ${formatDistance(CLOSE_WALK_METRES)}`

@@ -162,6 +162,21 @@ describe('deadlines', () => {
     expect(zonesOf(plan)).toEqual(['zone-1', 'zone-0']);
   });
 
+  test('the van does not wait for one that was put back past its time', () => {
+    const putBack = {
+      x: 0,
+      latest: hour(8, 10),
+      notBefore: wednesday('08:30'),
+    };
+    const { stops } = planRun(runOf(kerbs, [putBack, { x: 1000 }]));
+    expect(
+      stops.map(({ deliveries: [{ docket, lateMin }] }) => [docket, lateMin])
+    ).toEqual([
+      [1, 0],
+      [0, 20],
+    ]);
+  });
+
   test('one that cannot be met is planned, and marked late', () => {
     const { stops } = planned(kerbs, [{ x: 0, latest: hour(7, 30) }]);
     expect(stops[0].deliveries[0].lateMin).toBe(33);
@@ -243,6 +258,17 @@ describe('planning again', () => {
     expect(plan.stops).toMatchObject([
       { zoneId: 'zone-1', arriveAt: wednesday('08:00:30') },
     ]);
+  });
+
+  test('a full zone is not waited for, even to be less late', () => {
+    const fullUntil = { 'zone-0': wednesday('08:01') };
+    const late = [{ x: 0, latest: hour(8) }];
+    expect(
+      zonesOf(planRun(runOf([{ x: 0 }, { x: 240 }], late, { fullUntil })))
+    ).toEqual(['zone-1']);
+    expect(
+      planRun(runOf([{ x: 0 }], late, { fullUntil })).unplanned[0].reason
+    ).toMatch(/are full/);
   });
 
   test('running behind moves the times, then the zone once it would be illegal', () => {

@@ -129,7 +129,8 @@ export class RouteEditor {
     const end = stops.length;
     let zone = zoneBefore(route, position);
     let next = position + replaces;
-    if (changed.zone === (position === 0 ? problem.lastZone : zone)) return;
+    if (position === 0 && problem.kerbs[changed.zone].isBarredFirst) return;
+    if (changed.zone === zone) return;
     if (next < end && changed.zone === stops[next].zone) return;
 
     let now = clock[position];

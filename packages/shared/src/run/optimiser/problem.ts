@@ -16,6 +16,8 @@ export interface Job {
 
 export interface Kerb {
   stayLimit: number;
+  /** The van has just left it or found it full, so another stop must come first. */
+  isBarredFirst: boolean;
   /** In order: when a stay may begin, and when it must have ended. */
   spans: { from: number; to: number }[];
 }
@@ -26,8 +28,7 @@ export interface Problem {
   startsAt: number;
   /** The time taken to pull in, take a ticket and leave. */
   stopping: number;
-  /** The zone that the van has just left, which cannot be the first stop. */
-  lastZone: number;
+
   /** To every zone, from a zone or from `START`. */
   drivesFrom: (zone: number) => readonly number[];
 }

@@ -38,7 +38,7 @@ export function routeOf(
     // A stay cannot be renewed on the spot, so two stops in one zone are one.
     if (at > 0 && made[at - 1].zone === stop.zone)
       stop = stopAt(problem, stop.zone, made[--at].jobs.concat(stop.jobs));
-    if (stop && (at > 0 || stop.zone !== problem.lastZone)) {
+    if (stop && (at > 0 || !problem.kerbs[stop.zone].isBarredFirst)) {
       const drive = problem.drivesFrom(zoneBefore(route, at))[stop.zone];
       const parksAt = parkingTime(problem, stop, route.clock[at] + drive);
       if (parksAt < Infinity) {
