@@ -1,5 +1,5 @@
 // The phone's network. Import it before the app, which takes axios's adapter as it loads.
-import { get } from 'node:http';
+import { request as send } from 'node:http';
 import axios from 'axios';
 
 export const network = {
@@ -13,9 +13,9 @@ export const network = {
 
 export const serverNow = () => Date.now() + network.serverAhead;
 
-function read(url, headers) {
+function read(url, options, body) {
   return new Promise((resolve, reject) => {
-    get(url, { headers, agent: false }, async response => {
+    send(url, { ...options, agent: false }, async response => {
       let text = '';
       for await (const chunk of response.setEncoding('utf8')) text += chunk;
       resolve({
@@ -23,14 +23,21 @@ function read(url, headers) {
         headers: response.headers,
         data: text,
       });
-    }).on('error', reject);
+    })
+      .on('error', reject)
+      .end(body);
   });
 }
 
 /** The stand-in is shared, so it is only read. Its `Date` follows the test's clock. */
-export async function askStandIn({ method, url, headers }) {
-  if (method !== 'get') throw new Error('Only reads reach the stand-in');
-  const reply = await read(process.env.STAND_IN_URL + url, headers.toJSON());
+export async function askStandIn({ method, url, headers, data }) {
+  if (method !== 'get' && url !== '/places/dockets')
+    throw new Error('Only reads reach the stand-in');
+  const reply = await read(
+    process.env.STAND_IN_URL + url,
+    { method, headers: headers.toJSON() },
+    data
+  );
   const date = new Date(serverNow()).toUTCString();
   return { ...reply, headers: { ...reply.headers, date } };
 }

@@ -23,7 +23,7 @@ import { useLocation } from '../../hooks/useLocation';
 import { useMapView } from '../../hooks/useMapView';
 import { useNow } from '../../hooks/useNow';
 import { useStreets } from '../../hooks/useZones';
-import { useStored } from '../../stores/stored';
+import { setStored, useStored } from '../../stores/stored';
 import { changeZoneSearch } from '../../stores/zoneSearch';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import type { ScreenProps } from '../routes';
@@ -37,6 +37,8 @@ import { ZoneOverlays } from './map/ZoneOverlays';
 import type { Stage } from './parts/scene';
 import { useWalk } from './parts/useWalk';
 import { VehicleChoice } from './parts/VehicleChoice';
+import { RunChip } from './run/RunChip';
+import { useRunScene } from './run/useRunScene';
 
 /** The map may stray this far (about 300 m), so that it can say why it stops. */
 const STRAY_DEGREES = 0.003;
@@ -99,8 +101,12 @@ export function LoadingZonesScreen({
     fullIds: useFullZoneIds(now),
     select,
   };
-  const scene = useDoorScene(stage, navigation);
+  const doorScene = useDoorScene(stage, navigation, <RunChip />);
+  const scene = useRunScene(stage, navigation) ?? doorScene;
 
+  const drawn = scene.zones ?? zones;
+  const timeFor = ({ id }: LoadingZone): number =>
+    scene.arrivals?.get(id) ?? scene.at;
   const selected = zones.find(({ id }) => id === selectedId);
   const delivery = selected ? scene.deliveryFrom(selected) : {};
   const walk = useWalk(streets, zones, selectedId, delivery.door);
@@ -125,10 +131,11 @@ export function LoadingZonesScreen({
   );
   const tap = (point: Point): void =>
     select(
-      view && nearestZone(zones, point, THUMB_REACH * view.metresPerPoint)
+      view && nearestZone(drawn, point, THUMB_REACH * view.metresPerPoint)
     );
   const showNearMe = (): void => {
     changeZoneSearch({ destination: 'here' });
+    setStored('isRunShown', false);
     select(null);
     setRecentred(recentred + 1);
   };
@@ -174,9 +181,9 @@ export function LoadingZonesScreen({
         <>
           {vehicle && (
             <ZoneOverlays
-              zones={zones}
+              zones={drawn}
               vehicle={vehicle}
-              at={scene.at}
+              timeFor={timeFor}
               view={view}
               selectedId={selectedId}
               numbers={isSurveying ? NO_NUMBERS : scene.numbers}
@@ -196,7 +203,7 @@ export function LoadingZonesScreen({
             key={selected.id}
             stage={stage}
             zone={selected}
-            at={scene.at}
+            at={timeFor(selected)}
             delivery={delivery}
             walk={walk}
             sentOn={movedOn}

@@ -31,6 +31,7 @@ import {
 import { DELIVERY_SLOTS } from './deliverySlots';
 import { PUSH_SLOTS } from './pushSlots';
 import { REPLY_SLOTS } from './replySlots';
+import { RUN_SLOTS } from './runSlots';
 import { listSlot, valueSlot } from './slot';
 
 /** Part of every key. A change of shape takes a new number and a migration. */
@@ -120,6 +121,7 @@ export const SLOTS = {
     APART
   ),
   ...DELIVERY_SLOTS,
+  ...RUN_SLOTS,
   ...PUSH_SLOTS,
   ...REPLY_SLOTS,
 };

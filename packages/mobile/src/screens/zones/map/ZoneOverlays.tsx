@@ -125,7 +125,7 @@ const ApproachMarker = memo(function ApproachMarker({
 interface Props {
   zones: readonly LoadingZone[];
   vehicle: Vehicle;
-  at: number;
+  timeFor: (zone: LoadingZone) => number;
   view: MapView | null;
   selectedId: string | undefined;
   numbers: ReadonlyMap<string, string>;
@@ -136,7 +136,7 @@ interface Props {
 export function ZoneOverlays({
   zones,
   vehicle,
-  at,
+  timeFor,
   view,
   selectedId,
   numbers,
@@ -149,6 +149,7 @@ export function ZoneOverlays({
   const isHigh = view === null || isOverview(view);
   return zones.flatMap(zone => {
     const { id, polygon } = zone;
+    const at = timeFor(zone);
     const status = zoneStatus(zone, vehicle, at);
     const look = fullIds.has(id) ? 'full' : lookOf(status);
     const selected = id === selectedId;

@@ -29,6 +29,10 @@ export interface Stage {
 export interface Scene {
   /** The instant that the map's colours and a zone's detail answer for. */
   at: number;
+  /** By zone id, in place of `at`: when the van is due there. */
+  arrivals?: ReadonlyMap<string, number>;
+  /** The only zones that the map draws. Without it, all are. */
+  zones?: readonly LoadingZone[];
   /** The camera moves, and the sheet comes to rest, when this changes. */
   subject: string;
   /** What the camera shows. With none, the driver's neighbourhood or the whole CBD. */

@@ -1,0 +1,45 @@
+// Adding to a run, and ending it.
+import { formatCount, type Run } from '@sydney-transit/shared';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ConfirmDialog } from '../../../components/Dialog';
+import { replaceRun } from '../../../stores/run';
+import { PasteDialog } from './PasteDialog';
+
+export function AddChip(): ReactElement {
+  const [isPasting, setIsPasting] = useState(false);
+  return (
+    <>
+      <Chip
+        icon="plus"
+        label="Add dockets"
+        onPress={() => setIsPasting(true)}
+      />
+      {isPasting && <PasteDialog onClose={() => setIsPasting(false)} />}
+    </>
+  );
+}
+
+export function EndButton({ run }: { run: Run }): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        kind="plain"
+        label="End this run"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          destructive
+          title="End this run?"
+          message={`This forgets the ${formatCount(run.dockets.length, 'docket')} still to deliver. Your record of stops is kept.`}
+          confirmLabel="End the run"
+          onConfirm={() => replaceRun(null)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

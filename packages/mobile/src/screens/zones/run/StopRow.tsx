@@ -1,0 +1,99 @@
+// One stop of the plan: where and when to park, and each door from there.
+import {
+  describeWait,
+  describeWayIn,
+  formatClock,
+  formatClockFrom,
+  shortStreetName,
+  type Docket,
+  type LoadingZone,
+  type RunStop,
+} from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Inline, Stack } from '../../../components/Stack';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+
+import { radius, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { Card, CardPart } from './Card';
+import { DocketLines } from './DocketLines';
+
+/** A stop with its zone and dockets looked up. */
+export interface ShownStop extends RunStop {
+  number: number;
+  zone: LoadingZone;
+  /** In the order of `deliveries`. */
+  dockets: Docket[];
+}
+
+interface Props {
+  stop: ShownStop;
+  /** Times on another day than this name their day. */
+  today: number;
+  onOpenZone: () => void;
+  onEdit: (docket: Docket) => void;
+}
+
+export function StopRow({
+  stop,
+  today,
+  onOpenZone,
+  onEdit,
+}: Props): ReactElement {
+  const { tones } = useTheme();
+  const { number, zone, dockets, deliveries, arriveAt, leaveAt, driveMin } =
+    stop;
+  const wait = describeWait(stop, today);
+  const wayIn = [driveMin > 0 && `${driveMin} min drive`, describeWayIn(zone)];
+  return (
+    <Card testID="run-stop">
+      <CardPart onPress={onOpenZone}>
+        <Inline gap="snug">
+          <View style={[styles.number, { backgroundColor: tones.good.solid }]}>
+            <Text
+              variant="strong"
+              colour={tones.good.onSolid}
+              aria-label={`Stop ${number}`}
+            >
+              {number}
+            </Text>
+          </View>
+          <Stack grow gap="none">
+            <Inline wrap style={styles.heading}>
+              <Text variant="item">{shortStreetName(zone.street)}</Text>
+              <Text variant="strong">
+                {formatClockFrom(arriveAt, today)}–{formatClock(leaveAt)}
+              </Text>
+            </Inline>
+            <Text variant="detail" tone="muted">
+              {wayIn
+                .filter(Boolean)
+                .join(', ')
+                .replace(/^./, first => first.toUpperCase())}
+            </Text>
+          </Stack>
+        </Inline>
+        {wait ? <Tag tone="caution" icon="hourglass" label={wait} /> : null}
+      </CardPart>
+      {dockets.map((docket, index) => (
+        <CardPart ruled key={docket.id} onPress={() => onEdit(docket)}>
+          <DocketLines docket={docket} delivery={deliveries[index]} />
+        </CardPart>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  number: {
+    minWidth: 32,
+    minHeight: 32,
+    paddingHorizontal: space.hair,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});
