@@ -76,7 +76,8 @@ const mapped = features
   .flatMap(addressesOn);
 const gnaf = (await readGnaf(gnafFile)).map(row => ({ ...row, isGnaf: true }));
 const addresses = mergeAddresses(
-  [...gnaf, ...mapped].filter(isInArea),
+  gnaf.filter(isInArea),
+  mapped.filter(isInArea),
   (await readByBuilding(byBuildingFile)).filter(isInArea)
 ).sort((a, b) => a.number.first - b.number.first);
 

@@ -16,10 +16,15 @@ import { addressedName } from './streets';
 
 /** Farther apart than this, one number on streets of one name is two houses. */
 const SAME_STREET_METRES = 900;
+/** Lists may place one site at its gate, its middle or a tenant. */
+const AGREEING_METRES = { list: 200, record: 60 };
+const WIDEST_RANGE = 100;
+/** G-NAF numbers some unaddressed sites in the thousands. */
+const HIGHEST_NUMBER = 2000;
 /** How far out of line with its neighbours a house may stand. */
-const DETOUR_METRES = { inferred: 70, trusted: 400 };
-/** The widest usual frontage, for each step in the numbers past the last known. */
-const METRES_PER_NUMBER = 8;
+const DETOUR_METRES = { usual: 70, trusted: 400 };
+/** Along a street, for each step in the numbers past the last known. */
+const METRES_PER_NUMBER = { least: 0.5, most: 7 };
 /** With no neighbours, a higher number belongs to the main street behind. */
 const HIGHEST_LONE_NUMBER = 12;
 
@@ -78,65 +83,116 @@ export function addressesOn({ tags, lat, lon }) {
 export const isAddress = name =>
   /^\d/.test(name) && isStreetType(name.split(' ').at(-1).toLowerCase());
 
-function fitsOrder(address, sameSide) {
+function fitsOrder(address, neighbours, detour) {
   const gapTo = other => other.number.first - address.number.first;
-  const byGap = sameSide.toSorted(
+  const byGap = neighbours.toSorted(
     (a, b) => Math.abs(gapTo(a)) - Math.abs(gapTo(b))
   );
   // Two on each hand, since a neighbour may be the misplaced one.
   const below = byGap.filter(other => gapTo(other) < 0).slice(0, 2);
   const above = byGap.filter(other => gapTo(other) > 0).slice(0, 2);
-  const detour = DETOUR_METRES[address.isInferred ? 'inferred' : 'trusted'];
   const from = other => distanceMetres(address, other);
   if (below.length > 0 && above.length > 0)
     return below.some(a =>
       above.some(b => from(a) + from(b) <= distanceMetres(a, b) + detour)
     );
-  if (!address.isInferred) return true;
-  const [nearest, next] = [...below, ...above];
-  if (!nearest) return address.number.first <= HIGHEST_LONE_NUMBER;
-  const reach = detour + METRES_PER_NUMBER * Math.abs(gapTo(nearest));
-  const isBeyond = !next || from(nearest) <= from(next) + detour / 2;
-  return isBeyond && from(nearest) <= reach;
+  const beside = [...below, ...above];
+  if (beside.length === 0)
+    return !address.isInferred || address.number.first <= HIGHEST_LONE_NUMBER;
+  return beside.some(other => {
+    const steps = Math.abs(gapTo(other));
+    return (
+      from(other) >= METRES_PER_NUMBER.least * steps - DETOUR_METRES.usual &&
+      from(other) <= METRES_PER_NUMBER.most * steps + detour
+    );
+  });
 }
 
-function mergeSide(addresses) {
-  const around = (address, others) =>
-    others.filter(
+const overlaps = ({ number: a }, { number: b }) =>
+  a.first % 2 === b.first % 2 && a.first <= b.last && b.first <= a.last;
+
+const isAround = (a, b) => distanceMetres(a, b) <= SAME_STREET_METRES;
+
+const sideOf = (address, others) =>
+  others.filter(
+    other =>
+      other !== address &&
+      other.number.first % 2 === address.number.first % 2 &&
+      isAround(other, address)
+  );
+
+/** Counts the records of its number that agree with it, and their lists. */
+function withSupport(record, records) {
+  const within = metres =>
+    records.filter(
       other =>
-        other !== address &&
-        distanceMetres(address, other) <= SAME_STREET_METRES
+        overlaps(record, other) && distanceMetres(record, other) <= metres
     );
-  const kept = [];
-  for (const address of addresses) {
+  const lists = new Set(within(AGREEING_METRES.list).map(({ trust }) => trust));
+  return {
+    ...record,
+    lists: lists.size,
+    isInOrder: fitsOrder(record, sideOf(record, records), DETOUR_METRES.usual),
+    agreeing: within(AGREEING_METRES.record).length,
+  };
+}
+
+/** A record that its neighbours and a second list bear out, then the most trusted. */
+const bestFirst = (a, b) =>
+  b.isInOrder - a.isInOrder ||
+  Math.min(2, b.lists) - Math.min(2, a.lists) ||
+  b.trust - a.trust ||
+  a.isPart - b.isPart ||
+  b.agreeing - a.agreeing;
+
+function mergeStreet(records) {
+  const ranked = records
+    .map(record => withSupport(record, records))
+    .sort(bestFirst);
+  const addresses = ranked.filter(
+    record =>
+      record ===
+      ranked.find(
+        best =>
+          best.number.label === record.number.label && isAround(best, record)
+      )
+  );
+  return addresses.filter(address => {
     const { label, first, last } = address.number;
-    const isKnown = around(address, kept).some(
+    if (last - first > WIDEST_RANGE) return false;
+    const side = sideOf(address, addresses);
+    const isCovered = side.some(
       ({ number, isInferred }) =>
-        number.label === label ||
-        (address.isInferred &&
-          !isInferred &&
-          !/[A-Z]/.test(label) &&
-          number.first <= first &&
-          number.last >= last)
+        !isInferred && number.first <= first && number.last >= last
     );
-    if (!isKnown && fitsOrder(address, around(address, addresses)))
-      kept.push(address);
-  }
-  return kept;
+    if (!address.isInferred)
+      return fitsOrder(address, side, DETOUR_METRES.trusted);
+    if (isCovered && !/[A-Z]/.test(label)) return false;
+    const bothSides = addresses.filter(other => isAround(other, address));
+    return [side, bothSides].some(others =>
+      fitsOrder(address, others, DETOUR_METRES.usual)
+    );
+  });
 }
 
 /** A row is kept where no better list has it and it fits its street's order. */
-export function mergeAddresses(trusted, inferred) {
-  const all = [
-    ...trusted,
-    ...inferred.map(address => ({ ...address, isInferred: true })),
-  ];
-  const distinct = groupBy(all, ({ number, street, suburb, isInferred, lat }) =>
-    [number.label, street, isInferred ? lat : suburb].join()
+export function mergeAddresses(gnaf, mapped, inferred) {
+  const records = [gnaf, mapped, inferred].flatMap((list, index) =>
+    list
+      .filter(row => row.number.first <= HIGHEST_NUMBER)
+      .map(row => ({
+        isPart: false,
+        ...row,
+        trust: -index,
+        isInferred: list === inferred,
+      }))
   );
-  const sides = groupBy(
+  const distinct = groupBy(records, ({ number, street, trust, lat, lon }) =>
+    [number.label, street, trust, lat.toFixed(4), lon.toFixed(4)].join()
+  );
+  const streets = groupBy(
     [...distinct.values()].map(([first]) => first),
-    ({ street, number }) => `${nameKey(street)} ${number.first % 2}`
+    ({ street }) => nameKey(street)
   );
-  return [...sides.values()].flatMap(mergeSide);
+  return [...streets.values()].flatMap(mergeStreet);
 }

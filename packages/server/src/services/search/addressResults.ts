@@ -20,16 +20,21 @@ const POINTS = {
 
 function resultOn(street: Hit, reading: AddressReading): Result {
   const { number, terms, part } = reading;
-  const place = findHouseNumber(number, street.entry, street.gazetteer);
-  const score = street.score + POINTS.perStreetWord * street.nameLength;
-  let result = resultOf({ ...street, score });
-  if (place) {
-    const points = place.approximate ? POINTS.estimated : POINTS.exact;
-    result = { ...result, place, number: number.label, score: score + points };
-  } else {
-    const note = `Number ${number.label} not found; showing the street`;
-    result = doubted(result, note, POINTS.streetOnly);
-  }
+  const place =
+    findHouseNumber(number, street.entry, street.gazetteer) ??
+    doubted(
+      resultOf(street),
+      `Number ${number.label} not found; showing the street`
+    ).place;
+  const precision =
+    place.kind === 'street'
+      ? 'streetOnly'
+      : place.approximate
+        ? 'estimated'
+        : 'exact';
+  const score =
+    street.score + POINTS.perStreetWord * street.nameLength + POINTS[precision];
+  let result: Result = { ...street, place, score, number: number.label };
   if (part)
     result = doubted(
       result,

@@ -74,14 +74,14 @@ export class Gazetteer {
     );
   }
 
-  /** The few addresses on either side of a number, and any that have it. */
+  /** The addresses on either side of a number, and any that have it. */
   addressesAround(street: Entry, number: number): Address[] {
     return this.rows(
       `SELECT * FROM (${ADDRESSES} WHERE streetId = :id AND first < :number
-                      ORDER BY first DESC LIMIT 8)
+                      ORDER BY first DESC LIMIT 24)
        UNION ALL
        SELECT * FROM (${ADDRESSES} WHERE streetId = :id AND first >= :number
-                      ORDER BY first LIMIT 12)`,
+                      ORDER BY first LIMIT 16)`,
       { id: street.id, number }
     );
   }

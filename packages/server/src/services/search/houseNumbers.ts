@@ -1,7 +1,7 @@
 // Finds a house number on a street, or the best honest stand-in for it.
 import { distanceMetres, type Place } from '@sydney-transit/shared';
 import { readHouseNumber, type HouseNumber } from './address';
-import { addressPlace, type Entry } from './entry';
+import { addressPlace, placeOf, type Entry } from './entry';
 import { grownBounds, pointBetween } from './geometry';
 import type { Address, Gazetteer } from './gazetteer';
 
@@ -19,8 +19,13 @@ const NUMBERS_PAST_END = 10;
 /** Wider than this, or across the road, an unknown range is a flat and its number: "5-200". */
 const WIDEST_RANGE = 40;
 
+/** In house numbers. A longer range is a whole block. */
+const LONGEST_BUILDING = 20;
+
 const isSameSide = (a: HouseNumber, b: HouseNumber): boolean =>
   a.first % 2 === b.first % 2;
+
+const middleOf = ({ first, last }: HouseNumber): number => (first + last) / 2;
 
 /** The number as typed, then with another letter or end, then within a range. */
 function holderOf(number: HouseNumber, known: Located[]): Located | undefined {
@@ -54,12 +59,20 @@ const estimated = (place: Place, note: string): Place => ({
   note,
 });
 
+const placedAt = (number: HouseNumber, known: Located): Place =>
+  estimated(
+    addressPlace(number.label, known.street, known),
+    `Placed at ${known.label}, the nearest known number`
+  );
+
 function estimate(number: HouseNumber, known: Located[]): Place | null {
-  const gapTo = (at: Located): number => Math.abs(at.first - number.first);
+  const gapTo = (at: Located): number =>
+    Math.max(at.first - number.first, number.first - at.last);
   const neighbours = neighboursOf(number, known);
   if (neighbours) {
     const [below, above] = neighbours;
-    const share = gapTo(below) / (above.first - below.first);
+    const [from, to, at] = [below, above, number].map(middleOf);
+    const share = Math.min(1, Math.max(0, (at - from) / (to - from || 1)));
     const { street } = share < 0.5 ? below : above;
     return estimated(
       addressPlace(number.label, street, pointBetween(below, above, share)),
@@ -67,21 +80,38 @@ function estimate(number: HouseNumber, known: Located[]): Place | null {
     );
   }
   const nearest = known.toSorted((a, b) => gapTo(a) - gapTo(b)).at(0);
-  return nearest && gapTo(nearest) <= NUMBERS_PAST_END
-    ? estimated(
-        addressPlace(number.label, nearest.street, nearest),
-        `Placed at ${nearest.label}, the nearest known number`
-      )
-    : null;
+  if (!nearest) return null;
+  if (gapTo(nearest) <= NUMBERS_PAST_END) return placedAt(number, nearest);
+  return estimated(
+    { ...placeOf(nearest.street), lat: nearest.lat, lon: nearest.lon },
+    `Number ${number.label} not found; showing the street at ${nearest.label}`
+  );
 }
 
 function found(number: HouseNumber, holder: Located): Place {
   if (holder.label === number.label || holder.last > holder.first)
     return addressPlace(holder.label, holder.street, holder);
-  return estimated(
-    addressPlace(number.label, holder.street, holder),
-    `Placed at ${holder.label}, the nearest known number`
-  );
+  return placedAt(number, holder);
+}
+
+/** A long range has one position, so a house known within it may be nearer. */
+function narrowed(
+  number: HouseNumber,
+  holder: Located,
+  known: Located[]
+): Located {
+  if (holder.last - holder.first <= LONGEST_BUILDING) return holder;
+  const gapTo = (at: Located): number =>
+    Math.abs(middleOf(at) - middleOf(number));
+  const [{ lat, lon }] = [holder, ...known]
+    .filter(
+      at =>
+        isSameSide(at, holder) &&
+        at.first >= holder.first &&
+        at.last <= holder.last
+    )
+    .sort((a, b) => gapTo(a) - gapTo(b));
+  return { ...holder, lat, lon };
 }
 
 /** Numbers run on across suburb borders, so the stretches next door count too. */
@@ -120,5 +150,7 @@ export function findHouseNumber(
     .filter(isConsistent);
   const known = [...own, ...nextDoor];
   const holder = holderOf(number, known);
-  return holder ? found(number, holder) : estimate(number, known);
+  return holder
+    ? found(number, narrowed(number, holder, known))
+    : estimate(number, known);
 }

@@ -52,6 +52,7 @@ function mentionsAt(
   const results = search
     .hits(terms, { leading: 1, isStrict })
     .filter(hit => !hit.lacksStreetType)
+    .filter(hit => hit.nameLength > 1 || /\D/.test(terms[0].text))
     .map(hit => {
       const { entry, length } = hit;
       const words = terms.slice(0, length).filter(term => !term.isOptional);
