@@ -6,7 +6,7 @@ import type { ServerContext } from '../config/context';
 import { importCarParks } from '../jobs/importCarParks';
 import { importCorrections } from '../jobs/importCorrections';
 import { importGtfs } from '../jobs/importGtfs';
-import { importPlaces } from '../jobs/importPlaces';
+import { importPlaces, undoPlaces } from '../jobs/importPlaces';
 import { importRestAreas } from '../jobs/importRestAreas';
 import { importZones } from '../jobs/importZones';
 import type { JobContext } from '../jobs/job';
@@ -91,6 +91,14 @@ export function addDataCommands(program: Command): void {
         runJob(command, job => run(file, job))
       );
   }
+  program
+    .command('undo')
+    .description('take an import back')
+    .command('places')
+    .description('put the gazetteer back as it was before the last import')
+    .action((_options: object, command: Command) =>
+      runJob(command, undoPlaces)
+    );
   program
     .command('sync')
     .description('download and import what the providers publish')

@@ -1,7 +1,11 @@
 // `import places`: adds a file's addresses, suburbs or landmarks to the gazetteer.
+// `undo places` takes them out again.
 import { InputError } from '../services/errors';
 import { readTable } from '../services/files/table';
-import { updateGazetteer } from '../services/search/gazetteerFile';
+import {
+  restoreGazetteer,
+  updateGazetteer,
+} from '../services/search/gazetteerFile';
 import {
   addPlaceRow,
   PLACE_TABLE,
@@ -44,4 +48,9 @@ export async function importPlaces(
   job.report(
     `Now in the gazetteer: addresses ${figure(totals.addresses)}; streets, suburbs and landmarks ${figure(totals.entries)}.`
   );
+}
+
+export async function undoPlaces(job: JobContext): Promise<void> {
+  await restoreGazetteer(job.dataDir);
+  job.report('The gazetteer is as it was before the last import.');
 }

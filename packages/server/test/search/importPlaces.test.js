@@ -12,7 +12,7 @@ import { gzipSync } from 'node:zlib';
 import { distanceMetres } from '@sydney-transit/shared';
 import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
-import { importPlaces } from '../../src/jobs/importPlaces';
+import { importPlaces, undoPlaces } from '../../src/jobs/importPlaces';
 import { updateGazetteer } from '../../src/services/search/gazetteerFile';
 import { PlaceSearch } from '../../src/services/search/placeSearch';
 import { gazetteerFile } from '../../src/services/search/schema';
@@ -132,7 +132,7 @@ test('an unknown number is placed between its neighbours on that side', async ()
   });
   expect(place.lat).toBeCloseTo(-33.701, 6);
   expect(search(job, '900 long rd')[0].note).toBe(
-    'Number 900 not found; showing the street'
+    'Number 900 not found; showing the street at 20'
   );
 });
 
@@ -172,6 +172,28 @@ test.each([
   const before = readFileSync(gazetteerFile(job.dataDir));
   await expect(importPlaces(fileOf(content), job)).rejects.toThrow(cause);
   expect(readFileSync(gazetteerFile(job.dataDir)).equals(before)).toBe(true);
+});
+
+test('the last import can be undone, under a running server', async () => {
+  const job = await imported(OTHER);
+  const api = await openApi({ dataDir: job.dataDir });
+  onTestFinished(() => api.close());
+  const best = async q => (await api.get('/places', { q })).body.data[0];
+  await importPlaces(fileOf(OTHER.replace('-33.28', '-33.29')), job);
+  expect((await best('5 fig st orange')).lat).toBe(-33.29);
+  await expect(importPlaces(fileOf(ONE_LINE), job)).rejects.toThrow();
+
+  await undoPlaces(job);
+  expect((await best('5 fig st orange')).lat).toBe(-33.28);
+  await expect(undoPlaces(job)).rejects.toThrow('no import of places to undo');
+});
+
+test('undoing the first import leaves nothing imported, and the next works', async () => {
+  const job = await imported(GNAF_CORE);
+  await undoPlaces(job);
+  expect(search(job, 'mclean rd north dubbo')[0].kind).toBe('suburb');
+  await importPlaces(fileOf(OTHER), job);
+  expect(job.lines.at(-1)).toContain('addresses 1;');
 });
 
 test('a second import at the same time is refused', async () => {

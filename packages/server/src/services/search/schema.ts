@@ -5,6 +5,7 @@ import { InputError } from '../errors';
 
 const VERSION = 1;
 
+/** `skeleton` is a word's normalised key. */
 const TABLES = `
   CREATE TABLE entries (
     id INTEGER PRIMARY KEY, kind TEXT, key TEXT, name TEXT, suburb TEXT,
@@ -22,7 +23,6 @@ const TABLES = `
     tokenize='ascii', prefix='1 2 3'
   );
   CREATE TABLE words (word TEXT PRIMARY KEY, skeleton TEXT, uses INTEGER) WITHOUT ROWID;
-  CREATE INDEX words_by_skeleton ON words (skeleton, uses);
   CREATE TABLE summary (importedAt INTEGER, addresses INTEGER, entries INTEGER);
   PRAGMA user_version = ${VERSION};
 `;
