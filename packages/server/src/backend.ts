@@ -1,5 +1,6 @@
 // All the wiring: opens each service, and hands the routes the ones they use.
 import { mkdir } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { ServerContext } from './config/context';
 import { FileMirror } from './jobs/fileMirror';
 import type { Endpoint } from './middleware/endpoint';
@@ -65,8 +66,12 @@ export async function openBackend(
   const shareFiles = async (): Promise<void> => mirror?.catchUp();
   await shareFiles();
 
+  // The timetable loads, and then a planner warms up, on other threads meanwhile.
+  const loading = openTimetables(context);
+  await setImmediate();
   const zones = openZones({ ...context, dataDir: zonesDir });
-  const timetables = await openTimetables(context);
+  const timetables = await loading;
+  const warming = openPlanners(timetables, clock);
   const places = new PlaceSearch({
     dataDir,
     stops: () => timetables.current() && timetables.stops(),
@@ -76,7 +81,7 @@ export async function openBackend(
   timetables.beforeSwap(next => feeds.prepare(next));
   timetables.afterSwap(old => feeds.release(old));
   const transit = new LiveTransit(feeds, timetables.required, clock);
-  const planners = await openPlanners(timetables, clock);
+  const planners = await warming;
   const liveSources: LiveSources = {
     liveTimesAtHand: timetable => feeds.liveTimesAtHand(timetable),
     liveTimesFor: (timetable, names) => feeds.liveTimes(timetable, names),

@@ -1,9 +1,10 @@
 // Sends every failure as the API's error body.
 import type { ErrorBody } from '@sydney-transit/shared';
-import type { ErrorRequestHandler, Response } from 'express';
+import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ServiceError, type RefusalCode } from '../services/errors';
 import { jsonBody } from './body';
+import type { Response } from './handlerTypes';
 
 const STATUSES: Record<RefusalCode, number> = {
   bad_request: 400,
@@ -39,7 +40,8 @@ export function errorBody({ code, message }: Refusal): ErrorBody {
 export function refuse(response: Response, refusal: Refusal): void {
   if (refusal.retryAfterSeconds)
     response.setHeader('Retry-After', refusal.retryAfterSeconds);
-  jsonBody(errorBody(refusal)).send(response.status(refusal.status));
+  response.statusCode = refusal.status;
+  jsonBody(errorBody(refusal)).send(response);
 }
 
 function refusalFor(error: unknown): Refusal | null {

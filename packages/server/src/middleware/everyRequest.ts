@@ -1,8 +1,9 @@
 // What comes before routing: the headers of every reply, and the size limits.
-import type { RequestHandler } from 'express';
+import { TLSSocket } from 'node:tls';
 import helmet from 'helmet';
 import type { ServerContext } from '../config/context';
 import { refuse } from './errorReplies';
+import type { Handler } from './handlerTypes';
 import {
   BODY_TOO_LARGE,
   MAX_BODY_BYTES,
@@ -13,25 +14,33 @@ import {
 const HSTS = 'max-age=31536000';
 
 /** The preview is also opened over plain HTTP on a local network. */
-export const securityHeaders: RequestHandler = helmet({
+export const securityHeaders: Handler = helmet({
   contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   strictTransportSecurity: false,
 });
 
 export function commonHeaders(
-  { clock }: ServerContext,
+  { clock, settings }: ServerContext,
   extra: Record<string, string> = {}
-): RequestHandler {
+): Handler {
   return (request, response, next) => {
-    response.set(extra).setHeader('Date', new Date(clock.now()).toUTCString());
-    if (request.secure) response.setHeader('Strict-Transport-Security', HSTS);
+    for (const [name, value] of Object.entries(extra))
+      response.setHeader(name, value);
+    response.setHeader('Date', new Date(clock.now()).toUTCString());
+    const { socket, headers } = request;
+    const isSecure =
+      socket instanceof TLSSocket ||
+      (settings.TRUSTED_PROXIES > 0 &&
+        String(headers['x-forwarded-proto']).startsWith('https'));
+    if (isSecure) response.setHeader('Strict-Transport-Security', HSTS);
     next();
   };
 }
 
 /** The body parser would take in all of an oversized body before refusing it. */
-export const sizeLimits: RequestHandler = (request, response, next) => {
-  if (request.url.length > MAX_URL_BYTES) refuse(response, URL_TOO_LONG);
+export const sizeLimits: Handler = (request, response, next) => {
+  if ((request.url ?? '').length > MAX_URL_BYTES)
+    refuse(response, URL_TOO_LONG);
   else if (Number(request.headers['content-length']) > MAX_BODY_BYTES)
     refuse(response, BODY_TOO_LARGE);
   else next();

@@ -1,11 +1,12 @@
 // Turns an endpoint's declaration into an Express handler.
 import { INSTALL_ID_HEADER } from '@sydney-transit/shared';
-import type { Request, RequestHandler, Response } from 'express';
+import proxyAddress from 'proxy-addr';
 import type { z } from 'zod';
 import { badParameter } from '../services/errors';
 import { jsonBody } from './body';
 import type { Endpoint } from './endpoint';
 import { refuse } from './errorReplies';
+import type { Handler, Request, Response } from './handlerTypes';
 import { installIdParameter } from './parameters';
 import { PreparedReply } from './preparedReply';
 import { networkOf, type RateLimits } from './rateLimits';
@@ -28,7 +29,7 @@ function validate(
 }
 
 function installIdOf(request: Request): string {
-  const header = request.get(INSTALL_ID_HEADER);
+  const header = request.headers[INSTALL_ID_HEADER.toLowerCase()];
   return validate(installIdParameter, header, INSTALL_ID_HEADER) as string;
 }
 
@@ -44,7 +45,7 @@ async function answer(
   response: Response,
   who: { installId: string; caller: string }
 ): Promise<void> {
-  const { req: request } = response;
+  const request: Request = response.req;
   const body = endpoint.body && (await bodyOf(request, response));
   const reply = await endpoint.handle({
     ...who,
@@ -52,22 +53,29 @@ async function answer(
     query: validate(endpoint.query, queryOf(request), 'query'),
     body: validate(endpoint.body, body, 'JSON body'),
     bearerToken:
-      request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? null,
+      request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? null,
     watchHangUp: () => hangUpSignal(response),
   });
-  if (reply === null) response.status(204).end();
+  if (reply === null) response.writeHead(204).end();
   else if (reply instanceof PreparedReply) reply.body.send(response);
   else jsonBody(reply).send(response);
 }
 
+interface Admission {
+  limits: RateLimits | null;
+  takeTurn: TakeTurn;
+  /** How many stand in front, each adding an address to X-Forwarded-For. */
+  proxies: number;
+}
+
 export function handlerFor(
   endpoint: Endpoint,
-  limits: RateLimits | null,
-  takeTurn: TakeTurn
-): RequestHandler {
+  { limits, takeTurn, proxies }: Admission
+): Handler {
   return async (request, response) => {
     const installId = endpoint.open ? '' : installIdOf(request);
-    const network = networkOf(request.ip ?? '');
+    const address = proxyAddress(request, (_, hop) => hop < proxies);
+    const network = networkOf(address);
     const caller =
       limits && installId ? await limits.admit(installId, network) : network;
     if (typeof caller !== 'string') return refuse(response, caller);

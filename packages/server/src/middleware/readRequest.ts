@@ -1,11 +1,12 @@
 // Reads a request's query and JSON body, refusing what is ambiguous or too big.
-import express, { type Request, type Response } from 'express';
+import express from 'express';
 import { ServiceError, badParameter } from '../services/errors';
+import type { Request, Response } from './handlerTypes';
 import { BODY_TOO_LARGE, MAX_BODY_BYTES } from './requestLimits';
 
 const parseJson = express.json({ limit: MAX_BODY_BYTES, type: () => true });
 
-export function queryOf({ url }: Request): Record<string, string> {
+export function queryOf({ url = '' }: Request): Record<string, string> {
   const start = url.indexOf('?');
   if (start < 0) return {};
   const text = url.slice(start);

@@ -1,7 +1,7 @@
 // Serves the browser preview, and the data folder's base map if it has one.
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import express, { type RequestHandler, type Router } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import { previewDir } from '../config/paths';
 import { notConfigured } from '../services/errors';
 import { Body } from '../middleware/body';
@@ -19,17 +19,17 @@ function assetsIn(folder: string): RequestHandler<{ name: string }> {
     if (!asset) {
       if (!readdirSync(folder).includes(name)) return next();
       const bytes = readFileSync(path.join(folder, name));
-      asset = new Body(bytes, path.extname(name), FOR_EVER);
+      asset = new Body(bytes, FOR_EVER);
       loaded.set(name, asset);
     }
-    asset.send(response);
+    asset.send(response.type(path.extname(name)));
   };
 }
 
-export function previewRoutes(dataDir: string): Router {
-  const router = express.Router();
-  router.get('/', (_request, response) => response.redirect('app/'));
-  router.get('/app/basemap.geojson', (_request, response) => {
+export function previewRoutes(dataDir: string): Express {
+  const app = express().disable('etag').disable('x-powered-by');
+  app.get('/', (_request, response) => response.redirect('app/'));
+  app.get('/app/basemap.geojson', (_request, response) => {
     response.sendFile(
       'basemap.geojson',
       { root: path.resolve(dataDir) },
@@ -38,11 +38,11 @@ export function previewRoutes(dataDir: string): Router {
       }
     );
   });
-  router.use('/app', (_request, _response, next) => {
+  app.use('/app', (_request, _response, next) => {
     if (existsSync(previewDir)) return next();
     throw notConfigured('The preview is not built. Run `npm run build`.');
   });
-  router.get('/app/assets/:name', assetsIn(path.join(previewDir, 'assets')));
-  router.use('/app', express.static(previewDir));
-  return router;
+  app.get('/app/assets/:name', assetsIn(path.join(previewDir, 'assets')));
+  app.use('/app', express.static(previewDir));
+  return app;
 }

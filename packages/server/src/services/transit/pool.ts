@@ -1,6 +1,6 @@
 // Plans on the machine's cores, which callers share fairly.
 import { availableParallelism } from 'node:os';
-import { SECOND } from '@sydney-transit/shared';
+import { MINUTE, SECOND } from '@sydney-transit/shared';
 import type {
   LiveFeedData,
   Plan,
@@ -26,6 +26,9 @@ const RESOURCE_LIMITS = {
 
 /** Time for the calls that hold a replaced timetable to end. */
 const RETIRE_AFTER_MS = 10 * SECOND;
+
+/** A thread that was started for a rush gives its memory back after this long. */
+const SPARE_FOR_MS = 5 * MINUTE;
 
 export interface PlanOrder {
   request: PlanRequest;
@@ -74,6 +77,7 @@ export async function openPlanners(
         workerData: setup,
         minThreads: Math.max(1, ...inUse),
         maxThreads: MAX_THREADS,
+        idleTimeout: SPARE_FOR_MS,
         resourceLimits: RESOURCE_LIMITS,
       });
     pools.set(timetable, threads);
