@@ -87,7 +87,7 @@ export class FeedTrips {
           route,
           service,
           headsign,
-          direction: ['0', '1'].indexOf(row.text('direction_id')),
+          direction: [0, 1].indexOf(parseFloat(row.text('direction_id'))),
           blockId: row.text('block_id'),
           shapeId: row.text('shape_id'),
           repeats: null,
