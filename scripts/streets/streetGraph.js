@@ -108,8 +108,18 @@ function linesOf(segments, restrictions) {
       TOLERANCE_METRES
     );
     const ends = [
-      { way: run[0].way, node: nodes[0], next: nodes[1] },
-      { way: run.at(-1).way, node: nodes.at(-1), next: nodes.at(-2) },
+      {
+        way: run[0].way,
+        node: nodes[0],
+        next: nodes[1],
+        isExit: use & USE.forward,
+      },
+      {
+        way: run.at(-1).way,
+        node: nodes.at(-1),
+        next: nodes.at(-2),
+        isExit: use & USE.backward,
+      },
     ];
     return nodes[0] === nodes[1] ? [] : { name, use, nodes, ends };
   });
@@ -121,9 +131,14 @@ function bannedTurnsOf(lines, restrictions) {
     const meeting = ends.filter(({ node }) => node.id === via);
     const entry = meeting.find(({ way }) => way === from);
     if (!entry || !meeting.some(({ way }) => way === to)) return [];
-    return meeting
-      .filter(({ way }) => (way === to) === (kind === 'no'))
-      .map(exit => [entry.next, entry.node, exit.next]);
+    const banned = meeting.filter(
+      ({ way }) => (way === to) === (kind === 'no')
+    );
+    // One that leaves no way on has outlived the street that it led into.
+    const isLeft = end => end.isExit && end !== entry && !banned.includes(end);
+    return meeting.some(isLeft)
+      ? banned.map(exit => [entry.next, entry.node, exit.next])
+      : [];
   });
 }
 

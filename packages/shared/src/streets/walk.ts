@@ -113,17 +113,21 @@ function walksFromStep(
       const other = tail[2 * end.segment + 1];
       const byOther = tree.cost[other] + metres[end.segment] - end.along;
       let spot: Spot = end;
+      let { gap } = end;
       if (byOther < walk) {
         node = other;
         walk = byOther;
       }
       if (end.segment === segment) {
-        if (isAbreast(ends)) spot = step;
+        if (isAbreast(ends)) {
+          spot = step;
+          gap = Math.max(...ends.map(each => each.gap));
+        }
         node = -1;
         walk = away + Math.abs(spot.along - along);
       }
-      if (walk + end.gap >= least) continue;
-      least = walk + end.gap;
+      if (walk + gap >= least) continue;
+      least = walk + gap;
       lastNode = node;
       lastSpot = spot;
     }

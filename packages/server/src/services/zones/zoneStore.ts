@@ -48,6 +48,8 @@ function combine(edition: Edition, imported: Corrections | null): ZoneData {
   };
 }
 
+let bundled: ZoneData | undefined;
+
 export class ZoneStore {
   readonly editionFile: StoredJson<Edition>;
   readonly correctionsFile: StoredJson<Corrections>;
@@ -86,7 +88,9 @@ export class ZoneStore {
     imported: Corrections | null
   ): ZoneData {
     const edition = stored ?? BUNDLED_EDITION;
-    if (this.last?.edition !== edition || this.last.imported !== imported)
+    if (edition === BUNDLED_EDITION && !imported)
+      this.last = bundled ??= combine(edition, null);
+    else if (this.last?.edition !== edition || this.last.imported !== imported)
       this.last = combine(edition, imported);
     return this.last;
   }

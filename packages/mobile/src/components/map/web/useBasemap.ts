@@ -3,7 +3,7 @@
 import { UNITS_PER_METRE, fromPlane } from '@sydney-transit/shared';
 import type { FeatureCollection, Geometry, Position } from 'geojson';
 import { useEffect, useState } from 'react';
-import bundledUrl from '../../../assets/basemap.json?url';
+import bundledUrl from './basemap.json?url';
 
 export interface Basemap extends FeatureCollection {
   attribution?: string;
