@@ -27,8 +27,9 @@ import type { Scene, Stage } from '../parts/scene';
 import { listAllZones, listZonesFor } from './zoneList';
 import { ZoneSheet } from './ZoneSheet';
 
-/** The camera shows this many of the answers with the door. */
+/** The camera shows this many of the answers with the door, if they are no more than this beyond the first. */
 const FRAMED_ZONES = 3;
+const FRAMED_METRES = 150;
 
 /** `chips` lead to the map's other modes. */
 export function useDoorScene(
@@ -90,7 +91,12 @@ export function useDoorScene(
     });
 
   const anchor = door ?? (isNearMe ? van : null);
-  const best = list.rows.slice(0, FRAMED_ZONES);
+  const best = list.rows
+    .slice(0, FRAMED_ZONES)
+    .filter(
+      ({ travel }) =>
+        travel.metres <= list.rows[0].travel.metres + FRAMED_METRES
+    );
   const isInReach = anchor && (isInCbd(anchor) || best.length > 0);
   // For a door, the sheet says so.
   const isOutside = [mapCentre, !anchor && position].some(
