@@ -216,6 +216,8 @@ const onAndroid = Platform.OS === 'android' ? test : test.skip;
 
 onAndroid('a countdown shows, and alarms are asked for once', async () => {
   const { ENABLED, DISABLED } = AndroidNotificationSetting;
+  // Notifee's own mock leaves this call out.
+  notifee.openAlarmPermissionSettings = jest.fn();
   permit(AuthorizationStatus.AUTHORIZED, { alarm: DISABLED });
   await stopInZone();
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
