@@ -266,3 +266,17 @@ test('an unknown word on the loading panel is never passed over', () => {
     { seed: 318, numRuns: 1000 }
   );
 });
+
+test.each([
+  ['2P Ticketless meter parking', '2P Meter'],
+  ['2P Meter Ticketless', '2P Meter'],
+  ['4P Ticket Meter', '4P Ticket'],
+])('"%s" is timed parking', (heading, label) => {
+  expect(
+    parseSign(`Loading Zone Ticketless Meter 5am - 6pm | ${heading} 6pm-10pm`)
+      .panels
+  ).toMatchObject([
+    { kind: 'loading', spans: [{ from: 300, to: 1080 }] },
+    { kind: 'parking', label, spans: [{ from: 1080, to: 1320 }] },
+  ]);
+});
