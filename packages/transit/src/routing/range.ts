@@ -132,7 +132,9 @@ export class RangeSearch {
         main.effort = 0;
       }
     }
-    return floorAt(found, NEVER, floor + 1);
+    // Limits on staying aboard can hide from one direction what the other saw.
+    if (found.length === 0) return floor + SERVICE_GAP;
+    return floorAt(found, NEVER, floor);
   }
 
   /** Returns the first arrival at the target, or NEVER. */

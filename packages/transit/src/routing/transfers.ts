@@ -5,7 +5,7 @@ import {
   SECOND,
   distanceMetres,
 } from '@sydney-transit/shared';
-import { NONE, type PackedLists } from '../collections/packed';
+import { NONE, packLists, type PackedLists } from '../collections/packed';
 import { IntList } from '../collections/pools';
 import {
   CAN_BOARD,
@@ -77,6 +77,8 @@ class TransferFinder {
   private readonly rulesFrom = new Map<number, TransferRule[]>();
   /** For each pattern, the last node from which it was found within reach. */
   private readonly reachedFrom: Int32Array;
+  /** For each stop, the patterns that can be boarded there. */
+  private readonly boardable: PackedLists;
 
   constructor(
     private readonly timetable: Timetable,
@@ -85,6 +87,14 @@ class TransferFinder {
   ) {
     this.items = new IntList(nodes.count * USUAL_TRANSFERS * TRANSFER.size);
     this.reachedFrom = new Int32Array(timetable.patternCount).fill(NONE);
+    const { callStop, callPattern, callFlags } = timetable.data;
+    this.boardable = packLists(timetable.stopCount, add =>
+      callPattern.forEach((pattern, call) => {
+        const isLast = callPattern.at(call + 1) !== pattern;
+        if (!isLast && callFlags[call] & CAN_BOARD)
+          add(callStop[call], pattern);
+      })
+    );
     for (const rule of timetable.data.transfers) {
       for (const stop of timetable.stopsWithin(rule.from)) {
         if (!this.rulesFrom.get(stop)?.push(rule))
@@ -140,15 +150,12 @@ class TransferFinder {
 
   /** Whether a pattern can be boarded at the stop, and at none nearer the node. */
   private reachPatterns(stop: StopIndex, node: number): boolean {
-    const { stopCalls, callPattern, callFlags } = this.timetable.data;
+    const { reachedFrom } = this;
+    const { start, items } = this.boardable;
     let isAnyNew = false;
-    for (let i = stopCalls.start[stop]; i < stopCalls.start[stop + 1]; i++) {
-      const call = stopCalls.items[i];
-      const pattern = callPattern[call];
-      if (this.reachedFrom[pattern] === node) continue;
-      if (callPattern[call + 1] !== pattern || !(callFlags[call] & CAN_BOARD))
-        continue;
-      this.reachedFrom[pattern] = node;
+    for (let at = start[stop]; at < start[stop + 1]; at++) {
+      if (reachedFrom[items[at]] === node) continue;
+      reachedFrom[items[at]] = node;
       isAnyNew = true;
     }
     return isAnyNew;

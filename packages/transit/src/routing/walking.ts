@@ -1,7 +1,8 @@
 // Walks, estimated from straight lines, and the stops within one.
 import {
   boundsAround,
-  distanceMetres,
+  METRES_PER_DEGREE,
+  metresPerDegreeOfLongitude,
   type Point,
 } from '@sydney-transit/shared';
 import KDBush from 'kdbush';
@@ -19,8 +20,12 @@ const WHARF_SPACING_METRES = 350;
 /** This far off, a stop over the water is no harder to reach than another. */
 const BRIDGED_METRES = 5000;
 
+/** The earth is flat enough for a walk, and this runs a million times a start. */
 export function walkMetres(from: Point, to: Point): number {
-  return Math.round(distanceMetres(from, to) * DETOUR);
+  const north = (to.lat - from.lat) * METRES_PER_DEGREE;
+  const east =
+    (to.lon - from.lon) * metresPerDegreeOfLongitude((from.lat + to.lat) / 2);
+  return Math.round(Math.sqrt(north * north + east * east) * DETOUR);
 }
 
 export function walkSeconds(metres: number): number {
