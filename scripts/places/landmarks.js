@@ -75,7 +75,14 @@ export function landmarksOf(features, addresses) {
       addresses.filter(address => sites.some(site => site.contains(address)));
     return sites.flatMap(addressesOn)[0] ?? closestPair([feature], within())?.b;
   }
-  const bestFirst = features
+  // Pitt Street Mall is a place of its own, though its numbers are Pitt Street's.
+  const malls = features
+    .filter(
+      ({ isArea, tags }) =>
+        isArea && tags.highway && / Street Mall$/.test(tags.name)
+    )
+    .map(mall => ({ ...mall, tags: { name: mall.tags.name, shop: 'mall' } }));
+  const bestFirst = [...features, ...malls]
     .flatMap(feature => landmarksAt(feature, addressOf))
     .sort((a, b) => b.prominence - a.prominence);
   return [...groupBy(bestFirst, ({ name }) => nameKey(name)).values()]

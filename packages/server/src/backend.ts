@@ -49,6 +49,7 @@ export interface Backend {
   shareFiles: () => Promise<void>;
   /** What is lacking or wrong, and how to mend it. */
   missingSetup(): string[];
+  warmUp(): void;
   close(): Promise<void>;
 }
 
@@ -128,6 +129,7 @@ export async function openBackend(
     ],
     alerts,
     shareFiles,
+    warmUp: () => services.forEach(service => service.warmUp?.()),
     missingSetup: () => [
       ...new Set([
         ...services.flatMap(service => service.problems?.() ?? []),

@@ -69,6 +69,7 @@ export async function serve(
     redis: await connectRedis(given.settings.REDIS_URL),
   };
   const backend = await openBackend(context, await openProviders(context));
+  backend.warmUp();
   const server = await listen(backend, host, port);
   if (!sync) return server;
   const stopSyncing = syncDaily(context, backend.shareFiles);
@@ -81,6 +82,6 @@ export async function serveStandIn(
 ): Promise<StartedServer> {
   const server = await listen(await openStandIn(context), host, port);
   const note =
-    'Stand-in: the loading zones are real, and all else is sample data.';
+    'Stand-in: the loading zones and the CBD are real, and all else is sample data.';
   return { ...server, notes: [note, ...server.notes] };
 }

@@ -7,5 +7,7 @@ export interface Service {
   missingSetup?(): string[];
   /** What is wrong and how to mend it, printed at start-up and in `/health`. */
   problems?(): string[];
+  /** Does now what the first call would otherwise wait for. */
+  warmUp?(): void;
   close?(): void | Promise<void>;
 }

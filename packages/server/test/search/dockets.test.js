@@ -37,6 +37,7 @@ test.each([
   ['Westfield Sydney', 'Westfield Sydney'],
   ['Woolworths Town Hall', 'Woolworths Town Hall'],
   ['Attn John Smith Four Seasons Hotel 3 ctns', 'Four Seasons Hotel'],
+  ['Shop 12 QVB', 'QVB'],
   ['Shop 12, Queen Victoria Building', 'Queen Victoria Building'],
   // The number is unknown, so the building wins.
   ['Australia Square, 282 George St', 'Australia Square'],
@@ -58,6 +59,7 @@ test.each([
   ],
   ['Acme Pty Ltd, George St', 'George Street', 'Acme Pty Ltd not found'],
   ['Woolworths Metro', 'Woolworths Metro', 'It could also be Woolworths Metro'],
+  ['Zenith Grand', 'Grand Hotel', 'The nearest match'],
   ['1 Bligh St and 200 George St', expect.any(String), 'It could also be'],
 ])('%j is a guess', async (docket, name, note) => {
   expect(await find(docket)).toMatchObject({

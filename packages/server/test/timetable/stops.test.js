@@ -23,6 +23,9 @@ test.each([
   ['cen', 'Central Station'],
   ['chats wood', 'Chatswood Station'],
   ['paramatta', 'Parramatta Station'],
+  ['parammata', 'Parramatta Station'],
+  ['stratfeild', 'Strathfield Station'],
+  ['wynyard stand b', 'Wynyard Station'],
   ['circular key', 'Circular Quay'],
   ['central station platform 16', 'Central Station'],
   ['newtown train station', 'Newtown Station'],
@@ -99,4 +102,27 @@ test('refuses an empty query, and says when there is no timetable', async () => 
   onTestFinished(() => empty.close());
   const { body } = await empty.get('/stops', { q: 'central' }).expect(503);
   expect(body.error.code).toBe('not_configured');
+});
+
+test('a platform is found by its id, and namesakes are told apart by their services', async () => {
+  const kerb = lat => ({ name: 'Harris St at Allen St', at: [lat, 151] });
+  const feed = {
+    stops: {
+      north: kerb(-33.8),
+      south: kerb(-33.8001),
+      hub: { name: 'Hub Station', at: [-33.9, 151] },
+      P1: { name: 'Hub Platform 1', at: [-33.9, 151], parent: 'hub' },
+    },
+    trips: { t: 'north 08:00, P1 08:30, south 09:00' },
+  };
+  const real = await openApi({ dataDir: await importFeeds({ buses: feed }) });
+  onTestFinished(() => real.close());
+  expect((await stopsFor({ q: 'P1' }, real))[0].id).toBe('hub');
+  const namesakes = await stopsFor({ q: 'harris allen' }, real);
+  expect(
+    Object.fromEntries(namesakes.map(({ id, services }) => [id, services]))
+  ).toEqual({
+    north: expect.stringMatching(/ to /),
+    south: 'Set down only',
+  });
 });

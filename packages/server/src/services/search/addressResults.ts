@@ -6,7 +6,7 @@ import { doubted, resultOf, type Result } from './result';
 import type { Hit, Search } from './search';
 import { withSuburbChecked } from './suburbCheck';
 
-const STREETS_TRIED = 16;
+const STREETS_TRIED = 12;
 const POINTS = {
   exact: 14,
   estimated: 8,

@@ -25,8 +25,8 @@ function nameResults({ terms, corner }: Query, search: Search): Result[] {
 
 /** A building that the docket names beats a guess at its house number. */
 function buildingsAt(guess: Result, query: Query, search: Search): Result[] {
-  const streets = query.addresses.flatMap(({ terms, streetLength }) =>
-    terms.slice(0, streetLength)
+  const streets = query.addresses.flatMap(({ number, terms, streetLength }) =>
+    terms.slice(0, number.label === guess.number ? guess.length : streetLength)
   );
   const reach =
     BUILDING_METRES[guess.place.kind === 'address' ? 'address' : 'street'];
@@ -44,6 +44,22 @@ function buildingsAt(guess: Result, query: Query, search: Search): Result[] {
   }));
 }
 
+/** The text is only an address or a corner, so it mentions nothing else. */
+function isAllRead(
+  { terms, corner }: Query,
+  [address]: Result[],
+  corners: Result[]
+): boolean {
+  const cornerLength =
+    corner && corners.length > 0
+      ? corner[0].length + corners[corners.length - 1].length
+      : 0;
+  return (
+    cornerLength === terms.length ||
+    (address !== undefined && address.length + 1 === terms.length)
+  );
+}
+
 /** For text that holds no address. */
 export function namedPlaces(query: Query, search: Search): Result[] {
   const names = nameResults(query, search);
@@ -58,12 +74,16 @@ export function answer(query: Query, search: Search): Result[] {
     return best.place.approximate && best.place.kind !== 'suburb'
       ? [...buildingsAt(best, query, search), ...addresses]
       : addresses;
-  const names = namedPlaces(query, search);
-  const isMapped = names.some(({ place }) => place.kind === 'corner');
-  const corners = cornerResults(query, search).filter(
-    ({ place }) => !isMapped || place.kind === 'corner'
-  );
-  const others = names.filter(
+  const names = nameResults(query, search);
+  const hasCorner = (results: Result[]): boolean =>
+    results.some(({ place }) => place.kind === 'corner');
+  if (hasCorner(names)) return names;
+  const corners = cornerResults(query, search);
+  if (names.length > 0 || isAllRead(query, addresses, corners))
+    return [...addresses, ...corners, ...names];
+  const mentions = mentionedPlaces(query, search);
+  if (hasCorner(mentions)) return mentions;
+  const others = mentions.filter(
     ({ place }) => corners.length === 0 || place.kind !== 'street'
   );
   return [...addresses, ...corners, ...others];

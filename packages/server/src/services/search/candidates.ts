@@ -1,5 +1,5 @@
 // Fetches the few entries that some terms might mean, for ranking to judge.
-import type { Point } from '@sydney-transit/shared';
+import { boundedCache, type Point } from '@sydney-transit/shared';
 import type { Entry } from './entry';
 import type { Gazetteer } from './gazetteer';
 import { INDEXED_PREFIX_LENGTH } from './schema';
@@ -15,14 +15,10 @@ export interface Scope {
   limit?: number;
 }
 
-/** One term as FTS5 alternatives. Words hold only letters and digits. */
-interface Spellings {
-  asTyped: string[];
-  corrected: string[];
-}
-
 const HITS_PER_LOOKUP = 25;
 const MOST_LEADING_TERMS = 6;
+const MOST_TYPOS = 3;
+const MOST_TERMS = 100;
 const LONGEST_INITIALS = 5;
 
 const quoted = (word: string): string => `"${word}"`;
@@ -31,7 +27,9 @@ const anyOf = (parts: string[]): string =>
 
 /** One search's look-ups in one gazetteer. */
 export class Candidates {
-  private readonly spellings = new Map<Term, Spellings>();
+  /** Each term as FTS5 alternatives. Words hold only letters and digits. */
+  private readonly typed = boundedCache<Term, string[]>(MOST_TERMS);
+  private readonly corrections = boundedCache<Term, string[]>(MOST_TERMS);
   /** Conditions for everywhere, for the region and for the neighbourhood. */
   private readonly areas: string[][];
 
@@ -45,10 +43,10 @@ export class Candidates {
 
   find(terms: Term[], scope: Scope): Entry[] {
     const { leading, limit = HITS_PER_LOOKUP } = scope;
+    let typosLeft = scope.isStrict ? 0 : MOST_TYPOS;
     const isKnown = (term: Term): boolean =>
-      scope.isStrict
-        ? this.asTyped(term).length > 0
-        : this.spellingsOf(term).corrected.length > 0;
+      this.asTyped(term).length > 0 ||
+      (typosLeft-- > 0 && this.corrected(term).length > 0);
     const needed = terms.filter((term, at) => at === 0 || !term.isOptional);
     const unknownAt = needed.findIndex(term => !isKnown(term));
     if (unknownAt === 0 || (unknownAt > 0 && !leading)) return [];
@@ -57,7 +55,14 @@ export class Candidates {
     if (leading) length = Math.min(length, MOST_LEADING_TERMS);
     const hits = this.lookUp(needed.slice(0, length), scope);
     if (hits.length >= limit && needed.length < terms.length && unknownAt < 0)
-      hits.push(...this.lookUp(terms.filter(isKnown), scope));
+      hits.push(
+        ...this.lookUp(
+          terms.filter(
+            term => needed.includes(term) || this.asTyped(term).length > 0
+          ),
+          scope
+        )
+      );
     while (leading && --length > 0)
       if (hits.length === 0 || length === leading)
         hits.push(...this.lookUp(needed.slice(0, length), scope));
@@ -80,13 +85,11 @@ export class Candidates {
     };
     const asTyped = terms.map(term => anyOf(this.asTyped(term)));
     const hits = asTyped.includes('()') ? [] : hitsFor(asTyped, this.areas);
-    if (isStrict) return hits;
+    if (isStrict || (hits.length > 0 && terms.length > 1)) return hits;
 
-    const corrected = terms.map(term =>
-      anyOf(this.spellingsOf(term).corrected)
-    );
-    // Among many exact hits, only a typo for something close by could rank.
-    const areas = hits.length < limit ? this.areas : this.areas.slice(-1);
+    const corrected = terms.map(term => anyOf(this.corrected(term)));
+    // Beside a word found as typed, only a typo for something close by could rank.
+    const areas = hits.length === 0 ? this.areas : this.areas.slice(-1);
     if (corrected.join() !== asTyped.join())
       hits.push(...hitsFor(corrected, areas));
     if (hits.length > 0 || terms.length === 1 || kind || leading) return hits;
@@ -95,32 +98,27 @@ export class Candidates {
   }
 
   private asTyped(term: Term): string[] {
-    return (
-      this.spellings.get(term)?.asTyped ?? [
-        ...this.known(term.forms),
-        // Initials such as "unsw" are indexed, but not in the vocabulary.
-        ...(term.text.length <= LONGEST_INITIALS ? [quoted(term.text)] : []),
-        ...(term.isUnfinished ? this.beginningWith(term.text) : []),
-      ]
-    );
+    const { text, forms, isUnfinished } = term;
+    return this.typed(term, () => [
+      ...this.known(forms),
+      // Initials such as "unsw" are indexed, but not in the vocabulary.
+      ...(text.length <= LONGEST_INITIALS ? [quoted(text)] : []),
+      ...(isUnfinished ? this.beginningWith(text) : []),
+    ]);
   }
 
-  private spellingsOf(term: Term): Spellings {
-    let spellings = this.spellings.get(term);
-    if (!spellings) {
-      const { text, forms, joins } = term;
-      const asTyped = this.asTyped(term);
-      const mayBeShort = forms.length === 1 && /^\D{3}/.test(text);
-      const corrected = [
-        ...asTyped,
-        ...(mayBeShort && !term.isUnfinished ? this.beginningWith(text) : []),
-        ...this.known(joins),
-        ...this.gazetteer.vocabulary().correctionsOf(term).map(quoted),
-        ...this.splitsOf(text),
-      ];
-      this.spellings.set(term, (spellings = { asTyped, corrected }));
-    }
-    return spellings;
+  private corrected(term: Term): string[] {
+    const { text, forms, joins, isUnfinished } = term;
+    const mayBeShort =
+      !isUnfinished && forms.length === 1 && /^\D{3}/.test(text);
+    const vocabulary = this.gazetteer.vocabulary();
+    return this.corrections(term, () => [
+      ...this.asTyped(term),
+      ...(mayBeShort ? this.beginningWith(text) : []),
+      ...this.known(joins),
+      ...vocabulary.correctionsOf(term).map(quoted),
+      ...(vocabulary.has(text) ? [] : this.splitsOf(text)),
+    ]);
   }
 
   private known(words: string[]): string[] {

@@ -5,7 +5,7 @@ import type { Query } from './query';
 import { doubted, resultOf, type Result } from './result';
 import type { Hit, Search } from './search';
 
-const STREETS_TRIED = 16;
+const STREETS_TRIED = 12;
 /** A street alone ranks below a typo in the whole query. */
 const STREET_ONLY_POINTS = -35;
 
@@ -19,7 +19,7 @@ function estimatedCorner(a: Hit, b: Hit): Result[] {
   const entry = cornerOfStreets(a.entry, b.entry, gazetteer);
   // The CBD's corners are all on the map.
   if (!entry || isInCbd(entry)) return [];
-  const corner = resultOf({ ...a, entry, score: (a.score + b.score) / 2 });
+  const corner = resultOf({ ...b, entry, score: (a.score + b.score) / 2 });
   return [doubted(corner, 'Corner estimated from the addresses nearby')];
 }
 

@@ -51,8 +51,8 @@ export function streetProminence(addressCount: number): number {
 /** A word that stands for the whole name: "qvb", or a suburb's postcode. */
 export function aliasOf({ kind, name, postcode }: NewEntry): string {
   if (kind === 'suburb') return postcode;
-  if (kind !== 'landmark') return '';
-  const words = wordsOf(name.replace(/ \S+ campus$/i, '')).filter(
+  if (kind !== 'landmark' && !name.startsWith('University of')) return '';
+  const words = wordsOf(name.replace(/ \S+ campus$|,.*/i, '')).filter(
     word => !JOINING_WORDS.has(word)
   );
   return words.length < 3 ? '' : words.map(word => word[0]).join('');

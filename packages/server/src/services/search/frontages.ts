@@ -14,20 +14,25 @@ export interface StreetLine {
   points: Point[];
 }
 
+type IndexedLine = StreetLine & { key: string; bounds: Bounds };
+
 /** From a street's centre line to its building line, in a narrow street. */
 const SETBACK_METRES = 7;
 /** The middle of the deepest block. */
 const FARTHEST_STREET_METRES = 150;
 
 export class Frontages {
-  private readonly lines: (StreetLine & { key: string; bounds: Bounds })[];
+  private readonly lines: IndexedLine[];
+  private readonly bounds: Bounds;
 
   constructor(lines: StreetLine[]) {
-    this.lines = lines.map(line => ({
-      ...line,
-      key: nameKey(line.name),
-      bounds: boundsOf(line.points),
+    this.lines = lines.map(({ name, points }) => ({
+      name,
+      points,
+      key: nameKey(name),
+      bounds: boundsOf(points),
     }));
+    this.bounds = boundsOf(lines.flatMap(({ points }) => points));
   }
 
   /** On the nearest street if the named one is not there; none off the map. */
@@ -49,6 +54,7 @@ export class Frontages {
     key?: string
   ): { name: string; point: Point; metres: number } | undefined {
     const reach = boundsAround(building, FARTHEST_STREET_METRES);
+    if (!boundsOverlap(this.bounds, reach)) return undefined;
     return this.lines
       .filter(line => !key || line.key === key)
       .filter(line => boundsOverlap(line.bounds, reach))

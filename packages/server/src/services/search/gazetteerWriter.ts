@@ -217,8 +217,10 @@ export class GazetteerWriter {
       'INSERT OR REPLACE INTO entry_bounds VALUES (:id, :south, :north, :west, :east)'
     );
     for (const entry of this.changed) {
-      putEntry.run({ ...entry, key: nameKey(entry.name) });
-      putBounds.run(entry);
+      // Stops and lines are found only by their words.
+      const isPlace = entry.kind !== 'stop' && entry.kind !== 'line';
+      putEntry.run({ ...entry, key: isPlace ? nameKey(entry.name) : '' });
+      if (isPlace) putBounds.run(entry);
     }
   }
 }

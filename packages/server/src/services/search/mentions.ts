@@ -5,20 +5,22 @@ import { isBuildingPart, type Query } from './query';
 import { doubted, resultOf, type Result } from './result';
 import type { Search } from './search';
 import { withSuburbChecked } from './suburbCheck';
-import type { Term } from './terms';
+import { isContactWord, type Term } from './terms';
 
 interface Mention extends Result {
   /** Its position in the query's terms. */
   start: number;
   /** Whole and exact, or all that stands between two commas. */
   isClear: boolean;
+  /** Another mention bears it out. */
+  isLocated?: boolean;
 }
 
 const MOST_STARTS = 12;
 const MOST_MISSPELT_STARTS = 3;
 const LONGEST_MENTION = 8;
 /** A shop is known by the street or the landmark this close to it. */
-const BESIDE_METRES = { street: 70, landmark: 200 };
+const BESIDE_METRES = { street: 70, landmark: 250 };
 const POINTS = {
   /** Part of the text ranks below a typo in the whole. */
   mention: -60,
@@ -120,7 +122,8 @@ function located(mention: Mention, areas: Mention[]): Mention[] {
     }))
     .filter(({ share }) => share > 0)
     .map(({ base, share }) => base + POINTS.beside * share);
-  if (scores.length > 0) return [{ ...mention, score: Math.max(...scores) }];
+  if (scores.length > 0)
+    return [{ ...mention, score: Math.max(...scores), isLocated: true }];
   if (!isClear) return [];
   const street = others.find(
     other => other.entry.kind === 'street' && other.start === endOf(mention)
@@ -130,13 +133,30 @@ function located(mention: Mention, areas: Mention[]): Mention[] {
   return [{ ...mention, ...doubted(mention, note, POINTS.onOtherStreet) }];
 }
 
-/** Says what was passed over, where the answer is only a street or a suburb. */
+/** No word beside it may be more of some other name, as in "Sheraton Grand". */
+function standsAlone(mention: Mention, terms: Term[]): boolean {
+  const isNoise = (term?: Term): boolean =>
+    !term || term.isAside || isBuildingPart(term.text) || /\d/.test(term.text);
+  const [first, next] = [terms[mention.start], terms.at(endOf(mention))];
+  return (
+    (first.opensPhrase || isNoise(terms[mention.start - 1])) &&
+    (next?.opensPhrase || isNoise(next) || isContactWord(next?.text ?? ''))
+  );
+}
+
+/** Says what was passed over, unless the mention is plainly the place meant. */
 function explained(mention: Mention, { text, terms }: Query): Result {
-  const { kind, approximate } = mention.place;
+  const { place, nameLength, isLocated } = mention;
+  const { kind, approximate } = place;
+  const isDistinctive =
+    kind === 'corner' || (kind === 'landmark' && (nameLength > 1 || isLocated));
+  const isArea = kind === 'street' || kind === 'suburb';
+  if (approximate || isDistinctive || (!isArea && standsAlone(mention, terms)))
+    return mention;
   const lead = text.slice(0, terms[mention.start].at).replace(/^\W+|\W+$/g, '');
-  return lead && !approximate && (kind === 'street' || kind === 'suburb')
+  return lead && kind !== 'landmark'
     ? doubted(mention, `${lead} not found; showing the ${kind}`)
-    : mention;
+    : { ...mention, isWhole: false };
 }
 
 /** `taken` are the terms that are already known to be a street's. */

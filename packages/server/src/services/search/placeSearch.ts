@@ -97,6 +97,10 @@ export class PlaceSearch implements Service {
       : [this.imported.problem];
   }
 
+  warmUp(): void {
+    this.withGazetteers(all => all.map(gazetteer => gazetteer.vocabulary()));
+  }
+
   close(): void {
     this.imported.close();
   }

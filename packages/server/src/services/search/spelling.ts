@@ -1,11 +1,13 @@
 // How well a typed word fits a word of a name, forgiving typos.
-import { synonymsOf } from '@sydney-transit/shared';
+import { synonymsOf, typedFormsOf } from '@sydney-transit/shared';
 
 export interface TypedWord {
   text: string;
   /** The word and every other way to write it. */
   forms: string[];
   key: string;
+  /** As `editsAllowed`. */
+  edits: number;
   /** The last word, which may still be being typed. */
   isUnfinished: boolean;
 }
@@ -30,9 +32,11 @@ export function normalisedKey(word: string): string {
 }
 
 /** One in a word of four letters, two from eight. Below 0 it must be as typed. */
-export function editsAllowed({ text, forms, key }: TypedWord): number {
-  const isFixed = key.length < 3 || forms.length > 1 || /[^a-z]/.test(text);
-  return isFixed ? -1 : Math.min(2, Math.min(text.length, key.length + 1) >> 2);
+export function editsAllowed(word: string): number {
+  const { length } = normalisedKey(word);
+  const isFixed =
+    length < 3 || typedFormsOf(word).length > 1 || /[^a-z]/.test(word);
+  return isFixed ? -1 : Math.min(2, Math.min(word.length, length + 1) >> 2);
 }
 
 export const mayBeMistypedStart = (typed: TypedWord): boolean =>
@@ -62,8 +66,12 @@ function isWithinEdits(
 
 export function typoFit(typed: TypedWord, key: string): number {
   const hasSameInitial = typed.key[0] === key[0];
-  const most = Math.min(editsAllowed(typed), hasSameInitial ? 2 : 1);
-  for (let edits = 0; edits <= most; edits++)
+  const most = Math.min(typed.edits, hasSameInitial ? 2 : 1);
+  for (
+    let edits = Math.abs(typed.key.length - key.length);
+    edits <= most;
+    edits++
+  )
     if (isWithinEdits(typed.key, key, edits, false)) return FIT.typo[edits];
   const mayStart = most > 0 && hasSameInitial && mayBeMistypedStart(typed);
   return mayStart && isWithinEdits(typed.key, key, 1, true)
@@ -77,5 +85,5 @@ export function fitOf(typed: TypedWord, word: string): number {
   if (isUnfinished && synonymsOf(word).some(form => form.startsWith(text)))
     return FIT.beingTyped;
   if (word.startsWith(text) && /\D{3}/.test(text)) return FIT.shortened;
-  return typoFit(typed, normalisedKey(word));
+  return typed.edits < 0 ? 0 : typoFit(typed, normalisedKey(word));
 }

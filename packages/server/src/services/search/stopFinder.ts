@@ -26,14 +26,16 @@ const BEFORE_ID = /^(bus )?stop\b( (id|no|number)\b)?[ .:#]*/i;
 export class StopFinder {
   readonly gazetteer: Gazetteer;
   private readonly tree: KDBush;
+  private readonly index: Pick<StopIndexData, 'stops' | 'modes'>;
 
   constructor(
     private readonly timetable: Timetable,
-    private readonly index: StopIndexData
+    { gazetteer, tree, ...index }: StopIndexData
   ) {
-    const db = new Database(Buffer.from(index.gazetteer));
+    const db = new Database(Buffer.from(gazetteer));
     this.gazetteer = new Gazetteer(db, 'timetable');
-    this.tree = KDBush.from(index.tree);
+    this.tree = KDBush.from(tree);
+    this.index = index;
   }
 
   /** Nearest first. */

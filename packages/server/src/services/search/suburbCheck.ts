@@ -40,7 +40,8 @@ export function withSuburbChecked(
   search: Search
 ): Result[] {
   const [best] = results.toSorted(byScore);
-  const after = best ? terms.slice(best.nameLength) : [];
+  const isSettled = !best || (best.namesSuburb && best.length === terms.length);
+  const after = isSettled ? [] : terms.slice(best.nameLength);
   const suburbs = after.length > 0 ? suburbsIn(after, search) : [];
   if (suburbs.length === 0) return results;
 

@@ -1,6 +1,6 @@
 // Splits what someone typed into terms, and marks what each one is doing there.
 import { JOINING_WORDS, typedFormsOf, wordsOf } from '@sydney-transit/shared';
-import { normalisedKey, type TypedWord } from './spelling';
+import { editsAllowed, normalisedKey, type TypedWord } from './spelling';
 
 export interface Term extends TypedWord {
   /** Where it starts in the text. */
@@ -25,11 +25,13 @@ const DIRECTIONS =
 const CONTACT = /^(attn?|attention|contact|call|ring|for|mr|mrs|ms|dr)$/;
 const WORDS_IN_CONTACT = 2;
 
+export const isContactWord = (word: string): boolean => CONTACT.test(word);
+
 function markAsides(terms: Term[]): void {
   let wordsLeft = 0;
   terms.forEach((term, index) => {
     const previous = terms[index - 1]?.text ?? '';
-    const isContact = CONTACT.test(previous);
+    const isContact = isContactWord(previous);
     if (term.opensPhrase) wordsLeft = 0;
     if (isContact && !term.gap.includes(',')) wordsLeft = WORDS_IN_CONTACT;
     // A house number ends a contact's name, but not directions.
@@ -62,6 +64,7 @@ export function termsOf(text: string, isFinished = false): Term[] {
       text: word,
       forms: typedFormsOf(word),
       key: normalisedKey(word),
+      edits: editsAllowed(word),
       isUnfinished: !isFinished && end === text.length,
       at,
       gap: index === 0 ? gap : ' ',
@@ -75,6 +78,12 @@ export function termsOf(text: string, isFinished = false): Term[] {
   const terms = withoutJoiningWords(all);
   terms.slice(1).forEach((term, index) => {
     const previous = terms[index];
+    // Here Sydney is part of the name.
+    if (
+      term.text === 'sydney' &&
+      /(^north|\bof) $/.test(previous.text + term.gap)
+    )
+      term.isOptional = false;
     for (const one of [previous, term]) {
       one.joins.push(previous.text + term.text);
       one.isOptional ||= PART_OF_STATION.test(`${previous.text} ${term.text}`);

@@ -17,6 +17,8 @@ export interface TextMatch {
   /** No word of the name was misspelt, cut short or out of order. */
   isExact: boolean;
   hasTypo: boolean;
+  /** Words after the name fit the entry's own suburb or address. */
+  namesSuburb: boolean;
   lacksStreetType: boolean;
 }
 
@@ -29,6 +31,7 @@ const POINTS = {
   optionalWord: 6,
   streetAndSuburb: 44,
   streetTypeUnsaid: -8,
+  hotelUnsaid: -6,
   outOfOrder: -12,
 };
 
@@ -40,6 +43,7 @@ export const WHOLE_MATCH: TextMatch = {
   isWhole: true,
   isExact: true,
   hasTypo: false,
+  namesSuburb: false,
   lacksStreetType: false,
 };
 
@@ -66,6 +70,7 @@ function tellingWords({ kind }: NewEntry, words: string[]): number[] {
 }
 
 interface Fits {
+  opensWithName: boolean;
   inName: number[];
   inContext: number[];
   optional: number;
@@ -77,6 +82,7 @@ interface Fits {
 
 function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
   const fits: Fits = {
+    opensWithName: false,
     inName: [],
     inContext: [],
     optional: 0,
@@ -104,6 +110,7 @@ function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
     if (fit === 0 && !isOptional) break;
 
     fits.length += joined ? 2 : 1;
+    if (isFirst) fits.opensWithName = isInName;
     if (isInName) fits.nameLength = fits.length;
     if (isOptional) fits.optional += fit;
     else if (isInName) fits.inName.push(fit);
@@ -114,6 +121,19 @@ function fitsOf(terms: Term[], name: WordClaims, context: WordClaims): Fits {
     }
   }
   return fits;
+}
+
+/** A stop is named for a place and then its street: "Taylor Square, Oxford St". */
+function placeShare(
+  { kind, name }: NewEntry,
+  { typedShare }: WordClaims
+): number {
+  const place =
+    kind === 'stop' && name.includes(',') ? wordsOf(name.split(',')[0]) : [];
+  const shares = typedShare
+    .slice(0, place.length)
+    .filter((_, at) => !JOINING_WORDS.has(place[at]));
+  return shares.length > 0 ? mean(shares) : 0;
 }
 
 /** Null when the entry is not what the first terms mean. */
@@ -139,12 +159,14 @@ export function matchText(terms: Term[], entry: NewEntry): TextMatch | null {
   const isExact =
     isInOrder && fits.inName.every(fit => fit >= FIT.spacedOtherwise);
   // A scrap of a name, in the right street or suburb, is mere coincidence.
-  const isScrap = !isWhole && !(isExact && shares[0] > 0);
+  const opensName = isExact && shares[0] > 0;
+  const isScrap = !(isWhole && fits.opensWithName) && !opensName;
   if (isScrap && fits.inContext.length > 0) return null;
   return {
     score:
       POINTS.fit * mean([...fits.inName, ...(isStreet ? [] : fits.inContext)]) +
-      POINTS.wholeName * mean(shares) +
+      POINTS.wholeName * Math.max(mean(shares), placeShare(entry, name)) +
+      (name.typedShare[words.indexOf('hotel')] === 0 ? POINTS.hotelUnsaid : 0) +
       (isInOrder ? 0 : POINTS.outOfOrder) +
       POINTS.optionalWord * fits.optional +
       (shares[0] > 0 || entry.kind === 'corner' ? POINTS.firstWord : 0) +
@@ -155,6 +177,7 @@ export function matchText(terms: Term[], entry: NewEntry): TextMatch | null {
     nameLength: fits.nameLength,
     isWhole,
     isExact,
+    namesSuburb: fits.namesSuburb,
     hasTypo: fits.inName.some(fit => FIT.typo.includes(fit)),
     lacksStreetType:
       isStreet &&

@@ -1,12 +1,22 @@
 // The words of one gazetteer, in memory, for correcting typos.
 import {
-  editsAllowed,
+  FIT,
   mayBeMistypedStart,
+  normalisedKey,
   typoFit,
   type TypedWord,
 } from './spelling';
 
 export const MOST_ALTERNATIVES = 24;
+
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+interface Key {
+  key: string;
+  letters: number;
+  /** Those with this normalised key. */
+  words: string[];
+}
 
 /** One bit for each letter that occurs. */
 function lettersOf(word: string): number {
@@ -20,41 +30,58 @@ function hasAtMostBits(bits: number, most: number): boolean {
   return bits === 0;
 }
 
+/** The key with its first letter lost, swapped, changed or preceded. */
+function withOtherInitial(key: string): string[] {
+  const rest = key.slice(1);
+  return [
+    rest,
+    key[1] + key[0] + key.slice(2),
+    ...ALPHABET.flatMap(letter => [letter + rest, letter + key]),
+  ].filter(other => other[0] !== key[0]);
+}
+
 export class Vocabulary {
-  private readonly known: Set<string>;
-  private readonly letters: Int32Array;
+  private readonly keys = new Map<string, Key>();
+  private readonly byInitial = new Map<string, Key[]>();
 
   /** Commonest first, each with its normalised key. */
-  constructor(private readonly words: { word: string; key: string }[]) {
-    this.known = new Set(words.map(({ word }) => word));
-    this.letters = Int32Array.from(words, ({ key }) => lettersOf(key));
+  constructor(words: { word: string; key: string }[]) {
+    for (const { word, key } of words) {
+      if (!this.byInitial.has(key[0])) this.byInitial.set(key[0], []);
+      if (!this.keys.has(key)) {
+        const added = { key, letters: lettersOf(key), words: [] };
+        this.keys.set(key, added);
+        this.byInitial.get(key[0])?.push(added);
+      }
+      this.keys.get(key)?.words.push(word);
+    }
   }
 
   has(word: string): boolean {
-    return this.known.has(word);
+    return this.keys.get(normalisedKey(word))?.words.includes(word) ?? false;
   }
 
   /** The words that this may be a typo for, likeliest first. */
   correctionsOf(typed: TypedWord): string[] {
-    const edits = editsAllowed(typed);
+    const { edits } = typed;
     if (edits < 0) return [];
-    const { letters, words } = this;
     const wanted = lettersOf(typed.key);
     const mayRunOn = mayBeMistypedStart(typed);
-    const found: { word: string; fit: number }[] = [];
     // Each letter that only one of the two has costs an edit, which rules out most.
-    for (let i = 0; i < letters.length; i++) {
-      const lacking = wanted & ~letters[i];
-      if (!hasAtMostBits(lacking, edits)) continue;
-      const isClose =
-        hasAtMostBits(letters[i] & ~wanted, edits) ||
-        (mayRunOn && hasAtMostBits(lacking, 1));
-      const fit = isClose ? typoFit(typed, words[i].key) : 0;
-      if (fit > 0) found.push({ word: words[i].word, fit });
-    }
+    const mayFit = ({ letters }: Key): boolean =>
+      hasAtMostBits(wanted & ~letters, edits) &&
+      (hasAtMostBits(letters & ~wanted, edits) ||
+        (mayRunOn && hasAtMostBits(wanted & ~letters, 1)));
+    const found = [
+      ...(this.byInitial.get(typed.key[0]) ?? []).filter(mayFit),
+      ...withOtherInitial(typed.key).flatMap(key => this.keys.get(key) ?? []),
+    ].map(({ key, words }) => ({ words, fit: typoFit(typed, key) }));
+    // A word that fits much worse than the best correction will not rank.
+    const best = found.reduce((most, { fit }) => Math.max(most, fit), 0);
     return found
+      .filter(({ fit }) => fit > 0 && fit >= Math.min(best, FIT.typo[1]))
       .sort((a, b) => b.fit - a.fit)
-      .slice(0, MOST_ALTERNATIVES)
-      .map(({ word }) => word);
+      .flatMap(({ words }) => words)
+      .slice(0, MOST_ALTERNATIVES);
   }
 }
