@@ -61,6 +61,7 @@ describe('times', () => {
     ['by 13/1', '||'],
     ['by 25:00', '||'],
     ['ph 9231 1100', '||'],
+    ['NSW 2000 - 1100', '||'],
     ['ph 9231-1100', '||'],
     ['Levels 10-12', '||'],
     ['24 hr dock', '||'],
@@ -109,6 +110,9 @@ describe('a list', () => {
     ['a title and a rule', `CBD deliveries\n=====\n${lines.join('\n')}`],
     ['a heading', `Address\n${lines.join('\n')}`],
     ['headings between', `AM:\n${lines[0]}\n${lines[1]}\nPM run\n${lines[2]}`],
+
+    ['a signature', `${lines.join('\n')}\n\nCheers\nDave\n`],
+    ['numbers in a CSV', each((line, index) => `${index + 1},${line}`)],
     ['a greeting', `Hi Sam\n\n${lines.join('\n')}\n\nThanks, Dave`],
   ])('%s', (_, text) => expect(textsOf(text)).toEqual(lines));
 
@@ -124,6 +128,12 @@ describe('a list', () => {
       '1 Bligh St',
       'the usual',
     ]);
+  });
+
+  test.each([', ', '; '])('addresses joined by %j are a docket each', gap => {
+    const addresses = ['1 Bligh St by 10', '2 Park St'];
+    expect(textsOf(addresses.join(gap))).toEqual(addresses);
+    expect(textsOf(`1 Bligh St${gap}enter via 2 Bent St`)).toHaveLength(1);
   });
 
   test('a docket written twice is two dockets', () => {
@@ -232,6 +242,18 @@ describe('a spreadsheet', () => {
     expect(readDockets(text).dockets[0].query).toBe(
       '1 Bligh Street, Sydney, 2000'
     );
+  });
+
+  test('columns may be in any order, and none need be called an address', () => {
+    const queryOf = text =>
+      readDockets(text).dockets.map(docket => [docket.query, timesOf(docket)]);
+    expect(queryOf('Suburb,Mins,Address\nSydney,１０,1 Bligh St')).toEqual([
+      ['1 Bligh St, Sydney', '||10'],
+    ]);
+    expect(queryOf('docket,deadline\n1 Bligh St,11\nHilton,')).toEqual([
+      ['1 Bligh St', '|11:00|'],
+      ['Hilton', '||'],
+    ]);
   });
 
   test('rows need no heading', () => {

@@ -17,13 +17,13 @@ const CORNER = new RegExp(
 
 /** Lines that come before an address on a label. */
 const LEAD_IN = new RegExp(
-  String.raw`^(?:(?:levels?|lvl|lv?|suite|ste|unit|shop|floor|tower|room|dock) ?[a-z]?\d[\w.-]*[ ,/]*)+$|^(?:ground|\d+(?:st|nd|rd|th)) floor$|^(?:attn|attention|c/[-o]|(?:to|name|customer|company|consignee|receiver):)|\b(?:pty|ltd|limited|p/l)\.?$`,
+  String.raw`^(?:(?:levels?|lvl|lv?|suite|ste|unit|shop|floor|tower|room|dock) ?[a-z]?\d[\w.-]*(?:[ ,/]+|$))+$|^(?:ground|\d+(?:st|nd|rd|th)) floor$|^(?:attn|attention|c/[-o]|(?:to|name|customer|company|consignee|receiver):)|\b(?:pty|ltd|limited|p/l)\.?$`,
   'i'
 );
 /** Lines that say more about the address above them. */
 const FOLLOW_ON = new RegExp(
   [
-    `^${anyOf("ph phone mob mobile tel contact ref notes? instructions? ask call ring text buzz leave enter entry access use go please pls sign signature fragile urgent heavy atl via must do don't no closed")}\\b`,
+    `^${anyOf("ph phone mob mobile tel contact ref notes? instructions? ask call ring text buzz leave enter entry access use.the go.to please pls signature fragile urgent heavy atl via must do.not don't closed")}\\b`,
     String.raw`^[\d +()-]{8,}$`,
     String.raw`^\(.*\)$`,
     String.raw`^(?:x ?)?\d+ ?(?:x )?${anyOf('ctns? cartons? box(?:es)? parcels? pallets? items? satchels? pcs kg bags?')}\b[^,]*$`,
@@ -47,10 +47,15 @@ const HEADING_WORD = anyOf(
   'am pm morning afternoon evening cbd city total page of end delivery address docket'
 );
 const HEADING = new RegExp(
-  String.raw`^(?:(?:${TITLE_WORD}|${DAY}|${HEADING_WORD})\b[\W\d]*)+$|^(?:thanks|thank you|thx|cheers|regards|sent from)\b|:$`,
+  String.raw`^(?:(?:${TITLE_WORD}|${DAY}|${HEADING_WORD})\b[\W\d]*)+$|:$`,
   'i'
 );
 
+const SIGN_OFF =
+  /^(?:thanks|thank you|thx|cheers|(?:kind )?regards|sent from)\b/i;
+
+export const isSignOff = (line: string): boolean =>
+  SIGN_OFF.test(line) && !hasAddress(line);
 export const hasAddress = (line: string): boolean =>
   ADDRESS.test(line) || CORNER.test(line);
 export const opensWithAddress = (text: string): boolean =>
@@ -62,5 +67,5 @@ export const isFollowOn = (line: string): boolean => FOLLOW_ON.test(line);
 /** Above the first docket, a line needs less to count as a heading. */
 export function isHeading(line: string, isAtTop: boolean): boolean {
   if (hasAddress(line) || /\b(?:by|before) \d/i.test(line)) return false;
-  return HEADING.test(line) || (isAtTop && TITLE.test(line));
+  return HEADING.test(line) || isSignOff(line) || (isAtTop && TITLE.test(line));
 }

@@ -1,5 +1,12 @@
 // Reads dockets written one to a line, or in blocks between blank lines.
-import { hasAddress, isFollowOn, isHeading, isLeadIn } from './lines';
+import {
+  hasAddress,
+  isFollowOn,
+  isHeading,
+  isLeadIn,
+  isSignOff,
+  opensWithAddress,
+} from './lines';
 import { joinParts, splitRows, type Entries } from './table';
 import { readTimes } from './times';
 
@@ -11,7 +18,7 @@ interface Line {
 
 const MARK =
   /^(?:(?:[-–—*•·◦▪‣●○■□☐✓✔>→]|\p{Extended_Pictographic}\uFE0F?|\[[ x]?\]|\(?\d{1,3}[.)](?!\d)|\d{1,3}[.)](?=\d+ \D)|\(?[a-z]\) |#\d{1,3}[.:]? (?=.*\d)|(?:drop|job|stop|docket|delivery) #?\d{1,3} ?[:.)–-] ),? *)+/iu;
-const COUNT = /^(\d{1,3})(?:,| [-–]|:)? (.*)/;
+const COUNT = /^(\d{1,3})(?:, ?|(?: [-–]|:)? )(.*)/;
 
 /** Without a heading, only tabs and quotes show that text came from a spreadsheet. */
 function rowsOf(text: string): string[] {
@@ -54,6 +61,18 @@ const isDoor = ({ text }: Line): boolean =>
 const isFragment = ({ text }: Line): boolean =>
   continues(text) || isLeadIn(text);
 
+/** Several addresses that were written on one line. */
+function apart(row: string): string[] {
+  const clauses = row.split(/; ?/);
+  if (
+    clauses.every(text => hasAddress(text) && !continues(text)) &&
+    clauses.length > 1
+  )
+    return clauses;
+  const parts = row.split(/, ?/);
+  return parts.every(opensWithAddress) ? parts : [row];
+}
+
 /** Each line is a docket, unless it plainly belongs with its neighbour. */
 function byLine(lines: Line[]): Line[][] {
   const dockets: Line[][] = [];
@@ -61,12 +80,13 @@ function byLine(lines: Line[]): Line[][] {
     lines.length >= 6 &&
     lines.length % 2 === 0 &&
     lines.every((line, index) => isDoor(line) === (index % 2 === 1));
+  const lastDoor = lines.map(isDoor).lastIndexOf(true);
   let isLeading = false;
   for (const [index, line] of lines.entries()) {
     const last = dockets.at(-1);
     const leads =
       isLeadIn(line.text) && (!last || isLeading || !lines[0].isMarked);
-    const hasDoorBelow = lines.slice(index + 1).some(isDoor);
+    const hasDoorBelow = index < lastDoor;
     const isUnderMark =
       last?.[0].isMarked && !(isDoor(line) && last.some(isDoor));
     const belongs = line.isMarked
@@ -78,7 +98,7 @@ function byLine(lines: Line[]): Line[][] {
           !(leads && hasDoorBelow && isLeadIn(lines[0].text)));
     if (last && belongs) last.push(line);
     else dockets.push([line]);
-    isLeading = dockets[dockets.length - 1].every(({ text }) => isLeadIn(text));
+    isLeading = (isLeading || dockets.at(-1) !== last) && isLeadIn(line.text);
   }
   return dockets;
 }
@@ -100,11 +120,17 @@ export function readList(text: string): Entries {
   const headings: string[] = [];
   const paragraphs: Line[][] = [[]];
   let isAtTop = true;
-  for (const row of rowsOf(text)) {
+  const rows = rowsOf(text.trimEnd()).flatMap(apart);
+  for (const [index, row] of rows.entries()) {
     const words = row.replace(MARK, '');
     const isMarked = words !== row;
+    const isSignature =
+      index === rows.length - 1 &&
+      isSignOff(rows[index - 1] ?? '') &&
+      !hasAddress(row);
     if (words === '') paragraphs.push([]);
-    else if (isHeading(words, isAtTop && !isMarked)) headings.push(words);
+    else if (isSignature || isHeading(words, isAtTop && !isMarked))
+      headings.push(words);
     else {
       paragraphs[paragraphs.length - 1].push({ text: words, isMarked });
       isAtTop = false;

@@ -5,6 +5,7 @@ import { readTable, type Entry } from './table';
 import { readTimes, type DocketTimes } from './times';
 
 const MOST_PASTED_CHARACTERS = 200_000;
+const MOST_LINES = 15 * MAX_DOCKETS;
 const MOST_DOCKET_CHARACTERS = 2000;
 
 /** Its message is written for whoever pasted the text. */
@@ -29,15 +30,22 @@ export function docketOf({ text, where }: Entry): WrittenDocket {
   return { text, query: query.slice(0, MAX_DOCKET_LENGTH), ...times };
 }
 
-/** One kind of line end and of space, and nothing invisible. */
+/** One kind of line end and of space and of digit, and nothing invisible. */
 export function plainText(pasted: string): string {
-  if (pasted.length > MOST_PASTED_CHARACTERS)
+  const isTooMuch =
+    pasted.length > MOST_PASTED_CHARACTERS ||
+    (pasted.match(/\w.*/g)?.length ?? 0) > MOST_LINES;
+  if (isTooMuch)
     throw new DocketError(
       `This is too much text for one run, which takes ${MAX_DOCKETS} dockets at most.`
     );
   return pasted
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/[^\P{Cc}\n\t]|[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/gu, '')
+    .replace(
+      /[^\P{Cc}\n\t]|[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu,
+      ''
+    )
+    .replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize('NFKC'))
     .replace(/[^\S\n\t]+/g, ' ');
 }
 

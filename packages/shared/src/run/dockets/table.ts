@@ -34,9 +34,13 @@ const COLUMNS = [
     'latest',
     /\b(by|before|due|deadline|latest|until|end|close|time|window|eta|when)\b|^to$/,
   ],
+  [
+    'notes',
+    /^(dockets?|jobs?|drops?|stops?|id|ref|reference|notes?|instructions|details|comments?|contact|phone)$/,
+  ],
 ] as const;
 type Column = (typeof COLUMNS)[number][0];
-const PLACE_COLUMNS: Column[] = ['street', 'address', 'suburb'];
+const PLACE_COLUMNS: Column[] = ['address', 'street', 'suburb'];
 
 export const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
 export const joinParts = (parts: string[]): string =>
@@ -78,10 +82,12 @@ function isHeader(cells: string[]): boolean {
   const isLabel = (cell: string): boolean =>
     cell.split(' ').length <= 4 && !/:.|[,;|]/.test(cell) && !hasAddress(cell);
   const columns = filled.map(columnOf);
-  return (
-    filled.every(isLabel) &&
-    (columns.includes('address') || columns.includes('street'))
-  );
+  const known = columns.filter(column => column !== 'other');
+  const isNamed =
+    columns.includes('address') ||
+    columns.includes('street') ||
+    (known.length > 1 && !/\d/.test(filled.join()));
+  return isNamed && filled.every(isLabel);
 }
 
 /** A spreadsheet may give a time with its date, or as a fraction of a day. */
@@ -137,15 +143,22 @@ function entryOf(row: string[], header: string[]): Entry {
     spell(tidy(cell), columns[index] ?? 'other', header[index] ?? '')
   );
   const within = (wanted: Column[]): string =>
-    joinParts(words.filter((_, index) => wanted.includes(columns[index])));
+    joinParts(
+      wanted.flatMap(column =>
+        words.filter((_, index) => columns[index] === column)
+      )
+    );
   const place = within(PLACE_COLUMNS);
+  const text = joinParts(words);
+  if (hasAddress(place)) return { text, where: place };
+  const isElsewhere = address < 0 && hasAddress(text);
   return {
-    text: joinParts(words),
-    where: hasAddress(place) ? place : within([...PLACE_COLUMNS, 'name']),
+    text,
+    where: isElsewhere ? text : within(['name', ...PLACE_COLUMNS]),
   };
 }
 
-/** Null unless a row near the top names a column of addresses. */
+/** Null unless a row near the top names the columns. */
 export function readTable(text: string): Entries | null {
   const tables = DELIMITERS.flatMap(delimiter => {
     const rows = splitRows(text, delimiter).filter(row =>

@@ -116,7 +116,8 @@ export function readTimes(text: string): DocketTimes & { rest: string } {
   take(RANGE, ([closed, keyword, first, second], after) => {
     const [from, to] = [clockOf(first), clockOf(second)];
     if (!from || !to || isNumberOnly(to, second, after)) return false;
-    const isMilitary = /^([012]\d[0-5][05]){2}$/.test(first + second);
+    const isMilitary =
+      /^([012]\d[0-5][05]){2}$/.test(first + second) && first < second;
     const isMarked = /[:a-z]/i.test(first + second);
     if (!keyword && !isMilitary && !isMarked) return false;
     // "Dock 2 - 10:30" is a dock and a time.
