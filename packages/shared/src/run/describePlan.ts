@@ -10,18 +10,18 @@ import type { Problem } from './optimiser/problem';
 import { zoneBefore, type Route } from './optimiser/route';
 import { parkingTime, walkDoors } from './optimiser/stop';
 import { NOT_FOUND, whyLeftOut } from './reasons';
-import type { Call, Survey } from './survey';
+import type { Errand, Survey } from './survey';
 
 /** A route, and the dockets that its jobs stand for. */
 export interface Solution {
   problem: Problem;
-  calls: readonly Call[];
+  errands: readonly Errand[];
   route: Route;
 }
 
 function stopOf(
   survey: Survey,
-  { problem, calls, route }: Solution,
+  { problem, errands, route }: Solution,
   position: number
 ): RunStop {
   const stop = route.stops[position];
@@ -31,7 +31,7 @@ function stopOf(
   const parksAt = parkingTime(problem, stop, readyAt);
   const deliveries: RunDelivery[] = [];
   const leavesAt = walkDoors(problem, stop, parksAt, (index, seconds) => {
-    const { docket, dueAt, options } = calls[index];
+    const { docket, dueAt, options } = errands[index];
     const reachedAt = survey.instantAt(seconds);
     const walk = options.find(({ zone }) => zone === stop.zone)!;
     deliveries.push({
@@ -61,10 +61,10 @@ function stopOf(
   };
 }
 
-/** `everyCall` includes those that no zone can serve. */
+/** `everyErrand` includes those that no zone can serve. */
 export function describePlan(
   survey: Survey,
-  everyCall: readonly Call[],
+  everyErrand: readonly Errand[],
   solution: Solution
 ): RunPlan {
   const { request } = survey;
@@ -77,9 +77,9 @@ export function describePlan(
   const unplanned = request.dockets
     .filter(({ id }) => !served.has(id))
     .map(docket => {
-      const call = everyCall.find(each => each.docket === docket);
-      const reason = call
-        ? whyLeftOut(request, call, survey.instantAt(call.job.earliest))
+      const errand = everyErrand.find(each => each.docket === docket);
+      const reason = errand
+        ? whyLeftOut(request, errand, survey.instantAt(errand.job.earliest))
         : NOT_FOUND;
       return { docket: docket.id, reason };
     });

@@ -10,49 +10,54 @@ import {
 import { isBetter, routeOf, type Route } from './optimiser/route';
 import { completeRoute, searchRoutes, type Sliced } from './optimiser/search';
 import { stopAt, type Stop } from './optimiser/stop';
-import { Survey, type Call } from './survey';
+import { Survey, type Errand } from './survey';
 
 /** Far zones to choose from, once the nearest alone has left a docket out. */
 const FAR_ZONES = 4;
 
 const isClose = ({ metres }: { metres: number }): boolean =>
   metres <= CLOSE_WALK_METRES;
-const opensCloseBy = ({ options }: Call, seconds: number): boolean =>
+const opensCloseBy = ({ options }: Errand, seconds: number): boolean =>
   options.some(option => isClose(option) && option.opensAt <= seconds);
 
 /** Looks further than a close walk only for a door that may have no close zone. */
-function* surveyCalls(survey: Survey): Sliced<Call[]> {
+function* surveyErrands(survey: Survey): Sliced<Errand[]> {
   const { dockets, startsAt } = survey.request;
-  const calls: Call[] = [];
+  const errands: Errand[] = [];
   for (const docket of dockets) {
     if (!docket.door) continue;
-    const call = survey.callFor(docket, docket.door);
-    const wantedAt = Math.max(survey.secondsAt(startsAt), call.job.earliest);
-    const reach = survey.longestWalk(call);
-    const isServed = opensCloseBy(call, wantedAt) || reach <= CLOSE_WALK_METRES;
-    calls.push(
-      isServed || !isInCbd(call.door)
-        ? call
-        : survey.callFor(docket, call.door, reach)
+    const errand = survey.errandFor(docket, docket.door);
+    const wantedAt = Math.max(survey.secondsAt(startsAt), errand.job.earliest);
+    const reach = survey.longestWalk(errand);
+    const isServed =
+      opensCloseBy(errand, wantedAt) || reach <= CLOSE_WALK_METRES;
+    errands.push(
+      isServed || !isInCbd(errand.door)
+        ? errand
+        : survey.errandFor(docket, errand.door, reach)
     );
     yield;
   }
-  return calls;
+  return errands;
 }
 
 /** Each door's close zones, and the nearest others where none opens before `endsAt`. */
-function withinReach(calls: Call[], endsAt: number, farZones: number): Call[] {
-  return calls
-    .map(call => {
-      const close = call.options.filter(isClose);
-      const far = call.options.filter(option => !isClose(option));
+function withinReach(
+  errands: Errand[],
+  endsAt: number,
+  farZones: number
+): Errand[] {
+  return errands
+    .map(errand => {
+      const close = errand.options.filter(isClose);
+      const far = errand.options.filter(option => !isClose(option));
       const inTime = far.filter(
-        ({ opensAt }) => opensAt <= Math.max(endsAt, call.job.earliest)
+        ({ opensAt }) => opensAt <= Math.max(endsAt, errand.job.earliest)
       );
-      const added = opensCloseBy(call, endsAt)
+      const added = opensCloseBy(errand, endsAt)
         ? []
         : (inTime.length > 0 ? inTime : far).slice(0, farZones);
-      return { ...call, options: [...close, ...added] };
+      return { ...errand, options: [...close, ...added] };
     })
     .filter(({ options }) => options.length > 0);
 }
@@ -60,9 +65,9 @@ function withinReach(calls: Call[], endsAt: number, farZones: number): Call[] {
 /** The order being driven, without the stops that have become illegal. */
 function keptRoute(
   survey: Survey,
-  { problem, calls }: Omit<Solution, 'route'>
+  { problem, errands }: Omit<Solution, 'route'>
 ): Route {
-  const waiting = new Map(calls.map(({ docket }, job) => [docket.id, job]));
+  const waiting = new Map(errands.map(({ docket }, job) => [docket.id, job]));
   const stops: Stop[] = [];
   for (const { zoneId, dockets } of survey.request.order ?? []) {
     const zone = survey.request.zones.findIndex(({ id }) => id === zoneId);
@@ -73,30 +78,30 @@ function keptRoute(
     const stop = jobs.length > 0 ? stopAt(problem, zone, jobs) : null;
     if (!stop) continue;
     stops.push(stop);
-    for (const job of jobs) waiting.delete(calls[job].docket.id);
+    for (const job of jobs) waiting.delete(errands[job].docket.id);
   }
   return routeOf(problem, stops, [...waiting.values()]);
 }
 
-function* solve(survey: Survey, calls: Call[]): Sliced<Solution> {
-  const problem = survey.problemOf(calls);
+function* solve(survey: Survey, errands: Errand[]): Sliced<Solution> {
+  const problem = survey.problemOf(errands);
   const best = yield* searchRoutes(problem);
-  if (!survey.request.order?.length) return { problem, calls, route: best };
+  if (!survey.request.order?.length) return { problem, errands, route: best };
   const kept = yield* completeRoute(
     problem,
-    keptRoute(survey, { problem, calls })
+    keptRoute(survey, { problem, errands })
   );
   const isWorthIt = isBetter(best, kept, RUN_TIMING.worthChangingMin * 60);
-  return { problem, calls, route: isWorthIt ? best : kept };
+  return { problem, errands, route: isWorthIt ? best : kept };
 }
 
 /** Callers refuse a passenger vehicle first, since no zone is open to it. */
 export function* planRunInSlices(request: RunRequest): Sliced<RunPlan> {
   const survey = new Survey(request);
-  const everyCall = yield* surveyCalls(survey);
+  const everyErrand = yield* surveyErrands(survey);
   // How far a door may be depends on when the run ends, and the reverse. So
   // begin with the soonest that it could end, and plan again if that mattered.
-  let endsAt = everyCall.reduce(
+  let endsAt = everyErrand.reduce(
     (sum, { job }) => Math.max(sum + job.atDoor, job.earliest),
     survey.secondsAt(request.startsAt)
   );
@@ -104,22 +109,23 @@ export function* planRunInSlices(request: RunRequest): Sliced<RunPlan> {
   for (;;) {
     const solution = yield* solve(
       survey,
-      withinReach(everyCall, endsAt, farZones)
+      withinReach(everyErrand, endsAt, farZones)
     );
-    const { route, calls } = solution;
+    const { route, errands } = solution;
     const finish = route.clock[route.stops.length];
-    const isFar = (job: number): boolean => !calls[job].options.every(isClose);
+    const isFar = (job: number): boolean =>
+      !errands[job].options.every(isClose);
     const couldBeClose = route.stops.some(({ zone, jobs }) =>
       jobs.some(
         job =>
-          calls[job].options.some(
+          errands[job].options.some(
             each => each.zone === zone && !isClose(each)
-          ) && opensCloseBy(calls[job], finish)
+          ) && opensCloseBy(errands[job], finish)
       )
     );
     if (couldBeClose) endsAt = finish;
     else if (farZones === 1 && route.leftOut.some(isFar)) farZones = FAR_ZONES;
-    else return describePlan(survey, everyCall, solution);
+    else return describePlan(survey, everyErrand, solution);
   }
 }
 
@@ -139,11 +145,11 @@ export function* followRunInSlices(
   planned: RunPlan | null
 ): Sliced<RunPlan> {
   const survey = new Survey(request);
-  const everyCall = yield* surveyCalls(survey);
-  const calls = everyCall.filter(({ options }) => options.length > 0);
-  const problem = survey.problemOf(calls);
-  const route = keptRoute(survey, { problem, calls });
-  const plan = describePlan(survey, everyCall, { problem, calls, route });
+  const everyErrand = yield* surveyErrands(survey);
+  const errands = everyErrand.filter(({ options }) => options.length > 0);
+  const problem = survey.problemOf(errands);
+  const route = keptRoute(survey, { problem, errands });
+  const plan = describePlan(survey, everyErrand, { problem, errands, route });
   const before = planned ? faultsOf(planned) : [0, 0];
   const hasSlipped =
     faultsOf(plan).some((count, kind) => count > before[kind]) ||

@@ -9,14 +9,14 @@ import {
   zoneStatus,
 } from '../zones';
 import { CLOSE_WALK_METRES, RUN_TIMING, type RunRequest } from './model';
-import type { Call } from './survey';
+import type { Errand } from './survey';
 
 export const NOT_FOUND = 'Address not found';
 export const OUTSIDE_CBD = `Outside the CBD. ${ZONE_WORDING.outsideCbd}`;
 
 export function whyLeftOut(
   { zones, routes, vehicle, startsAt, lastZoneId, fullUntil = {} }: RunRequest,
-  { door, job, options }: Call,
+  { door, job, options }: Errand,
   earliest: number
 ): string {
   if (options.length > 0) {

@@ -26,7 +26,7 @@ export interface ZoneOption extends Distance {
 }
 
 /** A docket that has a door, with the zones from which it could be served alone. */
-export interface Call {
+export interface Errand {
   docket: Docket;
   job: Omit<Job, 'zones' | 'walks'>;
   door: DocketDoor;
@@ -85,18 +85,18 @@ export class Survey {
   }
 
   /** The longest walk that any zone's stay limit leaves time for. */
-  longestWalk({ job }: Pick<Call, 'job'>): number {
+  longestWalk({ job }: Pick<Errand, 'job'>): number {
     const { kerbs, stopping } = this.base;
     const limit = Math.max(0, ...kerbs.map(({ stayLimit }) => stayLimit));
     const spare = limit - stopping - job.atDoor;
     return (spare / 2 / 60) * RUN_TIMING.walkMetresPerMin;
   }
 
-  callFor(
+  errandFor(
     docket: Docket,
     door: DocketDoor,
     withinMetres = CLOSE_WALK_METRES
-  ): Call {
+  ): Errand {
     const { startsAt, beganAt = startsAt, doorMin, routes } = this.request;
     const { from, to } = doorWindow(docket, beganAt);
     const { notBefore = 0 } = docket;
@@ -129,8 +129,8 @@ export class Survey {
     return { docket, door, dueAt: to, job, options };
   }
 
-  problemOf(calls: readonly Pick<Call, 'job' | 'options'>[]): Problem {
-    const jobs = calls.map(({ job, options }): Job => {
+  problemOf(errands: readonly Pick<Errand, 'job' | 'options'>[]): Problem {
+    const jobs = errands.map(({ job, options }): Job => {
       const walks = new Array<number>(this.base.kerbs.length).fill(Infinity);
       for (const { zone, metres } of options)
         walks[zone] = secondsFor(metres, RUN_TIMING.walkMetresPerMin);
