@@ -1,65 +1,109 @@
-// A run on the map: its drives, and the doors at hand with their walks.
+// A run on the map: its doors to check, the whole plan, or the stop at hand.
 import {
   doorPlace,
+  doubtfulFirst,
+  formatPoint,
+  zoneCentre,
+  type Docket,
   type DocketDoor,
   type LatLon,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { MapLine } from '../../../components/map/MapCanvas';
-import { PinMarker } from '../../../components/map/markers';
+import { MapArea, MapLine, MapMarker } from '../../../components/map/MapCanvas';
+import { PinMarker, StopDot } from '../../../components/map/markers';
 import { useTheme } from '../../../theme/useTheme';
+import { MOST_ZONE_MARKERS } from '../map/chooseMarkers';
 import { WalkLine } from '../map/DeliveryOverlays';
 import type { Stage } from '../parts/scene';
 import { useWalk } from '../parts/useWalk';
+import { StopNumber } from './StopNumber';
+import type { ShownStop } from './StopRow';
 
-/** A phone's map slows with each marker, and at a stop the zones' own take most. */
-const MOST_PINS = { atStop: 8, alone: 50 };
+/** Numbers stand above the driver's dot, the first on top. */
+const FIRST_STOP_LAYER = 890;
 
-interface Props {
-  stage: Stage;
-  drives: LatLon[][];
-  doors: DocketDoor[];
-  /** The zone from which the doors are walked to, if any. */
-  zoneId?: string;
+function distinctDoors(dockets: readonly Docket[]): [string, DocketDoor][] {
+  const doors = dockets.flatMap(({ door }) => door ?? []);
+  return [...new Map(doors.map(door => [formatPoint(door), door]))];
 }
 
-function DoorOverlay({
+export function DoorDots({ dockets }: { dockets: Docket[] }): ReactElement[] {
+  const { colours, tones } = useTheme();
+  return doubtfulFirst(dockets)
+    .slice(0, MOST_ZONE_MARKERS)
+    .flatMap(({ id, door, doubt }) =>
+      door ? (
+        <StopDot
+          key={id}
+          point={door}
+          colour={doubt ? tones.warning.solid : colours.accent}
+        />
+      ) : (
+        []
+      )
+    );
+}
+
+export function DriveLines({ drives }: { drives: LatLon[][] }): ReactElement[] {
+  const { accent } = useTheme().colours;
+  return drives.flatMap((points, leg) =>
+    points.length > 1 ? (
+      <MapLine key={leg} points={points} colour={accent} />
+    ) : (
+      []
+    )
+  );
+}
+
+export function NumberedStops({
   stage,
-  door,
+  stops,
+}: {
+  stage: Stage;
+  stops: ShownStop[];
+}): ReactElement[] {
+  const { solid } = useTheme().tones.good;
+  return stops
+    .slice(0, MOST_ZONE_MARKERS)
+    .flatMap(({ number, zone }, index) => [
+      <MapArea key={`kerb ${number}`} outline={zone.polygon} colour={solid} />,
+      <MapMarker
+        key={number}
+        point={zoneCentre(zone)}
+        look={String(number)}
+        layer={FIRST_STOP_LAYER - index}
+        onPress={() => stage.select(zone)}
+      >
+        <StopNumber onMap number={number} />
+      </MapMarker>,
+    ]);
+}
+
+interface WalkProps {
+  stage: Stage;
+  zoneId: string;
+}
+
+function DoorWalk({
+  stage,
   zoneId,
-}: Pick<Props, 'stage' | 'zoneId'> & { door: DocketDoor }): ReactElement {
-  const walk = useWalk(stage.streets, stage.zones, zoneId, doorPlace(door));
+  door,
+}: WalkProps & { door: DocketDoor }): ReactElement {
+  const place = doorPlace(door);
+  const walk = useWalk(stage.streets, stage.zones, zoneId, place);
   return (
     <>
       {walk && <WalkLine walk={walk} />}
-      <PinMarker point={door} label={doorPlace(door).name} />
+      <PinMarker point={door} label={place.name} />
     </>
   );
 }
 
-export function RunOverlays({
-  stage,
-  drives,
-  doors,
-  zoneId,
-}: Props): ReactElement {
-  const { colours } = useTheme();
-  const distinct = new Map(
-    doors.map(door => [`${door.lat},${door.lon}`, door])
-  );
-  return (
-    <>
-      {drives.map(
-        (points, leg) =>
-          points.length > 1 && (
-            <MapLine key={leg} points={points} colour={colours.accent} />
-          )
-      )}
-      {[...distinct]
-        .slice(0, MOST_PINS[zoneId ? 'atStop' : 'alone'])
-        .map(([key, door]) => (
-          <DoorOverlay key={key} stage={stage} door={door} zoneId={zoneId} />
-        ))}
-    </>
-  );
+export function DoorWalks({
+  dockets,
+  ...from
+}: WalkProps & { dockets: Docket[] }): ReactElement[] {
+  return distinctDoors(dockets).map(([key, door]) => (
+    <DoorWalk key={key} door={door} {...from} />
+  ));
 }

@@ -10,15 +10,14 @@ import {
   type RunStop,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Inline, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 
-import { radius, space } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
 import { Card, CardPart } from './Card';
 import { DocketLines } from './DocketLines';
+import { StopNumber } from './StopNumber';
 
 /** A stop with its zone and dockets looked up. */
 export interface ShownStop extends RunStop {
@@ -42,7 +41,6 @@ export function StopRow({
   onOpenZone,
   onEdit,
 }: Props): ReactElement {
-  const { tones } = useTheme();
   const { number, zone, dockets, deliveries, arriveAt, leaveAt, driveMin } =
     stop;
   const wait = describeWait(stop, today);
@@ -51,15 +49,7 @@ export function StopRow({
     <Card testID="run-stop">
       <CardPart onPress={onOpenZone}>
         <Inline gap="snug">
-          <View style={[styles.number, { backgroundColor: tones.good.solid }]}>
-            <Text
-              variant="strong"
-              colour={tones.good.onSolid}
-              aria-label={`Stop ${number}`}
-            >
-              {number}
-            </Text>
-          </View>
+          <StopNumber number={number} />
           <Stack grow gap="none">
             <Inline wrap style={styles.heading}>
               <Text variant="item">{shortStreetName(zone.street)}</Text>
@@ -88,12 +78,4 @@ export function StopRow({
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between', rowGap: 0 },
-  number: {
-    minWidth: 32,
-    minHeight: 32,
-    paddingHorizontal: space.hair,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
 });

@@ -47,6 +47,7 @@ export function VisitCard({ visit, dockets, onEdit }: Props): ReactElement {
       )}
       {stop && <WarningTrouble />}
       <TapGuard>
+        <Button label="I've left" onPress={leave} />
         {dockets.map(docket => {
           const door = visit.doors.find(each => each.docket === docket.id)!;
           const { isPutBack } = door;
@@ -78,7 +79,6 @@ export function VisitCard({ visit, dockets, onEdit }: Props): ReactElement {
             </Row>
           );
         })}
-        <Button label="I've left" onPress={leave} />
       </TapGuard>
     </Stack>
   );

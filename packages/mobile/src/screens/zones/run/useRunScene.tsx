@@ -5,7 +5,6 @@ import {
   doorFound,
   doorPlace,
   isInCbd,
-  doubtfulFirst,
   shortStreetName,
   toPoint,
   withDocketChanged,
@@ -31,7 +30,7 @@ import { DocketDialog } from './DocketDialog';
 import { NextStopCard } from './NextStopCard';
 import { docketsNamed, shownStops } from './planRows';
 import { PlanSheet } from './PlanSheet';
-import { RunOverlays } from './RunOverlays';
+import { DoorDots, DoorWalks, DriveLines, NumberedStops } from './RunOverlays';
 import type { ShownStop } from './StopRow';
 import { VisitCard } from './VisitCard';
 
@@ -100,7 +99,7 @@ export function useRunScene(
   const drives = visit
     ? []
     : (planned?.drives.slice(0, driving ? 1 : undefined) ?? []);
-  const doors = doorsOf(isChecking ? doubtfulFirst(run.dockets) : atHand);
+
   const edited = run.dockets.find(({ id }) => id === editedId);
 
   const card = visit ? (
@@ -130,7 +129,7 @@ export function useRunScene(
       !driving && !planned,
     ].join(),
     focus: zone
-      ? [zoneCentre(zone), ...doors, ...drives.flat().map(toPoint)]
+      ? [zoneCentre(zone), ...doorsOf(atHand), ...drives.flat().map(toPoint)]
       : [
           ...doorsOf(run.dockets).filter(isInCbd),
           ...stops.map(stop => zoneCentre(stop.zone)),
@@ -142,14 +141,17 @@ export function useRunScene(
       ({ arriveAt }) => arriveAt
     ),
     // On the road, any zone that turns out to be free may do.
-    zones: zone ? undefined : [...new Set(stops.map(stop => stop.zone))],
+    zones: zone ? undefined : [],
     overlays: (
-      <RunOverlays
-        stage={stage}
-        drives={drives}
-        doors={doors}
-        zoneId={zoneId}
-      />
+      <>
+        {isChecking && <DoorDots dockets={run.dockets} />}
+        <DriveLines drives={drives} />
+        {zone ? (
+          <DoorWalks stage={stage} zoneId={zone.id} dockets={atHand} />
+        ) : (
+          <NumberedStops stage={stage} stops={stops} />
+        )}
+      </>
     ),
     top: (
       <>
@@ -165,7 +167,7 @@ export function useRunScene(
         </Inline>
         {full && stage.fullIds.has(full.id) && !visit && (
           <Banner
-            text={`${shortStreetName(full.street)} is full, so the rest is planned again.`}
+            text={`${shortStreetName(full.street)} is full.`}
             actions={[{ label: 'Undo', onPress: () => unmarkFull(full.id) }]}
           />
         )}
