@@ -8,7 +8,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import { MINUTE } from '@sydney-transit/shared';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { syncDaily } from '../../src/jobs/sync';
 import { hashOf } from '../../src/services/alerts/registrations';
 import { ALL_ALERTS_PATH } from '../../src/services/providers/networks';
@@ -227,8 +227,10 @@ test('one replica syncs at a time, and another takes over when it goes', async (
   const startSyncing = api => syncDaily(api, api.backend.shareFiles);
   const stopFirst = startSyncing(a);
   await expect.poll(() => provider.callsTo(zones)).toHaveLength(1);
-  await startSyncing(b)();
-  expect(provider.callsTo(zones)).toHaveLength(1);
+  // A replica's first step, once it has the turn, is to catch up on files.
+  const catchUp = vi.fn();
+  await syncDaily(b, catchUp)();
+  expect(catchUp).not.toHaveBeenCalled();
 
   await stopFirst();
   onTestFinished(startSyncing(b));
