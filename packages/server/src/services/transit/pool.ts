@@ -67,15 +67,17 @@ export async function openPlanners(
     refusal: plannerBusy,
   });
 
-  /** Starts as many threads as have been needed; more start as plans overlap. */
+  /** Starts a second thread only in a rush, since the old ones still hold memory. */
   function threadsFor(timetable: Timetable): Threads<PlanOrder | null, Plan> {
-    const inUse = [...pools.values()].map(({ threads }) => threads.length);
+    const isRush = [...pools.values()].some(
+      ({ threads }) => threads.length > 1
+    );
     const setup: PlannerSetup = { timetable: timetable.data, now: clock.now() };
     const threads =
       pools.get(timetable) ??
       openThreads('planner', {
         workerData: setup,
-        minThreads: Math.max(1, ...inUse),
+        minThreads: isRush ? 2 : 1,
         maxThreads: MAX_THREADS,
         idleTimeout: SPARE_FOR_MS,
         resourceLimits: RESOURCE_LIMITS,
