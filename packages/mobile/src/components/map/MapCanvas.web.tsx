@@ -8,6 +8,7 @@ import {
 import {
   LngLat,
   Map as LibreMap,
+  setWorkerCount,
   setWorkerUrl,
   type MapOptions,
 } from 'maplibre-gl';
@@ -39,6 +40,8 @@ export { MapMarker } from './web/MapMarker';
 export { MapArea, MapLine } from './web/shapes';
 
 setWorkerUrl(workerUrl);
+// One for each source, so that the zones never wait for the base map.
+setWorkerCount(2);
 
 /** MapLibre's world is twice as wide as Google's at the same zoom. */
 const ZOOM_SHIFT = 1;
