@@ -208,6 +208,15 @@ test('after a failed first call, the next comes in a minute, and then ever less 
   expect(codes(await fuel())).toHaveLength(3);
 });
 
+test('a clock put back does not freeze the prices', async () => {
+  const { fuel, fake, clock } = await open();
+  await fuel();
+  clock.advance(-30 * MINUTE);
+  await fuel();
+  await fuel();
+  expect(fake.callsTo(PRICES)).toHaveLength(2);
+});
+
 test('a withdrawn token is renewed', async () => {
   const refuseFirst = call =>
     call.headers.authorization === 'Bearer token1' ? { status: 401 } : BODY;

@@ -24,6 +24,7 @@ const sizeOf = (registration?: Registration): number =>
   registration ? 1 + registration.follows.length : 0;
 
 export class FileRelayStore implements RelayStore {
+  readonly hasRecordsOutOfReach: boolean;
   private readonly opened: OpenedDatabase;
   private readonly tables: RelayTables;
   private readonly listeners: ChangeListener[] = [];
@@ -47,6 +48,7 @@ export class FileRelayStore implements RelayStore {
     // The last process may have ended with a rewrite owing.
     this.isRewriteOwed = existsSync(path.join(dataDir, RELAY_FILE.fileName));
     this.opened = openDatabase(dataDir, RELAY_FILE);
+    this.hasRecordsOutOfReach = this.isRewriteOwed && this.opened.db.memory;
     this.tables = new RelayTables(this.opened.db);
     this.rows = this.tables.size();
     this.log = this.logInFile = this.tables.readLog();

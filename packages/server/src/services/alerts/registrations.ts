@@ -6,6 +6,7 @@ import { openCounters, type Counters } from '../counters';
 import { ServiceError } from '../errors';
 import type { Registration, RelayStore } from './relayStore';
 
+const RETRY_ERASING_SECONDS = 60;
 const KEPT_UNUSED_FOR_DAYS = 90;
 
 /** Registrations and followed lines together: about 200 MB. */
@@ -97,9 +98,15 @@ export class Registrations {
 
   async remove(install: Install): Promise<void> {
     const found = await this.find(install);
-    if (!found) return;
-    if (!holdsToken(install, found)) throw unauthorised();
-    await this.store.remove(hashOf(install.installId));
+    if (found && !holdsToken(install, found)) throw unauthorised();
+    if (found) await this.store.remove(hashOf(install.installId));
+    // The phone asks again until it is told that nothing remains.
+    if (this.store.hasRecordsOutOfReach)
+      throw new ServiceError(
+        'storage_unavailable',
+        'Stored registrations cannot be erased just now',
+        RETRY_ERASING_SECONDS
+      );
   }
 
   tidy(): Promise<void> {

@@ -55,6 +55,8 @@ export type ChangeListener = (installHash: string | null) => void;
 
 /** A write has been stored by the time it resolves. */
 export interface RelayStore extends Pick<Service, 'problems'> {
+  /** Memory stands in for a file, from which nothing can be erased. */
+  readonly hasRecordsOutOfReach?: boolean;
   get(installHash: string): Promise<Registration | undefined>;
   put(installHash: string, registration: Registration): Promise<void>;
   /** Does nothing if it has been removed meanwhile. */

@@ -7,6 +7,7 @@ import {
   isFuelSightingRecent,
 } from '@sydney-transit/shared';
 import { messageOf } from '../errors';
+import { elapsedSince } from '../../config/clock';
 import type { ServerContext } from '../../config/context';
 import { StoredJson } from '../files/storedJson';
 import { copiesOver } from '../providers/feedCopies';
@@ -98,10 +99,12 @@ export class FuelPrices {
   }
 
   private refreshIfDue(): void {
-    const now = this.context.clock.now();
-    // A call stamped in the future, by a clock since put back, must not block.
-    const isDue = Math.abs(now - this.lastCall.calledAt) >= this.pause();
-    if (this.refreshing || !isDue || now < this.retryAt) return;
+    const { clock } = this.context;
+    const isDue = elapsedSince(this.lastCall.calledAt, clock) >= this.pause();
+    const untilRetry = this.retryAt - clock.now();
+    // No wait is longer than the hour, unless the clock has been put back.
+    const isWaiting = untilRetry > 0 && untilRetry <= FUEL_REFRESH_MS;
+    if (this.refreshing || !isDue || isWaiting) return;
     this.refreshing = this.refresh()
       .catch((error: unknown) => this.noteFailure(error))
       .finally(() => (this.refreshing = null));
