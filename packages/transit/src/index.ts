@@ -1,10 +1,6 @@
 // The transit engine's interface. It knows no HTTP, threads or data folder.
-export {
-  departureBoard,
-  modesAt,
-  networksAt,
-  type BoardFilter,
-} from './departures/board';
+export { departureBoard, type BoardFilter } from './departures/board';
+export { stopServices } from './departures/stopServices';
 export { tripProgress } from './departures/tripProgress';
 export { countTrips } from './gtfs/countTrips';
 export {

@@ -1,14 +1,13 @@
 // A departure board as the API gives it.
 import {
   isSameSign,
-  TRANSIT_MODES,
   type Departure,
   type SignedRoute,
   type TransitMode,
 } from '@sydney-transit/shared';
 import { NONE } from '../collections/packed';
 import type { TransitSnapshot } from '../realtime/snapshot';
-import type { Network, Route, StopIndex } from '../timetable/layout';
+import type { Route, StopIndex } from '../timetable/layout';
 import { isPublic, isServed } from '../timetable/liveTimes';
 import {
   describeCall,
@@ -18,34 +17,12 @@ import {
   plannedPosition,
   publicTripId,
 } from '../timetable/runs';
-import type { PatternCall, Timetable } from '../timetable/timetable';
+import type { Timetable } from '../timetable/timetable';
 import { isReworded } from './rewording';
 import { nextCalls, type RunCallAt } from './nextCalls';
 
 export interface BoardFilter extends Partial<SignedRoute> {
   mode?: TransitMode;
-}
-
-const routesOf = (timetable: Timetable, calls: PatternCall[]): Route[] =>
-  calls.map(({ pattern }) => timetable.routes[timetable.patternRoute(pattern)]);
-
-/** Takes in the whole station, since a service can move to any platform. */
-export function networksAt(timetable: Timetable, stop: StopIndex): Network[] {
-  const calls = timetable
-    .stopsWithin(timetable.stationOf(stop))
-    .flatMap(platform => timetable.patternsAt(platform));
-  const networks = new Set(
-    routesOf(timetable, calls).map(route => route.network)
-  );
-  return [...networks].map(network => timetable.networks[network]);
-}
-
-/** The modes that can be boarded there. */
-export function modesAt(timetable: Timetable, stop: StopIndex): TransitMode[] {
-  const routes = routesOf(timetable, timetable.boardingPoints(stop));
-  return TRANSIT_MODES.filter(mode =>
-    routes.some(route => route.mode === mode)
-  );
 }
 
 function hasChangedPlatform(

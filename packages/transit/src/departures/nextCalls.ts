@@ -29,7 +29,7 @@ import {
   type RunKey,
 } from '../timetable/runs';
 import { MAX_DAYS_RUNNING } from '../timetable/serviceDays';
-import type { PatternCall } from '../timetable/timetable';
+import { stopServices, type BoardingPoint } from './stopServices';
 
 /** A week finds the rarest coach. */
 const HORIZON_MS = 7 * DAY;
@@ -70,23 +70,23 @@ class NextCalls {
 
   find(): RunCallAt[] {
     const { timetable, live, now } = this.snapshot;
-    const points = timetable
-      .boardingPoints(this.stop)
-      .filter(point => this.filter.route(this.routeOf(point)));
+    const points = stopServices(timetable, this.stop).points.filter(
+      ({ route }) => this.filter.route(route)
+    );
     this.addRerouted();
     for (const point of points) this.addUpdated(point);
     let day = toWallTime(now).day - MAX_DAYS_RUNNING;
-    for (; day <= toWallTime(this.cutOff + HOUR).day; day++)
-      for (const point of points) this.addScheduled(point, day);
+    for (; day <= toWallTime(this.cutOff + HOUR).day; day++) {
+      const starts = timetable.networks.map(network =>
+        timetable.dayStart(network, day)
+      );
+      for (const point of points)
+        this.addScheduled(point, day, starts[point.route.network]);
+    }
     return this.kept.map(({ run, trip, day, position }) => ({
       run: run ?? currentRun(timetable, live, trip as TripIndex, day),
       position,
     }));
-  }
-
-  private routeOf({ pattern }: PatternCall): Route {
-    const { timetable } = this.snapshot;
-    return timetable.routes[timetable.patternRoute(pattern)];
   }
 
   private addRerouted(): void {
@@ -101,7 +101,7 @@ class NextCalls {
     }
   }
 
-  private addUpdated({ pattern, position }: PatternCall): void {
+  private addUpdated({ pattern, position }: BoardingPoint): void {
     const { timetable, live } = this.snapshot;
     live.forEachCall(
       timetable.patternTrips(pattern),
@@ -119,13 +119,14 @@ class NextCalls {
     );
   }
 
-  private addScheduled(point: PatternCall, day: number): void {
+  private addScheduled(
+    { pattern, position, earliest, latest }: BoardingPoint,
+    day: number,
+    dayStart: number
+  ): void {
     const { timetable, live, now } = this.snapshot;
-    const { pattern, position } = point;
-    const dayStart = timetable.dayStart(
-      timetable.networks[this.routeOf(point).network],
-      day
-    );
+    if (dayStart + earliest * SECOND > this.cutOff) return;
+    if (dayStart + latest * SECOND < now - LOOK_BACK_MS) return;
     const { first, end } = timetable.patternTrips(pattern);
     for (let trip = first; trip < end; trip++) {
       if (dayStart + timetable.data.tripStart[trip] * SECOND > this.cutOff)

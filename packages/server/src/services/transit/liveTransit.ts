@@ -13,8 +13,7 @@ import {
 } from '@sydney-transit/shared';
 import {
   departureBoard,
-  modesAt,
-  networksAt,
+  stopServices,
   networksIn,
   readPublicTripId,
   tripProgress,
@@ -76,7 +75,7 @@ export class LiveTransit {
     const timetable = this.currentTimetable();
     const stop = timetable.findStop(stopId);
     if (stop === undefined) throw notFound('That stop is not in the timetable');
-    const networks = networksAt(timetable, stop);
+    const { networks, modes } = stopServices(timetable, stop);
     const { snapshot, readings } = await this.read(
       timetable,
       networks.map(({ name }) => name)
@@ -95,7 +94,7 @@ export class LiveTransit {
         snapshot.now
       ),
       liveUnavailable: times.liveUnavailable,
-      modes: modesAt(timetable, stop),
+      modes,
       ...(notices.length > 0 && { notices }),
     };
     return { data, meta };
