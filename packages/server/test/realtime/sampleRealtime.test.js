@@ -1,5 +1,5 @@
 // The stand-in's live transit, through its API.
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import {
   MINUTE,
   SECOND,
@@ -13,7 +13,13 @@ import { openApi } from '../support/testApi';
 const CENTRAL = '200060';
 let api;
 
-beforeAll(async () => void (api = await openApi({ standIn: true })));
+beforeAll(async () => {
+  api = await openApi({ standIn: true });
+  await vi.waitUntil(
+    async () => (await board()).some(row => row.realtime),
+    30_000
+  );
+});
 afterAll(() => api.close());
 
 const data = async (url, query) =>

@@ -1,10 +1,12 @@
 // Realtime feeds over a test timetable: in process, or behind the whole API.
-import { onTestFinished } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { afterAll, onTestFinished } from 'vitest';
 import { formatClock, punctualityOf } from '@sydney-transit/shared';
 import { FeedSource } from '../../src/services/providers/feedSource';
 import { realtimeFeedsOf } from '../../src/services/providers/networks';
 import { LiveFeeds } from '../../src/services/transit/liveFeeds';
 import { LiveTransit } from '../../src/services/transit/liveTransit';
+import { RealtimeWorkers } from '../../src/services/transit/realtimeWorkers';
 import { writeTripUpdates, writeVehicles } from '../../src/standIn/feedWriter';
 import { openFakeProvider } from './fakeProvider';
 import { importFeeds } from './gtfs';
@@ -31,6 +33,10 @@ function feedBodies(network, clock, { updates = [], vehicles = [] }) {
   };
 }
 
+/** One set for a file's tests, since a thread takes longer to start than a test. */
+const workers = new RealtimeWorkers();
+afterAll(() => workers.release());
+
 /** The feeds are those of the timetable's first network. */
 export function transitOver(timetable, now, feeds = {}) {
   const context = testContext({ dataDir: '', clock: clockAt(now) });
@@ -43,12 +49,31 @@ export function transitOver(timetable, now, feeds = {}) {
     },
     context
   );
-  const liveFeeds = new LiveFeeds(source, () => timetable, context.clock);
-  onTestFinished(() => {
-    source.close();
-    liveFeeds.close();
-  });
-  const transit = new LiveTransit(liveFeeds, () => timetable, context.clock);
+  const liveFeeds = new LiveFeeds(
+    source,
+    () => timetable,
+    context.clock,
+    workers
+  );
+  onTestFinished(() => source.close());
+  const real = new LiveTransit(liveFeeds, () => timetable, context.clock);
+  // A request gives up on a slow feed, which must not depend on the machine.
+  const isLoading = async () =>
+    (
+      await Promise.all([
+        liveFeeds.liveTimes(timetable, [network]),
+        liveFeeds.vehicles(timetable, [network]),
+      ])
+    ).some(({ liveUnavailable, isFailing }) => liveUnavailable && !isFailing);
+  const onceLoaded =
+    name =>
+    async (...args) => {
+      while (await isLoading()) await sleep(10);
+      return real[name](...args);
+    };
+  const transit = Object.fromEntries(
+    ['board', 'vehiclesIn', 'progress'].map(name => [name, onceLoaded(name)])
+  );
   const rows = async (stopId, route) =>
     (await transit.board(stopId, route)).data;
   return {

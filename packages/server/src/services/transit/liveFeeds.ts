@@ -97,7 +97,6 @@ function readySnapshot<Kind extends FeedKind>(
 }
 
 export class LiveFeeds {
-  private readonly workers = new RealtimeWorkers();
   private readonly feeds: {
     [Kind in FeedKind]: Map<RealtimeFeeds, Feed<Copy<Kind>>>;
   } = { tripUpdates: new Map(), vehicles: new Map() };
@@ -106,7 +105,8 @@ export class LiveFeeds {
   constructor(
     private readonly source: FeedSource | null,
     private readonly currentTimetable: () => Timetable,
-    private readonly clock: Clock
+    private readonly clock: Clock,
+    private readonly workers = new RealtimeWorkers()
   ) {}
 
   async liveTimes(
