@@ -82,7 +82,7 @@ test("while a pasted address loads, the last one's rows are gone and Search wait
   fireEvent(field(), 'submitEditing');
   await pass(8 * SECOND);
   expect(rows()).toHaveLength(0);
-  expect(screen.getByLabelText('Searching')).toBeTruthy();
+  expect(screen.getByLabelText('Loading')).toBeTruthy();
   expect(lastPicked()).toBeUndefined();
 
   release();

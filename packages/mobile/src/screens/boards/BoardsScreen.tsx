@@ -36,7 +36,7 @@ export function BoardsScreen({
         <Field
           label="Station or stop"
           icon="search"
-          isBusy={stops.loading}
+          isBusy={stops.loading && !!stops.data?.length}
           value={text}
           onChangeText={setText}
           maxLength={MAX_SEARCH_LENGTH}

@@ -51,7 +51,7 @@ export function PlaceSearchScreen({
           label="Address, place or stop"
           icon="search"
           value={text}
-          isBusy={search.loading}
+          isBusy={search.loading && suggestions.length > 0}
           onChangeText={typed => {
             setText(typed);
             setSubmitted(false);

@@ -60,6 +60,8 @@ export function explained(error: unknown, file: string): unknown {
   if (error.code.startsWith('SQLITE_BUSY'))
     return new InputError('Another "import places" is running; wait for it.');
   if (/^SQLITE_(FULL|CANTOPEN|READONLY|IOERR)/.test(error.code))
-    return new InputError(`${file}: ${error.message}`);
+    return new InputError(
+      `${file}: ${error.message}. Its folder must be writable and have room.`
+    );
   return error;
 }
