@@ -1,0 +1,63 @@
+// What leaves a stop or station. A large one has a thousand patterns, so this
+// is worked out once for each timetable.
+import {
+  boundedCache,
+  TRANSIT_MODES,
+  type TransitMode,
+} from '@sydney-transit/shared';
+import type { Network, Route, StopIndex } from '../timetable/layout';
+import type { PatternCall, Timetable } from '../timetable/timetable';
+
+const MAX_CACHED_STOPS = 2000;
+
+export interface BoardingPoint extends PatternCall {
+  route: Route;
+  /** The earliest and latest that any of the pattern's trips leaves here. */
+  earliest: number;
+  latest: number;
+}
+
+export interface StopServices {
+  points: BoardingPoint[];
+  modes: TransitMode[];
+  /** Those of the whole station, since a service can move to any platform. */
+  networks: Network[];
+}
+
+function findServices(timetable: Timetable, stop: StopIndex): StopServices {
+  const routeOf = ({ pattern }: PatternCall): Route =>
+    timetable.routes[timetable.patternRoute(pattern)];
+  const points = timetable.boardingPoints(stop).map(call => {
+    const { pattern, position } = call;
+    const { first, end } = timetable.patternTrips(pattern);
+    let [earliest, latest] = [Infinity, 0];
+    for (let trip = first; trip < end; trip++) {
+      earliest = Math.min(earliest, timetable.departure(trip, position));
+      latest = Math.max(latest, timetable.departure(trip, position));
+    }
+    return { pattern, position, route: routeOf(call), earliest, latest };
+  });
+  const networks = timetable
+    .stopsWithin(timetable.stationOf(stop))
+    .flatMap(platform => timetable.patternsAt(platform))
+    .map(call => timetable.networks[routeOf(call).network]);
+  return {
+    points,
+    modes: TRANSIT_MODES.filter(mode =>
+      points.some(({ route }) => route.mode === mode)
+    ),
+    networks: [...new Set(networks)],
+  };
+}
+
+type Cache = (stop: StopIndex, find: () => StopServices) => StopServices;
+const caches = new WeakMap<Timetable, Cache>();
+
+export function stopServices(
+  timetable: Timetable,
+  stop: StopIndex
+): StopServices {
+  const cached: Cache = caches.get(timetable) ?? boundedCache(MAX_CACHED_STOPS);
+  caches.set(timetable, cached);
+  return cached(stop, () => findServices(timetable, stop));
+}
