@@ -34,19 +34,21 @@ export function without(
   return routeOf(problem, stops, route.leftOut.filter(isKept));
 }
 
-/** For each job, every job by how near its door is, itself first. */
-export function neighboursOf({ jobs, drivesFrom }: Problem): number[][] {
-  return jobs.map((job, index) => {
-    const drives = drivesFrom(job.zones[0]);
-    const gaps = jobs.map((other, otherIndex) => {
-      if (otherIndex === index) return -1;
-      const [zone] = other.zones;
-      const there = Math.min(drives[zone], drivesFrom(zone)[job.zones[0]]);
-      // A door across the street can be a long drive away.
-      return Math.min(there, other.walks[job.zones[0]] / 4);
-    });
-    return [...jobs.keys()].sort((a, b) => gaps[a] - gaps[b]);
+/** Every job by how near its door is to this one's, itself first. */
+export function neighboursOf(
+  { jobs, drivesFrom }: Problem,
+  index: number
+): number[] {
+  const job = jobs[index];
+  const drives = drivesFrom(job.zones[0]);
+  const gaps = jobs.map((other, otherIndex) => {
+    if (otherIndex === index) return -1;
+    const [zone] = other.zones;
+    const there = Math.min(drives[zone], drivesFrom(zone)[job.zones[0]]);
+    // A door across the street can be a long drive away.
+    return Math.min(there, other.walks[job.zones[0]] / 4);
   });
+  return [...jobs.keys()].sort((a, b) => gaps[a] - gaps[b]);
 }
 
 /** The jobs of a few stops in a row, at least `count` where there are so many. */

@@ -16,7 +16,8 @@ import {
 /** Work that pauses often, so that a screen can draw between its slices. */
 export type Sliced<Result> = Generator<void, Result, void>;
 
-const STEPS_PER_JOB = 40_000;
+const LEAST_STEPS = 100_000;
+const STEPS_PER_JOB = 25_000;
 const MOST_REMOVED = 10;
 /** In seconds of finish time. */
 const FIRST_THRESHOLD = 240;
@@ -42,11 +43,10 @@ export function* completeRoute(
 class Search {
   readonly editor: RouteEditor;
   readonly random: Random = seededRandom();
-  private readonly neighbours: number[][];
+  private readonly neighbours: (number[] | undefined)[] = [];
 
   constructor(private readonly problem: Problem) {
     this.editor = new RouteEditor(problem);
-    this.neighbours = neighboursOf(problem);
   }
 
   vary(route: Route): Route {
@@ -69,11 +69,13 @@ class Search {
   }
 
   private jobsToRemove(route: Route): number[] {
-    const { random, neighbours } = this;
+    const { problem, random, neighbours } = this;
     const { leftOut, stops } = route;
     const count = 1 + random(MOST_REMOVED);
-    const around = (size: number): number[] =>
-      neighbours[random(neighbours.length)].slice(0, size);
+    const around = (size: number): number[] => {
+      const job = random(problem.jobs.length);
+      return (neighbours[job] ??= neighboursOf(problem, job)).slice(0, size);
+    };
     const kind = stops.length === 0 ? 0 : random(4);
     const half = Math.ceil(count / 2);
     const jobs =
@@ -106,10 +108,11 @@ class Search {
 
 /** Every job must have at least one zone. */
 export function* searchRoutes(problem: Problem): Sliced<Route> {
+  if (problem.jobs.length === 0) return routeOf(problem, [], []);
   const empty = routeOf(problem, [], [...problem.jobs.keys()]);
   let best = yield* completeRoute(problem, empty);
   const search = new Search(problem);
-  const budget = STEPS_PER_JOB * problem.jobs.length;
+  const budget = LEAST_STEPS + STEPS_PER_JOB * problem.jobs.length;
   const roaming = budget * (1 - POLISH_SHARE);
   let current = best;
   while (search.editor.steps < budget) {
