@@ -67,6 +67,7 @@ export function useRunScene(
   const planned = useRunPlan(run, stage);
   const [editedId, setEditedId] = useState<number>();
   const [full, setFull] = useState<LoadingZone>();
+  const [subject, setSubject] = useState('');
   if (!run || !isShown) return null;
 
   const edit = ({ id }: Docket): void => setEditedId(id);
@@ -102,6 +103,21 @@ export function useRunScene(
 
   const edited = run.dockets.find(({ id }) => id === editedId);
 
+  const isOnRoad = driving !== null && !isChecking;
+  // While the next stop is being planned, the camera stays where it is.
+  const wanted =
+    isOnRoad && !visit && !planned
+      ? subject
+      : [
+          'run',
+          run.createdAt,
+          isChecking,
+          zoneId,
+          !!visit,
+          !driving && !planned,
+        ].join();
+  if (wanted !== subject) setSubject(wanted);
+
   const card = visit ? (
     <VisitCard visit={visit} dockets={atHand} onEdit={edit} />
   ) : (
@@ -120,14 +136,7 @@ export function useRunScene(
   );
   return {
     at: planned?.plan.startsAt ?? Math.max(stage.now, run.chosenStart ?? 0),
-    subject: [
-      'run',
-      run.createdAt,
-      isChecking,
-      zoneId,
-      !!visit,
-      !driving && !planned,
-    ].join(),
+    subject,
     focus: zone
       ? [zoneCentre(zone), ...doorsOf(atHand), ...drives.flat().map(toPoint)]
       : [
@@ -141,7 +150,7 @@ export function useRunScene(
       ({ arriveAt }) => arriveAt
     ),
     // On the road, any zone that turns out to be free may do.
-    zones: zone ? undefined : [],
+    zones: isOnRoad ? undefined : [],
     overlays: (
       <>
         {isChecking && <DoorDots dockets={run.dockets} />}
