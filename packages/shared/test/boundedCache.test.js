@@ -1,6 +1,6 @@
 // The cache behind the zones' day plans and the holiday calendar.
 import { expect, test } from 'vitest';
-import { boundedCache } from '../src/boundedCache';
+import { boundedCache } from '../src/helpers/boundedCache';
 
 test('computes a value once, until newer ones push it out', () => {
   const cached = boundedCache(2);

@@ -1,5 +1,5 @@
 // Which fuel prices are shown, in what order, and how they read.
-import { distanceMetres } from '../geo';
+import { distanceMetres } from '../geo/distance';
 import type { FuelPrice, FuelStation, FuelType } from '../model/drive';
 import type { Point } from '../model/places';
 import { DAY, HOUR } from '../time/sydney';

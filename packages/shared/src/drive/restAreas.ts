@@ -1,8 +1,8 @@
 // Rest areas' facilities, and the warnings that a driver needs before turning in.
-import { formatDistance } from '../geo';
+import { formatDistance } from '../geo/distance';
 import type { Facility, RestArea, RestAreaRecord } from '../model/drive';
 import type { Point } from '../model/places';
-import { nearestFirst } from '../nearestFirst';
+import { nearestFirst } from '../geo/nearestFirst';
 import { formatCount } from '../time/format';
 
 export const FACILITY_LABELS: Record<Facility, string> = {

@@ -1,11 +1,11 @@
 // A delivery run: its dockets, what is asked of the planner, and the plan.
 import type { Point } from '../model/places';
 import type { Door, ZoneRoutes } from '../streets';
+import type { Vehicle } from '../model/vehicles';
 import {
   DRIVE_METRES_PER_MIN,
   WALK_METRES_PER_MIN,
   type LoadingZone,
-  type Vehicle,
 } from '../zones';
 import type { DocketTimes } from './dockets/times';
 

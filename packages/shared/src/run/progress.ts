@@ -7,7 +7,7 @@ import {
   optional,
   orNull,
   shaped,
-} from '../guards';
+} from '../helpers/guards';
 import { MINUTE } from '../time/sydney';
 import {
   CLOSE_WALK_METRES,

@@ -1,7 +1,7 @@
 // Reads a run sheet back, after a trip through someone's messages.
 import { MONTH_NAMES } from '../time/format';
 import { dayOf, fromWallTime } from '../time/sydney';
-import { VEHICLES, VEHICLE_LABELS, type Vehicle } from '../zones';
+import { VEHICLES, VEHICLE_LABELS, type Vehicle } from '../model/vehicles';
 import { docketOf } from './dockets/readDockets';
 import { readClock } from './dockets/times';
 import { NOT_FOUND } from './reasons';

@@ -1,13 +1,8 @@
 // Why a docket cannot be planned.
 import { formatClockFrom, formatDuration } from '../time/format';
 import { toWallTime } from '../time/sydney';
-import {
-  ZONE_WORDING,
-  holidayOn,
-  isInCbd,
-  stayLimitMin,
-  zoneStatus,
-} from '../zones';
+import { stayLimitMin } from '../model/vehicles';
+import { ZONE_WORDING, holidayOn, isInCbd, zoneStatus } from '../zones';
 import { CLOSE_WALK_METRES, RUN_TIMING, type RunRequest } from './model';
 import type { Errand } from './survey';
 

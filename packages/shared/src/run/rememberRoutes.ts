@@ -1,6 +1,6 @@
 // Keeps the walks and drives that a run has asked for, since it asks again at
 // every tick of the clock.
-import { boundedCache } from '../boundedCache';
+import { boundedCache } from '../helpers/boundedCache';
 import { MAX_DOCKETS } from '../model/places';
 import type { Distances } from '../streets';
 import type { RunRoutes } from './model';

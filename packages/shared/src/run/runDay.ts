@@ -1,6 +1,7 @@
 // The day of a run: when its dockets are due, and when its zones are open.
 import { DAY, HOUR, fromWallTime, toWallTime } from '../time/sydney';
-import { zoneStatus, type LoadingZone, type Vehicle } from '../zones';
+import type { Vehicle } from '../model/vehicles';
+import { zoneStatus, type LoadingZone } from '../zones';
 import { dayPlans } from '../zones/dayPlan';
 import type { DocketTimes } from './dockets/times';
 

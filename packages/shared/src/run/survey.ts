@@ -1,7 +1,8 @@
 // What a run has to work with: each docket's zones, and the drives between them.
 import type { Distance, DriveStart } from '../streets';
 import { MINUTE, SECOND, floorToMinute } from '../time/sydney';
-import { isInCbd, stayLimitMin } from '../zones';
+import { stayLimitMin } from '../model/vehicles';
+import { isInCbd } from '../zones';
 import {
   CLOSE_WALK_METRES,
   RUN_TIMING,

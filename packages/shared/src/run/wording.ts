@@ -1,5 +1,5 @@
 // What a driver reads about a run.
-import { formatDistance } from '../geo';
+import { formatDistance } from '../geo/distance';
 import { describeTravel, shortStreetName } from '../streets';
 import {
   formatClockFrom,

@@ -1,6 +1,6 @@
 // The run sheet: a message that a driver can follow as it is, or paste into
 // the app to get the same run.
-import { formatPoint } from '../geo';
+import { formatPoint } from '../geo/distance';
 import {
   WEEKDAY_NAMES,
   formatClock,
@@ -8,7 +8,8 @@ import {
   formatDate,
 } from '../time/format';
 import { toWallTime, weekdayOf } from '../time/sydney';
-import { VEHICLE_LABELS, ZONE_WORDING, holidayBanner } from '../zones';
+import { VEHICLE_LABELS } from '../model/vehicles';
+import { ZONE_WORDING, holidayBanner } from '../zones';
 import type { Docket, RunPlan, RunRequest } from './model';
 import {
   RUN_WORDING,

@@ -1,6 +1,6 @@
 // Adding to the user's lists. A full list of saved things refuses more, so that
 // nothing is dropped unasked; a list of recent things forgets its oldest.
-import { formatPoint } from '../geo';
+import { formatPoint } from '../geo/distance';
 import type {
   FavouriteBus,
   FavouriteStop,

@@ -6,7 +6,7 @@ import {
   nameKey,
   synonymsOf,
   wordsOf,
-} from '../words';
+} from '../helpers/words';
 
 const ADDRESS = /(?:^|, )(\d+[a-z]?)(?:-(\d+[a-z]?))? ([^,]+)/i;
 

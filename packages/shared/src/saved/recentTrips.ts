@@ -1,5 +1,5 @@
 // The trips that the user has searched for, and repeating one.
-import { formatPoint } from '../geo';
+import { formatPoint } from '../geo/distance';
 import type { RecentTrip } from '../model/personal';
 import type { Place, PlaceRef, Point } from '../model/places';
 import { HOUR, MINUTE, fromWallTime, toWallTime } from '../time/sydney';

@@ -1,24 +1,18 @@
 // The way in to a zone, as a driver would give it.
-import { isFlag, isNumber, isText, oneOf, orNull, shaped } from '../guards';
+import {
+  isFlag,
+  isNumber,
+  isText,
+  oneOf,
+  orNull,
+  shaped,
+} from '../helpers/guards';
+import { HANDS, type Approach } from '../model/zones';
 import { directionOf, mayDrive, type StreetGraph } from './graph';
 import { kerbOf, type Kerbside } from './kerb';
 import { USE } from './streetData';
 import { shortStreetName } from './streetNames';
 import { turnsOf } from './turns';
-
-export const HANDS = ['left', 'right'] as const;
-
-export interface Approach {
-  /** The direction of travel at the kerb, in degrees from north. */
-  bearing: number;
-  /** The last street from which a van can turn in. */
-  from: string | null;
-  /** The driver's hand on which the kerb lies. */
-  hand: (typeof HANDS)[number];
-  oneWay: boolean;
-  /** The van passes the zone, and turns round where the street ends. */
-  turnsAtEnd: boolean;
-}
 
 export const isApproach = shaped<Approach>({
   bearing: isNumber,

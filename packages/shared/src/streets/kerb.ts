@@ -1,7 +1,7 @@
 // Where a zone lies on its own street, and which way a van faces there.
-import { toPoint } from '../geo';
+import { toPoint } from '../geo/distance';
 import type { LatLon, Point } from '../model/places';
-import { distanceToPolygon } from '../polygon';
+import { distanceToPolygon } from '../geo/polygon';
 import { positionOn, type Position } from './blocks';
 import { directionOf, mayDrive, oncePer, type StreetGraph } from './graph';
 import { nearestSpot, type Handicap, type Spot } from './nearest';

@@ -3,7 +3,7 @@ import {
   METRES_PER_DEGREE,
   SYDNEY_CENTRE,
   metresPerDegreeOfLongitude,
-} from '../geo';
+} from '../geo/distance';
 import type { LatLon, Point } from '../model/places';
 
 export interface Xy {

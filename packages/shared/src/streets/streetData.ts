@@ -1,5 +1,5 @@
 // The street graph as it is bundled, served and stored on the phone.
-import { isText, listOf, oneOf, shaped } from '../guards';
+import { isText, listOf, oneOf, shaped } from '../helpers/guards';
 
 export const STREET_DATA_FORMAT = 1;
 export const UNITS_PER_METRE = 10;

@@ -1,7 +1,12 @@
 // Walks and drives to a list of zones, in a straight line where no way is found.
-import { boundsCentre, boundsOf, formatDistance, toPoint } from '../geo';
+import {
+  boundsCentre,
+  boundsOf,
+  formatDistance,
+  toPoint,
+} from '../geo/distance';
 import type { LatLon, Point } from '../model/places';
-import { distanceToPolygon } from '../polygon';
+import { distanceToPolygon } from '../geo/polygon';
 import { drivesFrom, drivesFromPoint } from './drive';
 import { oncePer, type StreetGraph } from './graph';
 import { kerbOf, type Kerb, type Kerbside } from './kerb';

@@ -7,7 +7,7 @@ import {
   kerbUseAt,
   type KerbUse,
 } from './kerbUse';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { isProhibition } from './sign/tokens';
 import type { ZoneStatus } from './status';
 import { describeStatus, type StatusWording } from './wording';

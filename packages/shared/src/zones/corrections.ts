@@ -1,10 +1,10 @@
 // Applies what is known of a zone since it was recorded. The server's
 // corrections and a driver's own sightings follow this one rule.
-import { isText, oneOf, shaped } from '../guards';
+import { isText, oneOf, shaped } from '../helpers/guards';
 import { DAY, toWallTime } from '../time/sydney';
-import type { LoadingZone, Reading, Sourced } from './model';
+import type { LoadingZone, Reading, Sourced } from '../model/zones';
 import { parseSign } from './sign/parseSign';
-import { USUAL_STAY_MIN } from './vehicles';
+import { USUAL_STAY_MIN } from '../model/vehicles';
 
 export const EFFECTS = [
   'removed',

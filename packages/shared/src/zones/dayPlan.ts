@@ -1,8 +1,8 @@
 // A zone's day as a few periods, worked out once for each kind of day.
-import { boundedCache } from '../boundedCache';
+import { boundedCache } from '../helpers/boundedCache';
 import { MINUTES_PER_DAY, weekdayOf } from '../time/sydney';
 import { holidayOn } from './holidays';
-import { HOLIDAYS, type Hours, type Reading } from './model';
+import { HOLIDAYS, type Hours, type Reading } from '../model/zones';
 import { verdictAt, type DayBits, type Verdict } from './verdict';
 
 export type Period = Hours & Verdict;

@@ -8,7 +8,7 @@ import {
   optional,
   orNull,
   shaped,
-} from '../guards';
+} from '../helpers/guards';
 import { isApproach } from '../streets';
 import {
   PANEL_KINDS,
@@ -18,8 +18,8 @@ import {
   type Reading,
   type Sourced,
   type Span,
-} from './model';
-import { VEHICLES } from './vehicles';
+} from '../model/zones';
+import { VEHICLES } from '../model/vehicles';
 
 const sourced = { source: isText, date: orNull(isText) };
 

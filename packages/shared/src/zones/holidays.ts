@@ -1,5 +1,5 @@
 // NSW public holidays, by the rules of the Public Holidays Act 2010.
-import { boundedCache } from '../boundedCache';
+import { boundedCache } from '../helpers/boundedCache';
 import { dateOf, dayOf, weekdayOf, weekdayOnOrAfter } from '../time/sydney';
 
 export interface Holiday {

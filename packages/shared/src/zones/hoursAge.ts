@@ -1,6 +1,6 @@
 // How old a zone's hours are, and whose word they rest on.
 import { sightingDate, type Sighting } from './corrections';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { formatSourceDate } from './wording';
 
 /** "Recorded 2018", "You saw this sign on 12 Jan". */

@@ -11,7 +11,7 @@ export {
   type LoadingZone,
   type Reading,
   type Sourced,
-} from './model';
+} from '../model/zones';
 export * from './nextZone';
 export * from './notes';
 export * from './outline';
@@ -23,6 +23,5 @@ export * from './stop';
 export * from './stopRecord';
 export * from './stopTimer';
 export * from './stopWording';
-export * from './vehicles';
 export type { ZoneReason } from './verdict';
 export * from './wording';

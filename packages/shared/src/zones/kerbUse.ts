@@ -1,7 +1,7 @@
 // What a sign makes a kerb when it is not a loading zone: a ban, or timed parking.
 import { formatClockFrom } from '../time/format';
 import { MINUTE } from '../time/sydney';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { isProhibition } from './sign/tokens';
 import { firstMoment } from './timeline';
 import type { Verdict } from './verdict';

@@ -7,10 +7,10 @@ import {
   type StreetGraph,
   type Travel,
 } from '../streets';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { distanceToZone, isInCbd } from './outline';
 import { minutesAllowed, zoneStatus } from './status';
-import { stayLimitMin, type Vehicle } from './vehicles';
+import { stayLimitMin, type Vehicle } from '../model/vehicles';
 
 export const FULL_FOR = 10 * MINUTE;
 /** A van this near a zone is at its kerb, facing the way that it runs. */

@@ -1,6 +1,6 @@
 // A driver's private notes, each on a zone or a door.
-import { distanceMetres } from '../geo';
-import { isNumber, isText, shaped } from '../guards';
+import { distanceMetres } from '../geo/distance';
+import { isNumber, isText, shaped } from '../helpers/guards';
 import type { PlaceRef } from '../model/places';
 
 export const LONGEST_NOTE = 300;

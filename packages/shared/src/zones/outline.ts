@@ -1,7 +1,12 @@
 // Where zones are: the CBD's box, and distances to a zone's outline.
-import { boundsCentre, boundsContain, boundsOf, toPoint } from '../geo';
+import {
+  boundsCentre,
+  boundsContain,
+  boundsOf,
+  toPoint,
+} from '../geo/distance';
 import type { Bounds, LatLon, Point } from '../model/places';
-import { distanceToPolygon } from '../polygon';
+import { distanceToPolygon } from '../geo/polygon';
 
 export interface Outlined {
   polygon: LatLon[];

@@ -7,10 +7,10 @@ import {
 } from '../streets';
 import { HOUR, toWallTime } from '../time/sydney';
 import { holidayOn } from './holidays';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { distanceToZone, isInCbd } from './outline';
 import { minutesAllowed, zoneStatus, type ZoneStatus } from './status';
-import { stayLimitMin, type Vehicle } from './vehicles';
+import { stayLimitMin, type Vehicle } from '../model/vehicles';
 import { ZONE_WORDING } from './wording';
 
 export const DEFAULT_STOP_MIN = 15;

@@ -2,9 +2,9 @@
 import { MINUTE, floorToMinute } from '../time/sydney';
 import { dayPlans, kindOfDay } from './dayPlan';
 import { holidayOn, type Holiday } from './holidays';
-import { proposalOf, type Hours, type LoadingZone } from './model';
+import { proposalOf, type Hours, type LoadingZone } from '../model/zones';
 import { firstMoment, verdictNow } from './timeline';
-import { stayLimitMin, type Vehicle } from './vehicles';
+import { stayLimitMin, type Vehicle } from '../model/vehicles';
 import type { Verdict, ZoneReason } from './verdict';
 
 export const ZONE_STATES = [

@@ -8,17 +8,17 @@ import {
   optional,
   orNull,
   shaped,
-} from '../guards';
+} from '../helpers/guards';
 import type { LatLon, Point } from '../model/places';
 import type { Door } from '../streets';
 import { DAY, HOUR } from '../time/sydney';
 import { zoneAnswer } from './answer';
 import { bansBetween, type KerbUse } from './kerbUse';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { zoneCentre } from './outline';
 import { zoneStatus } from './status';
 import { defaultStopEnd } from './stopTimer';
-import { VEHICLES, type Vehicle } from './vehicles';
+import { VEHICLES, type Vehicle } from '../model/vehicles';
 import { describeKerb } from './wording';
 
 /** A stop this long past its end was left without a tap. */

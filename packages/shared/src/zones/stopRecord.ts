@@ -1,11 +1,11 @@
 // The record of a driver's stops, for when a fine arrives.
-import { toCsv } from '../csv';
-import { isNumber, isText, optional, orNull, shaped } from '../guards';
+import { toCsv } from '../helpers/csv';
+import { isNumber, isText, optional, orNull, shaped } from '../helpers/guards';
 import { formatClock } from '../time/format';
 import { DAY } from '../time/sydney';
 import { sightingDate } from './corrections';
 import { isShown, type Shown, type ZoneStop } from './stop';
-import { VEHICLE_LABELS } from './vehicles';
+import { VEHICLE_LABELS } from '../model/vehicles';
 
 export const STOP_RECORD_DAYS = 90;
 /** These keep the record under the 2 MB that Android can read as one value. */

@@ -7,10 +7,10 @@ import {
   toWallTime,
 } from '../time/sydney';
 import { bansBetween } from './kerbUse';
-import type { LoadingZone } from './model';
+import type { LoadingZone } from '../model/zones';
 import { zoneStatus } from './status';
 import { firstMoment } from './timeline';
-import { stayLimitMin, type Vehicle } from './vehicles';
+import { stayLimitMin, type Vehicle } from '../model/vehicles';
 
 const LONGEST_STOP_HOURS = 12;
 /** Long enough to set down a passenger, or to read a sign and move on. */

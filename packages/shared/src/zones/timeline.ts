@@ -8,7 +8,7 @@ import {
   toWallTime,
 } from '../time/sydney';
 import { dayPlans, kindOfDay, type DayKind } from './dayPlan';
-import type { Hours, LoadingZone } from './model';
+import type { Hours, LoadingZone } from '../model/zones';
 import type { Verdict } from './verdict';
 
 const LOOK_AHEAD = 8 * DAY;

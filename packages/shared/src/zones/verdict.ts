@@ -1,5 +1,5 @@
 // What a zone's readings say about one minute of one day.
-import { HOLIDAYS, type Panel, type Reading, type Span } from './model';
+import { HOLIDAYS, type Panel, type Reading, type Span } from '../model/zones';
 
 export type ZoneReason =
   | 'outsideHours'

@@ -8,7 +8,12 @@ import {
 } from '../time/format';
 import { dayOf } from '../time/sydney';
 import { holidayOn } from './holidays';
-import type { LoadingZone, Reading, ReadingKind, Sourced } from './model';
+import type {
+  LoadingZone,
+  Reading,
+  ReadingKind,
+  Sourced,
+} from '../model/zones';
 import { minutesAllowed, type ZoneDay, type ZoneStatus } from './status';
 import type { Verdict, ZoneReason } from './verdict';
 

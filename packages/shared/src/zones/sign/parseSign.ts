@@ -1,7 +1,7 @@
 // Reads a sign's wording into panels. What is not fully understood is marked
 // unreadable, which makes the zone's status unknown.
-import { EVERY_DAY, type Panel, type Span } from '../model';
-import { USUAL_STAY_MIN } from '../vehicles';
+import { EVERY_DAY, type Panel, type Span } from '../../model/zones';
+import { USUAL_STAY_MIN } from '../../model/vehicles';
 import { mayLackDash, mergeSpans, readSchedule } from './schedule';
 import { mayEndTooLate } from './timeRange';
 import { ALL_DAY, tokenise, type Heading, type Token } from './tokens';

@@ -11,7 +11,7 @@ import {
   type Panel,
   type Reading,
   type Span,
-} from '../model';
+} from '../../model/zones';
 import { MAX_SIGN_LENGTH } from './parseSign';
 import { mayLackDash, mergeSpans, readSchedule } from './schedule';
 import { mayEndTooLate } from './timeRange';

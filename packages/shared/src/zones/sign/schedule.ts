@@ -1,5 +1,11 @@
 // Pairs a panel's hours with its days.
-import { EVERY_DAY, HOLIDAYS, WEEKDAYS, type Hours, type Span } from '../model';
+import {
+  EVERY_DAY,
+  HOLIDAYS,
+  WEEKDAYS,
+  type Hours,
+  type Span,
+} from '../../model/zones';
 import { ALL_DAY, isAllDay, type Token } from './tokens';
 
 /** Neighbouring tokens of one type. */

@@ -1,6 +1,6 @@
 // Reads "6am-6pm", "6-10am" or "0600-1800", and refuses what is ambiguous.
 import { MINUTES_PER_DAY } from '../../time/sydney';
-import type { Hours } from '../model';
+import type { Hours } from '../../model/zones';
 
 const NOON = 720;
 const DAWN = 360;

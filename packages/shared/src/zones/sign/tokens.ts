@@ -1,6 +1,12 @@
 // Splits one panel's wording into known phrases. One unknown word fails it.
 import { MINUTES_PER_DAY } from '../../time/sydney';
-import { EVERY_DAY, HOLIDAYS, WEEKDAYS, WEEKEND, type Hours } from '../model';
+import {
+  EVERY_DAY,
+  HOLIDAYS,
+  WEEKDAYS,
+  WEEKEND,
+  type Hours,
+} from '../../model/zones';
 import { TIME_RANGE, readTimeRange } from './timeRange';
 
 export interface Heading {

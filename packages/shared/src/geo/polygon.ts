@@ -1,6 +1,6 @@
 // How far a point is from a small polygon.
-import { METRES_PER_DEGREE, metresPerDegreeOfLongitude } from './geo';
-import type { LatLon, Point } from './model/places';
+import { METRES_PER_DEGREE, metresPerDegreeOfLongitude } from './distance';
+import type { LatLon, Point } from '../model/places';
 
 /** Metres in a straight line; 0 from inside. */
 export function distanceToPolygon(polygon: LatLon[], point: Point): number {

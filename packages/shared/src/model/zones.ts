@@ -1,6 +1,5 @@
 // A loading zone, and everything that is known about its hours.
-import type { LatLon } from '../model/places';
-import type { Approach } from '../streets';
+import type { LatLon } from './places';
 import type { Vehicle } from './vehicles';
 
 /** Sets of days are bit masks: 1 is Monday, 64 is Sunday. */
@@ -64,6 +63,20 @@ export interface Reading extends Sourced {
   panels: Panel[];
   /** From a council's proposal for a zone that nobody has recorded. */
   isProposal?: boolean;
+}
+
+export const HANDS = ['left', 'right'] as const;
+
+export interface Approach {
+  /** The direction of travel at the kerb, in degrees from north. */
+  bearing: number;
+  /** The last street from which a van can turn in. */
+  from: string | null;
+  /** The driver's hand on which the kerb lies. */
+  hand: (typeof HANDS)[number];
+  oneWay: boolean;
+  /** The van passes the zone, and turns round where the street ends. */
+  turnsAtEnd: boolean;
 }
 
 export interface LoadingZone {

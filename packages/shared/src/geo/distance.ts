@@ -1,5 +1,5 @@
 // Distances and boxes on the map.
-import type { Bounds, LatLon, Point } from './model/places';
+import type { Bounds, LatLon, Point } from '../model/places';
 
 const EARTH_RADIUS_METRES = 6_371_008.8;
 const RADIANS = Math.PI / 180;

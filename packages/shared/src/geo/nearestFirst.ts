@@ -1,6 +1,6 @@
 // Orders a short list of places by their distance from a point.
-import { distanceMetres } from './geo';
-import type { Point } from './model/places';
+import { distanceMetres } from './distance';
+import type { Point } from '../model/places';
 
 interface Limits {
   withinMetres?: number;
