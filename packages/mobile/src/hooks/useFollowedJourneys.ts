@@ -1,7 +1,6 @@
 // Keeps planned journeys up to date by their own rides.
 import {
   BOARD_REFRESH_MS,
-  breakageOf,
   breakageWithoutLive,
   journeyAsScheduled,
   rideKeysOf,
@@ -19,10 +18,14 @@ export interface Planned {
   data: Journey[] | null;
   meta: Meta | null;
   receivedAt: number | null;
+  /** Given with journeys that another screen has been following. */
+  lastLive?: Journey[];
 }
 
 export interface FollowedJourney extends Journey {
   breakage: Breakage | null;
+  /** As it was when its live feeds last worked. */
+  lastLive: Journey;
 }
 
 interface Known {
@@ -34,12 +37,12 @@ interface Known {
   lastLive: Journey[];
 }
 
-const knownFrom = ({ data, meta, receivedAt }: Planned): Known => ({
+const knownFrom = ({ data, meta, receivedAt, lastLive }: Planned): Known => ({
   planned: data,
   meta,
   receivedAt: receivedAt ?? 0,
   journeys: data ?? [],
-  lastLive: data ?? [],
+  lastLive: lastLive ?? data ?? [],
 });
 
 /** `planned.data` must stay the same object until there is a new plan. */
@@ -66,13 +69,14 @@ export function useFollowedJourneys(
   const isOld =
     keys.length > 0 &&
     (rides.failure !== null || isOverdue(known, BOARD_REFRESH_MS));
-  const lacksLive = isOld || known.meta?.liveUnavailable;
   const data = known.journeys.map((journey, index) => {
     const shown = isOld ? journeyAsScheduled(journey) : journey;
-    const breakage = lacksLive
-      ? breakageWithoutLive(known.lastLive[index], shown)
-      : breakageOf(shown);
-    return { ...shown, breakage };
+    const lastLive = known.lastLive[index];
+    return {
+      ...shown,
+      lastLive,
+      breakage: breakageWithoutLive(lastLive, shown),
+    };
   });
   return {
     ...rides,

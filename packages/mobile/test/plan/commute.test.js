@@ -109,6 +109,21 @@ test('a delay that loses the connection says so, and offers the next', async () 
   expect(screen.getByText('Connection lost')).toBeTruthy();
 });
 
+test('a row opened with no signal keeps what live times last showed', async () => {
+  await searchTo('Manly Wharf');
+  for (const ride of rides)
+    if (ride.mode !== 'ferry')
+      ride.estimatedArr = toIso(Date.parse(ride.plannedArr) + 60 * MINUTE);
+  network.answer = request =>
+    request.url.startsWith('/trips') ? fail() : answer(request);
+  await wait(30 * SECOND);
+  network.answer = fail;
+  await wait(30 * SECOND);
+
+  await press(screen.getAllByText('Connection lost')[0]);
+  expect(screen.getByText(/^At the last live times/)).toBeTruthy();
+});
+
 test('a search is remembered as it was asked, and Home ignores its chips', async () => {
   await tap('Saved');
   await tap('Set Home');

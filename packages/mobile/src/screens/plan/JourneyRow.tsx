@@ -23,6 +23,7 @@ export function JourneyRow({ journey, source, onOpen }: Props): ReactElement {
       onPress={() =>
         onOpen({
           data: [journey],
+          lastLive: [journey.lastLive],
           meta: meta && { ...meta, notices: undefined },
           receivedAt,
         })
