@@ -14,6 +14,7 @@ export const placeSchema = placeRefSchema.extend({
   approximate: z.boolean().optional(),
   note: z.string().optional(),
   door: z.object(pointFields).optional(),
+  isSample: z.boolean().optional(),
 }) satisfies z.ZodType<Place>;
 
 const NO_ADDRESSES =

@@ -29,6 +29,21 @@ describe('on the stand-in', () => {
   const suite = searching(() => openApi({ standIn: true }));
   const { search, best } = suite;
 
+  test('marks the sample places, and not the real ones beside them', async () => {
+    const [real, invented] = await search('200 George St', CBD);
+    expect(real.detail).toBe('Sydney 2000');
+    expect(real).not.toHaveProperty('isSample');
+    expect(invented).toMatchObject({
+      detail: 'Liverpool 2170',
+      isSample: true,
+    });
+    expect(await best('Pitt & King')).not.toHaveProperty('isSample');
+    expect(await best('Wynyard Station')).toMatchObject({
+      kind: 'stop',
+      isSample: true,
+    });
+  });
+
   test.each([
     '200 George St',
     '200 GEORGE STREET',

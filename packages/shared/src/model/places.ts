@@ -39,6 +39,8 @@ export interface Place extends PlaceRef {
   note?: string;
   /** In the CBD: the frontage on the street that the address names. */
   door?: Point;
+  /** From the stand-in, and not one of its real, bundled places. */
+  isSample?: boolean;
 }
 
 export const MAX_DOCKETS = 150;

@@ -63,7 +63,8 @@ export function PlaceSearchScreen({
         />
       </Stack>
       <List
-        resource={search}
+        // Each sample is labelled in its row, since the rest are real.
+        resource={{ ...search, meta: null }}
         items={suggestions}
         keyOf={keyOf}
         header={
@@ -107,6 +108,11 @@ export function PlaceSearchScreen({
         renderRow={({ place, icon }) => (
           <Row testID="place" onPress={() => finishPicking(navigation, place)}>
             <Titled icon={icon} title={place.name} detail={place.detail} />
+            {place.isSample && (
+              <Text variant="detail" tone="info">
+                Sample data
+              </Text>
+            )}
             {place.approximate && (
               <Text variant="detail" tone="caution">
                 {['Approximate', place.note].filter(Boolean).join('. ')}
