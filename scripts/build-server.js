@@ -1,5 +1,5 @@
 // Bundles the program and its worker scripts into dist/, or the folder given.
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { licencesOf } from './licences.js';
@@ -9,6 +9,19 @@ const outdir = process.argv[2] ?? 'dist';
 const workers = readdirSync(`${source}/workers`).filter(file =>
   file.endsWith('.ts')
 );
+
+/** Node parses JSON faster than object literals, and in far less memory. */
+const assetsAsJson = {
+  name: 'assets-as-json',
+  setup({ onLoad }) {
+    onLoad({ filter: /server.assets.\w+\.json$/ }, ({ path: file }) => {
+      const json = JSON.stringify(JSON.parse(readFileSync(file, 'utf8')));
+      return {
+        contents: `export default /* @__PURE__ */ JSON.parse(${JSON.stringify(json)})`,
+      };
+    });
+  },
+};
 
 const { metafile } = await build({
   entryPoints: [
@@ -26,6 +39,10 @@ const { metafile } = await build({
   format: 'esm',
   // Inlines the planner's constants into its inner loops.
   minifySyntax: true,
+  // Node keeps the source in memory, at two bytes a character.
+  minifyWhitespace: true,
+  lineLimit: 120,
+  plugins: [assetsAsJson],
   external: ['better-sqlite3', 'piscina'],
   // The CommonJS libraries in the bundle expect require and __filename.
   banner: {

@@ -67,12 +67,13 @@ export async function openBackend(
   const shareFiles = async (): Promise<void> => mirror?.catchUp();
   await shareFiles();
 
+  const timetables = openTimetables(context);
+  const planners = openPlanners(timetables, clock);
   // The timetable loads, and then a planner warms up, on other threads meanwhile.
-  const loading = openTimetables(context);
+  const loading = timetables.refresh();
   await setImmediate();
   const zones = openZones({ ...context, dataDir: zonesDir });
-  const timetables = await loading;
-  const warming = openPlanners(timetables, clock);
+  await loading;
   const places = new PlaceSearch({
     dataDir,
     stops: () => timetables.current() && timetables.stops(),
@@ -82,7 +83,6 @@ export async function openBackend(
   timetables.beforeSwap(next => feeds.prepare(next));
   timetables.afterSwap(old => feeds.release(old));
   const transit = new LiveTransit(feeds, timetables.required, clock);
-  const planners = await warming;
   const liveSources: LiveSources = {
     liveTimesAtHand: timetable => feeds.liveTimesAtHand(timetable),
     liveTimesFor: (timetable, names) => feeds.liveTimes(timetable, names),

@@ -13,6 +13,7 @@ import { InputError, messageOf } from './services/errors';
 import { SERVER_LIMITS, refuseUnreadable } from './middleware/requestLimits';
 import { openProviders } from './services/providers/providers';
 import { connectRedis } from './services/redis';
+import { preloadBundle } from './services/search/preloadBundle';
 
 function createServer(backend: Backend): http.Server {
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = backend.context.settings;
@@ -68,7 +69,11 @@ export async function serve(
     ...given,
     redis: await connectRedis(given.settings.REDIS_URL),
   };
-  const backend = await openBackend(context, await openProviders(context));
+  const providers = await openProviders(context);
+  const [backend] = await Promise.all([
+    openBackend(context, providers),
+    preloadBundle(),
+  ]);
   backend.warmUp();
   const server = await listen(backend, host, port);
   if (!sync) return server;

@@ -21,3 +21,11 @@ export function openThreads<Task, Result>(
   // A crash rejects the task that was running, and the thread is replaced.
   return threads.on('error', () => {});
 }
+
+/** On a thread of its own, which takes the task's garbage away with it. */
+export function runOnce<Result>(name: string, task: unknown): Promise<Result> {
+  const threads = openThreads<unknown, Result>(name, {
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  });
+  return threads.run(task).finally(() => threads.destroy());
+}

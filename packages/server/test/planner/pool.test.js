@@ -16,8 +16,9 @@ test("a flood's excess is refused, and none of the plans that others ask for aft
     test: { trips: { t: 'A 09:10, B 09:30' } },
   });
   const context = testContext({ dataDir });
-  const timetables = await openTimetables(context);
-  const planners = await openPlanners(timetables, context.clock);
+  const timetables = openTimetables(context);
+  const planners = openPlanners(timetables, context.clock);
+  await timetables.refresh();
   onTestFinished(() => Promise.all([planners.close(), timetables.close()]));
   const request = {
     from: timetables.required().findStop('A'),

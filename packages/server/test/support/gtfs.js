@@ -182,8 +182,8 @@ export async function importFeeds(feeds, dataDir = scratchDir()) {
 }
 
 export async function loadTimetable(dataDir) {
-  const { contents } = await loadNetworks(listNetworkFiles(dataDir));
-  return new Timetable(contents.timetable);
+  const { data } = await loadNetworks(listNetworkFiles(dataDir));
+  return new Timetable(data);
 }
 
 /** One description, or the path of a feed. */

@@ -16,7 +16,8 @@ import { tripIdsOf } from './support';
 const feedWith = id => ({ trips: { [id]: 'A 08:00, B 08:10' } });
 
 async function open(dataDir, clock) {
-  const timetables = await openTimetables(testContext({ dataDir, clock }));
+  const timetables = openTimetables(testContext({ dataDir, clock }));
+  await timetables.refresh();
   onTestFinished(() => timetables.close());
   return timetables;
 }
@@ -117,7 +118,8 @@ test.each([
 
 test('does not ask for a key that is already set', async () => {
   const env = { TFNSW_API_KEY: 'key' };
-  const timetables = await openTimetables(testContext({ env }));
+  const timetables = openTimetables(testContext({ env }));
+  await timetables.refresh();
   await timetables.close();
   expect(timetables.missingSetup()).toEqual([
     'No timetable is loaded. Run `sync` or wait for one under way, or run `import gtfs FILE --network NAME`.',

@@ -1,26 +1,39 @@
 // Growing stores that keep millions of values out of the JavaScript heap.
 import { NONE } from './packed';
 
+/** Enough for a busier day too. Spare room is resident, so there is little. */
+export const withRoom = (count: number): number => count + (count >> 2);
+
 export class IntList {
   values: Int32Array;
   length = 0;
 
-  /** Room that is never written to takes no memory, and saves copying. */
+  /** `room` saves copying as it grows. */
   constructor(room = 0) {
     this.values = new Int32Array(Math.max(room, 16));
   }
 
   push(value: number): void {
-    if (this.length === this.values.length) {
-      const larger = new Int32Array(this.length * 2);
-      larger.set(this.values);
-      this.values = larger;
-    }
+    if (this.length === this.values.length) this.grow();
     this.values[this.length++] = value;
+  }
+
+  /** Adds that many places for the caller to fill, and returns the first. */
+  extend(count: number): number {
+    const first = this.length;
+    this.length += count;
+    while (this.length > this.values.length) this.grow();
+    return first;
   }
 
   view(): Int32Array {
     return this.values.subarray(0, this.length);
+  }
+
+  private grow(): void {
+    const larger = new Int32Array(this.values.length * 2);
+    larger.set(this.values);
+    this.values = larger;
   }
 }
 

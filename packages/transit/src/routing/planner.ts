@@ -10,7 +10,7 @@ import {
   toWallTime,
   type Journey,
 } from '@sydney-transit/shared';
-import { modeBits, type StopIndex } from '../timetable/layout';
+import { modeBits, type StopIndex, type TripIndex } from '../timetable/layout';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import { findEnds, plainWalkMetres, type JourneyEnd } from './accessEgress';
@@ -43,16 +43,18 @@ export class Planner {
 
   /** Builds the day's data and runs some plans, so that the first is quick. */
   warmUp(time: number): void {
-    const { stopCalls, callStop } = this.timetable.data;
-    const calls = stopCalls.items;
-    // Calls in order of stop, so the two ends are near enough to be linked.
-    const stopAt = (share: number): StopIndex =>
-      callStop[calls[Math.floor(share * calls.length)]] as StopIndex;
+    const { timetable } = this;
+    this.cache.warmUp(toWallTime(time).day);
+    // Most trips are in the city, so these ends are like those that people ask for.
+    const stopAt = (share: number): StopIndex => {
+      const trip = Math.floor(share * timetable.tripCount) as TripIndex;
+      return timetable.callStop(timetable.tripPattern(trip), 0);
+    };
     for (let i = 0; i < WARM_UP_PLANS; i++) {
       const share = i / WARM_UP_PLANS / 2;
       this.plan({
         from: stopAt(share),
-        to: stopAt(share + 0.1),
+        to: stopAt(share + 0.5),
         time,
         timeMode: TIME_MODES[i % 2],
         modes: TRANSIT_MODES,

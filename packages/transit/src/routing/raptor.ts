@@ -1,6 +1,7 @@
 // RAPTOR (Delling, Pajor and Werneck, 2012): each round adds one ride. Labels
 // outlast a run, so running it again for an earlier departure is range RAPTOR.
 import { NONE } from '../collections/packed';
+import { withRoom } from '../collections/pools';
 import { TRANSFER } from './transfers';
 import { Labels, MAX_RIDES, NEVER } from './labels';
 import type { LowerBounds } from './lowerBounds';
@@ -112,8 +113,8 @@ export class Raptor implements LowerBounds {
     this.joined.fill(0xff, 0, direction.onward.length);
     const callCount = direction.data.callNode.length;
     if (this.reached.size < callCount) {
-      this.reached = new ReachedTrips(2 * callCount);
-      this.boardings = new Marks(2 * callCount);
+      this.reached = new ReachedTrips(withRoom(callCount));
+      this.boardings = new Marks(withRoom(callCount));
     }
     this.reached.clear(callCount);
   }

@@ -8,6 +8,8 @@ import { RaptorDataBuilder, type BuildContext } from './raptorDataBuilder';
 import { RoutePacker } from './routePacker';
 
 const ENTRIES_KEPT = 3;
+/** After this many, the builder runs as optimised code. */
+const WARM_UP_BUILDS = 3;
 
 function patternEndsOf(timetable: Timetable): Int32Array {
   const ends = new Int32Array(timetable.patternCount);
@@ -22,7 +24,8 @@ function patternEndsOf(timetable: Timetable): Int32Array {
 interface CacheEntry {
   /** A date's live data is kept apart from its planned data. */
   key: string;
-  feedIds: string;
+  /** Null where the data is to be built again. */
+  feedIds: string | null;
   data: RaptorData;
   /** Owns the memory of `data`, which the entry that replaces it reuses. */
   packer: RoutePacker;
@@ -35,6 +38,15 @@ export class RaptorDataCache {
 
   constructor(timetable: Timetable, nodes: Nodes) {
     this.context = { timetable, nodes, patternEnds: patternEndsOf(timetable) };
+  }
+
+  /** Leaves the date's planned data, and makes the next date's quicker to build. */
+  warmUp(date: number): void {
+    for (let build = 1; build < WARM_UP_BUILDS; build++) {
+      this.get(date, []);
+      this.entries[0].feedIds = null;
+    }
+    this.get(date, []);
   }
 
   /** The data may be overwritten by the next call. */

@@ -1,6 +1,6 @@
 // Groups runs with the same stop pattern into routes, and packs them.
 import type { PackedLists } from '../collections/packed';
-import { IntList } from '../collections/pools';
+import { IntList, withRoom } from '../collections/pools';
 import type { TimetableData } from '../timetable/layout';
 import type { RaptorData } from './raptorData';
 
@@ -19,7 +19,7 @@ type DataHeader = Pick<
 
 /** That many zeros, in the list's own memory. */
 function zerosIn(list: IntList, count: number): Int32Array {
-  if (list.values.length < count) list.values = new Int32Array(count * 2);
+  if (list.values.length < count) list.values = new Int32Array(withRoom(count));
   return list.values.subarray(0, count).fill(0);
 }
 
@@ -47,20 +47,17 @@ export class RoutePacker {
   constructor({ timings, callStop, tripStart }: TimetableData) {
     this.timings = timings;
     [this.callNode, this.callFlags, this.callRoute] = [1, 2, 3].map(
-      () => new IntList(2 * callStop.length)
+      () => new IntList(callStop.length)
     );
     [this.runStart, this.runTiming, this.runSource] = [1, 2, 3].map(
-      () => new IntList(5 * tripStart.length)
+      () => new IntList(2 * tripStart.length)
     );
   }
 
   /** Runs come nearly in order, so an insertion sort has little to move. */
   addRun(start: number, timing: number, source: number): void {
     const { waiting } = this;
-    let at = waiting.length;
-    waiting.push(0);
-    waiting.push(0);
-    waiting.push(0);
+    let at = waiting.extend(3);
     const { values } = waiting;
     for (; at > 0 && values[at - 3] > start; at -= 3) {
       for (let i = at; i < at + 3; i++) values[i] = values[i - 3];
@@ -75,32 +72,13 @@ export class RoutePacker {
   }
 
   /** Packs the runs added, in as many routes as keeps them from overtaking. */
-  pack({ kind, nodes, flags }: StopPattern): void {
-    const { waiting } = this;
-    const { values } = waiting;
+  pack(pattern: StopPattern): void {
     while (this.hasRuns) {
       this.routeCalls.push(this.callNode.length);
       this.routeRuns.push(this.runStart.length);
-      for (let position = 0; position < nodes.length; position++) {
-        this.callNode.push(nodes[position]);
-        this.callFlags.push(flags[position]);
-        this.callRoute.push(this.routeKind.length);
-      }
-      this.routeKind.push(kind);
-      let left = 0;
-      for (let at = 0; at < waiting.length; at += 3) {
-        if (
-          at > 0 &&
-          this.overtakes(values[at], values[at + 1], nodes.length)
-        ) {
-          for (let i = 0; i < 3; i++) values[left++] = values[at + i];
-          continue;
-        }
-        this.runStart.push(values[at]);
-        this.runTiming.push(values[at + 1]);
-        this.runSource.push(values[at + 2]);
-      }
-      waiting.length = left;
+      this.packCalls(pattern);
+      this.routeKind.push(pattern.kind);
+      this.packRuns(pattern.nodes.length);
     }
   }
 
@@ -150,16 +128,51 @@ export class RoutePacker {
     return { start, items };
   }
 
-  /** Whether a run is anywhere ahead of the last one packed. */
-  private overtakes(start: number, timing: number, calls: number): boolean {
-    const last = this.runStart.length - 1;
-    const other = this.runTiming.values[last];
-    if (timing === other) return false;
+  private packCalls({ nodes, flags }: StopPattern): void {
+    const { callNode, callFlags, callRoute } = this;
+    const first = callNode.extend(nodes.length);
+    callFlags.extend(nodes.length);
+    callRoute.extend(nodes.length);
+    callNode.values.set(nodes, first);
+    callFlags.values.set(flags, first);
+    callRoute.values.fill(this.routeKind.length, first, callRoute.length);
+  }
+
+  /** Leaves waiting those that would overtake the one before. */
+  private packRuns(calls: number): void {
+    const { waiting, runStart, runTiming, runSource } = this;
+    const { values, length } = waiting;
+    let left = 0;
+    let lastStart = values[0];
+    let lastTiming = values[1];
+    for (let at = 0; at < length; at += 3) {
+      const start = values[at];
+      const timing = values[at + 1];
+      if (
+        timing !== lastTiming &&
+        this.overtakes(timing, lastTiming, start - lastStart, calls)
+      ) {
+        for (let i = 0; i < 3; i++) values[left++] = values[at + i];
+        continue;
+      }
+      runStart.push((lastStart = start));
+      runTiming.push((lastTiming = timing));
+      runSource.push(values[at + 2]);
+    }
+    waiting.length = left;
+  }
+
+  /** Whether a run is anywhere ahead of another, which left `headway` before. */
+  private overtakes(
+    timing: number,
+    other: number,
+    headway: number,
+    calls: number
+  ): boolean {
     const times = timing < 0 ? this.liveTimings.values : this.timings;
     const others = other < 0 ? this.liveTimings.values : this.timings;
     const at = timing < 0 ? ~timing : timing;
     const otherAt = other < 0 ? ~other : other;
-    const headway = start - this.runStart.values[last];
     const otherEnd = others[otherAt + calls * 2 - 1];
     for (let slot = 0; slot < calls * 2; slot++) {
       const time = times[at + slot] + headway;

@@ -26,8 +26,8 @@ const CROSS_PLATFORM_METRES = 15;
 const NEARBY_METRES = 100;
 /** Out to here, a stop is linked if it is the nearest of some pattern. */
 const MAX_TRANSFER_METRES = 800;
-/** More than a node has on average. */
-const USUAL_TRANSFERS = 16;
+/** About what a node has on average. */
+const USUAL_TRANSFERS = 6;
 
 /** Offsets in one transfer. A node's list holds its transfers end to end. */
 export const TRANSFER = {
@@ -87,10 +87,10 @@ class TransferFinder {
   ) {
     this.items = new IntList(nodes.count * USUAL_TRANSFERS * TRANSFER.size);
     this.reachedFrom = new Int32Array(timetable.patternCount).fill(NONE);
-    const { callStop, callPattern, callFlags } = timetable.data;
+    const { callStop, callPattern, callFlags, patternCalls } = timetable.data;
     this.boardable = packLists(timetable.stopCount, add =>
       callPattern.forEach((pattern, call) => {
-        const isLast = callPattern.at(call + 1) !== pattern;
+        const isLast = call + 1 === patternCalls[pattern + 1];
         if (!isLast && callFlags[call] & CAN_BOARD)
           add(callStop[call], pattern);
       })

@@ -7,6 +7,7 @@ import {
   type Place,
   type Point,
 } from '@sydney-transit/shared';
+import type { Database } from 'better-sqlite3';
 import file from '../../../assets/places.json';
 import { readHouseNumber } from './address';
 import { PROMINENCE, suburbProminence } from './entry';
@@ -108,12 +109,14 @@ function fill(writer: GazetteerWriter): void {
     });
 }
 
+export const indexBundle = (): Database => writeInMemory(fill);
+
 let opened: Bundle | undefined;
 
 /** Indexed at first use, and then shared by the whole process. */
-export function bundle(): Bundle {
+export function bundle(index = indexBundle): Bundle {
   return (opened ??= {
-    gazetteer: new Gazetteer(writeInMemory(fill), 'bundle'),
+    gazetteer: new Gazetteer(index(), 'bundle'),
     frontages: new Frontages(
       tables.lines.flatMap(([name, ...lines]) =>
         lines.map(line => ({ name, points: decode(line) }))

@@ -6,10 +6,10 @@ import {
   type Stop,
 } from '@sydney-transit/shared';
 import type { StopIndex, Timetable } from '@sydney-transit/transit';
-import Database from 'better-sqlite3';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { namedPlaces } from './answer';
+import { fromImage } from './databaseImage';
 import { Gazetteer } from './gazetteer';
 import { readQuery } from './query';
 import { bestResults } from './ranking';
@@ -32,8 +32,7 @@ export class StopFinder {
     private readonly timetable: Timetable,
     { gazetteer, tree, ...index }: StopIndexData
   ) {
-    const db = new Database(Buffer.from(gazetteer));
-    this.gazetteer = new Gazetteer(db, 'timetable');
+    this.gazetteer = new Gazetteer(fromImage(gazetteer), 'timetable');
     this.tree = KDBush.from(tree);
     this.index = index;
   }

@@ -2,14 +2,15 @@
 import type { TransitMode } from '@sydney-transit/shared';
 import type { StopIndex, Timetable } from '@sydney-transit/transit';
 import KDBush from 'kdbush';
+import { toImage } from './databaseImage';
 import { writeInMemory } from './gazetteerWriter';
 
 /** Can be posted between threads. The gazetteer numbers the stops from 1. */
 export interface StopIndexData {
   stops: StopIndex[];
   modes: TransitMode[][];
-  /** A serialised SQLite database. */
-  gazetteer: Uint8Array;
+  /** A database's image. */
+  gazetteer: ArrayBuffer;
   /** A KDBush of the stops, by longitude and latitude. */
   tree: ArrayBufferLike;
 }
@@ -47,12 +48,10 @@ export function indexStops(timetable: Timetable): StopIndexData {
       });
     }
   });
-  const gazetteer = db.serialize();
-  db.close();
   return {
     stops: stations.map(({ stop }) => stop),
     modes: stations.map(({ modes }) => modes),
-    gazetteer,
+    gazetteer: toImage(db),
     tree: tree.finish().data,
   };
 }

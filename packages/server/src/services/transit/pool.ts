@@ -56,10 +56,7 @@ function plannerBusy(): ServiceError {
   return new ServiceError('planner_busy', message, 1);
 }
 
-export async function openPlanners(
-  timetables: Timetables,
-  clock: Clock
-): Promise<Planners> {
+export function openPlanners(timetables: Timetables, clock: Clock): Planners {
   const pools = new Map<Timetable, Threads<PlanOrder | null, Plan>>();
   const queue = new FairQueue({
     slots: MAX_THREADS,
@@ -99,8 +96,6 @@ export async function openPlanners(
 
   timetables.beforeSwap(warm);
   timetables.afterSwap(old => setTimeout(retire, RETIRE_AFTER_MS, old).unref());
-  const loaded = timetables.current();
-  if (loaded) await warm(loaded);
 
   return {
     poolFor(caller) {

@@ -5,7 +5,8 @@ import { elapsedSince } from '../../config/clock';
 import type { ServerContext } from '../../config/context';
 import { messageOf } from '../errors';
 import { StopFinder } from '../search/stopFinder';
-import { openThreads } from '../threads';
+import type { StopIndexData } from '../search/stopIndex';
+import { runOnce } from '../threads';
 import type { Loaded } from './load';
 import { listNetworkFiles, type NetworkFile } from './networkFiles';
 import { isSyncUnderWay } from '../files/syncLock';
@@ -20,11 +21,8 @@ export interface LoadedTimetable {
 export type SwapListener = (timetable: Timetable) => unknown;
 
 async function load(files: NetworkFile[]): Promise<Loaded> {
-  if (files.length === 0) return { contents: null, problems: [] };
-  const loader = openThreads<NetworkFile[], Loaded>('loadTimetable', {
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
-  });
-  return loader.run(files).finally(() => loader.destroy());
+  if (files.length === 0) return { data: null, problems: [] };
+  return runOnce('loadTimetable', files);
 }
 
 export class TimetableStore {
@@ -61,25 +59,29 @@ export class TimetableStore {
     // A sync replaces dozens of files, which are taken up together at its end.
     if (this.loaded && isSyncUnderWay(dataDir)) return;
 
-    const { contents, problems } = await load(files);
+    const { data, problems } = await load(files);
     this.stamps = stamps;
     this.problems = problems;
     for (const problem of problems) log.error(problem);
     // What is in memory outlasts damaged files, but not deleted ones.
-    if (!contents && files.length > 0) return;
-    await this.swapTo(contents);
+    if (!data && files.length > 0) return;
+    const old = this.loaded;
+    this.loaded = data && (await this.prepare(new Timetable(data)));
+    if (old) await this.tell(this.releasers, old.timetable);
   }
 
-  private async swapTo(contents: Loaded['contents']): Promise<void> {
-    let next: LoadedTimetable | null = null;
-    if (contents) {
-      const timetable = new Timetable(contents.timetable);
-      next = { timetable, stops: new StopFinder(timetable, contents.stops) };
-      await this.tell(this.preparers, timetable);
+  private async prepare(timetable: Timetable): Promise<LoadedTimetable> {
+    const preparing = this.tell(this.preparers, timetable);
+    try {
+      const index = await runOnce<StopIndexData>('indexStops', timetable.data);
+      const stops = new StopFinder(timetable, index);
+      await preparing;
+      return { timetable, stops };
+    } catch (error) {
+      await preparing;
+      await this.tell(this.releasers, timetable);
+      throw error;
     }
-    const old = this.loaded;
-    this.loaded = next;
-    if (old) await this.tell(this.releasers, old.timetable);
   }
 
   private async tell(

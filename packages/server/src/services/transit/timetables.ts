@@ -34,11 +34,9 @@ export function hasTimetable(dataDir: string): boolean {
   return listNetworkFiles(dataDir).length > 0;
 }
 
-export async function openTimetables(
-  context: ServerContext
-): Promise<Timetables> {
+/** Holds none until the first `refresh`, so that listeners can be added before. */
+export function openTimetables(context: ServerContext): Timetables {
   const store = new TimetableStore(context);
-  await store.refresh();
   const timer = setInterval(() => void store.refresh(), CHECK_INTERVAL).unref();
   const bySync = context.settings.TFNSW_API_KEY
     ? 'Run `sync` or wait for one under way'
