@@ -38,6 +38,9 @@ describe('on the stand-in', () => {
       isSample: true,
     });
     expect(await best('Pitt & King')).not.toHaveProperty('isSample');
+    const beyondCbd = await best('Cooper St & Holt St');
+    expect(beyondCbd.detail).toBe('Surry Hills 2010');
+    expect(beyondCbd).not.toHaveProperty('isSample');
     expect(await best('Wynyard Station')).toMatchObject({
       kind: 'stop',
       isSample: true,
