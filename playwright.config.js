@@ -7,13 +7,17 @@ export default defineConfig({
   testMatch: '**/*.test.js',
   fullyParallel: true,
   workers: 2,
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  // Limits only end a hang: no test is timed.
+  timeout: 300_000,
+  expect: { timeout: 40_000 },
   forbidOnly: true,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
-    actionTimeout: 15_000,
+    // Maps are drawn in software, so fewer pixels and frames save minutes.
+    deviceScaleFactor: 0.5,
+    reducedMotion: 'reduce',
+    actionTimeout: 40_000,
     // Far from Sydney, so that any use of the phone's own zone shows.
     timezoneId: 'Europe/London',
     geolocation: { latitude: -33.8688, longitude: 151.2073 },

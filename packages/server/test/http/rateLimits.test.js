@@ -112,7 +112,8 @@ test.each([
       'X-Install-Id': madeUp(),
       'X-Forwarded-For': forwarded(i),
     };
-    if ((await api.get('/loading-zones').set(headers)).ok) admitted++;
+    if ((await api.get('/places?near=-33.87,151.2').set(headers)).ok)
+      admitted++;
   }
   expect(admitted).toBe(expected);
 });
