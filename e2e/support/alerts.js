@@ -1,5 +1,5 @@
 // Following a line in the preview, and alerts for the stand-in to send.
-import { openTab, rows, tap } from './app.js';
+import { expect, openTab, rows, tap } from './app.js';
 
 export const isPoll = request => /\/push\/.+\/alerts/.test(request.url());
 
@@ -20,8 +20,12 @@ export const t1Alert = (title, more) => ({
 export async function tickLine(page, name) {
   await openTab(page, 'Alerts');
   await tap(page, 'Follow lines');
+  const lines = rows(page, 'line');
+  await lines.filter({ hasNotText: name }).first().waitFor();
   await page.getByRole('textbox').fill(name);
-  await rows(page, 'line').filter({ hasText: name }).first().click();
+  // A press that spans the change of list would land on neither.
+  await expect(lines.filter({ hasNotText: name })).toHaveCount(0);
+  await lines.first().click();
   await tap(page, 'Back');
 }
 
