@@ -93,7 +93,9 @@ export function JourneySummary({
   const leaving = leavingOf(journey, now);
   // On its own screen, a journey that has left is one that the rider is on.
   const showsLeaving =
-    !isJourneyCancelled(journey) && (inList || leaving.state !== 'left');
+    !isBroken &&
+    !isJourneyCancelled(journey) &&
+    (inList || leaving.state !== 'left');
   return (
     <Stack>
       <Inline wrap style={{ justifyContent: 'space-between' }}>
