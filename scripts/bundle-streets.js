@@ -34,4 +34,7 @@ writeAsset('server/assets/streets.json', {
   updatedAt: readTimestamp(extract),
   streets: streetDataOf(ways, readTurnRestrictions(extract)),
 });
-writeAsset('mobile/src/components/map/web/basemap.json', basemapOf(lines, areas));
+writeAsset(
+  'mobile/src/components/map/web/basemap.json',
+  basemapOf(lines, areas)
+);
