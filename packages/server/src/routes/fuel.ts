@@ -1,6 +1,6 @@
 // GET /fuel: the stations near a point that sell a fuel, cheapest first.
 import {
-  withDistances,
+  nearestFirst,
   DEFAULT_FUEL_RADIUS_KM,
   DEFAULT_FUEL_TYPE,
   FUEL_RADII_KM,
@@ -44,23 +44,12 @@ export function fuelEndpoint(
       if (!prices) throw notConfigured(FUEL_KEY_FIX);
       const snapshot = await prices.read();
       if (!snapshot) throw liveDataUnavailable();
-      const nearby = withDistances(snapshot.stations, near, {
+      const nearby = nearestFirst(snapshot.stations, near, {
         withinMetres: radiusKm * 1000,
       });
-      const offers = rankFuelOffers(
-        nearby.map(({ item, distanceMetres }) => ({
-          item,
-          distanceMetres,
-          prices: item.prices,
-        })),
-        fuelType,
-        clock.now()
-      );
+      const offers = rankFuelOffers(nearby, fuelType, clock.now());
       return {
-        data: offers.map(({ station: { item, distanceMetres } }) => ({
-          ...item,
-          distanceMetres,
-        })),
+        data: offers.map(({ station }) => station),
         meta: {
           updatedAt: toIso(snapshot.seenAt),
           source: 'live',

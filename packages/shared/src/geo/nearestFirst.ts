@@ -7,27 +7,19 @@ interface Limits {
   limit?: number;
 }
 
-/** Nearest first, each beside its distance in whole metres. */
-export function withDistances<Item extends Point>(
-  items: readonly Item[],
-  near: Point,
-  { withinMetres = Infinity, limit = Infinity }: Limits = {}
-): { item: Item; distanceMetres: number }[] {
-  return items
-    .map(item => ({ item, metres: distanceMetres(near, item) }))
-    .filter(({ metres }) => metres <= withinMetres)
-    .sort((a, b) => a.metres - b.metres)
-    .slice(0, limit)
-    .map(({ item, metres }) => ({ item, distanceMetres: Math.round(metres) }));
-}
-
+/** Nearest first, each with its distance in whole metres. */
 export function nearestFirst<Item extends Point>(
   items: readonly Item[],
   near: Point,
-  limits?: Limits
+  { withinMetres = Infinity, limit = Infinity }: Limits = {}
 ): (Item & { distanceMetres: number })[] {
-  return withDistances(items, near, limits).map(found => ({
-    ...found.item,
-    distanceMetres: found.distanceMetres,
-  }));
+  const nearest = items
+    .map(item => ({ item, metres: distanceMetres(near, item) }))
+    .filter(({ metres }) => metres <= withinMetres)
+    .sort((a, b) => a.metres - b.metres)
+    .slice(0, limit);
+  // A spread with a field after it is twice as slow to make and to serialise.
+  return nearest.map(({ item, metres }) =>
+    Object.assign({}, item, { distanceMetres: Math.round(metres) })
+  );
 }
