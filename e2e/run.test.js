@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import {
   choosePlace,
   expect,
+  pressMap,
   restartOffline,
   rows,
   shown,
@@ -116,4 +117,26 @@ test('a bad paste is kept, and a shared sheet pastes back as the same run', asyn
   await tap(app, 'Replace my run with this one');
   await tap(app, 'Plan the run');
   expect(await share()).toBe(sheet);
+});
+
+test('a door is pinned on the map, and a zone that is gone replans the run', async ({
+  app,
+}) => {
+  await openZones(app);
+  await pasteDockets(app, 'Xqzzy Wqrrt\n200 George St');
+  await tap(app, 'Find the door: Xqzzy Wqrrt');
+  await shown(app, 'Choose on the map').click();
+  await expect(shown(app, 'Press the map where the place is.')).toBeVisible();
+  await pressMap(app, 160, 180);
+  await tap(app, 'Use this place');
+  await expect(shown(app, 'Every door was found')).toBeVisible();
+  await tap(app, 'Plan the run');
+  await tap(app, 'Start the run');
+  const next = rows(app, 'next-stop');
+  await expect(next).toContainText('Park on');
+  const first = await next.innerText();
+  await tap(app, 'Expand the sheet');
+  await tap(app, 'Sign and hours');
+  await tap(app, 'Zone is gone');
+  await expect(next).not.toHaveText(first, { useInnerText: true });
 });
