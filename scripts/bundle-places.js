@@ -8,6 +8,7 @@ import {
   CBD_BOUNDS,
   distanceMetres,
   nameKey,
+  groupBy,
 } from '@sydney-transit/shared';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -24,7 +25,6 @@ import {
   readRows,
 } from './places/addresses';
 import { readExtract } from './places/extract';
-import { groupBy } from './places/groupBy';
 import { landmarksOf } from './places/landmarks';
 import { cornersOf, streetsOf } from './places/streets';
 

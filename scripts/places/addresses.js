@@ -4,6 +4,7 @@ import {
   distanceMetres,
   isStreetType,
   nameKey,
+  groupBy,
 } from '@sydney-transit/shared';
 import { readTable } from '../../packages/server/src/services/files/table';
 import {
@@ -11,7 +12,6 @@ import {
   readHouseNumber,
   splitStreetLine,
 } from '../../packages/server/src/services/search/address';
-import { groupBy } from './groupBy';
 import { addressedName } from './streets';
 
 /** Farther apart than this, one number on streets of one name is two houses. */

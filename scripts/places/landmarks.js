@@ -1,9 +1,13 @@
 // The extract's named buildings, hotels, shops and sights, each with its address.
-import { displayName, distanceMetres, nameKey } from '@sydney-transit/shared';
+import {
+  displayName,
+  distanceMetres,
+  nameKey,
+  groupBy,
+} from '@sydney-transit/shared';
 import { PROMINENCE } from '../../packages/server/src/services/search/entry';
 import { closestPair } from '../../packages/server/src/services/search/geometry';
 import { addressesOn, isAddress } from './addresses';
-import { groupBy } from './groupBy';
 
 const TYPE_TAGS =
   'shop amenity tourism office healthcare craft leisure historic building building:part'.split(

@@ -1,7 +1,6 @@
 // The extract's named streets at ground level, and the corners where they meet.
-import { distanceMetres, streetName } from '@sydney-transit/shared';
+import { distanceMetres, streetName, groupBy } from '@sydney-transit/shared';
 import { meanOf } from '../../packages/server/src/services/search/geometry';
-import { groupBy } from './groupBy';
 
 const STREET =
   /^(trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service)$/;

@@ -1,6 +1,6 @@
 // Regroups the provider's alerts, so that each holds true for every line it names.
 import { createHash } from 'node:crypto';
-import { gravityOf } from '@sydney-transit/shared';
+import { gravityOf, groupBy } from '@sydney-transit/shared';
 import type { FeedAlert } from './decodeAlerts';
 import type { Lines } from './lines';
 import { periodsOf, type Notice, type Subject } from './notice';
@@ -31,12 +31,7 @@ function grouped<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string
 ): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return [...groups.values()];
+  return [...groupBy(items, keyOf).values()];
 }
 
 function mentionsIn(alert: FeedAlert, lines: Lines | null): Mention[] {

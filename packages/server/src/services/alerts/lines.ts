@@ -1,20 +1,8 @@
 // The timetable's lines: found by id, or by the provider's route ids.
+import { groupBy } from '@sydney-transit/shared';
 import type { Route, Timetable } from '@sydney-transit/transit';
 import { inSignOrder } from '../search/lineFinder';
 import type { Selector } from './decodeAlerts';
-
-function groupRoutes(
-  routes: readonly Route[],
-  key: 'lineId' | 'gtfsId' | 'agencyId'
-): Map<string, Route[]> {
-  const groups = new Map<string, Route[]>();
-  for (const route of routes) {
-    const group = groups.get(route[key]);
-    if (group) group.push(route);
-    else groups.set(route[key], [route]);
-  }
-  return groups;
-}
 
 export class Lines {
   private readonly byLineId: Map<string, Route[]>;
@@ -22,9 +10,9 @@ export class Lines {
   private readonly byAgency: Map<string, Route[]>;
 
   constructor(readonly timetable: Timetable) {
-    this.byLineId = groupRoutes(timetable.routes, 'lineId');
-    this.byRouteId = groupRoutes(timetable.routes, 'gtfsId');
-    this.byAgency = groupRoutes(timetable.routes, 'agencyId');
+    this.byLineId = groupBy(timetable.routes, route => route.lineId);
+    this.byRouteId = groupBy(timetable.routes, route => route.gtfsId);
+    this.byAgency = groupBy(timetable.routes, route => route.agencyId);
   }
 
   has(lineId: string): boolean {
