@@ -18,16 +18,15 @@ const described = Object.entries(paths).flatMap(([path, methods]) =>
   ])
 );
 
-/** For each call's heading, the meaning of each parameter in its table. */
+/** For each call's heading, the meaning of each parameter in its list. */
 const documented = Object.fromEntries(
-  [...read('docs/api.md').matchAll(/^### `(.+)`\n([^#]+)/gm)].map(
+  [...read('docs/api.md').matchAll(/^### `(.+)`\n((?:(?!#).*\n)+)/gm)].map(
     ([, call, text]) => [
       call,
       Object.fromEntries(
-        [...text.matchAll(/^\| `(\w+)` +\|(.+)/gm)].map(([, name, meaning]) => [
-          name,
-          meaning,
-        ])
+        [...text.matchAll(/^- `(\w+)`: (.+(?:\n {2}.+)*)/gm)].map(
+          ([, name, meaning]) => [name, meaning]
+        )
       ),
     ]
   )
