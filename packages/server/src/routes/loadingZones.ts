@@ -163,19 +163,17 @@ export function loadingZonesEndpoint(
       if (near) {
         const { message, usable } = findZones(
           zones,
-          { point: near, vehicle, at, minutes },
+          { point: near, vehicle, at, minutes, limit },
           bundledStreets()
         );
         if (message) meta.notices = [message];
-        const data = usable
-          .slice(0, limit)
-          .map(({ zone, status, distanceMetres, travel }) => ({
-            ...zone,
-            status: statusReply(status),
-            distanceMetres: toTenths(distanceMetres),
-            walkMetres: toTenths(travel.metres),
-            walkIsStraight: travel.isStraight,
-          }));
+        const data = usable.map(({ zone, status, distanceMetres, travel }) => ({
+          ...zone,
+          status: statusReply(status),
+          distanceMetres: toTenths(distanceMetres),
+          walkMetres: toTenths(travel.metres),
+          walkIsStraight: travel.isStraight,
+        }));
         return { data, meta };
       }
       for (const name of ['minutes', 'limit'] as const)

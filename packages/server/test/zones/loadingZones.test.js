@@ -106,6 +106,21 @@ describe('near', () => {
     expect(data.map(zone => zone.status.state)).toEqual(Array(8).fill('open'));
   });
 
+  test.each([
+    ['many are close', inZoneOne, '13T09:00'],
+    ['none is close', '-33.856,151.216', '13T09:00'],
+    ['few are open', inZoneOne, '17T21:00'],
+  ])('a limit only cuts the list short when %s', async (_, near, time) => {
+    const query = { near, at: sydney(time) };
+    const { data, meta } = await get(query);
+    expect(data.length).toBeGreaterThan(1);
+    for (const limit of [1, 10, 100])
+      expect(await get({ ...query, limit })).toEqual({
+        data: data.slice(0, limit),
+        meta,
+      });
+  });
+
   test('leaves out a zone that closes too soon', async () => {
     const nearest = async minutes =>
       (await get({ near: inZoneOne, at: sydney('13T17:50'), minutes })).data[0]

@@ -27,6 +27,8 @@ export interface ZoneQuery {
   /** The arrival time. */
   at: number;
   minutes: number;
+  /** The most usable zones wanted. A few are found by a much shorter search. */
+  limit?: number;
 }
 
 export interface ZoneMatch {
@@ -47,20 +49,27 @@ export interface ZoneSearch {
   usable: ZoneMatch[];
 }
 
-/** Every zone with its status, nearest first; with no streets, in a straight line. */
+/**
+ * Zones with their status, nearest first; with no streets, in a straight line.
+ * On foot, those beyond `longestWalk` are left out.
+ */
 export function zonesByDistance(
   zones: readonly LoadingZone[],
   { point, by = 'walk', vehicle, at }: Omit<ZoneQuery, 'minutes'>,
-  streets: StreetGraph | null = null
+  streets: StreetGraph | null = null,
+  longestWalk = Infinity
 ): ZoneMatch[] {
   const routes = zoneRoutes(streets, zones);
   const { metres, isStraight } =
-    by === 'walk' ? routes.walksFrom(point) : routes.drivesFrom(point);
-  return zones
-    .map((zone, index) => ({
-      zone,
-      status: zoneStatus(zone, vehicle, at),
-      distanceMetres: distanceToZone(zone, point),
+    by === 'walk'
+      ? routes.walksFrom(point, longestWalk)
+      : routes.drivesFrom(point);
+  return [...zones.keys()]
+    .filter(index => metres[index] < Infinity)
+    .map(index => ({
+      zone: zones[index],
+      status: zoneStatus(zones[index], vehicle, at),
+      distanceMetres: distanceToZone(zones[index], point),
       travel: { by, metres: metres[index], isStraight: isStraight[index] > 0 },
     }))
     .sort(
@@ -77,6 +86,26 @@ const isWithin =
 
 const inState = (matches: ZoneMatch[], state: string): ZoneMatch[] =>
   matches.filter(({ status }) => status.state === state);
+
+const usableAmong = (matches: ZoneMatch[], query: ZoneQuery): ZoneMatch[] =>
+  inState(matches, 'open').filter(
+    ({ status }) => minutesAllowed(status, query.at) >= query.minutes
+  );
+
+/** Looks beyond a walk only from inside the CBD, and only if it must. */
+function matchesFor(
+  zones: readonly LoadingZone[],
+  query: ZoneQuery,
+  streets: StreetGraph | null
+): ZoneMatch[] {
+  const within = (metres: number): ZoneMatch[] =>
+    zonesByDistance(zones, query, streets, metres).filter(isWithin(metres));
+  if (!isInCbd(query.point)) return within(LONGEST_WALK_METRES);
+  if (!query.limit || query.by === 'drive') return within(Infinity);
+  const nearby = within(LONGEST_WALK_METRES);
+  const isEnough = usableAmong(nearby, query).length >= query.limit;
+  return isEnough ? nearby : within(Infinity);
+}
 
 /** A zone that will allow the stop within the hour is worth more than one in doubt. */
 function fallbacksAmong(
@@ -137,16 +166,13 @@ export function findZones(
       usable: [],
     };
 
-  const all = zonesByDistance(zones, query, streets);
-  const matches = isOutside ? all.filter(isWithin(LONGEST_WALK_METRES)) : all;
-  const usable = inState(matches, 'open').filter(
-    ({ status }) => minutesAllowed(status, query.at) >= query.minutes
-  );
+  const matches = matchesFor(zones, query, streets);
+  const usable = usableAmong(matches, query);
   const close = matches.filter(isWithin(CLOSE_METRES));
   const isFound = usable.some(isWithin(CLOSE_METRES));
   const lists = {
     fallbacks: isFound ? [] : fallbacksAmong(close, query),
-    usable,
+    usable: usable.slice(0, query.limit),
   };
   if (isOutside)
     return {
