@@ -28,12 +28,12 @@ export class Gazetteer {
 
   /** The best known entries that match an FTS5 expression. */
   matching(expression: string, limit: number): Entry[] {
+    // With the limit as a parameter, SQLite would compile this anew every time.
     return this.rows(
       `SELECT entries.* FROM (
-         SELECT rowid FROM entry_words(?) ORDER BY rowid LIMIT ?
+         SELECT rowid FROM entry_words(?) ORDER BY rowid LIMIT ${limit}
        ) AS hit CROSS JOIN entries ON id = hit.rowid % ${RANK_STEP}`,
-      expression,
-      limit
+      expression
     );
   }
 

@@ -17,11 +17,11 @@ function identityOf({ entry: { kind, name } }: Result): string {
     : `${kind} ${nameKey(name)}`;
 }
 
+/** For two results with one identity. */
 function repeats(a: Result, b: Result): boolean {
   const metres = distanceMetres(a.place, b.place);
   const kinds = [a.place.kind, b.place.kind];
-  if (metres > SAME_SUBURB_METRES || identityOf(a) !== identityOf(b))
-    return false;
+  if (metres > SAME_SUBURB_METRES) return false;
   if (kinds.includes('suburb')) return true;
   if (a.entry.kind !== 'street')
     // One list's namesakes are branches, or stops on either side of a road.
@@ -52,9 +52,13 @@ function trustIn({ place, gazetteer }: Result): number {
 export function bestResults(results: Result[], limit: number): Result[] {
   const sorted = results.toSorted(byScore);
   const kept: Result[] = [];
+  const identities: string[] = [];
   for (const result of sorted) {
     if (result.score < sorted[0].score - SCORE_SPREAD) break;
-    const at = kept.findIndex(other => repeats(result, other));
+    const identity = identityOf(result);
+    const at = kept.findIndex(
+      (other, i) => identities[i] === identity && repeats(result, other)
+    );
     if (at >= 0) {
       const twin = kept[at];
       const [shown, other] =
@@ -65,8 +69,10 @@ export function bestResults(results: Result[], limit: number): Result[] {
         score: twin.score,
         place: { ...shown.place, detail },
       };
-    } else if (kept.length < limit) kept.push(result);
-    else break;
+    } else if (kept.length < limit) {
+      kept.push(result);
+      identities.push(identity);
+    } else break;
   }
   return kept;
 }

@@ -48,7 +48,11 @@ export class Search {
           const match = matchText(terms, entry);
           if (!match || (!leading && match.length < terms.length)) return [];
           const score = match.score + this.pointsFor(entry, match);
-          return { ...match, score, entry, gazetteer: source.gazetteer };
+          return Object.assign(match, {
+            score,
+            entry,
+            gazetteer: source.gazetteer,
+          });
         })
       )
       .sort((a, b) => b.score - a.score);
