@@ -7,7 +7,7 @@ import { NONE } from '../collections/packed';
 import type { Timetable } from '../timetable/timetable';
 import type { Direction } from './direction';
 import type { Nodes } from './nodes';
-import { routeOf } from './raptorData';
+import { CARRIES_ON, routeOf } from './raptorData';
 import { TRANSFER } from './transfers';
 
 /** Each gives MAX_RIDES where the target cannot be reached from `time` on. */
@@ -87,46 +87,39 @@ export class RideCounts implements LowerBounds {
   }
 
   search(reverse: Direction, target: number[]): void {
-    const { alighting } = this;
+    const { alighting, boarding } = this;
     const { callFlags, nodeCalls } = reverse.data;
     const { start, items } = reverse.transfers;
     if (this.calls.length < callFlags.length) {
       this.calls = new Uint8Array(callFlags.length);
     }
     this.calls.fill(LEVELS);
-    this.boarding.fill(LEVELS);
+    boarding.fill(LEVELS);
     alighting.fill(LEVELS + 1);
-    let nodes = target;
-    for (const node of nodes) alighting[node] = 0;
+    for (const node of target) alighting[node] = 0;
+    // Passing over every node in order is quicker than leaping about in memory.
     for (let level = 0; level < LEVELS; level++) {
-      const boarded: number[] = [];
-      for (const node of nodes) {
+      for (let node = 0; node < alighting.length; node++) {
+        if (alighting[node] !== level) continue;
         const end = nodeCalls.start[node + 1];
         for (let at = nodeCalls.start[node]; at < end; at++) {
           const call = nodeCalls.items[at];
-          if ((callFlags[call] & reverse.boardFlag) === 0) continue;
-          this.scanBack(reverse, call, level, boarded);
+          if (callFlags[call] & reverse.boardFlag)
+            this.scanBack(reverse, call, level);
         }
       }
-      nodes = [];
-      for (const to of boarded) {
+      for (let to = 0; to < boarding.length; to++) {
+        if (boarding[to] !== level) continue;
         for (let at = start[to]; at < start[to + 1]; at += TRANSFER.size) {
           const node = items[at + TRANSFER.node];
-          if (alighting[node] <= LEVELS) continue;
-          alighting[node] = level + 1;
-          nodes.push(node);
+          alighting[node] = Math.min(alighting[node], level + 1);
         }
       }
     }
   }
 
   /** Labels the calls before this one, and those of trips that carry on as it. */
-  private scanBack(
-    reverse: Direction,
-    from: number,
-    level: number,
-    boarded: number[]
-  ): void {
+  private scanBack(reverse: Direction, from: number, level: number): void {
     const { calls, boarding } = this;
     const { data, sign, onward } = reverse;
     const route = data.callRoute[from];
@@ -136,10 +129,9 @@ export class RideCounts implements LowerBounds {
       if (calls[call] <= level) return;
       calls[call] = level;
       const node = data.callNode[call];
-      if (boarding[node] <= level) continue;
-      boarding[node] = level;
-      boarded.push(node);
+      boarding[node] = Math.min(boarding[node], level);
     }
+    if ((data.routeKind[route] & CARRIES_ON) === 0) return;
     const endRun = data.routeRuns[route + 1];
     for (let run = data.routeRuns[route]; run < endRun; run++) {
       if (onward[run] === NONE) continue;
@@ -147,7 +139,7 @@ export class RideCounts implements LowerBounds {
         data.routeCalls,
         routeOf(data, onward[run])
       );
-      this.scanBack(reverse, first, level, boarded);
+      this.scanBack(reverse, first, level);
     }
   }
 }

@@ -12,10 +12,11 @@ function networksNear(
   { modes }: PlanRequest
 ): Set<Network> {
   const networks = new Set<Network>();
+  const allowed = modeBits(modes);
   for (const stop of stops.keys()) {
     for (const { pattern } of timetable.patternsAt(stop)) {
       const route = timetable.routes[timetable.patternRoute(pattern)];
-      if (routeModeBits(route) & modeBits(modes)) {
+      if (routeModeBits(route) & allowed) {
         networks.add(timetable.networks[route.network]);
       }
     }

@@ -1,4 +1,5 @@
 // Builds the RAPTOR data for one date from the timetable and its trip updates.
+// All its runs go on one clock, so midnight and clock changes need no special case.
 import { DAY, HOUR, SECOND, fromWallTime } from '@sydney-transit/shared';
 import type { IntList } from '../collections/pools';
 import type { PatternIndex } from '../timetable/layout';
