@@ -101,14 +101,15 @@ class NextCalls {
     }
   }
 
-  private addUpdated({ pattern, position }: BoardingPoint): void {
+  private addUpdated({ pattern, position, route }: BoardingPoint): void {
     const { timetable, live } = this.snapshot;
+    const network = timetable.networks[route.network];
     live.forEachCall(
       timetable.patternTrips(pattern),
       position,
       (trip, day, call) => {
         if (!call) return this.offerMoved(trip, day, position);
-        const dayStart = runDayStart(timetable, { trip, day });
+        const dayStart = timetable.dayStart(network, day);
         const plannedAt = dayStart + call.plannedDeparture * SECOND;
         const expectedAt = dayStart + expectedDeparture(call) * SECOND;
         this.offerTrip(
@@ -120,14 +121,16 @@ class NextCalls {
   }
 
   private addScheduled(
-    { pattern, position, earliest, latest }: BoardingPoint,
+    { pattern, position, earliest, latest, longestRunIn }: BoardingPoint,
     day: number,
     dayStart: number
   ): void {
     const { timetable, live, now } = this.snapshot;
     if (dayStart + earliest * SECOND > this.cutOff) return;
-    if (dayStart + latest * SECOND < now - LOOK_BACK_MS) return;
-    const { first, end } = timetable.patternTrips(pattern);
+    const oldest = (now - LOOK_BACK_MS - dayStart) / SECOND;
+    if (latest < oldest) return;
+    const first = timetable.firstTripFrom(pattern, oldest - longestRunIn);
+    const { end } = timetable.patternTrips(pattern);
     for (let trip = first; trip < end; trip++) {
       if (dayStart + timetable.data.tripStart[trip] * SECOND > this.cutOff)
         return;

@@ -15,6 +15,8 @@ export interface BoardingPoint extends PatternCall {
   /** The earliest and latest that any of the pattern's trips leaves here. */
   earliest: number;
   latest: number;
+  /** The longest that any takes from its start to leave here. */
+  longestRunIn: number;
 }
 
 export interface StopServices {
@@ -30,12 +32,18 @@ function findServices(timetable: Timetable, stop: StopIndex): StopServices {
   const points = timetable.boardingPoints(stop).map(call => {
     const { pattern, position } = call;
     const { first, end } = timetable.patternTrips(pattern);
-    let [earliest, latest] = [Infinity, 0];
+    let [earliest, latest, longestRunIn] = [Infinity, 0, 0];
     for (let trip = first; trip < end; trip++) {
-      earliest = Math.min(earliest, timetable.departure(trip, position));
-      latest = Math.max(latest, timetable.departure(trip, position));
+      const leaves = timetable.departure(trip, position);
+      earliest = Math.min(earliest, leaves);
+      latest = Math.max(latest, leaves);
+      longestRunIn = Math.max(
+        longestRunIn,
+        leaves - timetable.data.tripStart[trip]
+      );
     }
-    return { pattern, position, route: routeOf(call), earliest, latest };
+    const route = routeOf(call);
+    return { pattern, position, route, earliest, latest, longestRunIn };
   });
   const networks = timetable
     .stopsWithin(timetable.stationOf(stop))

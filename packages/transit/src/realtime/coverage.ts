@@ -34,12 +34,12 @@ function areNear(a: Bounds, b: Bounds): boolean {
   );
 }
 
-export function networksIn(timetable: Timetable, box: Bounds): Set<string> {
+export function networksIn(timetable: Timetable, box: Bounds): string[] {
   const all = routeBounds.get(timetable) ?? measureRoutes(timetable);
   routeBounds.set(timetable, all);
-  const names = new Set<string>();
-  timetable.routes.forEach(({ network }, route) => {
-    if (areNear(all[route], box)) names.add(timetable.networks[network].name);
-  });
-  return names;
+  const { networks, routes } = timetable;
+  const isNear = networks.map(() => false);
+  for (let route = 0; route < all.length; route++)
+    isNear[routes[route].network] ||= areNear(all[route], box);
+  return networks.filter((_, i) => isNear[i]).map(({ name }) => name);
 }

@@ -1,10 +1,9 @@
 // Reads a vehicle's position as progress along its run: which stops it has yet
 // to reach and, where the feed predicts nothing, how late it is.
-import { distanceMetres, SECOND, type Point } from '@sydney-transit/shared';
-import { NONE } from '../collections/packed';
+import { SECOND, type Point } from '@sydney-transit/shared';
 import { SKIPPED, type Run, type RunCall } from '../timetable/liveTimes';
 import { runDayStart } from '../timetable/runs';
-import { projectOnSegment } from '../timetable/shapes';
+import { Surroundings } from '../timetable/shapes';
 import type { Timetable } from '../timetable/timetable';
 
 const AT_STOP_METRES = 40;
@@ -49,23 +48,20 @@ function locate(
 ): Location | null {
   let best: Location | null = null;
   let leastCost = Infinity;
+  const around = new Surroundings(fix);
   for (let to = 1; to < calls.length; to++) {
     const from = to - 1;
     // This hop and all after it are too far in the future to fit better.
     if (calls[from].plannedDeparture + expectedDelay - seconds >= leastCost)
       break;
-    const start = timetable.stopPoint(calls[from].stop);
-    const end = timetable.stopPoint(calls[to].stop);
-    const { along, metres } = projectOnSegment(
-      fix,
-      [start.lat, start.lon],
-      [end.lat, end.lon]
+    const { along, metres, length } = around.project(
+      timetable.stopPoint(calls[from].stop),
+      timetable.stopPoint(calls[to].stop)
     );
     const hopSeconds = calls[to].plannedArrival - calls[from].plannedDeparture;
     const delay = seconds - calls[from].plannedDeparture - along * hopSeconds;
     const cost = Math.abs(delay - expectedDelay) + metres * SECONDS_PER_METRE;
     if (cost >= leastCost) continue;
-    const length = distanceMetres(start, end);
     if (metres > Math.max(OFF_LINE_METRES, length * OFF_LINE_SHARE)) continue;
     const isAtFrom = along * length <= AT_STOP_METRES;
     leastCost = cost;
@@ -78,40 +74,48 @@ function locate(
   return best;
 }
 
+/** Fills in the calls between the vehicle and the feed's first prediction. */
+function estimateUpToPredicted(
+  calls: RunCall[],
+  { firstUnreached, delay, margin }: Location
+): RunCall[] {
+  let end = firstUnreached;
+  while (end < calls.length && calls[end].estimatedArrival === null) end++;
+  // With no prediction ahead, a position can show lateness but not punctuality.
+  const provesNothing =
+    end === calls.length && delay < Math.max(LATE_SECONDS, margin);
+  if (provesNothing || end === firstUnreached) return calls;
+  const lateness = Math.max(delay, 0);
+  const latest = calls.at(end)?.estimatedArrival ?? Infinity;
+  const estimated = [...calls];
+  for (let at = firstUnreached; at < end; at++) {
+    const { stop, flags, plannedArrival, plannedDeparture } = calls[at];
+    if (flags & SKIPPED) continue;
+    estimated[at] = {
+      stop,
+      flags,
+      plannedArrival,
+      plannedDeparture,
+      estimatedArrival: Math.min(plannedArrival + lateness, latest),
+      estimatedDeparture: Math.min(plannedDeparture + lateness, latest),
+    };
+  }
+  return estimated;
+}
+
 /** The run, with what `fix` adds to it. The feed's own estimates stay. */
 export function withPosition(timetable: Timetable, run: Run, fix: Fix): Run {
-  if (run.cancelled) return run;
+  const { trip, day, cancelled, rerouted } = run;
+  if (cancelled) return run;
   const seconds = (fix.timestamp - runDayStart(timetable, run)) / SECOND;
   const predicted = predictedDelay(run.calls);
   const location = locate(timetable, run.calls, fix, seconds, predicted ?? 0);
-  if (!location) return run;
-  const { firstUnreached, delay, margin } = location;
   const latestPlausible =
     predicted === null
       ? LONGEST_LOCATED_DELAY_SECONDS
       : predicted + LONGEST_DISAGREEMENT_SECONDS;
-  if (delay > latestPlausible) return run;
-
-  const firstPredicted = run.calls.findIndex(
-    (call, at) => at >= firstUnreached && call.estimatedArrival !== null
-  );
-  // With no prediction ahead, a position can show lateness but not punctuality.
-  if (firstPredicted === NONE && delay < Math.max(LATE_SECONDS, margin))
-    return { ...run, firstUnreached };
-  const lateness = Math.max(delay, 0);
-  const end = firstPredicted === NONE ? run.calls.length : firstPredicted;
-  const latest = run.calls[firstPredicted]?.estimatedArrival ?? Infinity;
-  const calls = run.calls.map((call, at) =>
-    at < firstUnreached || at >= end || call.flags & SKIPPED
-      ? call
-      : {
-          ...call,
-          estimatedArrival: Math.min(call.plannedArrival + lateness, latest),
-          estimatedDeparture: Math.min(
-            call.plannedDeparture + lateness,
-            latest
-          ),
-        }
-  );
-  return { ...run, calls, firstUnreached };
+  if (!location || location.delay > latestPlausible) return run;
+  const calls = estimateUpToPredicted(run.calls, location);
+  const { firstUnreached } = location;
+  return { trip, day, cancelled, rerouted, calls, firstUnreached };
 }

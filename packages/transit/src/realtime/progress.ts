@@ -44,11 +44,14 @@ export function nextPosition(
   return next < 0 ? null : next;
 }
 
+const delayOf = (estimate: number | null, planned: number): number | null =>
+  estimate === null ? null : estimate - planned;
+
 export function delayAt(run: Run, position: number): number | null {
   const call = run.calls[position];
-  const event = eventAt(run, position);
-  const estimate = call[`estimated${event}`];
-  return estimate === null ? null : estimate - call[`planned${event}`];
+  return eventAt(run, position) === 'Arrival'
+    ? delayOf(call.estimatedArrival, call.plannedArrival)
+    : delayOf(call.estimatedDeparture, call.plannedDeparture);
 }
 
 /** Skipped stops between the last one served and the next are still ahead. */

@@ -226,8 +226,12 @@ export class LiveTimes {
   ): void {
     for (const feed of this.feeds) {
       const { runs } = feed;
-      const endRow = rowFrom(feed, end, 0);
-      for (let row = rowFrom(feed, first, 0); row < endRow; row += RUN.size) {
+      for (
+        let row = rowFrom(feed, first, 0);
+        row < runs.length;
+        row += RUN.size
+      ) {
+        if (runs[row + RUN.trip] >= end) break;
         const call = runs[row + RUN.rerouted]
           ? null
           : readCall(feed, runs[row + RUN.firstCall] + position);

@@ -3,6 +3,7 @@ import {
   boundedCache,
   SECOND,
   toIso,
+  type IsoTime,
   type LineLabel,
   type StopCall,
   type TransitMode,
@@ -123,6 +124,14 @@ export function headsignOfRun(
     : plannedHeadsign(timetable, run, position);
 }
 
+/** Most calls that anyone asks about fall in the same few hours. */
+const isoTimes = boundedCache<number, IsoTime>(20_000);
+
+function isoTime(dayStart: number, seconds: number): IsoTime {
+  const second = dayStart / SECOND + seconds;
+  return isoTimes(second, () => toIso(second * SECOND));
+}
+
 /** A call as the API gives it, timed by its arrival or its departure. */
 export function describeCall(
   timetable: Timetable,
@@ -133,15 +142,19 @@ export function describeCall(
   const call = run.calls[position];
   const dayStart = runDayStart(timetable, run);
   const cancelled = run.cancelled || (call.flags & SKIPPED) !== 0;
-  const estimate = cancelled ? null : call[`estimated${event}`];
+  const isArrival = event === 'Arrival';
+  const estimate = isArrival ? call.estimatedArrival : call.estimatedDeparture;
   return {
     stopId: timetable.stopId(call.stop),
     name: timetable.stopName(timetable.stationOf(call.stop)),
     lat: timetable.data.stopLat[call.stop],
     lon: timetable.data.stopLon[call.stop],
-    plannedTime: toIso(dayStart + call[`planned${event}`] * SECOND),
+    plannedTime: isoTime(
+      dayStart,
+      isArrival ? call.plannedArrival : call.plannedDeparture
+    ),
     estimatedTime:
-      estimate === null ? null : toIso(dayStart + estimate * SECOND),
+      cancelled || estimate === null ? null : isoTime(dayStart, estimate),
     platform: timetable.stopPlatform(call.stop),
     cancelled,
   };
@@ -182,7 +195,9 @@ export function publicTripId(timetable: Timetable, run: RunKey): string {
   const cached: IdCache =
     idCaches.get(timetable) ?? boundedCache(MAX_CACHED_IDS);
   idCaches.set(timetable, cached);
-  return cached(run.day * timetable.tripCount + run.trip, () =>
+  // Counted from the first day, to stay a small integer, which a Map finds fastest.
+  const days = run.day - timetable.networks[0].firstDay;
+  return cached(days * timetable.tripCount + run.trip, () =>
     writeTripId(timetable, run)
   );
 }

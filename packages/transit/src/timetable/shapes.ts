@@ -3,6 +3,7 @@ import polyline from '@mapbox/polyline';
 import {
   METRES_PER_DEGREE,
   metresPerDegreeOfLongitude,
+  toPoint,
   type LatLon,
   type Point,
 } from '@sydney-transit/shared';
@@ -21,34 +22,44 @@ interface Projection {
   metres: number;
 }
 
-/** The point of a segment nearest to `point`, at `least` of its length or more. */
-export function projectOnSegment(
-  { lat, lon }: Point,
-  from: LatLon,
-  to: LatLon,
-  least = 0
-): Projection {
-  const lonScale = metresPerDegreeOfLongitude(lat);
-  const x = (from[1] - lon) * lonScale;
-  const y = (from[0] - lat) * METRES_PER_DEGREE;
-  const dx = (to[1] - lon) * lonScale - x;
-  const dy = (to[0] - lat) * METRES_PER_DEGREE - y;
-  const nearest = -(x * dx + y * dy) / (dx * dx + dy * dy) || 0;
-  const along = Math.min(1, Math.max(nearest, least, 0));
-  return {
-    along,
-    metres: Math.sqrt((x + along * dx) ** 2 + (y + along * dy) ** 2),
-  };
+/** Distances around one point, where the earth is as good as flat. */
+export class Surroundings {
+  private readonly lonScale: number;
+
+  constructor(private readonly centre: Point) {
+    this.lonScale = metresPerDegreeOfLongitude(centre.lat);
+  }
+
+  /** The segment's point nearest the centre, at `least` of its length or more. */
+  project(from: Point, to: Point, least = 0): Projection & { length: number } {
+    const { centre, lonScale } = this;
+    const x = (from.lon - centre.lon) * lonScale;
+    const y = (from.lat - centre.lat) * METRES_PER_DEGREE;
+    const dx = (to.lon - from.lon) * lonScale;
+    const dy = (to.lat - from.lat) * METRES_PER_DEGREE;
+    const squared = dx * dx + dy * dy;
+    const along = Math.min(
+      1,
+      Math.max(-(x * dx + y * dy) / squared || 0, least, 0)
+    );
+    const east = x + along * dx;
+    const north = y + along * dy;
+    return {
+      along,
+      metres: Math.sqrt(east * east + north * north),
+      length: Math.sqrt(squared),
+    };
+  }
 }
 
 /** The first close pass after `after`, so that a loop is cut in order. */
 function project(shape: LatLon[], stop: Point, after: number): Projection {
   let best = { along: after, metres: Infinity };
+  const around = new Surroundings(stop);
   for (let i = Math.floor(after); i + 1 < shape.length; i++) {
-    const { along, metres } = projectOnSegment(
-      stop,
-      shape[i],
-      shape[i + 1],
+    const { along, metres } = around.project(
+      toPoint(shape[i]),
+      toPoint(shape[i + 1]),
       after - i
     );
     if (metres < best.metres) best = { along: i + along, metres };

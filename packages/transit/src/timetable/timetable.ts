@@ -147,6 +147,19 @@ export class Timetable {
     };
   }
 
+  /** The pattern's first trip to start at or after that second, or else its `end`. */
+  firstTripFrom(pattern: PatternIndex, seconds: number): TripIndex {
+    const { patternTrips, tripStart } = this.data;
+    let low = patternTrips[pattern];
+    let high = patternTrips[pattern + 1];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (tripStart[middle] < seconds) low = middle + 1;
+      else high = middle;
+    }
+    return low as TripIndex;
+  }
+
   callCount(pattern: PatternIndex): number {
     const { patternCalls } = this.data;
     return patternCalls[pattern + 1] - patternCalls[pattern];

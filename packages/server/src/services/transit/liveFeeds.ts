@@ -203,12 +203,13 @@ export class LiveFeeds {
     timetable: Timetable,
     previous?: RawFeed['previous']
   ): Promise<FeedSnapshots[Kind]> {
-    const networks = timetable.networks
-      .map(({ name }) => name)
-      .filter(name => realtimeFeedsOf(name)?.name === raw.feedName);
+    const networks = (): string[] =>
+      timetable.networks
+        .map(({ name }) => name)
+        .filter(name => realtimeFeedsOf(name)?.name === raw.feedName);
     const applying =
       snapshots.get(timetable) ??
-      this.workers.apply(timetable, { ...raw, networks, previous });
+      this.workers.apply(timetable, { ...raw, networks: networks(), previous });
     snapshots.set(timetable, applying);
     const snapshot = await applying;
     snapshots.set(timetable, snapshot);

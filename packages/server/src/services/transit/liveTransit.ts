@@ -149,7 +149,7 @@ export class LiveTransit {
 
   private async read(
     timetable: Timetable,
-    networks: Set<string> | string[]
+    networks: string[]
   ): Promise<{
     snapshot: TransitSnapshot;
     readings: [VehicleReading, LiveReading];
