@@ -1,6 +1,5 @@
 // Opens a zip file and streams its entries without unpacking them to disk.
 import { pipeline, type Readable } from 'node:stream';
-import { promisify } from 'node:util';
 import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { InputError, messageOf } from '../errors';
@@ -25,15 +24,13 @@ const CHUNK_BYTES = 128 * 1024;
 const MAX_ENTRIES = 10_000;
 const NOT_CONTENT = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
 
-const open = promisify<string, yauzl.Options, ZipFile>(yauzl.open);
-
 /** Inflated here, because yauzl's own pieces are too small to be quick. */
 async function streamOf(zip: ZipFile, entry: Entry): Promise<Readable> {
   if (!entry.canDecodeFileData())
     throw new Error('it has a password or an unusual compression');
-  const stored = await promisify<Entry, yauzl.ZipFileOptions, Readable>(
-    zip.openReadStream.bind(zip)
-  )(entry, { decodeFileData: false });
+  const stored = await zip.openReadStreamPromise(entry, {
+    decodeFileData: false,
+  });
   if (entry.compressionMethod === STORED) return stored;
   // A failure in the pipeline surfaces as the result is read.
   return pipeline(
@@ -50,10 +47,8 @@ async function* chunksOf(
 ): AsyncGenerator<Buffer> {
   try {
     let [checksum, size] = [0, 0];
-    for await (const chunk of (await streamOf(
-      zip,
-      entry
-    )) as AsyncIterable<Buffer>) {
+    const stream: AsyncIterable<Buffer> = await streamOf(zip, entry);
+    for await (const chunk of stream) {
       if ((size += chunk.length) > entry.uncompressedSize)
         throw new Error('it is larger than it claims');
       checksum = crc32(chunk, checksum);
@@ -67,35 +62,26 @@ async function* chunksOf(
   }
 }
 
-function listEntries(zip: ZipFile): Promise<Entry[]> {
-  return new Promise((resolve, reject) => {
-    if (zip.entryCount > MAX_ENTRIES)
-      throw new Error(`it holds more than ${MAX_ENTRIES} files`);
-    const entries: Entry[] = [];
-    zip.on('entry', (entry: Entry) => {
-      if (!NOT_CONTENT.test(entry.fileName)) entries.push(entry);
-      zip.readEntry();
-    });
-    zip.on('end', () => resolve(entries));
-    zip.on('error', reject);
-    zip.readEntry();
-  });
+async function listFiles(file: string, zip: ZipFile): Promise<ZipEntry[]> {
+  if (zip.entryCount > MAX_ENTRIES)
+    throw new Error(`it holds more than ${MAX_ENTRIES} files`);
+  const entries: ZipEntry[] = [];
+  for await (const entry of zip.eachEntry()) {
+    const { fileName: name, uncompressedSize: size } = entry;
+    if (NOT_CONTENT.test(name)) continue;
+    entries.push({ name, size, chunks: () => chunksOf(file, zip, entry) });
+  }
+  return entries;
 }
 
 /** The caller closes it. Every fault in the file is an InputError. */
 export async function openZip(file: string): Promise<Zip> {
-  let opened: ZipFile | undefined;
+  let zip: ZipFile | undefined;
   try {
-    const zip = await open(file, { lazyEntries: true, autoClose: false });
-    opened = zip;
-    const entries = (await listEntries(zip)).map(entry => ({
-      name: entry.fileName,
-      size: entry.uncompressedSize,
-      chunks: () => chunksOf(file, zip, entry),
-    }));
-    return { entries, close: () => zip.close() };
+    zip = await yauzl.openPromise(file, { autoClose: false });
+    return { entries: await listFiles(file, zip), close: () => zip?.close() };
   } catch (error) {
-    opened?.close();
+    zip?.close();
     const isMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
     throw new InputError(
       isMissing
