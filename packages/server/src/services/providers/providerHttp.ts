@@ -1,7 +1,6 @@
 // One HTTP call to a provider, with limits on its time and size. Failures are
 // reworded, because the library's errors hold the request and so the key.
-import { Writable, type Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import type { Readable } from 'node:stream';
 import { HOUR, SECOND } from '@sydney-transit/shared';
 import axios, { type AxiosResponse } from 'axios';
 import { ProviderError, type FailureKind } from './providerError';
@@ -58,27 +57,17 @@ function send(
   call: ProviderCall,
   signal: AbortSignal
 ): Promise<AxiosResponse<Readable>> {
-  const { origin } = new URL(call.baseUrl);
-  const ownHeaders = Object.keys(call.headers).map(name => name.toLowerCase());
   return axios.request<Readable>({
     baseURL: call.baseUrl,
     url: call.path,
     method: call.method,
     headers: call.headers,
+    sensitiveHeaders: Object.keys(call.headers),
     signal,
     timeout: SILENCE_LIMIT_MS,
     responseType: 'stream',
     validateStatus: null,
     maxRedirects: MAX_REDIRECTS,
-    beforeRedirect(options) {
-      const next = options as { href: string; headers: object };
-      if (new URL(next.href).origin === origin) return;
-      next.headers = Object.fromEntries(
-        Object.entries(next.headers).filter(
-          ([name]) => !ownHeaders.includes(name.toLowerCase())
-        )
-      );
-    },
   });
 }
 
@@ -108,10 +97,10 @@ function reworded(error: unknown, timedOut: boolean): ProviderError {
   );
 }
 
-/** Streams a successful answer's body into the sink that `openSink` gives. */
+/** Streams a successful answer's body to `consume`. */
 export async function callProvider(
   call: ProviderCall,
-  openSink: () => Writable
+  consume: (body: AsyncIterable<Buffer>) => Promise<void>
 ): Promise<ProviderReply> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
@@ -124,7 +113,7 @@ export async function callProvider(
       response.data.destroy();
       throw refusalOf(response);
     }
-    await pipeline(metered(response, call), openSink());
+    await consume(metered(response, call));
     const lastModified = response.headers['last-modified'] as
       string | undefined;
     return { lastModified: lastModified ?? null };
@@ -140,13 +129,8 @@ export async function fetchFromProvider(
   call: ProviderCall
 ): Promise<ProviderReply & { body: Buffer }> {
   const chunks: Buffer[] = [];
-  const gather = (): Writable =>
-    new Writable({
-      write(chunk: Buffer, _encoding, done) {
-        chunks.push(chunk);
-        done();
-      },
-    });
-  const reply = await callProvider(call, gather);
+  const reply = await callProvider(call, async body => {
+    for await (const chunk of body) chunks.push(chunk);
+  });
   return { ...reply, body: Buffer.concat(chunks) };
 }

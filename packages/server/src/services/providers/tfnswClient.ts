@@ -1,5 +1,6 @@
 // Every call to Transport for NSW goes through here, within the key's limits.
-import { createWriteStream, existsSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { setMaxListeners } from 'node:events';
 import { join } from 'node:path';
 import { MINUTE, SECOND, toIso } from '@sydney-transit/shared';
@@ -75,15 +76,13 @@ export class TfnswClient implements FeedTransport {
   }
 
   async fetch(path: string, priority: FeedPriority): Promise<Uint8Array> {
-    const call = { ...this.callTo(path), ...FEED_LIMITS };
+    const call = this.callTo(path);
     return (await this.inTurn(priority, () => fetchFromProvider(call))).body;
   }
 
   head(path: string): Promise<ProviderReply> {
-    const call = { ...this.callTo(path), ...FEED_LIMITS };
-    return this.inTurn('sync', () =>
-      fetchFromProvider({ ...call, method: 'HEAD' })
-    );
+    const call = { ...this.callTo(path), method: 'HEAD' } as const;
+    return this.inTurn('sync', () => fetchFromProvider(call));
   }
 
   download(
@@ -91,9 +90,9 @@ export class TfnswClient implements FeedTransport {
     file: string,
     onProgress: ProviderCall['onProgress']
   ): Promise<ProviderReply> {
-    const call = { ...this.callTo(path), ...BUNDLE_LIMITS, onProgress };
+    const call = { ...this.callTo(path, BUNDLE_LIMITS), onProgress };
     return this.inTurn('sync', () =>
-      callProvider(call, () => createWriteStream(file))
+      callProvider(call, body => writeFile(file, body))
     );
   }
 
@@ -126,13 +125,14 @@ export class TfnswClient implements FeedTransport {
     this.quota.close();
   }
 
-  private callTo(path: string): Omit<ProviderCall, keyof typeof FEED_LIMITS> {
+  private callTo(path: string, limits = FEED_LIMITS): ProviderCall {
     const { TFNSW_BASE_URL, TFNSW_API_KEY } = this.context.settings;
     return {
       baseUrl: TFNSW_BASE_URL,
       path,
       headers: { Authorization: `apikey ${TFNSW_API_KEY}` },
       signal: this.closing.signal,
+      ...limits,
     };
   }
 
