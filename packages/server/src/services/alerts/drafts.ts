@@ -1,5 +1,5 @@
 // Regroups the provider's alerts, so that each holds true for every line it names.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { gravityOf, groupBy } from '@sydney-transit/shared';
 import type { FeedAlert } from './decodeAlerts';
 import type { Lines } from './lines';
@@ -22,10 +22,8 @@ interface Mention {
   subjects: Subject[];
 }
 
-function digest(...parts: string[]): string {
-  const hash = createHash('sha256').update(JSON.stringify(parts));
-  return hash.digest('hex').slice(0, 20);
-}
+const digest = (...parts: string[]): string =>
+  hash('sha256', JSON.stringify(parts)).slice(0, 20);
 
 function grouped<Item>(
   items: readonly Item[],
@@ -50,15 +48,14 @@ const occurrenceOf = ({ alert: { periods }, subjects }: Mention) => ({
 });
 
 /** The same words about other trips are news. */
-const wordingKeyOf = ({ alert }: Mention): string =>
-  digest(
-    'wording',
-    alert.title,
-    alert.body,
-    alert.isAboutTrips ? alert.entityId : ''
-  );
+const wordingKeyOf = ({ title, body, isAboutTrips, entityId }: FeedAlert) =>
+  digest('wording', title, body, isAboutTrips ? entityId : '');
 
-function draftOf(mentions: Mention[], lines: Lines | null): Draft {
+function draftOf(
+  wordingKey: string,
+  mentions: Mention[],
+  lines: Lines | null
+): Draft {
   const alerts = [...new Set(mentions.map(({ alert }) => alert))];
   const { title, body, severity, cause, isAdvice, url } = alerts.reduce(
     (worst, other) => (gravityOf(other) > gravityOf(worst) ? other : worst)
@@ -72,7 +69,7 @@ function draftOf(mentions: Mention[], lines: Lines | null): Draft {
   // An edited body is the same alert; a new title is news.
   const entityKeys = alerts.map(({ entityId }) => digest(entityId, title));
   const keys = [
-    digest(wordingKeyOf(mentions[0]), [...lineIds].sort()[0]),
+    digest(wordingKey, lineIds.toSorted()[0]),
     ...entityKeys.sort(),
   ];
   const isNamed = alerts[0].isAboutTrips && trips.length > 0;
@@ -106,13 +103,11 @@ export function draftsOf(
   alerts: readonly FeedAlert[],
   lines: Lines | null
 ): Draft[] {
-  const mentions = alerts.flatMap(alert => mentionsIn(alert, lines));
-  return grouped(mentions, wordingKeyOf)
-    .flatMap(repeats =>
-      grouped(
-        grouped(repeats, ({ lineId }) => lineId),
-        sharingKeyOf
-      )
-    )
-    .map(sharing => draftOf(sharing.flat(), lines));
+  return [...groupBy(alerts, wordingKeyOf)].flatMap(([wordingKey, repeats]) => {
+    const mentions = repeats.flatMap(alert => mentionsIn(alert, lines));
+    const byLine = grouped(mentions, ({ lineId }) => lineId);
+    return grouped(byLine, sharingKeyOf).map(sharing =>
+      draftOf(wordingKey, sharing.flat(), lines)
+    );
+  });
 }
