@@ -6,12 +6,7 @@ import { elapsedSince, type Clock } from '../../config/clock';
 import { messageOf } from '../errors';
 import { openDatabase, type OpenedDatabase } from '../files/database';
 import { openThreads } from '../threads';
-import type {
-  ChangeListener,
-  LogState,
-  Registration,
-  RelayStore,
-} from './relayStore';
+import type { LogState, Registration, RelayStore } from './relayStore';
 import { RELAY_FILE, RelayTables } from './relayTables';
 
 /** What `workers/scrub.ts` is given. */
@@ -24,10 +19,10 @@ const sizeOf = (registration?: Registration): number =>
   registration ? 1 + registration.follows.length : 0;
 
 export class FileRelayStore implements RelayStore {
+  onChange: RelayStore['onChange'];
   readonly hasRecordsOutOfReach: boolean;
   private readonly opened: OpenedDatabase;
   private readonly tables: RelayTables;
-  private readonly listeners: ChangeListener[] = [];
   private readonly scrubber = openThreads<ScrubOrder, boolean>('scrub', {
     minThreads: 0,
     idleTimeout: 10 * SECOND,
@@ -65,7 +60,7 @@ export class FileRelayStore implements RelayStore {
       this.tables.put(installHash, registration);
       this.rows += growth;
     });
-    this.announce(installHash);
+    this.onChange?.(installHash);
   }
 
   markUsed(installHash: string, day: number): Promise<void> {
@@ -78,7 +73,7 @@ export class FileRelayStore implements RelayStore {
       this.tables.remove(installHash);
       this.rows -= freed;
     });
-    this.announce(installHash);
+    this.onChange?.(installHash);
     await (this.nextScrub ??= this.scrub(false));
   }
 
@@ -114,12 +109,8 @@ export class FileRelayStore implements RelayStore {
       this.tables.writeLog(this.logInFile, to);
       this.logInFile = to;
     }).catch(() => {});
-    this.announce(null);
+    this.onChange?.(null);
     return true;
-  }
-
-  onChange(listener: ChangeListener): void {
-    this.listeners.push(listener);
   }
 
   problems(): string[] {
@@ -129,10 +120,6 @@ export class FileRelayStore implements RelayStore {
   async close(): Promise<void> {
     await this.inTurn(() => this.opened.db.close());
     await this.scrubber.destroy();
-  }
-
-  private announce(installHash: string | null): void {
-    for (const listener of this.listeners) listener(installHash);
   }
 
   /** A write would block this thread if it met the scrubber's lock. */

@@ -5,7 +5,6 @@ import type { Redis } from 'ioredis';
 import { elapsedSince, type Clock } from '../../config/clock';
 import {
   emptyLog,
-  type ChangeListener,
   type Follow,
   type LogState,
   type Registration,
@@ -39,8 +38,8 @@ const MARK_USED = `
 const keyOf = (installHash: string): string => `relay:install:${installHash}`;
 
 export class RedisRelayStore implements RelayStore {
+  onChange: RelayStore['onChange'];
   private readonly subscriber: Redis;
-  private readonly listeners: ChangeListener[] = [];
   private log = emptyLog();
   /** The log's id in the stream; 0 until the stream has been read or written. */
   private version = 0;
@@ -56,7 +55,7 @@ export class RedisRelayStore implements RelayStore {
       .on('error', () => {})
       .on('ready', () => void subscriber.subscribe(CHANNEL).catch(() => {}))
       .on('message', (_channel, installHash) => {
-        if (installHash) this.announce(installHash);
+        if (installHash) this.onChange?.(installHash);
         else this.latestLog().catch(() => {});
       });
   }
@@ -135,10 +134,6 @@ export class RedisRelayStore implements RelayStore {
     return from === this.log && this.append(to);
   }
 
-  onChange(listener: ChangeListener): void {
-    this.listeners.push(listener);
-  }
-
   close(): Promise<void> {
     return Promise.resolve(this.subscriber.disconnect());
   }
@@ -170,11 +165,7 @@ export class RedisRelayStore implements RelayStore {
     if (version <= this.version) return;
     this.version = version;
     this.log = log;
-    this.announce(null);
-  }
-
-  private announce(installHash: string | null): void {
-    for (const listener of this.listeners) listener(installHash);
+    this.onChange?.(null);
   }
 
   private run(

@@ -44,12 +44,12 @@ export class Relay {
     private readonly context: ServerContext
   ) {
     this.registrations = new Registrations(store, context);
-    store.onChange(installHash => {
+    store.onChange = installHash => {
       const woken = installHash
         ? [...(this.waiting.get(installHash) ?? [])]
         : this.waiters().filter(waiter => waiter.hasNews());
       for (const waiter of woken) waiter.wake();
-    });
+    };
   }
 
   register(

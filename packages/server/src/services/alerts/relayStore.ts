@@ -50,9 +50,6 @@ export const emptyLog = (): LogState => ({
   alerts: [],
 });
 
-/** An install's hash when its registration has changed; null when the log has. */
-export type ChangeListener = (installHash: string | null) => void;
-
 /** A write has been stored by the time it resolves. */
 export interface RelayStore extends Pick<Service, 'problems'> {
   /** Memory stands in for a file, from which nothing can be erased. */
@@ -73,7 +70,7 @@ export interface RelayStore extends Pick<Service, 'problems'> {
   /** False, with nothing stored, if `from` is no longer the latest. */
   replaceLog(from: LogState, to: LogState): Promise<boolean>;
 
-  /** Hears of changes made through any replica. */
-  onChange(listener: ChangeListener): void;
+  /** Set by the relay. Hears of any replica's change to an install, or (null) the log. */
+  onChange?: (installHash: string | null) => void;
   close(): Promise<void>;
 }
