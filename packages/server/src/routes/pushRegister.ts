@@ -16,7 +16,7 @@ const lineSchema = z.union(
 );
 
 export function pushRegisterEndpoint(
-  { relay, board, mayFollow }: Alerts,
+  { relay, board }: Alerts,
   clock: Clock
 ): Endpoint {
   return defineEndpoint({
@@ -43,11 +43,7 @@ export function pushRegisterEndpoint(
       if (watchHangUp().aborted) return null;
       const data = await relay.register(
         { installId, token },
-        {
-          lineIds: body.lines,
-          isKnown: mayFollow,
-          caller,
-        }
+        { lineIds: body.lines, isKnown: id => board.mayFollow(id), caller }
       );
       return {
         data,

@@ -1,15 +1,18 @@
 // The notices in force: the provider's feed, tied to the timetable's lines and
 // entered in the relay's log.
 import { MINUTE, type Alert } from '@sydney-transit/shared';
+import type { Timetable } from '@sydney-transit/transit';
 import type { Clock } from '../../config/clock';
 import type { FeedSource } from '../providers/feedSource';
 import { ALL_ALERTS_PATH } from '../providers/networks';
 import type { Feed, FeedCopy } from '../providers/sharedFeed';
 import { AlertIndex } from './alertIndex';
+import { recordReading } from './alertLog';
 import { decodeAlerts, type FeedAlert } from './decodeAlerts';
 import { draftsOf, type Draft } from './drafts';
-import type { Lines } from './lines';
+import { linesOf, type Lines } from './lines';
 import { noticeOf, type Notice } from './notice';
+import type { RelayStore } from './relayStore';
 
 const MAX_POSTED = 200;
 
@@ -18,15 +21,6 @@ export interface CurrentAlerts {
   index: AlertIndex;
   fetchedAt: number;
   isLive: boolean;
-}
-
-interface Sources {
-  tfnsw: FeedSource | null;
-  /** Null while there is no timetable. */
-  lines(): Lines | null;
-  /** Enters a reading in the log, and gives its notices with their lasting ids. */
-  record(drafts: Draft[], readAt: number): Promise<Notice[]>;
-  clock: Clock;
 }
 
 interface Built {
@@ -40,8 +34,13 @@ export class AlertBoard {
   private posted: Draft[] = [];
   private built: Built | null = null;
 
-  constructor(private readonly sources: Sources) {
-    this.feed = sources.tfnsw?.feed({
+  constructor(
+    tfnsw: FeedSource | null,
+    private readonly timetable: () => Timetable | null,
+    private readonly store: RelayStore,
+    private readonly clock: Clock
+  ) {
+    this.feed = tfnsw?.feed({
       name: 'alerts',
       path: ALL_ALERTS_PATH,
       refreshMs: MINUTE,
@@ -63,26 +62,45 @@ export class AlertBoard {
     return { notices, index, fetchedAt: copy.fetchedAt, isLive: copy.isLive };
   }
 
-  /** Adds an alert of the stand-in's own, or replaces the one with its id. */
-  async post(alert: Alert): Promise<void> {
+  /** With no timetable to check against, only the relay's limits apply. */
+  mayFollow(lineId: string): boolean {
+    return this.lines()?.has(lineId) ?? true;
+  }
+
+  /**
+   * Adds an alert of the stand-in's own, or replaces the one with its id.
+   * Lines are named from the timetable unless given.
+   */
+  async post(given: Omit<Alert, 'lineNames'> & Partial<Alert>): Promise<Alert> {
+    const lineNames =
+      given.lineNames ?? this.lines()?.namesOf(given.lines) ?? given.lines;
+    const alert = { ...given, lineNames };
     const others = this.posted.filter(({ summary }) => summary.id !== alert.id);
     const draft = {
       ...noticeOf(alert),
       keys: [`posted ${alert.id}`],
-      postedAt: this.sources.clock.now(),
+      postedAt: this.clock.now(),
     };
     this.posted = [...others, draft].slice(-MAX_POSTED);
     this.built = null;
     await this.read();
+    return alert;
+  }
+
+  private lines(): Lines | null {
+    const timetable = this.timetable();
+    return timetable && linesOf(timetable);
   }
 
   private build({ value: alerts, fetchedAt }: FeedCopy<FeedAlert[]>): Built {
-    const lines = this.sources.lines();
+    const lines = this.lines();
     if (this.built?.alerts !== alerts || this.built.lines !== lines) {
       const drafts = [...draftsOf(alerts, lines), ...this.posted];
-      const listing = this.sources
-        .record(drafts, fetchedAt)
-        .then(notices => ({ notices, index: new AlertIndex(notices) }));
+      const reading = { drafts, readAt: fetchedAt, now: this.clock.now() };
+      const listing = recordReading(this.store, reading).then(notices => ({
+        notices,
+        index: new AlertIndex(notices),
+      }));
       this.built = { alerts, lines, listing };
     }
     return this.built;

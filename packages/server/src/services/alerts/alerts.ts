@@ -1,5 +1,5 @@
 // Service alerts, the lines that they name, and the relay that pushes them.
-import { SECOND, type Alert } from '@sydney-transit/shared';
+import { SECOND } from '@sydney-transit/shared';
 import type { Timetable } from '@sydney-transit/transit';
 import type { ServerContext } from '../../config/context';
 import { messageOf } from '../errors';
@@ -7,10 +7,8 @@ import type { FeedSource } from '../providers/feedSource';
 import type { Service } from '../service';
 import { AlertBoard } from './alertBoard';
 import { AlertIndex } from './alertIndex';
-import { recordReading } from './alertLog';
 import { carryOver } from './carryOver';
 import { FileRelayStore } from './fileRelayStore';
-import { linesOf, type Lines } from './lines';
 import { RedisRelayStore } from './redisRelayStore';
 import { Relay } from './relay';
 import type { RelayStore } from './relayStore';
@@ -20,12 +18,8 @@ const NO_ALERTS = new AlertIndex([]);
 export interface Alerts extends Service {
   board: AlertBoard;
   relay: Relay;
-  /** With no timetable to check against, only the relay's limits apply. */
-  mayFollow: (lineId: string) => boolean;
   /** Never throws; empty when there is no feed. */
   activeAlerts: () => Promise<AlertIndex>;
-  /** For the stand-in. Lines are named from the timetable unless given. */
-  post(alert: Omit<Alert, 'lineNames'> & Partial<Alert>): Promise<Alert>;
 }
 
 export async function openAlerts(
@@ -38,17 +32,7 @@ export async function openAlerts(
     ? new RedisRelayStore(redis, clock)
     : new FileRelayStore(dataDir, clock);
   const relay = new Relay(store, context);
-  const lines = (): Lines | null => {
-    const current = currentTimetable();
-    return current && linesOf(current);
-  };
-  const board = new AlertBoard({
-    tfnsw,
-    lines,
-    clock,
-    record: (drafts, readAt) =>
-      recordReading(store, { drafts, readAt, now: clock.now() }),
-  });
+  const board = new AlertBoard(tfnsw, currentTimetable, store, clock);
 
   let lastFailure = '';
   function report(error: unknown): null {
@@ -78,16 +62,8 @@ export async function openAlerts(
   return {
     board,
     relay,
-    mayFollow: lineId => lines()?.has(lineId) ?? true,
     activeAlerts: async () =>
       (await board.read().catch(report))?.index ?? NO_ALERTS,
-    async post(given) {
-      const lineNames =
-        given.lineNames ?? lines()?.namesOf(given.lines) ?? given.lines;
-      const alert = { ...given, lineNames };
-      await board.post(alert);
-      return alert;
-    },
     problems: () => [store.problems?.() ?? [], carryOverProblem ?? []].flat(),
     async close() {
       clearInterval(timer);
