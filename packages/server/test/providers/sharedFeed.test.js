@@ -76,7 +76,7 @@ test('an expired copy is replaced before the next read returns', async () => {
   const { feed, providers, serve } = await openFeed();
   await feed.read();
   serve(2);
-  providers.expireCopies();
+  providers.tfnsw.expireCopies();
   expect((await feed.read()).value.edition).toBe(2);
 });
 

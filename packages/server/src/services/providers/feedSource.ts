@@ -46,6 +46,7 @@ export class FeedSource {
     return feed;
   }
 
+  /** Makes the next read of each feed wait for a fresh fetch. */
   expireCopies(): void {
     for (const feed of this.feeds.values()) feed.expire();
   }

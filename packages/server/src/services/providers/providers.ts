@@ -13,8 +13,6 @@ export const TFNSW_KEY_FIX =
 export interface Providers extends Service {
   tfnsw: FeedSource | null;
   fuelCheck: FuelCheck | null;
-  /** Makes the next read of each feed wait for a fresh fetch. */
-  expireCopies(): void;
 }
 
 export function providersOver(
@@ -25,7 +23,6 @@ export function providersOver(
   return {
     tfnsw,
     fuelCheck,
-    expireCopies: () => tfnsw?.expireCopies(),
     health: () => ({
       feeds: tfnsw?.health() ?? {},
       quota: client?.usage() ?? null,
