@@ -25,17 +25,6 @@ export interface ImportOptions {
   skipAgenciesOfOtherNetworks?: boolean;
 }
 
-export interface ImportSummary {
-  network: string;
-  firstDay: number;
-  lastDay: number;
-  stops: number;
-  routes: number;
-  trips: number;
-  /** Faults that were forgiven, each with its file and row. */
-  warnings: string[];
-}
-
 async function storedNetworks(
   dataDir: string,
   isWanted: (file: string) => boolean
@@ -64,15 +53,10 @@ function holdBackLesserService(
     );
 }
 
-function reportOn(summary: ImportSummary, job: JobContext): void {
-  const { network, firstDay, lastDay } = summary;
+function summaryOf(network: CompiledNetwork): string {
+  const { name, tripId, routes, stops, firstDay, lastDay } = network;
   const days = `${formatDate(firstDay)} to ${formatDate(lastDay)}`;
-  for (const warning of summary.warnings) job.report(`Warning: ${warning}`);
-  job.report(
-    `${network}: ${formatCount(summary.trips, 'trip')} on ${formatCount(summary.routes, 'route')} and ${formatCount(summary.stops, 'stop')}, from ${days}.`
-  );
-  if (lastDay < toWallTime(job.clock.now()).day)
-    job.report(`Warning: this timetable ended on ${formatDate(lastDay)}.`);
+  return `${name}: ${formatCount(tripId.length, 'trip')} on ${formatCount(routes.length, 'route')} and ${formatCount(stops.length, 'stop')}, from ${days}.`;
 }
 
 export async function importFeed(
@@ -80,7 +64,7 @@ export async function importFeed(
   name: string,
   job: JobContext,
   options: ImportOptions = {}
-): Promise<ImportSummary> {
+): Promise<void> {
   const target = networkPath(job.dataDir, name);
   const isWanted = routesMissingFrom(
     options.skipAgenciesOfOtherNetworks
@@ -95,19 +79,14 @@ export async function importFeed(
   const [stored] = await storedNetworks(job.dataDir, file => file === target);
   if (options.mustKeepService)
     holdBackLesserService(network, stored, isWanted, job.clock.now());
-  const summary = {
-    network: name,
-    firstDay: network.firstDay,
-    lastDay: network.lastDay,
-    stops: network.stops.length,
-    routes: network.routes.length,
-    trips: network.tripId.length,
-    warnings: feed.warnings,
-  };
+  const summary = summaryOf(network);
   if (stored) keepRunningTrips(network, stored, job.clock.now());
   await writeNetwork(target, network);
-  reportOn(summary, job);
-  return summary;
+  for (const warning of feed.warnings) job.report(`Warning: ${warning}`);
+  job.report(summary);
+  const { lastDay } = network;
+  if (lastDay < toWallTime(job.clock.now()).day)
+    job.report(`Warning: this timetable ended on ${formatDate(lastDay)}.`);
 }
 
 /** `file` is a zip or a folder. A refusal leaves the stored network as it was. */
@@ -116,6 +95,6 @@ export function importGtfs(
   network: string,
   job: JobContext,
   options?: ImportOptions
-): Promise<ImportSummary> {
+): Promise<void> {
   return withFeed(file, source => importFeed(source, network, job, options));
 }

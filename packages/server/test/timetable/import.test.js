@@ -21,7 +21,7 @@ import {
 } from '../support/gtfs';
 import { scratchDir } from '../support/scratch';
 import { testJob } from '../support/testApi';
-import { callsOf, callsOfId, tripIdsOf, tripsOf } from './support';
+import { callsOf, callsOfId, importOf, tripIdsOf, tripsOf } from './support';
 
 const trips = { t1: 'A 08:00, B 08:10, C 08:20', t2: 'C 09:00, A 09:30' };
 const FILES = feedFiles({ trips });
@@ -244,14 +244,11 @@ test('skips and names one bad trip among many', async () => {
   const many = Object.fromEntries(
     Array.from({ length: 30 }, (_, i) => [`g${i}`, trips.t2])
   );
-  const job = testJob();
-  const summary = await importGtfs(
-    writeFeed({ trips: { bad: 'A 09:00, B 08:00', ...many } }),
-    'test',
-    job
+  const summary = await importOf(
+    writeFeed({ trips: { bad: 'A 09:00, B 08:00', ...many } })
   );
   expect(summary.trips).toBe(30);
-  expect(job.lines[0]).toMatch(
+  expect(summary.warnings[0]).toMatch(
     /stop_times.txt, row 3: trip "bad" goes back in time; trip skipped/
   );
 });
@@ -266,8 +263,7 @@ test.each([
   ['calendar.txt', 'daily,1,', 'daily,,', 'monday is blank; taken as 0'],
 ])('names a gap in %s that it forgives', async (name, from, to, warning) => {
   const feed = edited(name, from, to);
-  const job = testJob({ dataDir: scratchDir() });
-  expect(await importGtfs(feed, 'test', job)).toMatchObject({
+  expect(await importOf(feed)).toMatchObject({
     trips: 2,
     warnings: [`${feed}: ${name}, row 2: ${warning}`],
   });

@@ -1,13 +1,11 @@
 // Feeds that others published, which live outside the repository.
 import { readdirSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { importGtfs } from '../../src/jobs/importGtfs';
 import { timetableOf } from '../support/gtfs';
-import { hasReferenceData, referenceFile, testJob } from '../support/testApi';
-import { dayOn, successorOf } from './support';
+import { hasReferenceData, referenceFile } from '../support/testApi';
+import { dayOn, importOf, successorOf } from './support';
 
 const gtfsCase = name => referenceFile(`gtfs-cases/${name}`);
-const importOf = file => importGtfs(file, 'test', testJob());
 
 describe.skipIf(!hasReferenceData)('published feeds', () => {
   test.each([

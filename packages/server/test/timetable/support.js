@@ -1,5 +1,20 @@
 // Reads a loaded timetable back as text, for tests to compare.
 import { DAY, formatMinuteOfDay } from '@sydney-transit/shared';
+import { importGtfs } from '../../src/jobs/importGtfs';
+import { testJob } from '../support/testApi';
+
+/** Imports a feed, and gives the trips and forgiven faults that were reported. */
+export async function importOf(file) {
+  const job = testJob();
+  await importGtfs(file, 'test', job);
+  const summary = job.lines.findIndex(line => line.startsWith('test: '));
+  return {
+    trips: Number(/(\d+) trip/.exec(job.lines[summary])[1]),
+    warnings: job.lines
+      .slice(0, summary)
+      .map(line => /^Warning: (.*)/s.exec(line)[1]),
+  };
+}
 
 export const dayOn = date => Date.parse(date) / DAY;
 
