@@ -83,73 +83,43 @@ export function keepRunningTrips(
   const headsign = copier(old.headsigns, network.headsigns, String);
   const shape = copier(old.shapes, network.shapes, String);
 
-  const append = (name: ColumnName, values: number[]): void => {
-    network[name] = Int32Array.from([...network[name], ...values]);
-  };
-  const copyCalls = (name: ColumnName, map = (value: number) => value): void =>
-    append(
-      name,
-      running.flatMap(({ firstCall, callCount }) =>
-        Array.from(
-          old[name].subarray(firstCall, firstCall + callCount),
-          value => map(value)
-        )
-      )
-    );
-  const copyTrips = (name: ColumnName, map = (value: number) => value): void =>
-    append(
-      name,
-      running.map(({ trip }) => map(old[name][trip]))
-    );
-
-  append(
-    'patternRoute',
-    running.map(({ pattern }) => route(old.patternRoute[pattern]))
-  );
-  append(
-    'patternCallCount',
-    running.map(({ callCount }) => callCount)
-  );
-  append(
-    'patternTripCount',
-    running.map(() => 1)
-  );
-  copyCalls('callStop', stop);
-  copyCalls('callFlags');
-  copyCalls('callSequence');
-  copyCalls('callHeadsign', headsign);
-  copyTrips('tripHeadsign', headsign);
-  copyTrips('tripDirection');
-  copyTrips('tripShape', shape);
-  copyTrips('tripStart');
-
   const positions = new Map(
     running.map(({ trip }, i) => [trip, network.tripId.length + i])
   );
   const timings = [...network.timings];
-  const [tripServices, tripTimings]: number[][] = [[], []];
-  for (const { trip, callCount, days } of running) {
+  const rows: Partial<Record<ColumnName, number>>[] = [];
+  for (const { trip, pattern, firstCall, callCount, days } of running) {
     const exceptions = new Map(days.map(day => [day, true]));
-    tripServices.push(
-      network.services.push({
-        weekdays: 0,
-        firstDay: 0,
-        lastDay: 0,
-        exceptions,
-      }) - 1
-    );
-    tripTimings.push(timings.length);
+    const service = { weekdays: 0, firstDay: 0, lastDay: 0, exceptions };
+    rows.push({
+      patternRoute: route(old.patternRoute[pattern]),
+      patternCallCount: callCount,
+      patternTripCount: 1,
+      tripService: network.services.push(service) - 1,
+      tripHeadsign: headsign(old.tripHeadsign[trip]),
+      tripDirection: old.tripDirection[trip],
+      tripShape: shape(old.tripShape[trip]),
+      tripStart: old.tripStart[trip],
+      tripTiming: timings.length,
+    });
+    for (let call = firstCall; call < firstCall + callCount; call++)
+      rows.push({
+        callStop: stop(old.callStop[call]),
+        callFlags: old.callFlags[call],
+        callSequence: old.callSequence[call],
+        callHeadsign: headsign(old.callHeadsign[call]),
+      });
     const at = old.tripTiming[trip];
     timings.push(...old.timings.subarray(at, at + callCount * 2));
     const successors = (old.successors.get(trip) ?? []).flatMap(
       next => positions.get(next) ?? []
     );
-    network.successors.set(
-      network.tripId.push(old.tripId[trip]) - 1,
-      successors
-    );
+    network.successors.set(network.tripId.length, successors);
+    network.tripId.push(old.tripId[trip]);
   }
-  append('tripService', tripServices);
-  append('tripTiming', tripTimings);
+  for (const name of new Set(rows.flatMap(Object.keys) as ColumnName[])) {
+    const added = rows.flatMap(row => row[name] ?? []);
+    network[name] = Int32Array.from([...network[name], ...added]);
+  }
   network.timings = narrowed(Int32Array.from(timings));
 }
