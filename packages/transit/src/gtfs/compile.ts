@@ -87,6 +87,12 @@ function patternColumns({ patterns, trips }: Schedule): PatternColumns {
   return columns;
 }
 
+export function tripRoutesOf(network: CompiledNetwork): number[] {
+  return [...network.patternRoute].flatMap((route, pattern) =>
+    Array<number>(network.patternTripCount[pattern]).fill(route)
+  );
+}
+
 export function narrowed(values: Int32Array): Uint16Array | Int32Array {
   for (let i = 0; i < values.length; i++) if (values[i] > 0xffff) return values;
   return new Uint16Array(values);

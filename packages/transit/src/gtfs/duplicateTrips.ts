@@ -2,7 +2,7 @@
 // less exact copy is made not to run on that day.
 import { dieselRunOf } from '../timetable/tfnsw';
 import { runningDays, runsOn, type Service } from './calendar';
-import type { CompiledNetwork } from './compile';
+import { tripRoutesOf, type CompiledNetwork } from './compile';
 import type { FeedRoute } from './routes';
 
 /** Bounds the work for a calendar with no real end. */
@@ -69,12 +69,6 @@ function removeLinesOf(
 /** Rail and ferry operators change ids between bundles; bus numbers repeat. */
 function lineKeyOf({ mode, lineId, name }: FeedRoute): string {
   return mode === 'bus' || mode === 'coach' ? lineId : `${mode} ${name}`;
-}
-
-function tripRoutesOf(network: CompiledNetwork): number[] {
-  return [...network.patternRoute].flatMap((route, pattern) =>
-    Array<number>(network.patternTripCount[pattern]).fill(route)
-  );
 }
 
 /** Changes the networks in place. */
