@@ -1,5 +1,5 @@
 // `import corrections`, and a running server that picks them up.
-import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   CORRECTION_COLUMNS,
@@ -11,6 +11,7 @@ import {
 import Papa from 'papaparse';
 import { expect, onTestFinished, test } from 'vitest';
 import { importCorrections } from '../../src/jobs/importCorrections';
+import { InputError } from '../../src/services/errors';
 import { openApi, testJob } from '../support/testApi';
 import { correct, fileOf, readingKinds, served, servedZone } from './zoneFiles';
 
@@ -211,6 +212,15 @@ test.each(['zones.json', 'zonesCorrections.json'])(
     expect(readFileSync(file, 'utf8')).toBe('{"version":1,"con');
   }
 );
+
+test('a lock that cannot be made is named for the operator', async () => {
+  const job = testJob();
+  const lock = path.join(job.dataDir, 'zonesCorrections.json.lock');
+  mkdirSync(lock);
+  const error = await correct(job, 'loading-1,removed').catch(fault => fault);
+  expect(error).toBeInstanceOf(InputError);
+  expect(error.message).toBe(`${lock}: unable to open database file`);
+});
 
 test("the first release's corrections file opens whole", () => {
   const job = testJob();

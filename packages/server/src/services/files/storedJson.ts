@@ -2,10 +2,10 @@
 // and is read again whenever another process replaces it.
 import { copyFileSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import Database from 'better-sqlite3';
 import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { InputError, messageOf } from '../errors';
+import { takeLock } from './fileLock';
 
 export interface JsonFormat<Content> {
   fileName: string;
@@ -72,10 +72,8 @@ export class StoredJson<Content> {
    * loses another's change. `change` gives null to leave the file alone.
    */
   update(change: () => Content | null): void {
-    // SQLite's lock, unlike a marker file, ends with a process that is killed.
-    const lock = new Database(`${this.file}.lock`, { timeout: LOCK_WAIT_MS });
+    const lock = takeLock(`${this.file}.lock`, LOCK_WAIT_MS);
     try {
-      lock.exec('PRAGMA journal_mode = MEMORY; BEGIN IMMEDIATE');
       this.last = null;
       const content = change();
       if (content) writeFileAtomic.sync(this.file, this.textOf(content));
