@@ -1,4 +1,5 @@
 // Plans a file of dockets on the bundled CBD and whatever has been imported.
+import { text as textOf } from 'node:stream/consumers';
 import {
   DocketError,
   MINUTE,
@@ -43,9 +44,7 @@ async function readDocketFile(
   file: string,
   dataDir: string
 ): Promise<{ pasted: PastedRun; dockets: Docket[] }> {
-  let text = '';
-  for await (const chunk of textChunks(file, { maxMegabytes: 1 }))
-    text += chunk;
+  const text = await textOf(textChunks(file, { maxMegabytes: 1 }));
   const places = new PlaceSearch({ dataDir });
   try {
     const pasted = readRun(text);

@@ -30,11 +30,11 @@ export interface SyncOrder extends Pick<ServerContext, 'dataDir' | 'settings'> {
 
 async function withDownloadDir(
   dataDir: string,
-  use: (dir: string) => Promise<unknown>
+  use: (dir: string) => Promise<void>
 ): Promise<void> {
   const dir = await makeScratchFolder();
   try {
-    await withSyncLock(dataDir, async () => void (await use(dir)));
+    await withSyncLock(dataDir, () => use(dir));
   } finally {
     await rm(dir, { recursive: true, force: true });
   }

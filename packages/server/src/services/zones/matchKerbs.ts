@@ -1,6 +1,6 @@
 // Gives each zone of a new edition the id of the zone whose kerb it occupies,
 // since TfNSW renumbers its zones between editions.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Kerb } from './formats';
 import { footprintOf, overlapOf, type Overlap } from './overlap';
 
@@ -46,11 +46,8 @@ export function occupants(kerbs: Kerb[], others: Kerb[]): Map<Kerb, Kerb> {
 
 /** Made from the kerb itself, so that it can never come to name another. */
 export function newId(kerb: Kerb): string {
-  const content = { ...kerb, id: null, date: null };
-  const digest = createHash('sha256')
-    .update(JSON.stringify(content))
-    .digest('hex');
-  return `loading-n${digest.slice(0, 8)}`;
+  const content = JSON.stringify({ ...kerb, id: null, date: null });
+  return `loading-n${hash('sha256', content).slice(0, 8)}`;
 }
 
 const hoursOf = ({ weekday, weekend }: Kerb): string => `${weekday} ${weekend}`;
