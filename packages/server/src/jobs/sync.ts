@@ -1,11 +1,8 @@
 // `sync` on the command line, and the same once a day inside `serve`.
-import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { Worker } from 'node:worker_threads';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import { elapsedSince } from '../config/clock';
 import type { ServerContext } from '../config/context';
-import { workerFile } from '../config/paths';
 import { InputError, messageOf } from '../services/errors';
 import { makeScratchFolder } from '../services/files/leftovers';
 import { StoredJson } from '../services/files/storedJson';
@@ -13,6 +10,7 @@ import { withSyncLock } from '../services/files/syncLock';
 import { TFNSW_KEY_FIX } from '../services/providers/providers';
 import { SYNC_STATE, isSyncDue } from '../services/providers/syncState';
 import { REDIS_DOWN, connectRedis, withRedisLock } from '../services/redis';
+import { runOnce } from '../services/threads';
 import type { JobContext } from './job';
 import { runSync } from './syncRun';
 import { SYNC_SOURCES } from './syncSources';
@@ -22,7 +20,7 @@ const CHECK_EVERY_MS = 5 * SECOND;
 /** For a run that crashed before it could record its end. */
 const RETRY_AFTER_MS = 30 * MINUTE;
 
-/** What the worker in `workers/sync.ts` is started with. */
+/** What the worker in `workers/sync.ts` is given. */
 export interface SyncOrder extends Pick<ServerContext, 'dataDir' | 'settings'> {
   downloadDir: string;
   now: number;
@@ -77,16 +75,14 @@ export function syncDaily(
 
   function run(stop: AbortSignal): Promise<void> {
     const now = (startedAt = clock.now());
-    return withDownloadDir(dataDir, async downloadDir => {
-      if (stop.aborted) return;
-      const workerData: SyncOrder = { dataDir, settings, downloadDir, now };
-      const worker = new Worker(workerFile('sync'), { workerData });
-      const end = (): void => void worker.terminate();
-      worker.on('message', (line: string) => log.info({ job: 'sync' }, line));
-      stop.addEventListener('abort', end);
-      await once(worker, 'exit').finally(() =>
-        stop.removeEventListener('abort', end)
-      );
+    return withDownloadDir(dataDir, downloadDir => {
+      const order: SyncOrder = { dataDir, settings, downloadDir, now };
+      return runOnce('sync', order, {
+        signal: stop,
+        report: line => log.info({ job: 'sync' }, line),
+      }).catch((error: unknown) => {
+        if (!stop.aborted) throw error;
+      });
     });
   }
 

@@ -22,10 +22,25 @@ export function openThreads<Task, Result>(
   return threads.on('error', () => {});
 }
 
-/** On a thread of its own, which takes the task's garbage away with it. */
-export function runOnce<Result>(name: string, task: unknown): Promise<Result> {
+interface Errand {
+  signal?: AbortSignal;
+  /** Is given what the script posts to its parent port. */
+  report?: (line: string) => void;
+}
+
+/**
+ * On a thread of its own, which takes the task's garbage away with it, and gets
+ * only the time that calls and plans leave.
+ */
+export function runOnce<Result>(
+  name: string,
+  task: unknown,
+  { signal, report }: Errand = {}
+): Promise<Result> {
   const threads = openThreads<unknown, Result>(name, {
+    niceIncrement: 15,
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
-  return threads.run(task).finally(() => threads.destroy());
+  if (report) threads.on('message', report);
+  return threads.run(task, { signal }).finally(() => threads.destroy());
 }
