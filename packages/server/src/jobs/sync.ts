@@ -77,7 +77,7 @@ export function syncDaily(
     const now = (startedAt = clock.now());
     return withDownloadDir(dataDir, downloadDir => {
       const order: SyncOrder = { dataDir, settings, downloadDir, now };
-      return runOnce('sync', order, {
+      return runOnce<void>('sync', order, {
         signal: stop,
         report: line => log.info({ job: 'sync' }, line),
       }).catch((error: unknown) => {
