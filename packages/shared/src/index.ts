@@ -7,6 +7,7 @@ export * from './helpers/boundedCache';
 export * from './helpers/csv';
 export * from './helpers/groupBy';
 export * from './helpers/guards';
+export * from './helpers/oncePer';
 export * from './helpers/words';
 export * from './journeys';
 export * from './live';

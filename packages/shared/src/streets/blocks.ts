@@ -1,6 +1,7 @@
 // The network that a van drives. A vertex is a block: a run of arcs with no
 // turn on or off it. A link is a turn, and costs the block that it leaves.
-import { oncePer, type StreetGraph } from './graph';
+import { oncePer } from '../helpers/oncePer';
+import { type StreetGraph } from './graph';
 import { metresInto, type Spot } from './nearest';
 import type { Xy } from './plane';
 import type { Network } from './shortestPaths';

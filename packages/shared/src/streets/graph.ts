@@ -1,4 +1,5 @@
 // The streets as typed arrays: nodes, and the straight segments between them.
+import { oncePer } from '../helpers/oncePer';
 import type { Xy } from './plane';
 import { UNITS_PER_METRE, USE, type StreetData } from './streetData';
 
@@ -37,17 +38,6 @@ export function grouped(
   for (let item = 0; item < groupOf.length; item++)
     members[next[groupOf[item]]++] = item;
   return { first, members };
-}
-
-/** Makes each key's value once, and keeps it for as long as the key lives. */
-export function oncePer<Key extends object, Value>(
-  make: (key: Key) => Value
-): (key: Key) => Value {
-  const made = new WeakMap<Key, Value>();
-  return key => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key) as Value;
-  };
 }
 
 function unpack({ names, nodes, lines, bannedTurns }: StreetData): StreetGraph {

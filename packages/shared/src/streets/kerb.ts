@@ -1,9 +1,10 @@
 // Where a zone lies on its own street, and which way a van faces there.
+import { oncePer } from '../helpers/oncePer';
 import { toPoint } from '../geo/distance';
 import type { LatLon, Point } from '../model/places';
 import { distanceToPolygon } from '../geo/polygon';
 import { positionOn, type Position } from './blocks';
-import { directionOf, mayDrive, oncePer, type StreetGraph } from './graph';
+import { directionOf, mayDrive, type StreetGraph } from './graph';
 import { nearestSpot, type Handicap, type Spot } from './nearest';
 import { fromPlane, metresAhead, toPlane, type Xy } from './plane';
 import { DRIVABLE, USE } from './streetData';

@@ -1,5 +1,6 @@
 // Finds where a point meets the streets, through a grid of their segments.
-import { grouped, oncePer, type StreetGraph } from './graph';
+import { oncePer } from '../helpers/oncePer';
+import { grouped, type StreetGraph } from './graph';
 import type { Xy } from './plane';
 import { USE } from './streetData';
 

@@ -1,5 +1,6 @@
 // Street names as drivers shorten them, and as they are compared.
-import { oncePer, type StreetGraph } from './graph';
+import { oncePer } from '../helpers/oncePer';
+import { type StreetGraph } from './graph';
 
 const SHORT_FORMS = new Map([
   ['street', 'St'],

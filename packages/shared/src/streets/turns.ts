@@ -1,5 +1,6 @@
 // The turns that a van may make from one arc to the next.
-import { mayDrive, oncePer, type StreetGraph } from './graph';
+import { oncePer } from '../helpers/oncePer';
+import { mayDrive, type StreetGraph } from './graph';
 
 /** By arc; neither list is there for an arc that a van may not use. */
 export interface Turns {

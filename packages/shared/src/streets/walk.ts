@@ -1,6 +1,7 @@
 // Walks with a trolley, from a door to the nearest end of each zone.
+import { oncePer } from '../helpers/oncePer';
 import type { Point } from '../model/places';
-import { directionOf, nodeAt, oncePer, type StreetGraph } from './graph';
+import { directionOf, nodeAt, type StreetGraph } from './graph';
 import type { Kerb, KerbEnd } from './kerb';
 import { nearestSpot, type Spot } from './nearest';
 import { metresAhead, toPlane, type Xy } from './plane';

@@ -1,4 +1,5 @@
 // Walks and drives to a list of zones, in a straight line where no way is found.
+import { oncePer } from '../helpers/oncePer';
 import {
   boundsCentre,
   boundsOf,
@@ -8,7 +9,7 @@ import {
 import type { LatLon, Point } from '../model/places';
 import { distanceToPolygon } from '../geo/polygon';
 import { drivesFrom, drivesFromPoint } from './drive';
-import { oncePer, type StreetGraph } from './graph';
+import { type StreetGraph } from './graph';
 import { kerbOf, type Kerb, type Kerbside } from './kerb';
 import { fromPlane, toPlane } from './plane';
 import { walksFrom, type Door, type Ways } from './walk';

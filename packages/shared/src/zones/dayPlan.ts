@@ -1,4 +1,5 @@
 // A zone's day as a few periods, worked out once for each kind of day.
+import { oncePer } from '../helpers/oncePer';
 import { boundedCache } from '../helpers/boundedCache';
 import { MINUTES_PER_DAY, weekdayOf } from '../time/sydney';
 import { holidayOn } from './holidays';
@@ -75,15 +76,10 @@ function plansFrom(readings: Reading[]): DayPlans {
 
 // Most zones have the same hours as many others, and share their plans.
 const plansByHours = boundedCache<string, DayPlans>(2000);
-const plansByReadings = new WeakMap<Reading[], DayPlans>();
 
-export function dayPlans(readings: Reading[]): DayPlans {
-  const known = plansByReadings.get(readings);
-  if (known) return known;
+export const dayPlans = oncePer((readings: Reading[]): DayPlans => {
   const hours = JSON.stringify(
     readings.map(({ kind, panels, isProposal }) => [kind, panels, isProposal])
   );
-  const plans = plansByHours(hours, () => plansFrom(readings));
-  plansByReadings.set(readings, plans);
-  return plans;
-}
+  return plansByHours(hours, () => plansFrom(readings));
+});

@@ -1,4 +1,5 @@
 // Building blocks of data that threads share: arrays, lists and text.
+import { oncePer } from '@sydney-transit/shared';
 
 interface ArrayKind<Packed> {
   new (buffer: SharedArrayBuffer): Packed;
@@ -72,15 +73,12 @@ export function packTexts(texts: readonly string[]): PackedTexts {
 }
 
 /** Making a Buffer costs more than reading a short text from it. */
-const buffers = new WeakMap<Uint8Array, Buffer>();
+const bufferOf = oncePer((bytes: Uint8Array) =>
+  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
+);
 
 export function textAt({ start, bytes }: PackedTexts, i: number): string {
-  let buffer = buffers.get(bytes);
-  if (!buffer) {
-    buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-    buffers.set(bytes, buffer);
-  }
-  return buffer.toString(undefined, start[i], start[i + 1]);
+  return bufferOf(bytes).toString(undefined, start[i], start[i + 1]);
 }
 
 /** FNV-1a. */

@@ -1,6 +1,7 @@
 // What leaves a stop or station. A large one has a thousand patterns, so this
 // is worked out once for each timetable.
 import {
+  oncePer,
   boundedCache,
   TRANSIT_MODES,
   type TransitMode,
@@ -58,14 +59,13 @@ function findServices(timetable: Timetable, stop: StopIndex): StopServices {
   };
 }
 
-type Cache = (stop: StopIndex, find: () => StopServices) => StopServices;
-const caches = new WeakMap<Timetable, Cache>();
+const cacheOf = oncePer((_: Timetable) =>
+  boundedCache<StopIndex, StopServices>(MAX_CACHED_STOPS)
+);
 
 export function stopServices(
   timetable: Timetable,
   stop: StopIndex
 ): StopServices {
-  const cached: Cache = caches.get(timetable) ?? boundedCache(MAX_CACHED_STOPS);
-  caches.set(timetable, cached);
-  return cached(stop, () => findServices(timetable, stop));
+  return cacheOf(timetable)(stop, () => findServices(timetable, stop));
 }

@@ -1,4 +1,5 @@
 // Turns a feed's bytes into a snapshot that fits one timetable.
+import { oncePer } from '@sydney-transit/shared';
 import type { LiveFeedData } from '../timetable/liveTimes';
 import type { Timetable } from '../timetable/timetable';
 import { FeedIndex } from './feedIndex';
@@ -37,16 +38,16 @@ const APPLY: {
 } = { tripUpdates: applyTripUpdates, vehicles: applyVehiclePositions };
 
 /** An index remembers stop ids, so it is kept as long as its timetable. */
-const indexes = new WeakMap<Timetable, Map<string, FeedIndex>>();
+const indexesOf = oncePer((_: Timetable) => new Map<string, FeedIndex>());
 
 function indexOf(
   timetable: Timetable,
   { feedName, networks }: RawFeed
 ): FeedIndex {
-  const byFeed = indexes.get(timetable) ?? new Map<string, FeedIndex>();
+  const byFeed = indexesOf(timetable);
   const index =
     byFeed.get(feedName) ?? new FeedIndex(timetable, feedName, networks);
-  indexes.set(timetable, byFeed.set(feedName, index));
+  byFeed.set(feedName, index);
   return index;
 }
 

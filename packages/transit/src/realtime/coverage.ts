@@ -1,14 +1,12 @@
 // Which networks run in a box, so that a map fetches only the feeds it shows.
-import { boundsOf, type Bounds } from '@sydney-transit/shared';
+import { oncePer, boundsOf, type Bounds } from '@sydney-transit/shared';
 import type { PatternIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 
 /** About 2 km: a vehicle strays that far from the box around its stops. */
 const MARGIN_DEGREES = 0.02;
 
-const routeBounds = new WeakMap<Timetable, Bounds[]>();
-
-function measureRoutes(timetable: Timetable): Bounds[] {
+const routeBoundsOf = oncePer((timetable: Timetable): Bounds[] => {
   const { stopLat, stopLon } = timetable.data;
   const all = timetable.routes.map(() => boundsOf([]));
   for (let i = 0; i < timetable.patternCount; i++) {
@@ -23,7 +21,7 @@ function measureRoutes(timetable: Timetable): Bounds[] {
     }
   }
   return all;
-}
+});
 
 function areNear(a: Bounds, b: Bounds): boolean {
   return (
@@ -35,8 +33,7 @@ function areNear(a: Bounds, b: Bounds): boolean {
 }
 
 export function networksIn(timetable: Timetable, box: Bounds): string[] {
-  const all = routeBounds.get(timetable) ?? measureRoutes(timetable);
-  routeBounds.set(timetable, all);
+  const all = routeBoundsOf(timetable);
   const { networks, routes } = timetable;
   const isNear = networks.map(() => false);
   for (let route = 0; route < all.length; route++)

@@ -1,5 +1,5 @@
 // What still holds from an earlier copy of a feed once the feed falls silent.
-import { SECOND } from '@sydney-transit/shared';
+import { oncePer, SECOND } from '@sydney-transit/shared';
 import {
   LiveFeedBuilder,
   readRun,
@@ -49,12 +49,8 @@ export function keepLastKnownDelays(
   }
 }
 
-const cancellations = new WeakMap<LiveFeedData, LiveFeedData | null>();
-
 /** The cancelled runs and skipped stops of a snapshot, with no estimates; null if none. */
-export function cancellationsOf(snapshot: LiveFeedData): LiveFeedData | null {
-  const known = cancellations.get(snapshot);
-  if (known !== undefined) return known;
+export const cancellationsOf = oncePer((snapshot: LiveFeedData) => {
   const builder = new LiveFeedBuilder();
   for (let row = 0; row < snapshot.runs.length; row += RUN.size) {
     const run = readRun(snapshot, row);
@@ -64,7 +60,5 @@ export function cancellationsOf(snapshot: LiveFeedData): LiveFeedData | null {
     builder.add(run);
   }
   const built = builder.finish();
-  const kept = built.runs.length > 0 ? built : null;
-  cancellations.set(snapshot, kept);
-  return kept;
-}
+  return built.runs.length > 0 ? built : null;
+});

@@ -1,5 +1,5 @@
 // The timetable and the realtime feeds as of one instant, and each run's vehicle.
-import { STALE_POSITION_MS } from '@sydney-transit/shared';
+import { oncePer, STALE_POSITION_MS } from '@sydney-transit/shared';
 import { NONE, textAt } from '../collections/packed';
 import type { TripIndex } from '../timetable/layout';
 import type { LiveTimes, Run } from '../timetable/liveTimes';
@@ -25,17 +25,14 @@ export function fieldOf({ feed, index }: VehicleRow, field: number): number {
 }
 
 /** Keyed by TripIndex, or by the id of an added trip. */
-const rowsByTrip = new WeakMap<VehicleFeedData, Map<number | string, number>>();
-
-function indexByTrip(feed: VehicleFeedData): Map<number | string, number> {
+const rowsByTripOf = oncePer((feed: VehicleFeedData) => {
   const rows = new Map<number | string, number>();
   for (let index = 0; index * VEHICLE.size < feed.rows.length; index++) {
     const trip = fieldOf({ feed, index }, VEHICLE.trip);
     rows.set(trip === NONE ? textAt(feed.gtfsTripIds, index) : trip, index);
   }
-  rowsByTrip.set(feed, rows);
   return rows;
-}
+});
 
 export function vehicleRowOf(
   { vehicles }: TransitSnapshot,
@@ -43,8 +40,7 @@ export function vehicleRowOf(
 ): VehicleRow | undefined {
   const isAdded = typeof trip !== 'number';
   for (const feed of vehicles) {
-    const rows = rowsByTrip.get(feed) ?? indexByTrip(feed);
-    const index = rows.get(isAdded ? trip.gtfsId : trip);
+    const index = rowsByTripOf(feed).get(isAdded ? trip.gtfsId : trip);
     if (index === undefined) continue;
     if (isAdded || fieldOf({ feed, index }, VEHICLE.day) === day)
       return { feed, index };

@@ -1,5 +1,6 @@
 // A trip on one service day as it stands now, and its id in the API.
 import {
+  oncePer,
   boundedCache,
   SECOND,
   toIso,
@@ -185,19 +186,14 @@ function writeTripId(timetable: Timetable, run: RunKey): string {
 }
 
 /** Boards and maps keep asking for the same few thousand ids. */
-const idCaches = new WeakMap<Timetable, IdCache>();
-const MAX_CACHED_IDS = 50_000;
-type IdCache = (key: number, write: () => string) => string;
+const idsOf = oncePer((_: Timetable) => boundedCache<number, string>(50_000));
 
 /** Holds no index, so it still works after a new timetable is swapped in. */
 export function publicTripId(timetable: Timetable, run: RunKey): string {
   if (typeof run.trip !== 'number') return writeTripId(timetable, run);
-  const cached: IdCache =
-    idCaches.get(timetable) ?? boundedCache(MAX_CACHED_IDS);
-  idCaches.set(timetable, cached);
   // Counted from the first day, to stay a small integer, which a Map finds fastest.
   const days = run.day - timetable.networks[0].firstDay;
-  return cached(days * timetable.tripCount + run.trip, () =>
+  return idsOf(timetable)(days * timetable.tripCount + run.trip, () =>
     writeTripId(timetable, run)
   );
 }

@@ -1,5 +1,6 @@
 // Finds the timetable's lines by number, place, operator or mode.
 import {
+  oncePer,
   SYDNEY_CENTRE,
   TRANSIT_MODES,
   type Line,
@@ -87,10 +88,7 @@ class LineFinder {
   }
 }
 
-const finders = new WeakMap<Timetable, LineFinder>();
+const finderOf = oncePer((timetable: Timetable) => new LineFinder(timetable));
 
-export function findLines(timetable: Timetable, text: string): Line[] {
-  const finder = finders.get(timetable) ?? new LineFinder(timetable);
-  finders.set(timetable, finder);
-  return finder.search(text);
-}
+export const findLines = (timetable: Timetable, text: string): Line[] =>
+  finderOf(timetable).search(text);
