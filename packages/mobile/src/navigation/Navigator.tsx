@@ -13,18 +13,11 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { alertsScreens } from '../screens/alerts/routes';
-import { boardsScreens } from '../screens/boards/routes';
-import { driveScreens } from '../screens/drive/routes';
-import { mapScreens } from '../screens/map/routes';
-import { placesScreens } from '../screens/places/routes';
-import { planScreens } from '../screens/plan/routes';
-import { settingsScreens } from '../screens/settings/routes';
-import { zonesScreens } from '../screens/zones/routes';
 import { notifications } from '../services/platform/notifications';
 import { useTheme } from '../theme/useTheme';
 import { navigationRef, openInTab, openStopTimer } from './openFromOutside';
 import { noteScreen, openingState } from './reopening';
+import { PICKER_SCREENS, TAB_SCREENS } from './screens';
 import { StopTimerBar } from './StopTimerBar';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -53,16 +46,6 @@ function screensOf(
   ));
 }
 
-const TAB_SCREENS = screensOf({
-  ...planScreens,
-  ...mapScreens,
-  ...boardsScreens,
-  ...driveScreens,
-  ...zonesScreens,
-  ...alertsScreens,
-  ...settingsScreens,
-});
-
 function TabStacks(): ReactElement {
   return (
     <Tabs.Navigator
@@ -84,7 +67,7 @@ function TabStacks(): ReactElement {
         <Tabs.Screen key={name} name={`${name}Tab`}>
           {() => (
             <Stack.Navigator initialRouteName={name} screenOptions={STACKED}>
-              {TAB_SCREENS}
+              {screensOf(TAB_SCREENS)}
             </Stack.Navigator>
           )}
         </Tabs.Screen>
@@ -123,7 +106,7 @@ export function Navigator(): ReactElement {
       <Stack.Navigator screenOptions={STACKED}>
         <Stack.Screen name="Tabs" component={TabStacks} />
         <Stack.Group screenOptions={RISES}>
-          {screensOf(placesScreens)}
+          {screensOf(PICKER_SCREENS)}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

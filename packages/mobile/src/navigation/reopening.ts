@@ -2,14 +2,13 @@
 import type { InitialState } from '@react-navigation/native';
 import { getStored, setStored } from '../stores/stored';
 import { navigationRef } from './openFromOutside';
+import { PICKER_SCREENS } from './screens';
 
 const ZONES_SCREENS = ['LoadingZones', 'StopTimer', 'KerbRecord'];
-/** These cover whichever screen opened them. */
-const PICKERS = ['PlaceSearch', 'PickOnMap'];
 
 export function noteScreen(): void {
   const name = navigationRef.getCurrentRoute()?.name ?? '';
-  if (!PICKERS.includes(name))
+  if (!(name in PICKER_SCREENS))
     setStored('wasOnZones', ZONES_SCREENS.includes(name));
 }
 

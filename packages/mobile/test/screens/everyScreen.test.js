@@ -13,17 +13,24 @@ import {
 } from '../support/phone';
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/openFromOutside';
-import { alertsScreens } from '../../src/screens/alerts/routes';
-import { boardsScreens } from '../../src/screens/boards/routes';
-import { driveScreens } from '../../src/screens/drive/routes';
-import { mapScreens } from '../../src/screens/map/routes';
-import { placesScreens } from '../../src/screens/places/routes';
-import { planScreens } from '../../src/screens/plan/routes';
-import { settingsScreens } from '../../src/screens/settings/routes';
-import { zonesScreens } from '../../src/screens/zones/routes';
+import { PICKER_SCREENS, TAB_SCREENS } from '../../src/navigation/screens';
 import { tapGuarded } from '../support/zones';
 
 const SEARCH = 'Address, place or stop';
+const TOURS = {
+  trip: [
+    'Plan',
+    'TripResults',
+    'JourneyDetail',
+    'Saved',
+    'PlaceSearch',
+    'PickOnMap',
+  ],
+  live: ['Map', 'Tracking', 'Boards', 'Board'],
+  drive: ['Drive', 'FuelMap', 'FuelStation'],
+  delivery: ['LoadingZones', 'StopTimer', 'KerbRecord'],
+  alerts: ['Alerts', 'AlertDetail', 'FollowLines', 'Settings'],
+};
 let visited;
 
 /** The screen in front is `name`, and it holds this text or these test ids. */
@@ -36,13 +43,19 @@ function expectScreen(name, { text, testID }) {
   visited.add(name);
 }
 
-function expectVisited(screens) {
-  expect([...visited].sort()).toEqual(Object.keys(screens).sort());
+function expectVisited(names) {
+  expect([...visited].sort()).toEqual([...names].sort());
 }
 
 beforeEach(async () => {
   visited = new Set();
   await launch({ vehicle: 'goodsVehicle' });
+});
+
+test('the tours leave no screen out', () => {
+  expect(Object.values(TOURS).flat().sort()).toEqual(
+    Object.keys({ ...TAB_SCREENS, ...PICKER_SCREENS }).sort()
+  );
 });
 
 test('planning a trip', async () => {
@@ -68,7 +81,7 @@ test('planning a trip', async () => {
   expect(
     screen.getAllByTestId('polyline')[0].props.coordinates.length
   ).toBeGreaterThan(1);
-  expectVisited({ ...planScreens, ...placesScreens });
+  expectVisited(TOURS.trip);
 });
 
 test('the map, a board and a tracked service', async () => {
@@ -86,7 +99,7 @@ test('the map, a board and a tracked service', async () => {
   expectScreen('Board', { testID: 'departure' });
   await tapFirst('departure');
   expectScreen('Tracking', { testID: 'polyline' });
-  expectVisited({ ...mapScreens, ...boardsScreens });
+  expectVisited(TOURS.live);
 });
 
 test('fuel, parking and rest areas', async () => {
@@ -102,7 +115,7 @@ test('fuel, parking and rest areas', async () => {
   await tap('Back');
   await press(screen.getAllByText('Map')[0]);
   expectScreen('FuelMap', { testID: 'fuel-marker' });
-  expectVisited(driveScreens);
+  expectVisited(TOURS.drive);
 });
 
 test('a delivery, from its address to the timer', async () => {
@@ -117,7 +130,7 @@ test('a delivery, from its address to the timer', async () => {
   await tap('Back');
   await tap('Your record');
   expectScreen('KerbRecord', { testID: 'recorded-stop' });
-  expectVisited(zonesScreens);
+  expectVisited(TOURS.delivery);
 });
 
 test('alerts and settings', async () => {
@@ -131,5 +144,5 @@ test('alerts and settings', async () => {
   await tap('Back');
   await tap('Follow lines');
   expectScreen('FollowLines', { testID: 'line' });
-  expectVisited({ ...alertsScreens, ...settingsScreens });
+  expectVisited(TOURS.alerts);
 });

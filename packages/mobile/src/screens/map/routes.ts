@@ -1,8 +1,0 @@
-// The Map tab's screens.
-import { MapScreen } from './MapScreen';
-import { TrackingScreen } from './TrackingScreen';
-
-export const mapScreens = {
-  Map: MapScreen,
-  Tracking: TrackingScreen,
-};

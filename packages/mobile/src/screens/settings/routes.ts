@@ -1,6 +1,0 @@
-// The Settings screen.
-import { SettingsScreen } from './SettingsScreen';
-
-export const settingsScreens = {
-  Settings: SettingsScreen,
-};
