@@ -10,25 +10,30 @@ import type { ResourceStatus } from '../hooks/useResource';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { DataBanners } from './DataBanners';
+import { Placeholder, type EmptyProps } from './Placeholder';
+import { Section } from './Section';
 import { Stack } from './Stack';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  | 'onRefresh'
-  | 'refreshing'
-  | 'renderScrollComponent'
-  | 'getItemType'
-  | 'onLoad'
+  'renderScrollComponent' | 'getItemType' | 'onLoad'
 > {
   ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[] | null;
   keyOf: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;
+  /** Shown above each row whose heading is not that of the row before. */
+  headingOf?: (item: Item) => string | undefined;
   /** Where the rows came from. Its banners stay in view above them. */
   resource?: ResourceStatus;
+  /** A pull down refreshes `resource`. */
+  pullsToRefresh?: boolean;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   footer?: ReactElement;
+  /** Shown when there are no rows, unless `resource` is loading or has failed. */
+  empty?: EmptyProps;
+  /** Takes the place of `empty`. */
   placeholder?: ReactElement;
 }
 
@@ -41,13 +46,18 @@ export function List<Item>({
   items,
   keyOf,
   renderRow,
+  headingOf,
   resource,
+  pullsToRefresh,
   header,
   footer,
-  placeholder,
+  empty,
+  placeholder = empty && <Placeholder resource={resource} empty={empty} />,
   ...rest
 }: ListProps<Item>): ReactElement {
   const { colours } = useTheme();
+  const headings = headingOf && items?.map(headingOf);
+  const pulled = pullsToRefresh ? resource : undefined;
   return (
     <>
       {resource && <DataBanners pinned resource={resource} />}
@@ -55,7 +65,16 @@ export function List<Item>({
         {...rest}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderRow(item, index)}
+        renderItem={({ item, index }) => (
+          <Stack>
+            {headings?.[index] && headings[index] !== headings[index - 1] && (
+              <Section title={headings[index]} />
+            )}
+            {renderRow(item, index)}
+          </Stack>
+        )}
+        onRefresh={pulled?.refresh}
+        refreshing={pulled?.refreshing}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
         ListFooterComponent={

@@ -50,7 +50,7 @@ export function Loading(): ReactElement {
 }
 
 interface PlaceholderProps {
-  resource: ResourceStatus;
+  resource?: ResourceStatus;
   /** Shown once a current reply has come with nothing in it; its notices replace the hint. */
   empty: EmptyProps;
 }
@@ -59,6 +59,7 @@ export function Placeholder({
   resource,
   empty,
 }: PlaceholderProps): ReactElement {
+  if (!resource) return <Empty {...empty} />;
   const { meta, failure, loading, refresh } = resource;
   if (meta && !isOutdated(resource))
     return <Empty {...empty} hint={meta.notices?.join(' ') || empty.hint} />;

@@ -3,7 +3,7 @@ import { alertsOnLines, currentAlerts } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
-import { Empty, Placeholder } from '../../components/Placeholder';
+import { Empty } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Stack } from '../../components/Stack';
@@ -30,24 +30,13 @@ export function AlertsScreen({
   const lineIds = followed.map(line => line.lineId);
   const openPicker = (): void => navigation.navigate('FollowLines');
 
-  const emptyOfFollowed =
-    followed.length === 0 ? (
-      <Empty
-        icon="bell"
-        title="No lines followed"
-        hint="Follow the lines you use, to be told of their trackwork, delays and changes."
-        action={{ label: 'Choose lines', onPress: openPicker }}
-      />
-    ) : (
-      <Placeholder
-        resource={alerts}
-        empty={{
-          icon: 'check',
-          title: 'No alerts on your lines',
-          hint: `You follow ${followed.map(line => line.name).join(', ')}.`,
-        }}
-      />
-    );
+  const isMine = filter === 'followed';
+  const noAlerts = isMine
+    ? {
+        title: 'No alerts on your lines',
+        hint: `You follow ${followed.map(line => line.name).join(', ')}.`,
+      }
+    : { title: 'No current alerts', hint: 'Pull down to check again.' };
   return (
     <Screen
       title="Alerts"
@@ -66,10 +55,9 @@ export function AlertsScreen({
       <List
         resource={alerts}
         key={filter}
-        items={filter === 'all' ? all : alertsOnLines(all, lineIds)}
+        items={isMine ? alertsOnLines(all, lineIds) : all}
         keyOf={alert => alert.id}
-        onRefresh={alerts.refresh}
-        refreshing={alerts.refreshing}
+        pullsToRefresh
         header={
           <Stack style={{ paddingTop: space.tight }}>
             <PushBanner
@@ -83,19 +71,16 @@ export function AlertsScreen({
             onPress={() => navigation.navigate('AlertDetail', { alert })}
           />
         )}
+        empty={{ icon: 'check', ...noAlerts }}
         placeholder={
-          filter === 'followed' ? (
-            emptyOfFollowed
-          ) : (
-            <Placeholder
-              resource={alerts}
-              empty={{
-                icon: 'check',
-                title: 'No current alerts',
-                hint: 'Pull down to check again.',
-              }}
+          isMine && followed.length === 0 ? (
+            <Empty
+              icon="bell"
+              title="No lines followed"
+              hint="Follow the lines you use, to be told of their trackwork, delays and changes."
+              action={{ label: 'Choose lines', onPress: openPicker }}
             />
-          )
+          ) : undefined
         }
       />
     </Screen>

@@ -12,7 +12,6 @@ import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -146,16 +145,11 @@ export function FollowLinesScreen({
             />
           );
         }}
-        placeholder={
-          <Placeholder
-            resource={search}
-            empty={{
-              icon: 'search',
-              title: isBlank ? 'Search for a line' : 'No such line',
-              hint: 'Type a number such as T1 or 333, or a place that the line is named for.',
-            }}
-          />
-        }
+        empty={{
+          icon: 'search',
+          title: isBlank ? 'Search for a line' : 'No such line',
+          hint: 'Type a number such as T1 or 333, or a place that the line is named for.',
+        }}
       />
     </Screen>
   );

@@ -98,8 +98,7 @@ export function BoardScreen({
         resource={board}
         items={board.data}
         keyOf={({ tripId, plannedTime }) => `${tripId} ${plannedTime}`}
-        refreshing={board.refreshing}
-        onRefresh={board.refresh}
+        pullsToRefresh
         header={<Notices resource={board} />}
         renderRow={departure => {
           const favourite = favouriteBuses.find(bus =>

@@ -5,7 +5,6 @@ import { DataBanners } from '../../components/DataBanners';
 import { Favourites } from '../../components/Favourites';
 import { Field } from '../../components/Field';
 import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
 import { Screen, Scroll } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useLocation, useSteadyPoint } from '../../hooks/useLocation';
@@ -69,16 +68,11 @@ export function BoardsScreen({
               onPress={() => open(stop)}
             />
           )}
-          placeholder={
-            <Placeholder
-              resource={stops}
-              empty={{
-                icon: 'search',
-                title: 'No stops found',
-                hint: "Try the station's name, or the street that the stop is on.",
-              }}
-            />
-          }
+          empty={{
+            icon: 'search',
+            title: 'No stops found',
+            hint: "Try the station's name, or the street that the stop is on.",
+          }}
         />
       )}
     </Screen>

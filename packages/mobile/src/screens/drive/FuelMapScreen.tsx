@@ -11,7 +11,6 @@ import { IconButton } from '../../components/IconButton';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetList } from '../../components/map/MapSheet';
 import { MyPositionMarker, Pill } from '../../components/map/markers';
-import { Placeholder } from '../../components/Placeholder';
 import { Section } from '../../components/Section';
 import type { MapView } from '../../helpers/mapTypes';
 import { useFuelOffers } from '../../hooks/useDrive';
@@ -114,7 +113,7 @@ export function FuelMapScreen({
         renderRow={offer => (
           <FuelRow offer={offer} now={now} onPress={() => open(offer)} />
         )}
-        placeholder={<Placeholder resource={offers} empty={NO_FUEL} />}
+        empty={NO_FUEL}
         header={<Section title={`${fuelType} within ${radiusKm} km`} />}
       />
     </MapSheet>

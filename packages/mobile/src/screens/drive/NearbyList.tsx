@@ -3,12 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Notices } from '../../components/DataBanners';
 import { List, type ListProps } from '../../components/List';
 import { LocationBanner } from '../../components/LocationBanner';
-import {
-  Empty,
-  Loading,
-  Placeholder,
-  type EmptyProps,
-} from '../../components/Placeholder';
+import { Empty, Loading } from '../../components/Placeholder';
 import type { Area } from '../../hooks/useLocation';
 import type { ResourceState } from '../../hooks/useResource';
 import { useStored } from '../../stores/stored';
@@ -19,10 +14,9 @@ export interface NearbyProps {
 }
 
 interface Props<Item>
-  extends NearbyProps, Pick<ListProps<Item>, 'keyOf' | 'renderRow'> {
+  extends NearbyProps, Pick<ListProps<Item>, 'keyOf' | 'renderRow' | 'empty'> {
   resource: ResourceState<Item[]>;
   controls?: ReactNode;
-  empty: EmptyProps;
 }
 
 export function NearbyList<Item>({
@@ -30,14 +24,12 @@ export function NearbyList<Item>({
   onPickArea,
   resource,
   controls,
-  empty,
   ...rows
 }: Props<Item>): ReactElement {
   const pick = { label: 'Pick an area', onPress: onPickArea };
   const isPicked = useStored('driveArea') !== null;
   const needsArea = !area.point && !area.locating;
-  let placeholder = <Placeholder resource={resource} empty={empty} />;
-  if (area.locating) placeholder = <Loading />;
+  let placeholder = area.locating ? <Loading /> : undefined;
   if (needsArea)
     placeholder = (
       <Empty
@@ -52,13 +44,11 @@ export function NearbyList<Item>({
       resource={resource}
       {...rows}
       items={area.point && resource.data}
-      refreshing={resource.refreshing}
-      onRefresh={resource.refresh}
+      pullsToRefresh
       placeholder={placeholder}
       header={
         <>
           {controls}
-
           {!isPicked && <LocationBanner />}
           <Notices resource={resource} />
         </>

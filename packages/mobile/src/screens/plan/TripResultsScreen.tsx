@@ -6,7 +6,7 @@ import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { LocationBanner } from '../../components/LocationBanner';
-import { Empty, Loading, Placeholder } from '../../components/Placeholder';
+import { Empty, Loading } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import {
   placeQuery,
@@ -70,27 +70,16 @@ export function TripResultsScreen({
   };
   const isLatestFirst = query.timeMode === 'arrive';
 
-  let placeholder = (
-    <Placeholder
-      resource={journeys}
-      empty={{
-        icon: 'plan',
-        title: 'No journeys found',
-        hint: 'Try another time, more modes, or a longer walk in Settings.',
-      }}
-    />
-  );
-  if (!placed)
-    placeholder =
-      status === 'locating' ? (
-        <Loading />
-      ) : (
-        <Empty
-          icon="locate"
-          title="Where are you?"
-          action={{ label: 'Search for the place', onPress: pickMissing }}
-        />
-      );
+  const unplaced =
+    status === 'locating' ? (
+      <Loading />
+    ) : (
+      <Empty
+        icon="locate"
+        title="Where are you?"
+        action={{ label: 'Search for the place', onPress: pickMissing }}
+      />
+    );
   return (
     <Screen
       title="Trip Results"
@@ -104,8 +93,7 @@ export function TripResultsScreen({
         resource={journeys}
         items={journeys.data && orderJourneys(journeys.data, query.timeMode)}
         keyOf={journey => journey.id}
-        refreshing={journeys.refreshing}
-        onRefresh={journeys.refresh}
+        pullsToRefresh
         header={
           <>
             <ResultsHeading
@@ -135,7 +123,12 @@ export function TripResultsScreen({
             }
           />
         )}
-        placeholder={placeholder}
+        empty={{
+          icon: 'plan',
+          title: 'No journeys found',
+          hint: 'Try another time, more modes, or a longer walk in Settings.',
+        }}
+        placeholder={placed ? undefined : unplaced}
       />
     </Screen>
   );

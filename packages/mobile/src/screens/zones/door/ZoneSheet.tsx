@@ -12,7 +12,6 @@ import { IconButton } from '../../../components/IconButton';
 import { LocationBanner } from '../../../components/LocationBanner';
 import { SheetList, SheetScroll } from '../../../components/map/MapSheet';
 import { Empty, Placeholder } from '../../../components/Placeholder';
-import { Section } from '../../../components/Section';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { NoteChip, NoteLine } from '../parts/Notes';
@@ -110,9 +109,9 @@ export function ZoneSheet({
           {!door && <LocationBanner />}
         </>
       }
+      headingOf={({ heading }) => heading}
       renderRow={(row, index) => (
-        <Stack>
-          {row.heading ? <Section title={row.heading} /> : null}
+        <>
           <ZoneRow
             row={row}
             at={at}
@@ -128,7 +127,7 @@ export function ZoneSheet({
             />
           )}
           {!anchor && index === 0 && legend}
-        </Stack>
+        </>
       )}
       placeholder={
         vehicle === 'passengerVehicle' ? (

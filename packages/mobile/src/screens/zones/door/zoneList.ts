@@ -9,7 +9,7 @@ import {
 import type { Stage } from '../parts/scene';
 
 export interface ListedZone extends ZoneMatch {
-  /** Set on the first zone of each group. */
+  /** Of its group. */
   heading?: string;
   /** On the first rows, and on their markers. */
   number?: string;
@@ -40,12 +40,11 @@ function group(
 ): ListedZone[] {
   const rows = matches.map(match => ({
     ...match,
+    heading,
     isFull: fullIds.has(match.zone.id),
   }));
   const first = rows.filter(row => !row.isFull).slice(0, NUMBERED_ROWS);
-  return [...first, ...rows.filter(row => !first.includes(row))].map(
-    (row, index) => (index === 0 ? { ...row, heading } : row)
-  );
+  return [...first, ...rows.filter(row => !first.includes(row))];
 }
 
 const numbered = (rows: ListedZone[]): ListedZone[] =>

@@ -2,7 +2,6 @@
 import type { NoteSubject } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { List } from '../../../components/List';
-import { Empty } from '../../../components/Placeholder';
 import { Row, Titled } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useStored } from '../../../stores/stored';
@@ -25,13 +24,11 @@ export function NoteList(): ReactElement {
             <Text>{text}</Text>
           </Row>
         )}
-        placeholder={
-          <Empty
-            icon="note"
-            title="No notes yet"
-            hint="Add one to a zone or a door, and it shows the next time that you go there."
-          />
-        }
+        empty={{
+          icon: 'note',
+          title: 'No notes yet',
+          hint: 'Add one to a zone or a door, and it shows the next time that you go there.',
+        }}
       />
       {open && <NoteDialog subject={open} onClose={() => setOpen(null)} />}
     </>

@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
-import { Empty } from '../../../components/Placeholder';
 import { Row, Titled } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useZones } from '../../../hooks/useZones';
@@ -55,13 +54,11 @@ export function SightingList(): ReactElement {
           </Row>
         );
       }}
-      placeholder={
-        <Empty
-          icon="check"
-          title="No signs yet"
-          hint={`Open a zone and tap "Sign matches" or "Sign differs". The app then goes by what you saw.`}
-        />
-      }
+      empty={{
+        icon: 'check',
+        title: 'No signs yet',
+        hint: `Open a zone and tap "Sign matches" or "Sign differs". The app then goes by what you saw.`,
+      }}
     />
   );
 }

@@ -11,17 +11,11 @@ import {
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { List } from '../../../components/List';
-import { Empty } from '../../../components/Placeholder';
 import { Row, Titled } from '../../../components/Row';
-import { Section } from '../../../components/Section';
-import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { useStored } from '../../../stores/stored';
 import { ShareButton } from '../parts/ShareButton';
-
-const dayOf = (stop: RecordedStop | undefined): number | undefined =>
-  stop && toWallTime(stop.arrivedAt).day;
 
 function StopRow({
   stop: { street, kerb, docket, arrivedAt, leftAt, shown },
@@ -68,23 +62,17 @@ export function StopList(): ReactElement {
           />
         )
       }
-      renderRow={(stop, index) => (
-        <Stack>
-          {dayOf(stop) !== dayOf(stops[index - 1]) && (
-            <Section
-              title={formatRelativeDay(toWallTime(stop.arrivedAt).day, now)}
-            />
-          )}
-          <StopRow stop={stop} isRunning={running !== null && index === 0} />
-        </Stack>
-      )}
-      placeholder={
-        <Empty
-          icon="timer"
-          title="No stops yet"
-          hint={`Tap "I've stopped" in a zone. Each stop is kept here for ${STOP_RECORD_DAYS} days, with the hours that you were shown.`}
-        />
+      headingOf={({ arrivedAt }) =>
+        formatRelativeDay(toWallTime(arrivedAt).day, now)
       }
+      renderRow={(stop, index) => (
+        <StopRow stop={stop} isRunning={running !== null && index === 0} />
+      )}
+      empty={{
+        icon: 'timer',
+        title: 'No stops yet',
+        hint: `Tap "I've stopped" in a zone. Each stop is kept here for ${STOP_RECORD_DAYS} days, with the hours that you were shown.`,
+      }}
     />
   );
 }

@@ -16,7 +16,6 @@ import { IconButton } from '../../../components/IconButton';
 import { SheetList } from '../../../components/map/MapSheet';
 import { Empty, Loading, Placeholder } from '../../../components/Placeholder';
 import { Row, Titled } from '../../../components/Row';
-import { Section } from '../../../components/Section';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { now } from '../../../stores/clock';
@@ -46,6 +45,12 @@ interface Props {
   card: ReactNode;
   onEdit: (docket: Docket) => void;
 }
+
+const HEADINGS = {
+  unplanned: 'Not planned',
+  stop: 'Stops',
+  delivered: 'Delivered',
+};
 
 function Share({
   planned: { request, plan },
@@ -183,12 +188,8 @@ export function PlanSheet({
           <ZoneBanners resource={stage.resource} at={startsAt} />
         </>
       }
-      renderRow={row => (
-        <Stack>
-          {row.heading ? <Section title={row.heading} /> : null}
-          {rowOf(row)}
-        </Stack>
-      )}
+      headingOf={({ kind }) => HEADINGS[kind]}
+      renderRow={rowOf}
       footer={
         <>
           <Text variant="detail" tone="muted">

@@ -3,7 +3,7 @@ import type { Docket, Run } from '@sydney-transit/shared';
 import type { Planned } from '../../../stores/run';
 import type { ShownStop } from './StopRow';
 
-export type PlanRow = { key: string; heading?: string } & (
+export type PlanRow = { key: string } & (
   | { kind: 'stop'; stop: ShownStop }
   | { kind: 'unplanned'; docket: Docket; reason: string }
   | { kind: 'delivered'; docket: Docket }
@@ -33,10 +33,6 @@ export function shownStops(
   }));
 }
 
-function headed(heading: string, rows: PlanRow[]): PlanRow[] {
-  return rows.map((row, index) => (index === 0 ? { ...row, heading } : row));
-}
-
 export function planRows(
   run: Run,
   planned: Planned | null,
@@ -60,8 +56,8 @@ export function planRows(
     key: `docket ${docket.id}`,
     docket,
   }));
-  const groups = [headed('Not planned', unplanned), headed('Stops', ahead)];
+  const groups = [unplanned, ahead];
   // Once the run is under way, the driver has seen what is left out.
   if (run.driving) groups.reverse();
-  return [...groups.flat(), ...headed('Delivered', delivered)];
+  return [...groups.flat(), ...delivered];
 }
