@@ -9,7 +9,7 @@ import { Inline } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
@@ -62,6 +62,8 @@ export function ChipLine({ children }: { children: ReactNode }): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      // A chip's dialog is inside it, and would lose a tap to the open keyboard.
+      keyboardShouldPersistTaps="handled"
       style={styles.line}
       contentContainerStyle={styles.lineContent}
     >

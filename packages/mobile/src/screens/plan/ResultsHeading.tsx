@@ -4,8 +4,9 @@ import {
   planTimeProblem,
   type Page,
 } from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
+import { DialogChip } from '../../components/DialogChip';
 import { TimeDialog } from '../../components/picker/TimeDialog';
 import { Titled } from '../../components/Row';
 import { Inline } from '../../components/Stack';
@@ -30,22 +31,37 @@ export function ResultsHeading({
   onReturn,
 }: Props): ReactElement {
   const now = useNow();
-  const [isPicking, setIsPicking] = useState(false);
+
   const { timeMode, time } = page ?? query;
   const modes = describeModes(query.modes);
   return (
     <>
       <Titled title={`${nameOfEnd(query.from)} to ${nameOfEnd(query.to)}`} />
       <Inline wrap>
-        <Chip
+        <DialogChip
           icon="clock"
           label={
             time === null
               ? 'Leaving now'
               : `${(page ? PAGE_NAMES : TIME_MODE_NAMES)[timeMode]} ${formatPickedTime(time, now)}`
           }
-          onPress={() => setIsPicking(true)}
-        />
+        >
+          {close => (
+            <TimeDialog
+              title={TIME_MODE_NAMES[query.timeMode]}
+              value={time}
+              problemWith={planTimeProblem}
+              onChange={picked =>
+                onChange({
+                  ...query,
+                  time: picked,
+                  timeMode: picked === null ? 'depart' : query.timeMode,
+                })
+              }
+              onClose={close}
+            />
+          )}
+        </DialogChip>
         {onReturn && (
           <Chip icon="swap" label="Return trip" onPress={onReturn} />
         )}
@@ -59,21 +75,6 @@ export function ResultsHeading({
           />
         )}
       </Inline>
-      {isPicking && (
-        <TimeDialog
-          title={TIME_MODE_NAMES[query.timeMode]}
-          value={time}
-          problemWith={planTimeProblem}
-          onChange={picked =>
-            onChange({
-              ...query,
-              time: picked,
-              timeMode: picked === null ? 'depart' : query.timeMode,
-            })
-          }
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,17 +1,14 @@
 // When the driver arrives, how long they need, and what they drive.
-import {
-  VEHICLE_LABELS,
-  formatDuration,
-  type Vehicle,
-} from '@sydney-transit/shared';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Chip, ChipChoice, ChipLine } from '../../../components/Chip';
+import { formatDuration, type Vehicle } from '@sydney-transit/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { ChipChoice, ChipLine } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
+import { DialogChip } from '../../../components/DialogChip';
 import { TimeDialog } from '../../../components/picker/TimeDialog';
 import { formatPickedTime } from '../../../helpers/pickedTime';
 import { useStored } from '../../../stores/stored';
 import { changeZoneSearch } from '../../../stores/zoneSearch';
-import { VEHICLE_ICONS, VehicleChoice } from '../parts/VehicleChoice';
+import { VehicleChip } from '../parts/VehicleChoice';
 
 const STAYS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
   value,
@@ -40,66 +37,50 @@ export function ZoneOptions({
 }: Props): ReactElement {
   const { minutes } = useStored('zoneSearch');
   const time = at === now ? null : at;
-  const [asking, setAsking] = useState<'time' | 'stay' | 'vehicle' | null>(
-    null
-  );
-  const close = (): void => setAsking(null);
+
   const when = formatPickedTime(time, now);
   const stay = formatDuration(minutes);
-  const { name } = VEHICLE_LABELS[vehicle];
   return (
-    <>
-      <ChipLine>
-        <Chip
-          icon="clock"
-          label={when}
-          spokenLabel={`Arriving: ${when}`}
-          selected={time !== null}
-          onPress={() => setAsking('time')}
-        />
-        {hasStay && (
-          <Chip
-            icon="timer"
-            label={stay}
-            spokenLabel={`Time needed: ${stay}`}
-            onPress={() => setAsking('stay')}
+    <ChipLine>
+      <DialogChip
+        icon="clock"
+        label={when}
+        spokenLabel={`Arriving: ${when}`}
+        selected={time !== null}
+      >
+        {close => (
+          <TimeDialog
+            title="When do you arrive?"
+            value={time}
+            problemWith={arrivalProblem}
+            onChange={picked => changeZoneSearch({ time: picked })}
+            onClose={close}
           />
         )}
-        <Chip
-          icon={VEHICLE_ICONS[vehicle]}
-          label={name}
-          spokenLabel={`My vehicle: ${name}`}
-          onPress={() => setAsking('vehicle')}
-        />
-        {children}
-      </ChipLine>
-      {asking === 'time' && (
-        <TimeDialog
-          title="When do you arrive?"
-          value={time}
-          problemWith={arrivalProblem}
-          onChange={picked => changeZoneSearch({ time: picked })}
-          onClose={close}
-        />
+      </DialogChip>
+      {hasStay && (
+        <DialogChip
+          icon="timer"
+          label={stay}
+          spokenLabel={`Time needed: ${stay}`}
+        >
+          {close => (
+            <Dialog title="How long do you need?" onClose={close}>
+              <ChipChoice
+                label="Time needed"
+                options={STAYS}
+                value={minutes}
+                onChange={chosen => {
+                  changeZoneSearch({ minutes: chosen });
+                  close();
+                }}
+              />
+            </Dialog>
+          )}
+        </DialogChip>
       )}
-      {asking === 'stay' && (
-        <Dialog title="How long do you need?" onClose={close}>
-          <ChipChoice
-            label="Time needed"
-            options={STAYS}
-            value={minutes}
-            onChange={chosen => {
-              changeZoneSearch({ minutes: chosen });
-              close();
-            }}
-          />
-        </Dialog>
-      )}
-      {asking === 'vehicle' && (
-        <Dialog title="What are you driving?" onClose={close}>
-          <VehicleChoice onChosen={close} />
-        </Dialog>
-      )}
-    </>
+      <VehicleChip vehicle={vehicle} />
+      {children}
+    </ChipLine>
   );
 }

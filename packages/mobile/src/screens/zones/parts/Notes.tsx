@@ -7,8 +7,8 @@ import {
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
+import { DialogChip } from '../../../components/DialogChip';
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { Inline } from '../../../components/Stack';
@@ -82,17 +82,12 @@ export function NoteDialog({
 }
 
 export function NoteChip({ subject }: Props): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Chip
-        icon="note"
-        label={'zoneId' in subject ? 'Zone note' : 'Door note'}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <NoteDialog subject={subject} onClose={() => setIsOpen(false)} />
-      )}
-    </>
+    <DialogChip
+      icon="note"
+      label={'zoneId' in subject ? 'Zone note' : 'Door note'}
+    >
+      {close => <NoteDialog subject={subject} onClose={close} />}
+    </DialogChip>
   );
 }

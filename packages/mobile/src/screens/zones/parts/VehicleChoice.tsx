@@ -1,6 +1,8 @@
 // Chooses the user's vehicle, which decides where and how long they may load.
 import { VEHICLES, VEHICLE_LABELS, type Vehicle } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
+import { Dialog } from '../../../components/Dialog';
+import { DialogChip } from '../../../components/DialogChip';
 import { Icon } from '../../../components/Icon';
 import type { IconName } from '../../../components/iconPaths';
 import { Row, Titled } from '../../../components/Row';
@@ -8,7 +10,7 @@ import { Stack } from '../../../components/Stack';
 import { setStored, useStored } from '../../../stores/stored';
 import { useTheme } from '../../../theme/useTheme';
 
-export const VEHICLE_ICONS: Record<Vehicle, IconName> = {
+const VEHICLE_ICONS: Record<Vehicle, IconName> = {
   goodsVehicle: 'truck',
   stationWagon: 'wagon',
   passengerVehicle: 'car',
@@ -49,5 +51,22 @@ export function VehicleChoice({
         );
       })}
     </Stack>
+  );
+}
+
+export function VehicleChip({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { name } = VEHICLE_LABELS[vehicle];
+  return (
+    <DialogChip
+      icon={VEHICLE_ICONS[vehicle]}
+      label={name}
+      spokenLabel={`My vehicle: ${name}`}
+    >
+      {close => (
+        <Dialog title="What are you driving?" onClose={close}>
+          <VehicleChoice onChosen={close} />
+        </Dialog>
+      )}
+    </DialogChip>
   );
 }

@@ -2,22 +2,16 @@
 import { formatCount, type Run } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { ConfirmDialog } from '../../../components/Dialog';
+import { DialogChip } from '../../../components/DialogChip';
 import { replaceRun } from '../../../stores/run';
 import { PasteDialog } from './PasteDialog';
 
 export function AddChip(): ReactElement {
-  const [isPasting, setIsPasting] = useState(false);
   return (
-    <>
-      <Chip
-        icon="plus"
-        label="Add dockets"
-        onPress={() => setIsPasting(true)}
-      />
-      {isPasting && <PasteDialog onClose={() => setIsPasting(false)} />}
-    </>
+    <DialogChip icon="plus" label="Add dockets">
+      {close => <PasteDialog onClose={close} />}
+    </DialogChip>
   );
 }
 

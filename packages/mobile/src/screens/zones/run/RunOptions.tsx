@@ -1,19 +1,15 @@
 // When the run starts, what is driven, and the time that a docket usually takes.
-import {
-  RUN_TIMING,
-  VEHICLE_LABELS,
-  type Run,
-  type Vehicle,
-} from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
-import { Chip, ChipChoice } from '../../../components/Chip';
+import { RUN_TIMING, type Run, type Vehicle } from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
+import { ChipChoice } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
+import { DialogChip } from '../../../components/DialogChip';
 import { TimeDialog } from '../../../components/picker/TimeDialog';
 import { Text } from '../../../components/Text';
 import { formatPickedTime } from '../../../helpers/pickedTime';
 import { setRunFields, usePlanned } from '../../../stores/run';
 import { setStored } from '../../../stores/stored';
-import { VEHICLE_ICONS, VehicleChoice } from '../parts/VehicleChoice';
+import { VehicleChip } from '../parts/VehicleChoice';
 
 const DOOR_TIMES = [2, 3, 5, 8, 10, 15].map(value => ({
   value,
@@ -28,10 +24,6 @@ interface Props {
 
 /** Chips, for a `ChipLine`. */
 export function RunOptions({ run, vehicle, now }: Props): ReactElement {
-  const [asking, setAsking] = useState<'start' | 'vehicle' | 'door' | null>(
-    null
-  );
-  const close = (): void => setAsking(null);
   const { chosenStart, doorMin = RUN_TIMING.doorMin } = run;
   const start = chosenStart !== null && chosenStart > now ? chosenStart : null;
   const chooseStart = (time: number | null): void => {
@@ -42,53 +34,45 @@ export function RunOptions({ run, vehicle, now }: Props): ReactElement {
   const chooseDoorMin = (minutes: number): void => {
     setStored('doorMin', minutes);
     setRunFields({ doorMin: minutes });
-    close();
   };
   return (
     <>
       {!run.driving && (
-        <Chip
+        <DialogChip
           icon="clock"
           label={start === null ? 'Start now' : formatPickedTime(start, now)}
           spokenLabel={`Start: ${formatPickedTime(start, now)}`}
-          onPress={() => setAsking('start')}
-        />
+        >
+          {close => (
+            <TimeDialog
+              title="When does the run start?"
+              value={start}
+              problemWith={time => (time < now ? 'That time has passed' : null)}
+              onChange={chooseStart}
+              onClose={close}
+            />
+          )}
+        </DialogChip>
       )}
-      <Chip
-        icon="hourglass"
-        label={`${doorMin} min a docket`}
-        onPress={() => setAsking('door')}
-      />
-      <Chip
-        icon={VEHICLE_ICONS[vehicle]}
-        label={VEHICLE_LABELS[vehicle].name}
-        onPress={() => setAsking('vehicle')}
-      />
-      {asking === 'start' && (
-        <TimeDialog
-          title="When does the run start?"
-          value={start}
-          problemWith={time => (time < now ? 'That time has passed' : null)}
-          onChange={chooseStart}
-          onClose={close}
-        />
-      )}
-      {asking === 'door' && (
-        <Dialog title="Time at the door" onClose={close}>
-          <Text tone="muted">For each docket that does not give its own.</Text>
-          <ChipChoice
-            label="Time at the door"
-            options={DOOR_TIMES}
-            value={doorMin}
-            onChange={chooseDoorMin}
-          />
-        </Dialog>
-      )}
-      {asking === 'vehicle' && (
-        <Dialog title="What are you driving?" onClose={close}>
-          <VehicleChoice onChosen={close} />
-        </Dialog>
-      )}
+      <DialogChip icon="hourglass" label={`${doorMin} min a docket`}>
+        {close => (
+          <Dialog title="Time at the door" onClose={close}>
+            <Text tone="muted">
+              For each docket that does not give its own.
+            </Text>
+            <ChipChoice
+              label="Time at the door"
+              options={DOOR_TIMES}
+              value={doorMin}
+              onChange={minutes => {
+                chooseDoorMin(minutes);
+                close();
+              }}
+            />
+          </Dialog>
+        )}
+      </DialogChip>
+      <VehicleChip vehicle={vehicle} />
     </>
   );
 }
