@@ -1,10 +1,10 @@
 // Hands a destination to the phone's navigation app.
 import type { PlaceRef } from '@sydney-transit/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { openDirections } from '../services/platform/systemLinks';
 import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
-import { RefusalDialog } from './RefusalDialog';
+import { useRefusal } from './useRefusal';
 
 export function DirectionsButton({
   to,
@@ -14,10 +14,10 @@ export function DirectionsButton({
   ButtonProps,
   'kind' | 'grow'
 >): ReactElement {
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, refuse] = useRefusal('No directions');
   const open = (): void =>
     void openDirections(to, to.name).catch(() =>
-      setRefusal('This phone has no app that gives directions.')
+      refuse('This phone has no app that gives directions.')
     );
   return (
     <>
@@ -30,11 +30,7 @@ export function DirectionsButton({
       ) : (
         <Button {...look} icon="directions" label="Directions" onPress={open} />
       )}
-      <RefusalDialog
-        title="No directions"
-        refusal={refusal}
-        onClose={() => setRefusal(null)}
-      />
+      {refusal}
     </>
   );
 }

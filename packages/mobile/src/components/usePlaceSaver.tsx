@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { savePlace } from '../stores/saved';
 import { getStored } from '../stores/stored';
 import { ConfirmDialog } from './Dialog';
-import { RefusalDialog } from './RefusalDialog';
+import { useRefusal } from './useRefusal';
 
 interface PlaceSaver {
   save: (place: SavedPlace) => void;
   /** Render this: it holds the question or the refusal, when there is one. */
-  dialog: ReactElement;
+  dialog: ReactElement | null;
 }
 
 export function usePlaceSaver(
@@ -19,12 +19,12 @@ export function usePlaceSaver(
     place: SavedPlace;
     old: SavedPlace;
   } | null>(null);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, refuse] = useRefusal('Not saved');
 
   const commit = (place: SavedPlace): void => {
     const refused = savePlace(place);
     setAsking(null);
-    setRefusal(refused);
+    refuse(refused);
     if (!refused) onSaved?.(place);
   };
   return {
@@ -42,7 +42,7 @@ export function usePlaceSaver(
         onClose={() => setAsking(null)}
       />
     ) : (
-      <RefusalDialog refusal={refusal} onClose={() => setRefusal(null)} />
+      refusal
     ),
   };
 }

@@ -11,9 +11,9 @@ import { ChipChoice, ChipLine } from '../../components/Chip';
 import { Notices } from '../../components/DataBanners';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
-import { RefusalDialog } from '../../components/RefusalDialog';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { useRefusal } from '../../components/useRefusal';
 import { MODE_OPTIONS } from '../../helpers/modes';
 import { useBoard } from '../../hooks/useBoard';
 import { useNow } from '../../hooks/useNow';
@@ -48,16 +48,16 @@ export function BoardScreen({
   const favouriteBuses = useStored('favouriteBuses').filter(
     bus => bus.stopId === stopId
   );
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, refuse] = useRefusal('Not saved');
 
   const toggleStop = (): void => {
     if (favouriteStop) deleteSaved('favouriteStops', favouriteStop);
-    else setRefusal(addFavouriteStop({ stopId, name }));
+    else refuse(addFavouriteStop({ stopId, name }));
   };
   const toggleBus = (departure: Departure, favourite?: FavouriteBus): void => {
     if (favourite) deleteSaved('favouriteBuses', favourite);
     else
-      setRefusal(
+      refuse(
         addFavouriteBus({
           stopId,
           stopName: name,
@@ -137,7 +137,7 @@ export function BoardScreen({
           />
         }
       />
-      <RefusalDialog refusal={refusal} onClose={() => setRefusal(null)} />
+      {refusal}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 // Hands text to the system's share sheet.
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { RefusalDialog } from '../../../components/RefusalDialog';
+import { useRefusal } from '../../../components/useRefusal';
 import { shareText } from '../../../services/platform/systemLinks';
 
 export function ShareButton({
@@ -14,19 +14,15 @@ export function ShareButton({
   name: string;
   text: () => string;
 }): ReactElement {
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, refuse] = useRefusal('Not shared');
   const share = (): void =>
     void shareText(text(), name).catch(() =>
-      setRefusal('The share sheet did not open. Try again.')
+      refuse('The share sheet did not open. Try again.')
     );
   return (
     <>
       <Button kind="secondary" icon="share" label={label} onPress={share} />
-      <RefusalDialog
-        title="Not shared"
-        refusal={refusal}
-        onClose={() => setRefusal(null)}
-      />
+      {refusal}
     </>
   );
 }
