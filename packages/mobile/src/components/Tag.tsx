@@ -43,25 +43,22 @@ export function Tag({
   return <Label {...rest} ground={wash} ink={text} />;
 }
 
-interface LineTagProps {
+/** A leg, a departure, a trip or a vehicle. */
+export interface Service {
   mode: LegMode;
-  name: string;
-  colour?: string | null;
-  struck?: boolean;
+  routeName: string;
+  colour: string | null;
+  cancelled?: boolean;
 }
 
-export function LineTag({
-  mode,
-  name,
-  colour,
-  struck,
-}: LineTagProps): ReactElement {
+export function LineTag({ service }: { service: Service }): ReactElement {
+  const { mode, routeName, colour, cancelled } = service;
   const ground = lineColour(mode, colour);
   return (
     <Label
-      label={name}
+      label={routeName}
       icon={mode}
-      struck={struck}
+      struck={cancelled}
       ground={ground}
       ink={textColourOn(ground)}
     />

@@ -1,5 +1,5 @@
 // The markers that maps share: a pill carrying a figure, a pin, and me.
-import type { LegMode, Point } from '@sydney-transit/shared';
+import type { Point } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
@@ -7,6 +7,7 @@ import { lineColour, textColourOn } from '../../theme/transitColours';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import type { IconName } from '../iconPaths';
+import type { Service } from '../Tag';
 import { Text } from '../Text';
 import { MapMarker } from './MapCanvas';
 
@@ -54,26 +55,20 @@ export function Pill({
   );
 }
 
-interface LinePillProps {
-  mode: LegMode;
-  name: string;
-  colour?: string | null;
-  selected?: boolean;
-}
-
 export function LinePill({
-  mode,
-  name,
-  colour,
+  service: { mode, routeName, colour },
   selected,
-}: LinePillProps): ReactElement {
+}: {
+  service: Service;
+  selected?: boolean;
+}): ReactElement {
   const ground = lineColour(mode, colour);
   return (
     <Pill
       ground={ground}
       ink={textColourOn(ground)}
       icon={mode}
-      text={name}
+      text={routeName}
       selected={selected}
     />
   );

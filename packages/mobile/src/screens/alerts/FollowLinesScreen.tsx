@@ -54,7 +54,7 @@ function LineRow({ line, followed, disabled }: LineRowProps): ReactElement {
     >
       <Inline gap="snug">
         <Inline wrap grow>
-          <LineTag mode={line.mode} name={line.name} colour={line.colour} />
+          <LineTag service={{ ...line, routeName: line.name }} />
           <Text variant="detail" style={{ flexGrow: 1, flexBasis: 140 }}>
             {line.description}
           </Text>

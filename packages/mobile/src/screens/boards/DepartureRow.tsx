@@ -77,12 +77,7 @@ export function DepartureRow({
       <Inline>
         <Stack grow gap="hair">
           <Inline wrap style={{ rowGap: 0 }}>
-            <LineTag
-              mode={mode}
-              name={routeName}
-              colour={departure.colour}
-              struck={cancelled}
-            />
+            <LineTag service={departure} />
             <Text variant="strong" struck={cancelled} style={BESIDE_THE_LINE}>
               {headsign}
             </Text>

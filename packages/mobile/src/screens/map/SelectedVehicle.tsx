@@ -27,11 +27,7 @@ export function SelectedVehicle({
     <>
       <Inline>
         <Inline wrap grow>
-          <LineTag
-            mode={vehicle.mode}
-            name={vehicle.routeName}
-            colour={vehicle.colour}
-          />
+          <LineTag service={vehicle} />
           <Text variant="title" role="heading">
             {vehicle.headsign}
           </Text>

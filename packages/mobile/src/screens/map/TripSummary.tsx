@@ -34,12 +34,7 @@ export function TripSummary({
   return (
     <Stack>
       <Inline wrap>
-        <LineTag
-          mode={trip.mode}
-          name={trip.routeName}
-          colour={trip.colour}
-          struck={trip.cancelled}
-        />
+        <LineTag service={trip} />
         <Text variant="title" role="heading" struck={trip.cancelled}>
           {trip.headsign}
         </Text>

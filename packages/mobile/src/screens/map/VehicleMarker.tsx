@@ -70,9 +70,7 @@ export function VehicleMarker({
         />
       ) : (
         <LinePill
-          mode={mode}
-          name={routeName}
-          colour={selected ? vehicle.colour : null}
+          service={selected ? vehicle : { ...vehicle, colour: null }}
           selected={selected}
         />
       )}

@@ -86,11 +86,7 @@ export function JourneyDetailScreen({
                 look={leg.routeName}
                 layer={1}
               >
-                <LinePill
-                  mode={leg.mode}
-                  name={leg.routeName}
-                  colour={leg.colour}
-                />
+                <LinePill service={leg} />
               </MapMarker>
             ))}
           <PinMarker

@@ -116,12 +116,7 @@ export function JourneySummary({
               {leg.mode === 'walk' ? (
                 <Icon name="walk" size={20} colour={colours.muted} />
               ) : (
-                <LineTag
-                  mode={leg.mode}
-                  name={leg.routeName}
-                  colour={leg.colour}
-                  struck={leg.cancelled}
-                />
+                <LineTag service={leg} />
               )}
             </Fragment>
           ))}

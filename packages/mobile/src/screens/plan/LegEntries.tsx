@@ -153,12 +153,7 @@ export function RideEntries({
           />
         )}
         <Inline wrap>
-          <LineTag
-            mode={mode}
-            name={routeName}
-            colour={leg.colour}
-            struck={cancelled}
-          />
+          <LineTag service={leg} />
           <Text variant="detail" struck={cancelled}>
             to {leg.headsign}
           </Text>
