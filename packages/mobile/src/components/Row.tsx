@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { Disc } from './Disc';
 import { Icon } from './Icon';
 import type { IconName } from './iconPaths';
 import { Inline, Stack } from './Stack';
@@ -123,7 +124,7 @@ export function StatusDot({
   const { tones } = useTheme();
   return (
     <Inline style={styles.status}>
-      <View style={[styles.dot, { backgroundColor: tones[tone].solid }]} />
+      <Disc size={9} fill={tones[tone].solid} />
       <Text variant="tag" tone={tone}>
         {label}
       </Text>
@@ -140,5 +141,4 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: space.hair, padding: space.snug },
   status: { gap: 6, flexShrink: 1 },
-  dot: { width: 9, height: 9, borderRadius: radius.round },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
 import { lineColour, textColourOn } from '../../theme/transitColours';
 import { useTheme } from '../../theme/useTheme';
+import { Disc } from '../Disc';
 import { Icon } from '../Icon';
 import type { IconName } from '../iconPaths';
 import type { Service } from '../Tag';
@@ -86,14 +87,9 @@ export function PinMarker({
   const { colours } = useTheme();
   return (
     <MapMarker point={point} look={icon} label={label} layer={900}>
-      <View
-        style={[
-          styles.pin,
-          { backgroundColor: colours.button, borderColor: colours.onButton },
-        ]}
-      >
+      <Disc size={34} fill={colours.button} edge={colours.onButton}>
         <Icon name={icon} size={20} colour={colours.onButton} />
-      </View>
+      </Disc>
     </MapMarker>
   );
 }
@@ -108,47 +104,33 @@ export function StopDot({
   const { colours } = useTheme();
   return (
     <MapMarker point={point} look={colour}>
-      <View
-        style={[
-          styles.stop,
-          { backgroundColor: colours.ground, borderColor: colour },
-        ]}
-      />
+      <Disc size={13} fill={colours.ground} edge={colour} edgeWidth={3} />
     </MapMarker>
   );
 }
 
 export function MyPositionMarker({ point }: { point: Point }): ReactElement {
-  const { colours } = useTheme();
+  const { accent, onButton } = useTheme().colours;
   return (
     <MapMarker point={point} look="me" label="Your position" layer={800} glides>
-      <View style={[styles.halo, { backgroundColor: `${colours.accent}40` }]}>
-        <View
-          style={[
-            styles.me,
-            { backgroundColor: colours.accent, borderColor: colours.onButton },
-          ]}
-        />
-      </View>
+      <Disc size={32} fill={`${accent}40`}>
+        <Disc size={18} fill={accent} edge={onButton} edgeWidth={3} />
+      </Disc>
     </MapMarker>
   );
 }
 
-const round = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: radius.round,
-} as const;
-
 const styles = StyleSheet.create({
   pill: {
-    ...round,
     flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     minHeight: 26,
     minWidth: 26,
     paddingHorizontal: space.hair,
     borderWidth: 1.5,
+    borderRadius: radius.round,
   },
   selected: {
     minHeight: 34,
@@ -156,8 +138,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderWidth: 3,
   },
-  pin: { ...round, width: 34, height: 34, borderWidth: 2 },
-  stop: { ...round, width: 13, height: 13, borderWidth: 3 },
-  halo: { ...round, width: 32, height: 32 },
-  me: { ...round, width: 18, height: 18, borderWidth: 3 },
 });

@@ -6,7 +6,7 @@ import {
   type FuelOffer,
 } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Disc } from '../../components/Disc';
 import { IconButton } from '../../components/IconButton';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { MapSheet, SheetList } from '../../components/map/MapSheet';
@@ -18,7 +18,6 @@ import { useArea } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../routes';
 import { useStored } from '../../stores/stored';
-import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { FuelRow, NO_FUEL } from './FuelList';
 import { offersWithRoom } from './fuelPills';
@@ -75,15 +74,7 @@ export function FuelMapScreen({
                 onPress={() => open(offer)}
               >
                 {!hasRoom ? (
-                  <View
-                    style={[
-                      styles.dot,
-                      {
-                        backgroundColor: colours.muted,
-                        borderColor: colours.card,
-                      },
-                    ]}
-                  />
+                  <Disc size={12} fill={colours.muted} edge={colours.card} />
                 ) : isCheapest ? (
                   <Pill
                     ground={tones.good.solid}
@@ -119,7 +110,3 @@ export function FuelMapScreen({
     </MapSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  dot: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.round },
-});

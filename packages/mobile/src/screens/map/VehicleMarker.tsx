@@ -1,11 +1,10 @@
 // A vehicle on the map, gliding to each new position.
 import type { VehiclePosition } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Disc } from '../../components/Disc';
 import { MapMarker } from '../../components/map/MapCanvas';
 import { LinePill, Pill } from '../../components/map/markers';
 import { MODE_NAMES } from '../../helpers/modes';
-import { radius } from '../../theme/tokens';
 import { lineColour } from '../../theme/transitColours';
 import { useTheme } from '../../theme/useTheme';
 
@@ -48,16 +47,11 @@ export function VehicleMarker({
       onPress={onPress}
     >
       {kind === 'dot' ? (
-        <View
-          style={[
-            styles.dot,
-            stale
-              ? { backgroundColor: colours.card, borderColor: colours.muted }
-              : {
-                  backgroundColor: lineColour(mode),
-                  borderColor: colours.markerEdge,
-                },
-          ]}
+        <Disc
+          size={14}
+          fill={stale ? colours.card : lineColour(mode)}
+          edge={stale ? colours.muted : colours.markerEdge}
+          edgeWidth={1.5}
         />
       ) : stale ? (
         <Pill
@@ -77,7 +71,3 @@ export function VehicleMarker({
     </MapMarker>
   );
 }
-
-const styles = StyleSheet.create({
-  dot: { width: 14, height: 14, borderWidth: 1.5, borderRadius: radius.round },
-});

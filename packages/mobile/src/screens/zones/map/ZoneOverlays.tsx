@@ -10,10 +10,10 @@ import {
 } from '@sydney-transit/shared';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Disc } from '../../../components/Disc';
 import { MapArea, MapMarker } from '../../../components/map/MapCanvas';
 import { Pill } from '../../../components/map/markers';
 import type { MapView } from '../../../helpers/mapTypes';
-import { radius } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { BearingArrow } from '../parts/KerbLines';
 import { ZONE_LOOKS, lookOf, type ZoneLook } from '../parts/zoneLook';
@@ -104,7 +104,7 @@ const ApproachMarker = memo(function ApproachMarker({
   onSelect,
 }: MarkerProps & { bearing: number; selected: boolean }) {
   const { colours, tones } = useTheme();
-  const borderColor = tones[ZONE_LOOKS[look].tone].solid;
+  const edge = tones[ZONE_LOOKS[look].tone].solid;
   return (
     <MapMarker
       testID={`approach-${zone.id}`}
@@ -113,11 +113,9 @@ const ApproachMarker = memo(function ApproachMarker({
       layer={LAYERS[selected ? 'selected' : 'pill'] + 1}
       onPress={() => onSelect(zone)}
     >
-      <View
-        style={[styles.arrow, { backgroundColor: colours.card, borderColor }]}
-      >
+      <Disc size={SYMBOL_SIZE.large} fill={colours.card} edge={edge}>
         <BearingArrow bearing={bearing} size={16} />
-      </View>
+      </Disc>
     </MapMarker>
   );
 });
@@ -196,12 +194,4 @@ export function ZoneOverlays({
 const styles = StyleSheet.create({
   // Closes the gap that the flag's padding leaves.
   stem: { marginTop: -6 },
-  arrow: {
-    width: SYMBOL_SIZE.large,
-    height: SYMBOL_SIZE.large,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: radius.round,
-  },
 });

@@ -1,11 +1,12 @@
 // A zone's status as a symbol, the same on the map, in the list and in the legend.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Disc } from '../../../components/Disc';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/map/markers';
 import { Inline } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { radius, space } from '../../../theme/tokens';
+import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { ZONE_LOOKS, type ZoneLook } from './zoneLook';
 
@@ -18,25 +19,11 @@ export function ZoneSymbol({
 }): ReactElement {
   const { colours, tones } = useTheme();
   const { tone, icon } = ZONE_LOOKS[look];
+  const { solid, onSolid } = tones[tone];
   return (
-    <View
-      style={[
-        styles.symbol,
-        {
-          width: size,
-          height: size,
-          backgroundColor: tones[tone].solid,
-          borderColor: colours.markerEdge,
-        },
-      ]}
-    >
-      <Icon
-        name={icon}
-        size={size * 0.68}
-        colour={tones[tone].onSolid}
-        strokeWidth={3.4}
-      />
-    </View>
+    <Disc size={size} fill={solid} edge={colours.markerEdge} edgeWidth={1}>
+      <Icon name={icon} size={size * 0.68} colour={onSolid} strokeWidth={3.4} />
+    </Disc>
   );
 }
 
@@ -105,12 +92,6 @@ export function ZoneLegend({ mayLoad }: { mayLoad: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  symbol: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: radius.round,
-  },
   flag: { position: 'absolute', top: 0, right: 0 },
   legend: { columnGap: space.snug, rowGap: space.hair },
 });
