@@ -19,6 +19,10 @@ export function doorPlace(door: DocketDoor): PlaceRef & DocketDoor {
   return { ...door, name: door.address.split(', ')[0] };
 }
 
+export function doorsOf(dockets: readonly Docket[]): DocketDoor[] {
+  return dockets.flatMap(({ door }) => door ?? []);
+}
+
 export function doorFound({
   status,
   place,

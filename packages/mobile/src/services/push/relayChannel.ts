@@ -1,6 +1,7 @@
 // A `PushChannel` that long-polls the backend's relay while the app runs.
 import { SECOND, type Alert } from '@sydney-transit/shared';
 import { newId } from '../../helpers/newId';
+import { takingTurns } from '../../helpers/takingTurns';
 import type { RelayIdentity } from '../../stores/storage/pushSlots';
 import { getStored, setStored, updateStored } from '../../stores/stored';
 import { awaitAlerts, deleteRegistration, putRegistration } from '../api/push';
@@ -11,15 +12,10 @@ import { keepTrying, pause } from './retry';
 const handlers = new Set<(alerts: Alert[]) => void>();
 /** Aborted by the next `register` or `unregister`, after which it writes nothing. */
 let session = new AbortController();
-let lastChange: Promise<unknown> = Promise.resolve();
 let hasChangedId = false;
 
 /** One change at a time, so that a slow registering cannot undo a deletion. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => {});
-  return done;
-}
+const inTurn = takingTurns();
 
 function isTokenRefused(error: unknown): boolean {
   return error instanceof Failure && error.status === 401;

@@ -1,13 +1,8 @@
 // The phone's storage, with writes applied in the order that they were made.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { takingTurns } from '../../helpers/takingTurns';
 
-let lastWrite: Promise<unknown> = Promise.resolve();
-
-function inTurn(write: () => Promise<void>): Promise<void> {
-  const done = lastWrite.then(write);
-  lastWrite = done.catch(() => {});
-  return done;
-}
+const inTurn = takingTurns();
 
 /** Null when the key is absent. */
 export function readKey(key: string): Promise<string | null> {

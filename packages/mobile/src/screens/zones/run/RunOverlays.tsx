@@ -1,6 +1,7 @@
 // A run on the map: its doors to check, the whole plan, or the stop at hand.
 import {
   doorPlace,
+  doorsOf,
   doubtfulFirst,
   formatPoint,
   zoneCentre,
@@ -21,11 +22,6 @@ import type { ShownStop } from './StopRow';
 
 /** Numbers stand above the driver's dot, the first on top. */
 const FIRST_STOP_LAYER = 890;
-
-function distinctDoors(dockets: readonly Docket[]): [string, DocketDoor][] {
-  const doors = dockets.flatMap(({ door }) => door ?? []);
-  return [...new Map(doors.map(door => [formatPoint(door), door]))];
-}
 
 export function DoorDots({ dockets }: { dockets: Docket[] }): ReactElement[] {
   const { colours, tones } = useTheme();
@@ -103,7 +99,10 @@ export function DoorWalks({
   dockets,
   ...from
 }: WalkProps & { dockets: Docket[] }): ReactElement[] {
-  return distinctDoors(dockets).map(([key, door]) => (
+  const doors = new Map(
+    doorsOf(dockets).map(door => [formatPoint(door), door])
+  );
+  return [...doors].map(([key, door]) => (
     <DoorWalk key={key} door={door} {...from} />
   ));
 }

@@ -4,6 +4,7 @@ import {
   boundsCentre,
   doorFound,
   doorPlace,
+  doorsOf,
   isInCbd,
   shortStreetName,
   toPoint,
@@ -11,7 +12,6 @@ import {
   zoneCentre,
   type Delivery,
   type Docket,
-  type DocketDoor,
   type LoadingZone,
 } from '@sydney-transit/shared';
 import { useState } from 'react';
@@ -33,9 +33,6 @@ import { PlanSheet } from './PlanSheet';
 import { DoorDots, DoorWalks, DriveLines, NumberedStops } from './RunOverlays';
 import type { ShownStop } from './StopRow';
 import { VisitCard } from './VisitCard';
-
-const doorsOf = (dockets: readonly Docket[]): DocketDoor[] =>
-  dockets.flatMap(({ door }) => door ?? []);
 
 function deliveryOf(dockets: readonly Docket[]): Delivery {
   const [door] = doorsOf(dockets);
