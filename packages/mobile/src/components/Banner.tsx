@@ -23,11 +23,13 @@ interface Props {
   actions?: Action[];
 }
 
+const TROUBLES: Tone[] = ['caution', 'warning', 'bad'];
+
 export function Banner({
   text,
   detail,
   tone = 'info',
-  icon = 'info',
+  icon = TROUBLES.includes(tone) ? 'warning' : 'info',
   actions = [],
 }: Props): ReactElement {
   const colours = useTheme().tones[tone];

@@ -64,7 +64,6 @@ export function DataBanners({ resource, pinned }: Props): ReactElement | null {
     freshness = (
       <Banner
         tone="caution"
-        icon="warning"
         text={failure?.kind === 'refused' ? failure.message : LIVE_UNAVAILABLE}
         detail={age}
         actions={[retry]}
@@ -77,7 +76,6 @@ export function DataBanners({ resource, pinned }: Props): ReactElement | null {
       {saveFailed && (
         <Banner
           tone="bad"
-          icon="warning"
           text="Your last change could not be saved. Free up some storage on this phone."
         />
       )}
@@ -96,7 +94,7 @@ export function Notices({
   return (
     <>
       {notices?.map(text => (
-        <Banner key={text} tone="caution" text={text} />
+        <Banner key={text} tone="caution" icon="info" text={text} />
       ))}
     </>
   );

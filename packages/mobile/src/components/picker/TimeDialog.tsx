@@ -89,7 +89,7 @@ export function TimeDialog({
         value={draft}
         onChange={setDraft}
       />
-      {problem ? <Banner tone="bad" icon="warning" text={problem} /> : null}
+      {problem ? <Banner tone="bad" text={problem} /> : null}
       <Inline wrap>
         <Button
           grow

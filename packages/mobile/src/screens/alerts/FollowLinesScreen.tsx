@@ -119,6 +119,7 @@ export function FollowLinesScreen({
         {isFull && (
           <Banner
             tone="caution"
+            icon="info"
             text={`You can follow up to ${MAX_FOLLOWED_LINES} lines. Remove one to add another.`}
           />
         )}

@@ -112,9 +112,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
         isTooWide ? (
           <Banner icon="search" text="Zoom in to see vehicles" />
         ) : (
-          isAllStale && (
-            <Banner tone="warning" icon="warning" text="Positions are stale" />
-          )
+          isAllStale && <Banner tone="warning" text="Positions are stale" />
         )
       }
       buttons={
@@ -206,7 +204,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
           header={
             <>
               {lacksVehicles && (
-                <Banner tone="caution" icon="warning" text={LIVE_UNAVAILABLE} />
+                <Banner tone="caution" text={LIVE_UNAVAILABLE} />
               )}
               <Notices resource={vehicles} />
               <LocationBanner />

@@ -114,7 +114,6 @@ export function TrackingScreen({
         {cancelled.length > 0 && (
           <Banner
             tone="bad"
-            icon="warning"
             text={`Cancelled: ${cancelledTimes.join(', ')}${cancelled.length > MOST_CANCELLED_NAMED ? ' and more' : ''}`}
             detail={next ? 'This is the next one that runs.' : undefined}
           />

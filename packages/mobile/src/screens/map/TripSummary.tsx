@@ -40,13 +40,9 @@ export function TripSummary({
         </Text>
       </Inline>
       {trip.cancelled ? (
-        <Banner tone="bad" icon="warning" text="This trip is cancelled" />
+        <Banner tone="bad" text="This trip is cancelled" />
       ) : call?.cancelled ? (
-        <Banner
-          tone="bad"
-          icon="warning"
-          text={`Not stopping at ${call.name}`}
-        />
+        <Banner tone="bad" text={`Not stopping at ${call.name}`} />
       ) : (
         call && (
           <Inline wrap style={{ rowGap: 0 }}>

@@ -74,7 +74,6 @@ export function PlaceSearchScreen({
               suggestions.length > 0 && (
                 <Banner
                   tone="caution"
-                  icon="warning"
                   text="Search isn't working"
                   detail="Showing only your own places."
                   actions={[{ label: 'Retry', onPress: search.refresh }]}

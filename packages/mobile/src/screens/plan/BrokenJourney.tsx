@@ -45,7 +45,6 @@ export function BrokenJourney({
     <>
       <Banner
         tone={breakage.cause === 'doubtful' ? 'caution' : 'bad'}
-        icon="warning"
         {...wordsFor(breakage)}
       />
       <Section

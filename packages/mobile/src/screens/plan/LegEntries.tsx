@@ -168,7 +168,6 @@ export function RideEntries({
           <Banner
             key={alert.id}
             tone="caution"
-            icon="warning"
             text={alert.title}
             actions={[{ label: 'Details', onPress: () => onOpenAlert(alert) }]}
           />

@@ -125,7 +125,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
           })}
         </Inline>
         <TripOptions now={now} modes={modes} />
-        {problem ? <Banner tone="bad" icon="warning" text={problem} /> : null}
+        {problem ? <Banner tone="bad" text={problem} /> : null}
         <Button
           label="Search"
           disabled={offline || !!problem}

@@ -124,7 +124,6 @@ export function NotificationSettings(): ReactElement {
       {quietStart !== null && quietStart === quietEnd && (
         <Banner
           tone="caution"
-          icon="warning"
           text="The two times are the same, so nothing is silenced."
         />
       )}

@@ -122,7 +122,6 @@ export function SignDialog({
           {isChecking ? (
             <Banner
               tone="bad"
-              icon="warning"
               text={`That wording is not understood. Start each line with the panel's name, as in "${EXAMPLE}".`}
             />
           ) : (

@@ -97,9 +97,7 @@ export function ZoneSheet({
             {chips}
             {door && <NoteChip subject={door} />}
           </ZoneOptions>
-          {message ? (
-            <Banner tone="warning" icon="warning" text={message} />
-          ) : null}
+          {message ? <Banner tone="warning" text={message} /> : null}
           {isNo && anchor && <Garages near={anchor} />}
           <ZoneBanners
             resource={resource}

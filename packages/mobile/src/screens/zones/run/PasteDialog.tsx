@@ -51,7 +51,6 @@ export function PasteDialog({
       {problem && (
         <Banner
           tone="bad"
-          icon="warning"
           text={problem.text}
           actions={
             problem.canPinByHand

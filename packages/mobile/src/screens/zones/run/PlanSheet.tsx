@@ -85,9 +85,7 @@ function Outlook({
       </TapGuard>
     );
   if (stage.vehicle === 'passengerVehicle')
-    return (
-      <Banner tone="warning" icon="warning" text={ZONE_WORDING.passenger} />
-    );
+    return <Banner tone="warning" text={ZONE_WORDING.passenger} />;
   if (stage.zones.length === 0)
     return (
       <Placeholder

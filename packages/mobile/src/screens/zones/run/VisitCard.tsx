@@ -42,6 +42,7 @@ export function VisitCard({ visit, dockets, onEdit }: Props): ReactElement {
       ) : (
         <Banner
           tone="caution"
+          icon="info"
           text="This stop's timer has ended. Put back any docket that was not delivered."
         />
       )}

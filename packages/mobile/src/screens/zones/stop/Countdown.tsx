@@ -59,7 +59,6 @@ export function WarningTrouble(): ReactElement | null {
     <>
       <Banner
         tone="bad"
-        icon="warning"
         text={text}
         actions={[{ label: 'Open settings', onPress: () => void fix() }]}
       />
