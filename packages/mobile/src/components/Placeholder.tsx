@@ -20,10 +20,9 @@ export interface EmptyProps {
 }
 
 export function Empty({ icon, title, hint, action }: EmptyProps): ReactElement {
-  const { colours } = useTheme();
   return (
     <Stack style={styles.centred}>
-      <Icon name={icon} size={32} colour={colours.muted} strokeWidth={1.6} />
+      <Icon name={icon} size={32} tone="muted" strokeWidth={1.6} />
       <Text variant="item" centred>
         {title}
       </Text>

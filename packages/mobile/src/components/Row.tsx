@@ -90,10 +90,9 @@ export function Titled({
   muted,
   children,
 }: TitledProps): ReactElement {
-  const { colours } = useTheme();
   return (
     <Inline gap="snug">
-      {icon && <Icon name={icon} colour={colours.muted} />}
+      {icon && <Icon name={icon} tone="muted" />}
       <Stack grow gap="none">
         <Text variant="strong" tone={muted ? 'muted' : undefined}>
           {title}

@@ -23,7 +23,7 @@ export function Segments<Value>({
     >
       {options.map(option => {
         const selected = option.value === value;
-        const ink = selected ? colours.link : colours.muted;
+        const ink = selected ? 'link' : 'muted';
         return (
           <Touchable
             key={option.label}
@@ -35,10 +35,10 @@ export function Segments<Value>({
               { borderColor: selected ? colours.accent : 'transparent' },
             ]}
           >
-            {option.icon && <Icon name={option.icon} size={20} colour={ink} />}
+            {option.icon && <Icon name={option.icon} size={20} tone={ink} />}
             <Text
               variant="strong"
-              colour={ink}
+              tone={ink}
               maxFontSizeMultiplier={1.4}
               centred
             >

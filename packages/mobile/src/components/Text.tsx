@@ -1,13 +1,13 @@
 // Text on the type scale, in the theme's colours.
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import type { Tone } from '../theme/palettes';
+import { inkColour, type Ink } from '../theme/palettes';
 import { typeScale, type TextVariant } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
-  tone?: Tone | 'muted';
+  tone?: Ink;
   /** For text on a coloured ground; outranks `tone`. */
   colour?: string;
   struck?: boolean;
@@ -23,15 +23,14 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const { colours, tones } = useTheme();
-  const toned = tone === 'muted' ? colours.muted : tone && tones[tone].text;
+  const theme = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
         typeScale[variant],
-        { color: colour ?? toned ?? colours.text, flexShrink: 1 },
+        { color: colour ?? inkColour(theme, tone), flexShrink: 1 },
         struck && { textDecorationLine: 'line-through' },
         centred && { textAlign: 'center' },
         style,

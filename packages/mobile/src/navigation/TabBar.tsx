@@ -29,7 +29,7 @@ export function TabBar({
       {TABS.map(({ name, icon }, index) => {
         const route = state.routes[index];
         const selected = index === state.index;
-        const ink = selected ? colours.link : colours.muted;
+        const ink = selected ? 'link' : 'muted';
         const press = (): void => {
           // The tab's stack listens for this, and returns to its first screen.
           navigation.emit({
@@ -50,10 +50,10 @@ export function TabBar({
             <Icon
               name={icon}
               size={24}
-              colour={ink}
+              tone={ink}
               strokeWidth={selected ? 2.3 : 1.8}
             />
-            <Text variant="caption" colour={ink} maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" tone={ink} maxFontSizeMultiplier={1.3}>
               {name}
             </Text>
           </Touchable>

@@ -153,3 +153,11 @@ const dark: Theme = {
 };
 
 export const themes = { light, dark };
+
+/** The colour of text or an icon, by what it means. */
+export type Ink = Tone | 'muted' | 'link';
+
+export function inkColour({ colours, tones }: Theme, ink?: Ink): string {
+  if (ink === 'muted' || ink === 'link') return colours[ink];
+  return ink ? tones[ink].text : colours.text;
+}

@@ -10,14 +10,12 @@ import { Text } from '../../components/Text';
 import { useLatestAlert } from '../../hooks/useAlerts';
 import { useNow } from '../../hooks/useNow';
 import { openLink } from '../../services/platform/systemLinks';
-import { useTheme } from '../../theme/useTheme';
 import type { ScreenProps } from '../routes';
 import { AlertTags } from './AlertTags';
 
 const LINK = /(https:\/\/[^\s()]*[^\s().,])/;
 
 function LinkedText({ text }: { text: string }): ReactElement {
-  const { colours } = useTheme();
   return (
     <Text selectable>
       {text.split(LINK).map((part, index) =>
@@ -27,7 +25,7 @@ function LinkedText({ text }: { text: string }): ReactElement {
           <Text
             key={index}
             role="link"
-            colour={colours.link}
+            tone="link"
             style={{ textDecorationLine: 'underline' }}
             onPress={() => void openLink(part)}
           >

@@ -24,7 +24,6 @@ import { askToNotify } from '../../hooks/usePushProblem';
 import type { ScreenProps } from '../routes';
 import { getStored, setStored, useStored } from '../../stores/stored';
 import { TOUCH_TARGET } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
 
 function toggle(line: FollowedLine): void {
   const before = getStored('followedLines');
@@ -42,7 +41,6 @@ interface LineRowProps {
 }
 
 function LineRow({ line, followed, disabled }: LineRowProps): ReactElement {
-  const { colours } = useTheme();
   return (
     <Row
       testID="line"
@@ -61,7 +59,7 @@ function LineRow({ line, followed, disabled }: LineRowProps): ReactElement {
         </Inline>
         <Icon
           name={followed ? 'check' : 'plus'}
-          colour={followed ? colours.link : colours.muted}
+          tone={followed ? 'link' : 'muted'}
         />
       </Inline>
     </Row>

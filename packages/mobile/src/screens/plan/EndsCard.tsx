@@ -27,7 +27,6 @@ function EndField({
   name,
   onPress,
 }: End & { label: 'From' | 'To'; prompt: string }): ReactElement {
-  const { colours } = useTheme();
   return (
     <Touchable
       aria-label={`${label}: ${name ?? prompt}`}
@@ -35,10 +34,7 @@ function EndField({
       style={styles.end}
     >
       <Inline gap="snug">
-        <Icon
-          name={label === 'From' ? 'locate' : 'pin'}
-          colour={colours.link}
-        />
+        <Icon name={label === 'From' ? 'locate' : 'pin'} tone="link" />
         <Stack grow gap="none">
           <Text variant="caption" tone="muted">
             {label}

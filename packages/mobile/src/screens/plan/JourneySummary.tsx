@@ -20,7 +20,6 @@ import { LineTag, Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { platformAfter } from '../../helpers/modes';
 import type { FollowedJourney } from '../../hooks/useFollowedJourneys';
-import { useTheme } from '../../theme/useTheme';
 
 /** "10:01 from Martin Place Station, Platform 2". */
 function describeBoarding(ride: Leg): string {
@@ -76,7 +75,6 @@ export function JourneySummary({
   /** Adds what the timeline would say: where the first ride starts, and any warnings. */
   inList?: boolean;
 }): ReactElement {
-  const { colours } = useTheme();
   const { departAt, arriveAt, durationMin, changes, walkMetres, legs } =
     journey;
   const firstRide = legs.find(leg => leg.mode !== 'walk');
@@ -110,11 +108,9 @@ export function JourneySummary({
           .filter(leg => !leg.staysAboard)
           .map((leg, index) => (
             <Fragment key={index}>
-              {index > 0 && (
-                <Icon name="forward" size={12} colour={colours.muted} />
-              )}
+              {index > 0 && <Icon name="forward" size={12} tone="muted" />}
               {leg.mode === 'walk' ? (
-                <Icon name="walk" size={20} colour={colours.muted} />
+                <Icon name="walk" size={20} tone="muted" />
               ) : (
                 <LineTag service={leg} />
               )}

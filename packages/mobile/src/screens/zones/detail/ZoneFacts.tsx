@@ -19,7 +19,6 @@ import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { openLink } from '../../../services/platform/systemLinks';
-import { useTheme } from '../../../theme/useTheme';
 import { WeekStrip } from '../parts/WeekStrip';
 
 function Fact({
@@ -40,7 +39,6 @@ function Fact({
 }
 
 function Source({ source }: { source: string }): ReactElement {
-  const { colours } = useTheme();
   const site = /^https:\/\/([^/?#]+)/.exec(source)?.[1];
   if (!site)
     return (
@@ -51,10 +49,10 @@ function Source({ source }: { source: string }): ReactElement {
   return (
     <Touchable role="link" onPress={() => void openLink(source)}>
       <Inline gap="hair">
-        <Text variant="detail" colour={colours.link}>
+        <Text variant="detail" tone="link">
           Source: {site}
         </Text>
-        <Icon name="forward" size={14} colour={colours.link} />
+        <Icon name="forward" size={14} tone="link" />
       </Inline>
     </Touchable>
   );

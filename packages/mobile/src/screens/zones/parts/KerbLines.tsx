@@ -10,7 +10,6 @@ import { Icon } from '../../../components/Icon';
 import { Inline } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { TextVariant } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
 
 export function KerbUseLine({
   line: { text, isBan },
@@ -19,12 +18,11 @@ export function KerbUseLine({
   line: KerbLine;
   variant?: TextVariant;
 }): ReactElement {
-  const { colours, tones } = useTheme();
-  const colour = isBan ? tones.bad.text : colours.text;
+  const tone = isBan ? 'bad' : undefined;
   return (
     <Inline gap="hair">
-      <Icon name={isBan ? 'ban' : 'info'} size={18} colour={colour} />
-      <Text variant={variant} colour={colour}>
+      <Icon name={isBan ? 'ban' : 'info'} size={18} tone={tone} />
+      <Text variant={variant} tone={tone}>
         {text}
       </Text>
     </Inline>
@@ -34,26 +32,25 @@ export function KerbUseLine({
 /** The maps never turn, so up is north here too. */
 export function BearingArrow({
   bearing,
-  colour,
   size = 18,
 }: {
   bearing: number;
-  colour?: string;
+
   size?: number;
 }): ReactElement {
   return (
     <View style={{ transform: [{ rotate: `${bearing}deg` }] }}>
-      <Icon name="arrow" size={size} colour={colour} strokeWidth={2.8} />
+      <Icon name="arrow" size={size} strokeWidth={2.8} />
     </View>
   );
 }
 
 export function ApproachLine({
   zone: { approach },
-  variant = 'strong',
+  variant,
 }: {
   zone: LoadingZone;
-  variant?: TextVariant;
+  variant: TextVariant;
 }): ReactElement | null {
   if (approach === undefined) return null;
   if (approach === null)

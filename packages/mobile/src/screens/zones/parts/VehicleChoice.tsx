@@ -8,7 +8,6 @@ import type { IconName } from '../../../components/iconPaths';
 import { Row, Titled } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { setStored, useStored } from '../../../stores/stored';
-import { useTheme } from '../../../theme/useTheme';
 
 const VEHICLE_ICONS: Record<Vehicle, IconName> = {
   goodsVehicle: 'truck',
@@ -21,7 +20,6 @@ export function VehicleChoice({
 }: {
   onChosen?: () => void;
 }): ReactElement {
-  const { colours } = useTheme();
   const chosen = useStored('vehicle');
   return (
     <Stack role="radiogroup" aria-label="My vehicle">
@@ -43,9 +41,7 @@ export function VehicleChoice({
               title={name}
               detail={examples}
             >
-              {vehicle === chosen && (
-                <Icon name="check" colour={colours.link} />
-              )}
+              {vehicle === chosen && <Icon name="check" tone="link" />}
             </Titled>
           </Row>
         );
