@@ -5,6 +5,7 @@ export * from './geo/distance';
 export * from './geo/nearestFirst';
 export * from './helpers/boundedCache';
 export * from './helpers/csv';
+export * from './helpers/facts';
 export * from './helpers/groupBy';
 export * from './helpers/guards';
 export * from './helpers/oncePer';

@@ -6,7 +6,7 @@ import {
   type IsoTime,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import { Text } from './Text';
+import { SmallPrint, Text } from './Text';
 
 interface Props {
   planned: IsoTime;
@@ -37,14 +37,9 @@ export function PlannedTime({
         {clock}
       </Text>
       {!cancelled && !!delayMinutes && (
-        <Text
-          variant="detail"
-          tone="muted"
-          struck
-          aria-label={`scheduled ${plannedClock}`}
-        >
+        <SmallPrint struck aria-label={`scheduled ${plannedClock}`}>
           {plannedClock}
-        </Text>
+        </SmallPrint>
       )}
     </>
   );

@@ -8,7 +8,7 @@ import { Disc } from './Disc';
 import { Icon } from './Icon';
 import type { IconName } from './iconPaths';
 import { Inline, Stack } from './Stack';
-import { Text } from './Text';
+import { SmallPrint, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowProps extends Pick<
@@ -98,13 +98,9 @@ export function Titled({
           {title}
         </Text>
         {detail ? (
-          <Text
-            variant="detail"
-            tone="muted"
-            numberOfLines={oneLine ? 1 : undefined}
-          >
+          <SmallPrint numberOfLines={oneLine ? 1 : undefined}>
             {detail}
-          </Text>
+          </SmallPrint>
         ) : null}
       </Stack>
       {children}

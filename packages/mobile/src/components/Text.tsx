@@ -38,3 +38,10 @@ export function Text({
     />
   );
 }
+
+/** Small, muted text beneath or beside the main thing. */
+export function SmallPrint(
+  props: Omit<Props, 'variant' | 'tone'>
+): ReactElement {
+  return <Text {...props} variant="detail" tone="muted" />;
+}

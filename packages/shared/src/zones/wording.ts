@@ -1,4 +1,5 @@
 // What a driver reads about a zone.
+import { joinFacts } from '../helpers/facts';
 import {
   formatClockFrom,
   formatCount,
@@ -119,7 +120,7 @@ export function describeSide({ side }: LoadingZone): string {
 
 /** "North side · George St and Pitt St". */
 export function describeKerb(zone: LoadingZone): string {
-  return [describeSide(zone), zone.crossStreets].filter(Boolean).join(' · ');
+  return joinFacts(describeSide(zone), zone.crossStreets);
 }
 
 export function describeSpaces({ spaces }: LoadingZone): string {

@@ -14,7 +14,7 @@ import { Button } from '../Button';
 import { ChipChoice } from '../Chip';
 import { Dialog } from '../Dialog';
 import { Inline } from '../Stack';
-import { Text } from '../Text';
+import { SmallPrint } from '../Text';
 
 interface Props {
   title: string;
@@ -80,9 +80,7 @@ export function TimeDialog({
         value={minute}
         onChange={pickUsual}
       />
-      <Text variant="detail" tone="muted">
-        Or any date and time in Sydney
-      </Text>
+      <SmallPrint>Or any date and time in Sydney</SmallPrint>
       <DateTimePicker
         mode="datetime"
         label="Date and time"

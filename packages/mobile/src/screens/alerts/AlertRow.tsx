@@ -6,7 +6,7 @@ import {
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { AlertTags } from './AlertTags';
 
@@ -27,9 +27,9 @@ export function AlertRow({ alert, onPress }: Props): ReactElement {
           `, and ${formatCount(alert.laterPeriods.length, 'more time')}`}
       </Text>
       {alert.body !== '' && (
-        <Text variant="detail" tone="muted" numberOfLines={2}>
+        <SmallPrint numberOfLines={2}>
           {alert.body.replace(/\s+/g, ' ')}
-        </Text>
+        </SmallPrint>
       )}
     </Row>
   );

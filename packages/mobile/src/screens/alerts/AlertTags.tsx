@@ -1,5 +1,5 @@
 // An alert's severity, cause and lines.
-import type { Alert } from '@sydney-transit/shared';
+import { joinFacts, type Alert } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { StatusDot } from '../../components/Row';
 import { Inline } from '../../components/Stack';
@@ -34,10 +34,7 @@ export function AlertTags({
   return (
     <Inline wrap gap="hair">
       <Inline style={{ flexGrow: 1, maxWidth: '100%' }}>
-        <StatusDot
-          tone={tone}
-          label={[name, CAUSES[alert.cause]].filter(Boolean).join(' · ')}
-        />
+        <StatusDot tone={tone} label={joinFacts(name, CAUSES[alert.cause])} />
       </Inline>
       {alert.lineNames.slice(0, mostLines).map(line => (
         <Tag key={line} tone="neutral" label={line} />

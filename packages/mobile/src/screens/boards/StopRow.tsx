@@ -1,5 +1,5 @@
 // A stop in a list.
-import { formatDistance, type Stop } from '@sydney-transit/shared';
+import { formatDistance, joinFacts, type Stop } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Row, Titled } from '../../components/Row';
 import { MODE_NAMES } from '../../helpers/modes';
@@ -13,20 +13,18 @@ export function StopRow({
   metres?: number;
   onPress: () => void;
 }): ReactElement {
-  const facts = [
+  const facts = joinFacts(
     stop.modes.map(mode => MODE_NAMES[mode]).join(', '),
     metres !== undefined && formatDistance(metres),
     // The number on its sign, which no namesake shares.
-    stop.services && `Stop ${stop.id}`,
-  ];
+    stop.services && `Stop ${stop.id}`
+  );
   return (
     <Row testID="stop" onPress={onPress}>
       <Titled
         icon={stop.modes[0] ?? 'board'}
         title={stop.name}
-        detail={[facts.filter(Boolean).join(' · '), stop.services]
-          .filter(Boolean)
-          .join('\n')}
+        detail={[facts, stop.services].filter(Boolean).join('\n')}
       />
     </Row>
   );

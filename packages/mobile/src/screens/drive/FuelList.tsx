@@ -15,7 +15,7 @@ import type { EmptyProps } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import { useFuelOffers } from '../../hooks/useDrive';
 import { useNow } from '../../hooks/useNow';
 import { setStored, useStored } from '../../stores/stored';
@@ -49,12 +49,12 @@ export function FuelRow({
       <Inline gap="snug">
         <Stack grow gap="none">
           <Text variant="strong">{station.name}</Text>
-          <Text variant="detail" tone="muted">
+          <SmallPrint>
             {station.brand} · {formatDistance(station.distanceMetres)}
-          </Text>
-          <Text variant="detail" tone="muted">
+          </SmallPrint>
+          <SmallPrint>
             Updated {formatAge(Date.parse(price.lastUpdated), now)}
-          </Text>
+          </SmallPrint>
           {isFuelPriceLongUnchanged(price, now) && (
             <Text variant="detail" tone="caution">
               Last changed {formatAge(Date.parse(price.lastChanged), now)}
@@ -64,10 +64,7 @@ export function FuelRow({
         <Stack gap="hair" style={{ alignItems: 'flex-end' }}>
           <Text variant="title">
             {formatFuelPrice(price)}
-            <Text variant="detail" tone="muted">
-              {' '}
-              c/L
-            </Text>
+            <SmallPrint> c/L</SmallPrint>
           </Text>
           {isCheapest && <Tag tone="good" label="Cheapest" />}
           {price.premium && <Tag tone="neutral" label="Premium" />}

@@ -4,6 +4,7 @@ import {
   formatAge,
   formatDate,
   formatDistance,
+  joinFacts,
   toWallTime,
   type CarPark,
   type CarParkKind,
@@ -16,7 +17,7 @@ import { DirectionsButton } from '../../components/DirectionsButton';
 import { Row, Titled } from '../../components/Row';
 import { Inline } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import { useCarParks } from '../../hooks/useDrive';
 import { useNow } from '../../hooks/useNow';
 import type { Tone } from '../../theme/palettes';
@@ -77,13 +78,13 @@ function CarParkRow({
   const { name, address, distanceMetres, heightMetres, note, kind } = carPark;
   const { occupancy, isFull, labels } = carParkStatus(carPark, now);
   const updatedAt = Date.parse(carPark.updatedAt);
-  const facts = [
+  const facts = joinFacts(
     kind === 'garage'
       ? `Surveyed ${formatDate(toWallTime(updatedAt).day)}`
       : `Updated ${formatAge(updatedAt, now)}`,
-    heightMetres && `Height ${heightMetres} m`,
-    note,
-  ];
+    heightMetres ? `Height ${heightMetres} m` : null,
+    note
+  );
   const isCurrent = !isFull && !labels.includes('Not live');
   return (
     <Row
@@ -94,12 +95,10 @@ function CarParkRow({
       <Titled
         title={name}
         muted={isFull}
-        detail={[
+        detail={joinFacts(
           distanceMetres !== undefined && formatDistance(distanceMetres),
-          address,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+          address
+        )}
       />
       <Inline wrap>
         <Text variant="strong" tone={isFull ? 'muted' : undefined}>
@@ -117,9 +116,7 @@ function CarParkRow({
           }
         />
       )}
-      <Text variant="detail" tone="muted">
-        {facts.filter(Boolean).join(' · ')}
-      </Text>
+      <SmallPrint>{facts}</SmallPrint>
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import {
   FACILITIES,
   FACILITY_LABELS,
   formatDistance,
+  joinFacts,
   restAreaWarnings,
   searchRestAreas,
   type Facility,
@@ -44,13 +45,11 @@ function RestAreaRow({ area }: { area: RestArea }): ReactElement {
       <Titled
         title={area.name}
         muted={area.closed}
-        detail={[
+        detail={joinFacts(
           formatDistance(area.distanceMetres),
           area.roadName,
-          area.direction,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+          area.direction
+        )}
       />
       <Inline wrap gap="hair">
         {restAreaWarnings(area).map(warning => (

@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { Inline } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
+import { SmallPrint } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 
 export function PositionAge({
@@ -19,9 +19,9 @@ export function PositionAge({
   const now = useNow(SECOND);
   return (
     <Inline wrap>
-      <Text variant="detail" tone="muted">
+      <SmallPrint>
         Updated {formatExactAge(Date.parse(vehicle.timestamp), now)}
-      </Text>
+      </SmallPrint>
       {isPositionStale(vehicle, now) && (
         <Tag tone="warning" icon="warning" label="stale" />
       )}

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { Inline } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import {
   renameSaved,
   type SavedItem,
@@ -45,9 +45,7 @@ export function EditSavedDialog({
   };
   return (
     <Dialog title={`Edit ${label}`} onClose={onClose} holdsTypedText>
-      <Text variant="detail" tone="muted">
-        Name
-      </Text>
+      <SmallPrint>Name</SmallPrint>
       <Field
         label="Name"
         value={name}

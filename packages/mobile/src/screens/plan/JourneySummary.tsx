@@ -17,7 +17,7 @@ import { DelayStatus } from '../../components/DelayStatus';
 import { Icon } from '../../components/Icon';
 import { Inline, Stack } from '../../components/Stack';
 import { LineTag, Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import { platformAfter } from '../../helpers/modes';
 import type { FollowedJourney } from '../../hooks/useFollowedJourneys';
 
@@ -132,9 +132,7 @@ export function JourneySummary({
           <Text variant="detail">{describeBoarding(firstRide)}</Text>
         )}
         <Inline wrap style={{ justifyContent: 'space-between' }}>
-          <Text variant="detail" tone="muted">
-            {facts.join(' · ')}
-          </Text>
+          <SmallPrint>{facts.join(' · ')}</SmallPrint>
           {badge && <DelayStatus punctuality={badge} />}
         </Inline>
       </Stack>

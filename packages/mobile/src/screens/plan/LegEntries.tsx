@@ -21,7 +21,7 @@ import { PlannedTime } from '../../components/PlannedTime';
 import { PlatformLine } from '../../components/PlatformLine';
 import { Inline } from '../../components/Stack';
 import { LineTag } from '../../components/Tag';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import { TimelineEntry } from '../../components/Timeline';
 import { lineColour } from '../../theme/transitColours';
 
@@ -95,9 +95,9 @@ export function WalkEntries({
     <>
       {end(startName, leg.estimatedDep ?? leg.plannedDep, 'dotted')}
       <TimelineEntry colour={colour} dot="none" onward="dotted">
-        <Text variant="detail" tone="muted">
+        <SmallPrint>
           Walk about {formatDistance(leg.walkMetres)} · {durationOf(leg)}
-        </Text>
+        </SmallPrint>
       </TimelineEntry>
       {end(endName, leg.estimatedArr ?? leg.plannedArr, 'none')}
     </>
@@ -180,9 +180,7 @@ export function RideEntries({
               onPress={() => setShowsStops(!showsStops)}
             />
           ) : (
-            <Text variant="detail" tone="muted">
-              {length}
-            </Text>
+            <SmallPrint>{length}</SmallPrint>
           )}
           {!cancelled && (
             <Chip

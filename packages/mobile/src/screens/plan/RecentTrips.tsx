@@ -1,5 +1,9 @@
 // Recent trips, each repeated or reversed in one tap.
-import { formatMinuteOfDay, type RecentTrip } from '@sydney-transit/shared';
+import {
+  formatMinuteOfDay,
+  joinFacts,
+  type RecentTrip,
+} from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Row, Titled } from '../../components/Row';
@@ -18,15 +22,13 @@ interface Props {
 
 function detailOf(trip: RecentTrip): string {
   const { fromCurrentLocation, fromPlace, arriveMinute, modes } = trip;
-  return [
+  return joinFacts(
     `From ${fromCurrentLocation ? 'current location' : fromPlace.name}`,
     arriveMinute !== undefined &&
       `Arrive by ${formatMinuteOfDay(arriveMinute)}`,
     describeModes(modes),
-    !trip.automatic && 'Saved',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    !trip.automatic && 'Saved'
+  );
 }
 
 function repeated(trip: RecentTrip): TripQuery {

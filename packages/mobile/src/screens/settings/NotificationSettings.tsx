@@ -11,7 +11,7 @@ import { Banner } from '../../components/Banner';
 import { Row, Titled } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Inline, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { SmallPrint } from '../../components/Text';
 import { askToNotify } from '../../hooks/usePushProblem';
 import { DateTimePicker } from '../../components/picker/DateTimePicker';
 import { useStored } from '../../stores/stored';
@@ -67,9 +67,7 @@ function QuietTime({ label, clock, onChange }: TimeProps): ReactElement {
   const [hour, minute] = clock.split(':').map(Number);
   return (
     <Stack gap="hair" style={{ flexGrow: 1 }}>
-      <Text variant="detail" tone="muted">
-        {label}
-      </Text>
+      <SmallPrint>{label}</SmallPrint>
       <DateTimePicker
         mode="time"
         label={label}

@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../../components/Dialog';
 import { Titled } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { SmallPrint } from '../../components/Text';
 import { MODE_OPTIONS } from '../../helpers/modes';
 import type { ScreenProps } from '../routes';
 import { deleteMyData } from '../../services/privacy/deleteMyData';
@@ -37,9 +37,7 @@ function TripSettings(): ReactElement {
           }}
         />
         {defaultModes.length === 1 && (
-          <Text variant="detail" tone="muted">
-            At least one mode stays on.
-          </Text>
+          <SmallPrint>At least one mode stays on.</SmallPrint>
         )}
       </Section>
       <Section title="Maximum walking distance">
@@ -49,9 +47,9 @@ function TripSettings(): ReactElement {
           value={maxWalk}
           onChange={metres => changePreferences({ maxWalk: metres })}
         />
-        <Text variant="detail" tone="muted">
+        <SmallPrint>
           This applies to each walk of a journey, not to their total.
-        </Text>
+        </SmallPrint>
       </Section>
     </>
   );

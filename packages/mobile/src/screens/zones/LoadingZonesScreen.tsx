@@ -17,7 +17,7 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MapSheet, SheetScroll } from '../../components/map/MapSheet';
 import { MyPositionMarker } from '../../components/map/markers';
-import { Text } from '../../components/Text';
+import { SmallPrint, Text } from '../../components/Text';
 import { useFullZoneIds, useKnownZones } from '../../hooks/useKerbs';
 import { useLocation } from '../../hooks/useLocation';
 import { useMapView } from '../../hooks/useMapView';
@@ -60,9 +60,9 @@ function FirstQuestion(): ReactElement {
         What are you driving?
       </Text>
       <VehicleChoice />
-      <Text variant="detail" tone="muted">
+      <SmallPrint>
         It decides how long you may load. You can change it at any time.
-      </Text>
+      </SmallPrint>
     </SheetScroll>
   );
 }

@@ -19,7 +19,7 @@ import { Titled } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Inline } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { SmallPrint } from '../../components/Text';
 import { useKnownZones } from '../../hooks/useKerbs';
 import { useLocation } from '../../hooks/useLocation';
 import { useStreets } from '../../hooks/useZones';
@@ -105,9 +105,9 @@ function RunningStop({
           detail={kerb}
         />
         <NoteLine subject={zone} />
-        <Text variant="detail" tone="muted">
+        <SmallPrint>
           {ZONE_WORDING.ticket} {ZONE_WORDING.signWins}
-        </Text>
+        </SmallPrint>
         <Inline wrap>
           {door && <NoteChip subject={door} />}
           <NoteChip subject={zone} />

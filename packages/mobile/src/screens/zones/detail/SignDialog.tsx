@@ -15,7 +15,7 @@ import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { sightingOf } from '../../../stores/seen';
 import { WeekStrip } from '../parts/WeekStrip';
 
@@ -125,9 +125,7 @@ export function SignDialog({
               text={`That wording is not understood. Start each line with the panel's name, as in "${EXAMPLE}".`}
             />
           ) : (
-            <Text variant="detail" tone="muted">
-              One panel to a line, such as "{EXAMPLE}".
-            </Text>
+            <SmallPrint>One panel to a line, such as "{EXAMPLE}".</SmallPrint>
           )}
         </Stack>
       </Section>

@@ -16,7 +16,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { openLink } from '../../../services/platform/systemLinks';
 import { WeekStrip } from '../parts/WeekStrip';
@@ -30,9 +30,7 @@ function Fact({
 }): ReactElement {
   return (
     <Stack accessible gap="none">
-      <Text variant="detail" tone="muted">
-        {label}
-      </Text>
+      <SmallPrint>{label}</SmallPrint>
       <Text variant="strong">{value}</Text>
     </Stack>
   );
@@ -40,12 +38,7 @@ function Fact({
 
 function Source({ source }: { source: string }): ReactElement {
   const site = /^https:\/\/([^/?#]+)/.exec(source)?.[1];
-  if (!site)
-    return (
-      <Text variant="detail" tone="muted">
-        Source: {source}
-      </Text>
-    );
+  if (!site) return <SmallPrint>Source: {source}</SmallPrint>;
   return (
     <Touchable role="link" onPress={() => void openLink(source)}>
       <Inline gap="hair">
@@ -140,10 +133,10 @@ export function ZoneFacts({
         <Text>
           {ZONE_WORDING.ticket} {ZONE_WORDING.towAway}
         </Text>
-        <Text variant="detail" tone="muted">
+        <SmallPrint>
           Zone data: {formatSourceDate(zone.dataDate)}.{' '}
           {ZONE_WORDING.limitsSource} {ZONE_WORDING.credit}
-        </Text>
+        </SmallPrint>
       </Section>
     </>
   );

@@ -2,6 +2,7 @@
 import {
   formatDate,
   formatDistance,
+  joinFacts,
   toWallTime,
   type CarPark,
   type Point,
@@ -13,7 +14,7 @@ import { DirectionsButton } from '../../../components/DirectionsButton';
 import { Icon } from '../../../components/Icon';
 import { Row, Titled } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { useCarParks } from '../../../hooks/useDrive';
 
 const NEAREST_GARAGES = 3;
@@ -44,9 +45,9 @@ function Garage({ garage }: { garage: CarPark }): ReactElement {
     <Stack testID="garage" gap="hair">
       <Text variant="item">{name}</Text>
       <Text variant="strong">{describeGarage(garage)}</Text>
-      <Text variant="detail" tone="muted">
-        {[address, note, `Surveyed ${surveyed}`].filter(Boolean).join(' · ')}
-      </Text>
+      <SmallPrint>
+        {joinFacts(address, note, `Surveyed ${surveyed}`)}
+      </SmallPrint>
       <DirectionsButton kind="secondary" to={garage} />
     </Stack>
   );
@@ -75,9 +76,7 @@ export function Garages({ near }: { near: Point }): ReactElement | null {
           {garages.map(garage => (
             <Garage key={garage.id} garage={garage} />
           ))}
-          <Text variant="detail" tone="muted">
-            Check the height bar before you drive in.
-          </Text>
+          <SmallPrint>Check the height bar before you drive in.</SmallPrint>
         </Dialog>
       )}
     </>

@@ -4,6 +4,7 @@ import {
   describeSpaces,
   describeTravel,
   hasNotice,
+  joinFacts,
   type ZoneMatch,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Inline, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { ApproachLine, KerbUseLine } from '../parts/KerbLines';
 import { NoteLine, zoneSubject } from '../parts/Notes';
 import { useZoneAnswer } from '../parts/useZoneAnswer';
@@ -43,11 +44,12 @@ export function ZoneRow({ row, at, now, onPress }: Props): ReactElement {
           <Text variant="strong" tone={ZONE_LOOKS[look].tone}>
             {short}
           </Text>
-          <Text variant="detail" tone="muted">
-            {[describeSide(zone), zone.spaces !== null && describeSpaces(zone)]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
+          <SmallPrint>
+            {joinFacts(
+              describeSide(zone),
+              zone.spaces !== null && describeSpaces(zone)
+            )}
+          </SmallPrint>
         </Inline>
         {kerb && <KerbUseLine line={kerb} variant="tag" />}
         <ApproachLine zone={zone} variant="detail" />

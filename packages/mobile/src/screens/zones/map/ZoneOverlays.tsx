@@ -2,6 +2,7 @@
 import {
   formatDuration,
   hasNotice,
+  joinFacts,
   minutesAllowed,
   zoneCentre,
   zoneStatus,
@@ -166,7 +167,7 @@ export function ZoneOverlays({
         selected &&
         status.state === 'open' &&
         formatDuration(minutesAllowed(status, at));
-      const text = [numbers.get(id), stay].filter(Boolean).join(' · ');
+      const text = joinFacts(numbers.get(id), stay);
       const pill = { ...marker, text, stem, selected };
       const bearing = zone.approach?.bearing;
       const arrow =

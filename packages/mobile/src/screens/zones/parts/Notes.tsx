@@ -12,7 +12,7 @@ import { DialogChip } from '../../../components/DialogChip';
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { Inline } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { saveNote } from '../../../stores/seen';
 import { useStored } from '../../../stores/stored';
 
@@ -70,9 +70,9 @@ export function NoteDialog({
         value={text}
         onChangeText={setText}
       />
-      <Text variant="detail" tone="muted">
+      <SmallPrint>
         It stays on this phone, and shows the next time that you come here.
-      </Text>
+      </SmallPrint>
       <Button label="Save note" onPress={() => save(text)} />
       {saved !== '' && (
         <Button kind="plain" label="Delete note" onPress={() => save('')} />

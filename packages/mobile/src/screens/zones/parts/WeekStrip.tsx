@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { radius } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { ZONE_LOOKS } from './zoneLook';
@@ -42,9 +42,7 @@ export function WeekStrip({
                   ? `${formatDay(day)} · ${holiday.name}`
                   : formatDay(day)}
               </Text>
-              <Text variant="detail" tone="muted">
-                {describeZoneDay(zoneDay)}
-              </Text>
+              <SmallPrint>{describeZoneDay(zoneDay)}</SmallPrint>
             </Inline>
             <View style={[styles.bar, { backgroundColor: tones.neutral.wash }]}>
               {spans

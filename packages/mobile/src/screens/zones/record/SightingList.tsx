@@ -3,6 +3,7 @@ import {
   CORRECTION_COLUMNS,
   correctionCells,
   formatSourceDate,
+  joinFacts,
   toCsv,
 } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
@@ -46,9 +47,7 @@ export function SightingList(): ReactElement {
           >
             <Titled
               title={street}
-              detail={[formatSourceDate(date), zone?.crossStreets]
-                .filter(Boolean)
-                .join(' · ')}
+              detail={joinFacts(formatSourceDate(date), zone?.crossStreets)}
             />
             <Text>{sign.replaceAll(' | ', '\n') || 'Zone is gone'}</Text>
           </Row>

@@ -12,7 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { List } from '../../../components/List';
 import { Row, Titled } from '../../../components/Row';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { useStored } from '../../../stores/stored';
 import { ShareButton } from '../parts/ShareButton';
@@ -36,9 +36,9 @@ function StopRow({
       <Titled title={street} detail={kerb} />
       {docket ? <Text>{docket}</Text> : null}
       {shown && (
-        <Text variant="detail" tone="muted">
+        <SmallPrint>
           Shown then: {shown.answer}. {shown.hours}
-        </Text>
+        </SmallPrint>
       )}
     </Row>
   );

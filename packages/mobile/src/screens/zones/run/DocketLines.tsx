@@ -6,6 +6,7 @@ import {
   describeWalk,
   doorPlace,
   formatClock,
+  joinFacts,
   type Docket,
   type DocketWalk,
   type RunDelivery,
@@ -13,7 +14,7 @@ import {
 import type { ReactElement } from 'react';
 import { Inline, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { NoteLine } from '../parts/Notes';
 
 interface Props {
@@ -38,21 +39,17 @@ export function DocketLines({
   const lateness = delivery && describeLateness(delivery);
   const isFar = !!walk && walk.walkMetres > CLOSE_WALK_METRES;
   const facts = walk
-    ? [
+    ? joinFacts(
         delivery && formatClock(delivery.reachedAt),
         place?.name,
-        !isFar && describeWalk(walk),
-      ]
-    : [door?.address];
+        !isFar && describeWalk(walk)
+      )
+    : door?.address;
   const trouble = reason ?? doubt;
   return (
     <Stack gap="hair">
       <Text variant="strong">{text}</Text>
-      {door && (
-        <Text variant="detail" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      )}
+      {door && <SmallPrint>{facts}</SmallPrint>}
       {times.length > 0 && (
         <Inline wrap gap="hair">
           {lateness ? <Tag tone="bad" icon="warning" label={lateness} /> : null}

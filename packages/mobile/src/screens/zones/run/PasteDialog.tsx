@@ -5,7 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
-import { Text } from '../../../components/Text';
+import { SmallPrint } from '../../../components/Text';
 import { useDocketPaste } from '../../../hooks/useDocketPaste';
 import { useStored } from '../../../stores/stored';
 
@@ -34,10 +34,10 @@ export function PasteDialog({
       title={hasRun ? 'Add dockets' : 'Plan a run'}
       onClose={onClose}
     >
-      <Text variant="detail" tone="muted">
+      <SmallPrint>
         Paste a list, rows from a spreadsheet, or a run sheet that you were
         sent. Up to {MAX_DOCKETS} dockets.
-      </Text>
+      </SmallPrint>
       <Field
         autoFocus
         multiline

@@ -17,7 +17,7 @@ import { SheetList } from '../../../components/map/MapSheet';
 import { Empty, Loading, Placeholder } from '../../../components/Placeholder';
 import { Row, Titled } from '../../../components/Row';
 import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 import { now } from '../../../stores/clock';
 import {
   changeRun,
@@ -190,9 +190,9 @@ export function PlanSheet({
       renderRow={rowOf}
       footer={
         <>
-          <Text variant="detail" tone="muted">
+          <SmallPrint>
             {ZONE_WORDING.signWins} {ZONE_WORDING.ticket}
-          </Text>
+          </SmallPrint>
           {run.driving && planned && stops.length > 0 && (
             <Share planned={planned} />
           )}

@@ -9,7 +9,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Inline, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 
 interface Props {
   plan: RunPlan;
@@ -31,9 +31,9 @@ export function RunSummary({ plan, children }: Props): ReactElement {
             : 'No stop can be planned'}
         </Text>
         {stops.length > 0 && (
-          <Text variant="detail" tone="muted">
+          <SmallPrint>
             {describeSize(plan)}. {RUN_WORDING.estimate}
-          </Text>
+          </SmallPrint>
         )}
       </Stack>
 

@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Inline, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
+import { SmallPrint, Text } from '../../../components/Text';
 
 import { Card, CardPart } from './Card';
 import { DocketLines } from './DocketLines';
@@ -57,12 +57,12 @@ export function StopRow({
                 {formatClockFrom(arriveAt, today)}–{formatClock(leaveAt)}
               </Text>
             </Inline>
-            <Text variant="detail" tone="muted">
+            <SmallPrint>
               {wayIn
                 .filter(Boolean)
                 .join(', ')
                 .replace(/^./, first => first.toUpperCase())}
-            </Text>
+            </SmallPrint>
           </Stack>
         </Inline>
         {wait ? <Tag tone="caution" icon="hourglass" label={wait} /> : null}

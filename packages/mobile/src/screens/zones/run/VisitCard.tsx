@@ -12,7 +12,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Row';
 import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { SmallPrint } from '../../../components/Text';
 import { endStop } from '../../../services/stopTimer';
 import { now } from '../../../stores/clock';
 import { changeRun } from '../../../stores/run';
@@ -73,9 +73,7 @@ export function VisitCard({ visit, dockets, onEdit }: Props): ReactElement {
             >
               <DocketLines docket={docket} walk={door} />
               {isPutBack && (
-                <Text variant="detail" tone="muted">
-                  Planned again after {PUT_BACK_MIN} min
-                </Text>
+                <SmallPrint>Planned again after {PUT_BACK_MIN} min</SmallPrint>
               )}
             </Row>
           );
