@@ -2,7 +2,6 @@
 import { MAX_SEARCH_LENGTH, type Stop } from '@sydney-transit/shared';
 import { useState, type ReactElement } from 'react';
 import { DataBanners } from '../../components/DataBanners';
-import { Favourites } from '../../components/Favourites';
 import { Field } from '../../components/Field';
 import { List } from '../../components/List';
 import { Screen, Scroll } from '../../components/Screen';
@@ -11,6 +10,7 @@ import { useLocation, useSteadyPoint } from '../../hooks/useLocation';
 import { useStopSearch } from '../../hooks/useStops';
 import type { ScreenProps } from '../routes';
 import { useStored } from '../../stores/stored';
+import { Favourites } from './Favourites';
 import { NearbyStops } from './NearbyStops';
 import { StopRow } from './StopRow';
 

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DataBanners } from '../../components/DataBanners';
-import { Favourites } from '../../components/Favourites';
 import { IconButton } from '../../components/IconButton';
 import { Row, Titled } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
@@ -18,6 +17,7 @@ import {
   SAVED_PLACE_ICONS,
   placeOfSaved,
 } from '../../helpers/savedPlaces';
+import { Favourites } from '../boards/Favourites';
 import type { ScreenProps } from '../routes';
 import {
   deleteSaved,

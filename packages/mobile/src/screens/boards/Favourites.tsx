@@ -1,11 +1,11 @@
 // The favourite stops and buses, as Boards and Saved both list them.
 import type { FavouriteBus, FavouriteStop } from '@sydney-transit/shared';
 import type { ReactElement, ReactNode } from 'react';
-import type { SavedItem, SavedListName } from '../stores/saved';
-import { useStored } from '../stores/stored';
-import { Row, Titled } from './Row';
-import { Section } from './Section';
-import { Text } from './Text';
+import type { SavedItem, SavedListName } from '../../stores/saved';
+import { useStored } from '../../stores/stored';
+import { Row, Titled } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 
 interface Props {
   onOpenStop: (stop: FavouriteStop) => void;
