@@ -59,3 +59,9 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
 >;
+
+/** For a part of a screen that opens other screens. */
+export type Navigation = Pick<
+  ScreenProps<keyof Routes>['navigation'],
+  'navigate'
+>;

@@ -46,14 +46,7 @@ export function BoardsScreen({
         <Scroll>
           <DataBanners />
           {favourites.length === 0 && nearby}
-          <Favourites
-            onOpenStop={({ stopId, name }) =>
-              navigation.navigate('Board', { stopId, name })
-            }
-            onOpenBus={favourite =>
-              navigation.navigate('Tracking', { favourite })
-            }
-          />
+          <Favourites navigation={navigation} />
           {favourites.length > 0 && nearby}
         </Scroll>
       ) : (

@@ -1,15 +1,14 @@
 // The favourite stops and buses, as Boards and Saved both list them.
-import type { FavouriteBus, FavouriteStop } from '@sydney-transit/shared';
 import type { ReactElement, ReactNode } from 'react';
 import type { SavedItem, SavedListName } from '../../stores/saved';
 import { useStored } from '../../stores/stored';
 import { Row, Titled } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import type { Navigation } from '../routes';
 
 interface Props {
-  onOpenStop: (stop: FavouriteStop) => void;
-  onOpenBus: (bus: FavouriteBus) => void;
+  navigation: Navigation;
   renderActions?: (
     list: SavedListName,
     item: SavedItem,
@@ -17,11 +16,7 @@ interface Props {
   ) => ReactNode;
 }
 
-export function Favourites({
-  onOpenStop,
-  onOpenBus,
-  renderActions,
-}: Props): ReactElement {
+export function Favourites({ navigation, renderActions }: Props): ReactElement {
   const stops = useStored('favouriteStops');
   const buses = useStored('favouriteBuses');
   return (
@@ -34,18 +29,19 @@ export function Favourites({
           </Text>
         )}
         {stops.map(stop => {
-          const label = stop.label ?? stop.name;
+          const { stopId, name } = stop;
+          const label = stop.label ?? name;
           return (
             <Row
-              key={stop.stopId}
+              key={stopId}
               testID="favourite-stop"
-              onPress={() => onOpenStop(stop)}
+              onPress={() => navigation.navigate('Board', { stopId, name })}
               actions={renderActions?.('favouriteStops', stop, label)}
             >
               <Titled
                 icon="board"
                 title={label}
-                detail={label === stop.name ? null : stop.name}
+                detail={label === name ? null : name}
               />
             </Row>
           );
@@ -65,7 +61,9 @@ export function Favourites({
             <Row
               key={bus.id}
               testID="favourite-bus"
-              onPress={() => onOpenBus(bus)}
+              onPress={() =>
+                navigation.navigate('Tracking', { favourite: bus })
+              }
               actions={renderActions?.('favouriteBuses', bus, label)}
             >
               <Titled

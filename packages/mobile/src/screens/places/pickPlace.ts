@@ -1,9 +1,7 @@
 // Opens the place search and hands its choice back to the screen that asked.
 import type { Place } from '@sydney-transit/shared';
 import { StackActions } from '@react-navigation/native';
-import type { PickOptions, ScreenProps } from '../routes';
-
-type Navigation = Pick<ScreenProps<'PlaceSearch'>['navigation'], 'navigate'>;
+import type { Navigation, PickOptions, ScreenProps } from '../routes';
 
 interface Handlers {
   onPlace: (place: Place) => void;

@@ -133,12 +133,7 @@ export function SavedScreen({
           />
         </Section>
         <Favourites
-          onOpenStop={({ stopId, name }) =>
-            navigation.navigate('Board', { stopId, name })
-          }
-          onOpenBus={favourite =>
-            navigation.navigate('Tracking', { favourite })
-          }
+          navigation={navigation}
           renderActions={(list, item, label) =>
             editButton({ list, item, label })
           }

@@ -22,7 +22,7 @@ import type { Destination } from '../../../stores/storage/deliverySlots';
 import { updateStored, useStored } from '../../../stores/stored';
 import { changeZoneSearch } from '../../../stores/zoneSearch';
 import { pickPlace } from '../../places/pickPlace';
-import type { ScreenProps } from '../../routes';
+import type { Navigation } from '../../routes';
 import type { Scene, Stage } from '../parts/scene';
 import { listAllZones, listZonesFor } from './zoneList';
 import { ZoneSheet } from './ZoneSheet';
@@ -34,7 +34,7 @@ const FRAMED_METRES = 150;
 /** `chips` lead to the map's other modes. */
 export function useDoorScene(
   stage: Stage,
-  navigation: ScreenProps<'LoadingZones'>['navigation'],
+  navigation: Navigation,
   chips?: ReactNode
 ): Scene {
   const { zones, streets, fullIds, vehicle, now, position, mapCentre } = stage;

@@ -23,7 +23,7 @@ import { changeRun } from '../../../stores/run';
 import { markFull, unmarkFull } from '../../../stores/seen';
 import { setStored, useStored } from '../../../stores/stored';
 import { pickPlace } from '../../places/pickPlace';
-import type { ScreenProps } from '../../routes';
+import type { Navigation } from '../../routes';
 import type { Scene, Stage } from '../parts/scene';
 import { CheckSheet } from './CheckSheet';
 import { DocketDialog } from './DocketDialog';
@@ -57,7 +57,7 @@ function byZone<Value>(
 /** Null unless the map is showing a run. */
 export function useRunScene(
   stage: Stage,
-  navigation: ScreenProps<'LoadingZones'>['navigation']
+  navigation: Navigation
 ): Scene | null {
   const run = useStored('run');
   const isShown = useStored('isRunShown');
