@@ -10,7 +10,7 @@ import {
   test,
   textsOf,
 } from './support/app.js';
-import { openZones, setTime } from './support/zones.js';
+import { findZonesAt, openZones, setTime } from './support/zones.js';
 
 // The camera moves at every stop, and drawing the map is most of the time taken.
 test.use({
@@ -85,6 +85,15 @@ test('a driver pastes the day, is led stop by stop with no signal, and finishes'
   await expect(shown(app, /^4 dockets delivered/)).toBeVisible();
   await tap(app, 'Clear the run');
   await expect(app.getByRole('button', { name: 'Plan a run' })).toBeVisible();
+});
+
+test('Plan a run stays in sight once a door is set', async ({ app }) => {
+  await openZones(app);
+  await findZonesAt(app, '200 George Street');
+  await expect(app.getByRole('button', { name: /^Time needed/ })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Plan a run' })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('a bad paste is kept, and a shared sheet pastes back as the same run', async ({

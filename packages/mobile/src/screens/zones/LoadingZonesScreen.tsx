@@ -37,7 +37,6 @@ import { ZoneOverlays } from './map/ZoneOverlays';
 import type { Stage } from './parts/scene';
 import { useWalk } from './parts/useWalk';
 import { VehicleChoice } from './parts/VehicleChoice';
-import { RunChip } from './run/RunChip';
 import { useRunScene } from './run/useRunScene';
 
 /** The map may stray this far (about 300 m), so that it can say why it stops. */
@@ -101,7 +100,7 @@ export function LoadingZonesScreen({
     fullIds: useFullZoneIds(now),
     select,
   };
-  const doorScene = useDoorScene(stage, navigation, <RunChip />);
+  const doorScene = useDoorScene(stage, navigation);
   const scene = useRunScene(stage, navigation) ?? doorScene;
 
   const drawn = scene.zones ?? zones;

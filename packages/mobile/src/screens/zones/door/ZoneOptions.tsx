@@ -1,6 +1,10 @@
-// When the driver arrives, how long they need, and what they drive.
-import { formatDuration, type Vehicle } from '@sydney-transit/shared';
-import type { ReactElement, ReactNode } from 'react';
+// The sheet's chips: a run, when the driver arrives, how long they need, and what they drive.
+import {
+  formatDuration,
+  type PlaceRef,
+  type Vehicle,
+} from '@sydney-transit/shared';
+import type { ReactElement } from 'react';
 import { ChipChoice, ChipLine } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
 import { DialogChip } from '../../../components/DialogChip';
@@ -8,7 +12,9 @@ import { TimeDialog } from '../../../components/picker/TimeDialog';
 import { formatPickedTime } from '../../../helpers/pickedTime';
 import { useStored } from '../../../stores/stored';
 import { changeZoneSearch } from '../../../stores/zoneSearch';
+import { NoteChip } from '../parts/Notes';
 import { VehicleChip } from '../parts/VehicleChoice';
+import { RunChip } from '../run/RunChip';
 
 const STAYS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
   value,
@@ -24,8 +30,7 @@ interface Props {
   now: number;
   /** The list is of zones that allow the time needed. */
   hasStay: boolean;
-  /** Further chips. */
-  children: ReactNode;
+  door: PlaceRef | null;
 }
 
 export function ZoneOptions({
@@ -33,7 +38,7 @@ export function ZoneOptions({
   at,
   now,
   hasStay,
-  children,
+  door,
 }: Props): ReactElement {
   const { minutes } = useStored('zoneSearch');
   const time = at === now ? null : at;
@@ -42,6 +47,8 @@ export function ZoneOptions({
   const stay = formatDuration(minutes);
   return (
     <ChipLine>
+      {/* First, or a door's chips would push it off a small screen. */}
+      <RunChip />
       <DialogChip
         icon="clock"
         label={when}
@@ -80,7 +87,7 @@ export function ZoneOptions({
         </DialogChip>
       )}
       <VehicleChip vehicle={vehicle} />
-      {children}
+      {door && <NoteChip subject={door} />}
     </ChipLine>
   );
 }

@@ -5,7 +5,7 @@ import {
   type PlaceRef,
   type Point,
 } from '@sydney-transit/shared';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Banner } from '../../../components/Banner';
 import { FieldButton } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
@@ -14,7 +14,7 @@ import { SheetList, SheetScroll } from '../../../components/map/MapSheet';
 import { Empty, Placeholder } from '../../../components/Placeholder';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { NoteChip, NoteLine } from '../parts/Notes';
+import { NoteLine } from '../parts/Notes';
 import type { Stage } from '../parts/scene';
 import { ZoneBanners } from '../parts/ZoneBanners';
 import { ZoneLegend } from '../parts/ZoneSymbol';
@@ -34,7 +34,7 @@ interface Props {
   door: PlaceRef | null;
   /** The door, or the van when the driver asked for zones near them. */
   anchor: Point | null;
-  chips: ReactNode;
+
   onSearch: () => void;
   onClear: () => void;
   onOpenRecord: () => void;
@@ -48,7 +48,6 @@ export function ZoneSheet({
   caveat,
   door,
   anchor,
-  chips,
   onSearch,
   onClear,
   onOpenRecord,
@@ -93,10 +92,13 @@ export function ZoneSheet({
             </Text>
           ) : null}
           {door && <NoteLine subject={door} />}
-          <ZoneOptions vehicle={vehicle} at={at} now={now} hasStay={!!anchor}>
-            {chips}
-            {door && <NoteChip subject={door} />}
-          </ZoneOptions>
+          <ZoneOptions
+            vehicle={vehicle}
+            at={at}
+            now={now}
+            hasStay={!!anchor}
+            door={door}
+          />
           {message ? <Banner tone="warning" text={message} /> : null}
           {isNo && anchor && <Garages near={anchor} />}
           <ZoneBanners

@@ -11,7 +11,7 @@ import {
   zoneCentre,
   type ZoneQuery,
 } from '@sydney-transit/shared';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
 import { PinMarker } from '../../../components/map/markers';
@@ -31,12 +31,7 @@ import { ZoneSheet } from './ZoneSheet';
 const FRAMED_ZONES = 3;
 const FRAMED_METRES = 150;
 
-/** `chips` lead to the map's other modes. */
-export function useDoorScene(
-  stage: Stage,
-  navigation: Navigation,
-  chips?: ReactNode
-): Scene {
+export function useDoorScene(stage: Stage, navigation: Navigation): Scene {
   const { zones, streets, fullIds, vehicle, now, position, mapCentre } = stage;
   const { destination, time, minutes } = useStored('zoneSearch');
   // A driver who arrives late must not read the planned time's answer.
@@ -145,7 +140,7 @@ export function useDoorScene(
         caveat={place?.note}
         door={door}
         anchor={anchor}
-        chips={chips}
+
         onSearch={search}
         onClear={() => head(null)}
         onOpenRecord={() => navigation.navigate('KerbRecord')}
