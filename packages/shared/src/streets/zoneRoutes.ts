@@ -117,7 +117,13 @@ export function zoneRoutes(
   return graph ? routesOf(graph)(zones) : routesOver(null, zones);
 }
 
-/** "90 m walk", "600 m drive" or "75 m in a straight line". */
-export function describeTravel({ by, metres, isStraight }: Travel): string {
-  return `${formatDistance(metres)} ${isStraight ? 'in a straight line' : by}`;
+/** "90 m walk", "600 m drive", "75 m in a straight line" or "at the door". */
+export function describeTravel(
+  { by, metres, isStraight }: Travel,
+  isToDoor = by === 'walk'
+): string {
+  const distance = formatDistance(metres);
+  if (distance === formatDistance(0))
+    return isToDoor ? 'at the door' : 'right here';
+  return `${distance} ${isStraight ? 'in a straight line' : by}`;
 }

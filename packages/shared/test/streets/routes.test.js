@@ -184,6 +184,16 @@ test('where no way is found, the straight line is given and said to be', () => {
   }
 });
 
+test.each([
+  [{ by: 'walk', metres: 0 }, undefined, 'at the door'],
+  [{ by: 'walk', metres: 2.4, isStraight: true }, undefined, 'at the door'],
+  [{ by: 'walk', metres: 2.5 }, undefined, '5 m walk'],
+  [{ by: 'walk', metres: 0 }, false, 'right here'],
+  [{ by: 'drive', metres: 1 }, undefined, 'right here'],
+])('%o, to a door: %s, reads "%s"', (travel, isToDoor, words) => {
+  expect(describeTravel(travel, isToDoor)).toBe(words);
+});
+
 test('a stored graph that names a missing node, or a later format, is refused', () => {
   const data = streetDataOf(PLACES, LINES);
   expect(isStreetData(data)).toBe(true);

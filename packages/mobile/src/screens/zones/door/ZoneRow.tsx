@@ -27,7 +27,13 @@ interface Props {
   onPress: () => void;
 }
 
-export function ZoneRow({ row, at, now, onPress }: Props): ReactElement {
+export function ZoneRow({
+  row,
+  at,
+  now,
+  hasDoor,
+  onPress,
+}: Props & { hasDoor: boolean }): ReactElement {
   const { zone, travel, number, isFull } = row;
   const { look, short, kerb } = useZoneAnswer(row, at, now);
   return (
@@ -36,7 +42,7 @@ export function ZoneRow({ row, at, now, onPress }: Props): ReactElement {
         <ZoneBadge look={isFull ? 'full' : look} number={number} />
         <Inline wrap grow style={styles.ends}>
           <Text variant="item">{zone.street}</Text>
-          <Text variant="item">{describeTravel(travel)}</Text>
+          <Text variant="item">{describeTravel(travel, hasDoor)}</Text>
         </Inline>
       </Inline>
       <Stack gap="none" style={styles.lines}>

@@ -114,6 +114,7 @@ export function ZoneSheet({
         <>
           <ZoneRow
             row={row}
+            hasDoor={!!door}
             at={at}
             now={now}
             onPress={() => select(row.zone)}
