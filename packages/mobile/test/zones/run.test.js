@@ -67,6 +67,15 @@ test('a stop ended from its timer delivers the doors, and Delete my data forgets
   ]);
 });
 
+test('a docket with closed hours says that the plan does not avoid them', async () => {
+  const warning = /Closed 12:00–13:00: the plan does not avoid this/;
+  await paste(`${DOOR}, closed 12-1pm`);
+  await tap('Find the doors');
+  expect(screen.getByTestId('docket')).toHaveTextContent(warning);
+  await tap('Plan the run');
+  expect(screen.getByTestId('run-stop')).toHaveTextContent(warning);
+});
+
 test('with no backend the text is kept, and the doors can be pinned by hand', async () => {
   await paste(DOOR);
   network.answer = () => Promise.reject(new Error('No signal'));

@@ -8,7 +8,7 @@ import {
   formatMinuteOfDay,
 } from '../time/format';
 import type { LoadingZone } from '../zones';
-import type { DocketTimes } from './dockets/times';
+import { readTimes, type DocketTimes } from './dockets/times';
 import {
   CLOSE_WALK_METRES,
   type RunDelivery,
@@ -36,6 +36,16 @@ export function describeTimes({
     latest === null ? '' : `by ${formatMinuteOfDay(latest)}`,
     minutes === null ? '' : `${minutes} min`,
   ].filter(Boolean);
+}
+
+/** Warns of the hours when a docket's words say that its door is shut. */
+export function describeClosures({ text }: Docket): string | null {
+  const hours = readTimes(text).closures.map(range =>
+    range.map(formatMinuteOfDay).join('–')
+  );
+  return hours.length > 0
+    ? `Closed ${hours.join(' and ')}: the plan does not avoid this`
+    : null;
 }
 
 /** "from George St, on your left"; empty where the way in is not known. */

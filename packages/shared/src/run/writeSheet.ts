@@ -1,6 +1,7 @@
 // The run sheet: a message that a driver can follow as it is, or paste into
 // the app to get the same run.
 import { formatPoint } from '../geo/distance';
+import { joinFacts } from '../helpers/facts';
 import {
   WEEKDAY_NAMES,
   formatClock,
@@ -13,6 +14,7 @@ import { ZONE_WORDING, holidayBanner } from '../zones';
 import type { Docket, RunPlan, RunRequest } from './model';
 import {
   RUN_WORDING,
+  describeClosures,
   describeLateness,
   describeRunStop,
   describeSize,
@@ -26,10 +28,10 @@ function docketLines(docket: Docket, facts: (string | null)[]): string[] {
   const where = door
     ? `${door.address} (${formatPoint(door).replace(',', ', ')})`
     : 'not found';
-  const parts = [where, ...describeTimes(docket), ...facts].filter(Boolean);
+  const parts = [...describeTimes(docket), describeClosures(docket), ...facts];
   return [
     `#${id + 1} ${text}`,
-    `   Door: ${parts.join(' · ')}`,
+    `   Door: ${joinFacts(where, ...parts)}`,
     ...(door && doubt ? [`   Check: ${doubt}`] : []),
   ];
 }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DocketError, readDockets } from '../../src/run/dockets/readDockets';
 import { readTimes } from '../../src/run/dockets/times';
+import { describeClosures } from '../../src/run/wording';
 import { formatMinuteOfDay } from '../../src/time/format';
 
 const clock = minute => (minute === null ? '' : formatMinuteOfDay(minute));
@@ -68,6 +69,20 @@ describe('times', () => {
     ['dock is after 20 Bond St', '||'],
   ])('%s', (words, expected) => {
     expect(timesOf(readTimes(`200 George St ${words}`))).toBe(expected);
+  });
+
+  test.each([
+    ['closed 12-1pm', '12:00–13:00'],
+    ['closed 12-1', '12:00–13:00'],
+    ['closed for lunch from 12:30 to 1:30', '12:30–13:30'],
+    ['by 3pm, avoid 8-9am, lunch 1-2pm', '08:00–09:00 and 13:00–14:00'],
+    ['open 9-11am', null],
+    ['closed until 10', null],
+    ['not 9-11 Bligh St', null],
+  ])('%s warns of hours closed: %s', (words, hours) => {
+    expect(describeClosures({ text: `200 George St ${words}` })).toBe(
+      hours && `Closed ${hours}: the plan does not avoid this`
+    );
   });
 
   test.each([

@@ -89,3 +89,15 @@ test.each([
 ])('%j is refused', (text, held, message) => {
   expect(() => readRun(text, held)).toThrow(message);
 });
+
+test("warns of a door's closed hours, which paste back as no time", () => {
+  const dockets = docketsOf([{ x: 70, text: 'Cafe, closed 12-1pm' }]);
+  const shut = { ...request, dockets };
+  const text = writeSheet(shut, planRun(shut));
+  expect(text).toContain(
+    ' · Closed 12:00–13:00: the plan does not avoid this · 70 m walk'
+  );
+  expect(readRun(text).dockets).toMatchObject([
+    { earliest: null, latest: null, minutes: null },
+  ]);
+});

@@ -25,9 +25,15 @@ export interface WrittenDockets {
 }
 
 export function docketOf({ text, where }: Entry): WrittenDocket {
-  const { rest, ...times } = readTimes(text);
+  const { rest, earliest, latest, minutes } = readTimes(text);
   const query = (where && readTimes(where).rest) || rest || text;
-  return { text, query: query.slice(0, MAX_DOCKET_LENGTH), ...times };
+  return {
+    text,
+    query: query.slice(0, MAX_DOCKET_LENGTH),
+    earliest,
+    latest,
+    minutes,
+  };
 }
 
 /** One kind of line end and of space and of digit, and nothing invisible. */

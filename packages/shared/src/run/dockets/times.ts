@@ -83,9 +83,16 @@ function rangeOf(from: Clock, to: Clock): [number, number] {
   return [from.isOpen ? flip(from.minute) : from.minute, to.minute];
 }
 
-/** The times, and the words that are left without them. */
-export function readTimes(text: string): DocketTimes & { rest: string } {
+interface TimesRead extends DocketTimes {
+  /** When the door is shut, which no plan takes into account. */
+  closures: [from: number, to: number][];
+  /** The words that are left without the times. */
+  rest: string;
+}
+
+export function readTimes(text: string): TimesRead {
   const times: DocketTimes = { earliest: null, latest: null, minutes: null };
+  const closures: TimesRead['closures'] = [];
   let rest = text;
   const take = (
     wanted: RegExp,
@@ -116,6 +123,7 @@ export function readTimes(text: string): DocketTimes & { rest: string } {
   take(RANGE, ([closed, keyword, first, second], after) => {
     const [from, to] = [clockOf(first), clockOf(second)];
     if (!from || !to || isNumberOnly(to, second, after)) return false;
+    if (closed) closures.push(rangeOf(from, to));
     const isMilitary =
       /^([012]\d[0-5][05]){2}$/.test(first + second) && first < second;
     const isMarked = /[:a-z]/i.test(first + second);
@@ -123,7 +131,6 @@ export function readTimes(text: string): DocketTimes & { rest: string } {
     // "Dock 2 - 10:30" is a dock and a time.
     if (!keyword && from.isBare && /^[^a-z]*$/i.test(second) && !isMilitary)
       if (!rest.includes(`${first}-${second}`)) return false;
-    // Hours when the door is shut stay in the words, for the driver to read.
     if (!closed && times.latest === null)
       [times.earliest, times.latest] = rangeOf(from, to);
     return true;
@@ -140,5 +147,5 @@ export function readTimes(text: string): DocketTimes & { rest: string } {
     .replace(/\([ ,]*\)|(?<=, +)\)/g, ',')
     .replace(/(?:[ ;|]|[-–] )*,(?:[ ,;|]|[-–] )*/g, ', ')
     .replace(/^[ ,]+|[ ,.]+$/g, '');
-  return { ...times, rest: words };
+  return { ...times, closures, rest: words };
 }

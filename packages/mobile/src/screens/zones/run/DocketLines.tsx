@@ -1,6 +1,7 @@
 // A docket in its own words, over what was understood of it.
 import {
   CLOSE_WALK_METRES,
+  describeClosures,
   describeLateness,
   describeTimes,
   describeWalk,
@@ -36,6 +37,7 @@ export function DocketLines({
   const { text, door, doubt } = docket;
   const place = door && doorPlace(door);
   const times = describeTimes(docket);
+  const closures = describeClosures(docket);
   const lateness = delivery && describeLateness(delivery);
   const isFar = !!walk && walk.walkMetres > CLOSE_WALK_METRES;
   const facts = walk
@@ -58,6 +60,7 @@ export function DocketLines({
           ))}
         </Inline>
       )}
+      {closures ? <Tag tone="caution" icon="clock" label={closures} /> : null}
       {isFar && <Tag tone="caution" icon="walk" label={describeWalk(walk)} />}
       {trouble ? (
         <Tag
