@@ -50,6 +50,15 @@ function startMaps() {
   }
 }
 
+/** Text outside a `Text`, which is an error on a phone but not in this renderer. */
+function looseText(node) {
+  if (typeof node === 'string') return [node];
+  if (!node || node.type === 'Text') return [];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(
+    looseText
+  );
+}
+
 /** Runs the app until it has nothing more to ask the backend. */
 export async function settle() {
   for (let quietBeats = 0; quietBeats < 2;) {
@@ -58,6 +67,7 @@ export async function settle() {
     quietBeats = network.pending.size > 0 ? 0 : quietBeats + 1;
     await act(() => Promise.all(network.pending));
   }
+  expect(looseText(screen.toJSON())).toEqual([]);
 }
 
 /** Starts the app with only what is on the phone's storage. */

@@ -91,13 +91,12 @@ export function StopEndDialog({
           `Leave by ${formatClockFrom(endsAt, now)}, in ${formatDuration((endsAt - now) / MINUTE)}`}
       </Text>
       <TapGuard>
-        {' '}
         <Button
           label={confirmLabel}
           disabled={problem !== null}
           onPress={confirm}
         />
-      </TapGuard>{' '}
+      </TapGuard>
     </Dialog>
   );
 }
