@@ -13,7 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowProps extends Pick<
   TouchableProps,
-  'onPress' | 'onLongPress' | 'testID' | 'disabled'
+  'onPress' | 'testID' | 'disabled'
 > {
   children: ReactNode;
   /** Buttons of their own at the row's end, outside its tap area. */

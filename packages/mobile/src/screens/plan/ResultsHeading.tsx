@@ -31,7 +31,6 @@ export function ResultsHeading({
   onReturn,
 }: Props): ReactElement {
   const now = useNow();
-
   const { timeMode, time } = page ?? query;
   const modes = describeModes(query.modes);
   return (

@@ -42,7 +42,6 @@ export function ZoneOptions({
 }: Props): ReactElement {
   const { minutes } = useStored('zoneSearch');
   const time = at === now ? null : at;
-
   const when = formatPickedTime(time, now);
   const stay = formatDuration(minutes);
   return (

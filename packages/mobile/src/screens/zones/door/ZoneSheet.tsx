@@ -34,7 +34,6 @@ interface Props {
   door: PlaceRef | null;
   /** The door, or the van when the driver asked for zones near them. */
   anchor: Point | null;
-
   onSearch: () => void;
   onClear: () => void;
   onOpenRecord: () => void;

@@ -140,7 +140,6 @@ export function useDoorScene(stage: Stage, navigation: Navigation): Scene {
         caveat={place?.note}
         door={door}
         anchor={anchor}
-
         onSearch={search}
         onClear={() => head(null)}
         onOpenRecord={() => navigation.navigate('KerbRecord')}

@@ -35,7 +35,6 @@ export function BearingArrow({
   size = 18,
 }: {
   bearing: number;
-
   size?: number;
 }): ReactElement {
   return (
