@@ -60,7 +60,7 @@ test.describe('beside a zone', () => {
     await setTime(app, /^Arriving/, '2027-01-13T17:50');
     await expect
       .poll(() => topZone(app))
-      .toMatch(/Goulburn Street \d+ m drive Leave by 18:00 · closes after 10/);
+      .toMatch(/Goulburn Street right here Leave by 18:00 · closes after 10/);
 
     await setTime(app, /^Arriving/, '2027-01-26T09:00');
     await expect(shown(app, /^Australia Day/)).toBeVisible();
