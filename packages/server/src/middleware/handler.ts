@@ -22,9 +22,13 @@ function validate(
   name: string
 ): unknown {
   if (!schema) return undefined;
-  const result = schema.safeParse(input, { error: plainWording });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
+  // A parse with options is several times slower, so only a failure gets them.
+  const { error = result.error } = schema.safeParse(input, {
+    error: plainWording,
+  });
+  const [{ path, message }] = error.issues;
   throw badParameter(String(path[0] ?? name), message);
 }
 
@@ -43,12 +47,13 @@ function hangUpSignal(response: Response): AbortSignal {
 async function answer(
   endpoint: Endpoint,
   response: Response,
-  who: { installId: string; caller: string }
+  { installId, caller }: { installId: string; caller: string }
 ): Promise<void> {
   const request: Request = response.req;
   const body = endpoint.body && (await bodyOf(request, response));
   const reply = await endpoint.handle({
-    ...who,
+    installId,
+    caller,
     params: validate(endpoint.params, request.params, 'path'),
     query: validate(endpoint.query, queryOf(request), 'query'),
     body: validate(endpoint.body, body, 'JSON body'),

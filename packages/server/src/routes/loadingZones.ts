@@ -168,11 +168,12 @@ export function loadingZonesEndpoint(
         );
         if (message) meta.notices = [message];
         const data = usable.map(({ zone, status, distanceMetres, travel }) => ({
-          ...zone,
           status: statusReply(status),
           distanceMetres: toTenths(distanceMetres),
           walkMetres: toTenths(travel.metres),
           walkIsStraight: travel.isStraight,
+          // Last, since V8 makes a new class for each object that opens with a spread.
+          ...zone,
         }));
         return { data, meta };
       }
@@ -180,8 +181,8 @@ export function loadingZonesEndpoint(
         if (query[name] !== undefined) throw badParameter(name, 'needs near');
       if (query.at !== undefined || query.vehicle) {
         const data = zones.map(zone => ({
-          ...zone,
           status: statusReply(zoneStatus(zone, vehicle, at)),
+          ...zone,
         }));
         return { data, meta };
       }

@@ -18,7 +18,7 @@ function nameResults({ terms, corner }: Query, search: Search): Result[] {
   const results = search.hits(terms).map(hit => {
     const points =
       corner && hit.entry.kind === 'corner' ? TYPED_CORNER_POINTS : 0;
-    return resultOf({ ...hit, score: hit.score + points });
+    return resultOf(hit, points);
   });
   return withSuburbChecked(results, terms, search);
 }

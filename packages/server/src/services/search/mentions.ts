@@ -65,7 +65,7 @@ function mentionsAt(
         (fillsPhrase(length) ? POINTS.wholePhrase : 0) +
         (isAside ? POINTS.aside : 0) +
         (entry.kind === 'suburb' ? POINTS.suburb : 0);
-      return resultOf({ ...hit, score: hit.score + points });
+      return resultOf(hit, points);
     });
   const isClear = ({ isWhole, isExact, length }: Result): boolean =>
     (isWhole && isExact) || fillsPhrase(length);

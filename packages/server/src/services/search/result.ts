@@ -9,10 +9,11 @@ export interface Result extends Hit {
   number?: string;
 }
 
-export const resultOf = (hit: Hit): Result => ({
-  ...hit,
-  place: placeOf(hit.entry),
-});
+export const resultOf = (hit: Hit, points = 0): Result =>
+  Object.assign({}, hit, {
+    score: hit.score + points,
+    place: placeOf(hit.entry),
+  });
 
 export const byScore = (a: Hit, b: Hit): number => b.score - a.score;
 
