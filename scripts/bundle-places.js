@@ -9,14 +9,12 @@ import {
   distanceMetres,
   nameKey,
   groupBy,
+  grownBounds,
 } from '@sydney-transit/shared';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { Frontages } from '../packages/server/src/services/search/frontages';
-import {
-  closestPair,
-  grownBounds,
-} from '../packages/server/src/services/search/geometry';
+import { closestPair } from '../packages/server/src/services/search/geometry';
 import {
   addressesOn,
   mergeAddresses,

@@ -47,6 +47,6 @@ export {
 } from './timetable/layout';
 export { describeRide, findCall, stopsAt } from './timetable/rides';
 export { LiveTimes, type LiveFeedData } from './timetable/liveTimes';
-export { currentRun, readPublicTripId } from './timetable/runs';
+export { readPublicTripId, referencedRun } from './timetable/runs';
 export { serviceDayStart } from './timetable/serviceDays';
 export { Timetable } from './timetable/timetable';

@@ -26,6 +26,23 @@ export function toPoint([lat, lon]: LatLon): Point {
   return { lat, lon };
 }
 
+/** A share of 0 is at `from`, and 1 is at `to`. */
+export function pointBetween(from: Point, to: Point, share = 0.5): Point {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: from.lon + (to.lon - from.lon) * share,
+  };
+}
+
+export function boundsOverlap(a: Bounds, b: Bounds): boolean {
+  return (
+    a.south <= b.north &&
+    a.north >= b.south &&
+    a.west <= b.east &&
+    a.east >= b.west
+  );
+}
+
 export function boundsContain(bounds: Bounds, { lat, lon }: Point): boolean {
   return (
     lat >= bounds.south &&
@@ -61,6 +78,17 @@ export function boundsAround({ lat, lon }: Point, metres: number): Bounds {
     west: lon - lonSpan,
     north: lat + latSpan,
     east: lon + lonSpan,
+  };
+}
+
+export function grownBounds(bounds: Bounds, metres: number): Bounds {
+  const low = boundsAround({ lat: bounds.south, lon: bounds.west }, metres);
+  const high = boundsAround({ lat: bounds.north, lon: bounds.east }, metres);
+  return {
+    south: low.south,
+    west: low.west,
+    north: high.north,
+    east: high.east,
   };
 }
 

@@ -24,6 +24,21 @@ export function sharedCopy<
   return copy;
 }
 
+/** The first position from `low` up to `high` that holds `value` or more, or else `high`. */
+export function lowerBound(
+  sorted: Int32Array,
+  value: number,
+  low: number,
+  high: number
+): number {
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** List `i` is `items[start[i]]` up to, but without, `items[start[i + 1]]`. */
 export interface PackedLists {
   start: Int32Array;

@@ -4,10 +4,10 @@ import { nextPosition, remainingStops } from '../realtime/progress';
 import { locatedRun, type TransitSnapshot } from '../realtime/snapshot';
 import { vehicleOn } from '../realtime/vehicles';
 import {
-  currentRun,
   headsignOfRun,
   lineOfRun,
   publicTripId,
+  referencedRun,
   type TripReference,
 } from '../timetable/runs';
 import { shapeBetween } from '../timetable/shapes';
@@ -15,13 +15,10 @@ import { shapeBetween } from '../timetable/shapes';
 /** Null when neither the timetable nor a feed has the trip. */
 export function tripProgress(
   snapshot: TransitSnapshot,
-  { trip, gtfsId, day }: TripReference
+  reference: TripReference
 ): TripProgress | null {
   const { timetable, live, now } = snapshot;
-  const current =
-    trip === undefined
-      ? live.findAdded(gtfsId, day)
-      : currentRun(timetable, live, trip, day);
+  const current = referencedRun(timetable, live, reference);
   if (!current) return null;
   const run = locatedRun(snapshot, current);
   const last = run.calls.length - 1;

@@ -1,10 +1,16 @@
 // Which networks run in a box, so that a map fetches only the feeds it shows.
-import { oncePer, boundsOf, type Bounds } from '@sydney-transit/shared';
+import {
+  boundsOf,
+  boundsOverlap,
+  grownBounds,
+  oncePer,
+  type Bounds,
+} from '@sydney-transit/shared';
 import type { PatternIndex } from '../timetable/layout';
 import type { Timetable } from '../timetable/timetable';
 
-/** About 2 km: a vehicle strays that far from the box around its stops. */
-const MARGIN_DEGREES = 0.02;
+/** A vehicle strays this far from the box around its stops. */
+const MARGIN_METRES = 2000;
 
 const routeBoundsOf = oncePer((timetable: Timetable): Bounds[] => {
   const { stopLat, stopLon } = timetable.data;
@@ -23,20 +29,12 @@ const routeBoundsOf = oncePer((timetable: Timetable): Bounds[] => {
   return all;
 });
 
-function areNear(a: Bounds, b: Bounds): boolean {
-  return (
-    a.south - MARGIN_DEGREES <= b.north &&
-    b.south - MARGIN_DEGREES <= a.north &&
-    a.west - MARGIN_DEGREES <= b.east &&
-    b.west - MARGIN_DEGREES <= a.east
-  );
-}
-
 export function networksIn(timetable: Timetable, box: Bounds): string[] {
   const all = routeBoundsOf(timetable);
   const { networks, routes } = timetable;
+  const reach = grownBounds(box, MARGIN_METRES);
   const isNear = networks.map(() => false);
   for (let route = 0; route < all.length; route++)
-    isNear[routes[route].network] ||= areNear(all[route], box);
+    isNear[routes[route].network] ||= boundsOverlap(all[route], reach);
   return networks.filter((_, i) => isNear[i]).map(({ name }) => name);
 }

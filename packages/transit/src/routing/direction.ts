@@ -2,7 +2,7 @@
 // Backwards, times are negated, calls and runs are taken last first, and
 // boarding swaps with alighting. The search speaks as if it ran forwards.
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/layout';
-import { NONE, type PackedLists } from '../collections/packed';
+import { lowerBound, NONE, type PackedLists } from '../collections/packed';
 import type { Transfers } from './transfers';
 import {
   ARRIVAL,
@@ -79,17 +79,11 @@ export class Direction {
     const { data, sign } = this;
     const { routeRuns, runStart } = data;
     // Start times lie together in memory, so they give a cheap first guess.
-    let low = routeRuns[route];
-    let high = routeRuns[route + 1] - 1;
-    const underway = timeAt(data, low, position * 2) - runStart[low];
+    const first = routeRuns[route];
+    const underway = timeAt(data, first, position * 2) - runStart[first];
     const start = Math.imul(sign, time) - underway;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (runStart[middle] < start) low = middle + 1;
-      else high = middle;
-    }
+    let run = lowerBound(runStart, start, first, routeRuns[route + 1] - 1);
     const end = this.endOf(routeRuns, route);
-    let run = low;
     while (run !== end && this.departure(run, position) < time) run += sign;
     if (run === end) return NONE;
     return this.backFrom(run, this.firstOf(routeRuns, route), position, time);

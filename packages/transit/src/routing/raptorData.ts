@@ -3,7 +3,7 @@
 // As in the paper, a route's runs make the same calls and never overtake.
 import type { TimetableData, TripIndex } from '../timetable/layout';
 import { readRun, type LiveFeedData, type Run } from '../timetable/liveTimes';
-import type { PackedLists } from '../collections/packed';
+import { lowerBound, type PackedLists } from '../collections/packed';
 import { plannedRun } from '../timetable/runs';
 import type { Timetable } from '../timetable/timetable';
 
@@ -84,14 +84,7 @@ export function arrivalAt(data: RaptorData, run: number, at: number): number {
 }
 
 export function routeOf({ routeRuns }: RaptorData, run: number): number {
-  let low = 0;
-  let high = routeRuns.length - 1;
-  while (high - low > 1) {
-    const middle = (low + high) >> 1;
-    if (routeRuns[middle] <= run) low = middle;
-    else high = middle;
-  }
-  return low;
+  return lowerBound(routeRuns, run + 1, 0, routeRuns.length - 1) - 1;
 }
 
 export function lastPosition(data: RaptorData, run: number): number {

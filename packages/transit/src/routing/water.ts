@@ -1,6 +1,13 @@
 // Coarse lines down the middle of the harbour, its bays and the wide rivers,
 // which no estimated walk may cross. A model drew them for this project.
-import type { Bounds, LatLon, Point } from '@sydney-transit/shared';
+import {
+  boundsOf,
+  boundsOverlap,
+  toPoint,
+  type Bounds,
+  type LatLon,
+  type Point,
+} from '@sydney-transit/shared';
 import waterways from './waterways.json';
 
 interface WaterSegment extends Bounds {
@@ -8,26 +15,16 @@ interface WaterSegment extends Bounds {
   to: Point;
 }
 
-const SEGMENTS: WaterSegment[] = Object.values(waterways).flatMap(line =>
-  (line as LatLon[]).slice(1).map(([lat, lon], i) => ({
-    south: Math.min(lat, line[i][0]),
-    north: Math.max(lat, line[i][0]),
-    west: Math.min(lon, line[i][1]),
-    east: Math.max(lon, line[i][1]),
-    from: { lat: line[i][0], lon: line[i][1] },
-    to: { lat, lon },
-  }))
-);
+const SEGMENTS: WaterSegment[] = Object.values(waterways).flatMap(line => {
+  const points = (line as LatLon[]).map(toPoint);
+  return points.slice(1).map((to, i) => {
+    const from = points[i];
+    return { from, to, ...boundsOf([from, to]) };
+  });
+});
 
-export function waterWithin(box: Bounds): WaterSegment[] {
-  return SEGMENTS.filter(
-    ({ south, north, west, east }) =>
-      north >= box.south &&
-      south <= box.north &&
-      east >= box.west &&
-      west <= box.east
-  );
-}
+export const waterWithin = (box: Bounds): WaterSegment[] =>
+  SEGMENTS.filter(segment => boundsOverlap(segment, box));
 
 function isLeftOf(from: Point, to: Point, { lat, lon }: Point): boolean {
   return (

@@ -219,3 +219,14 @@ export function readPublicTripId(
   const trip = repeatsOn(timetable, network, gtfsId, day).at(Number(repeat));
   return { network, gtfsId, day, trip };
 }
+
+/** Undefined when neither the timetable nor a feed has the trip. */
+export function referencedRun(
+  timetable: Timetable,
+  live: LiveTimes,
+  { trip, gtfsId, day }: TripReference
+): Run | undefined {
+  return trip === undefined
+    ? live.findAdded(gtfsId, day)
+    : currentRun(timetable, live, trip, day);
+}

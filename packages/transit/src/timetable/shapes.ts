@@ -3,8 +3,8 @@ import polyline from '@mapbox/polyline';
 import {
   METRES_PER_DEGREE,
   metresPerDegreeOfLongitude,
+  pointBetween,
   toPoint,
-  type LatLon,
   type Point,
 } from '@sydney-transit/shared';
 import type { Run } from './liveTimes';
@@ -53,30 +53,24 @@ export class Surroundings {
 }
 
 /** The first close pass after `after`, so that a loop is cut in order. */
-function project(shape: LatLon[], stop: Point, after: number): Projection {
+function project(shape: Point[], stop: Point, after: number): Projection {
   let best = { along: after, metres: Infinity };
   const around = new Surroundings(stop);
   for (let i = Math.floor(after); i + 1 < shape.length; i++) {
-    const { along, metres } = around.project(
-      toPoint(shape[i]),
-      toPoint(shape[i + 1]),
-      after - i
-    );
+    const { along, metres } = around.project(shape[i], shape[i + 1], after - i);
     if (metres < best.metres) best = { along: i + along, metres };
     else if (best.metres < AT_STOP_METRES && metres > 2 * AT_STOP_METRES) break;
   }
   return best;
 }
 
-function pointAlong(shape: LatLon[], along: number): LatLon {
+function pointAlong(shape: Point[], along: number): Point {
   const i = Math.min(Math.floor(along), shape.length - 2);
-  const [[lat, lon], [nextLat, nextLon]] = [shape[i], shape[i + 1]];
-  const share = along - i;
-  return [lat + (nextLat - lat) * share, lon + (nextLon - lon) * share];
+  return pointBetween(shape[i], shape[i + 1], along - i);
 }
 
 /** `stops` runs from the trip's first stop to the last one wanted. */
-function cut(shape: LatLon[], stops: Point[], from: number): LatLon[] | null {
+function cut(shape: Point[], stops: Point[], from: number): Point[] | null {
   const alongs: number[] = [];
   let reached = 0;
   for (const [position, stop] of stops.entries()) {
@@ -110,8 +104,8 @@ export function shapeBetween(
   const followed =
     shape === NONE
       ? null
-      : cut(polyline.decode(textAt(shapes, shape)), stops, from);
+      : cut(polyline.decode(textAt(shapes, shape)).map(toPoint), stops, from);
   return polyline.encode(
-    followed ?? stops.slice(from).map(({ lat, lon }) => [lat, lon])
+    (followed ?? stops.slice(from)).map(({ lat, lon }) => [lat, lon])
   );
 }

@@ -17,7 +17,13 @@ import {
   type TimetableData,
   type TripIndex,
 } from './layout';
-import { findTexts, listAt, NONE, textAt } from '../collections/packed';
+import {
+  findTexts,
+  listAt,
+  lowerBound,
+  NONE,
+  textAt,
+} from '../collections/packed';
 import { serviceDayStart } from './serviceDays';
 
 export interface PatternCall {
@@ -149,15 +155,8 @@ export class Timetable {
 
   /** The pattern's first trip to start at or after that second, or else its `end`. */
   firstTripFrom(pattern: PatternIndex, seconds: number): TripIndex {
-    const { patternTrips, tripStart } = this.data;
-    let low = patternTrips[pattern];
-    let high = patternTrips[pattern + 1];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (tripStart[middle] < seconds) low = middle + 1;
-      else high = middle;
-    }
-    return low as TripIndex;
+    const { first, end } = this.patternTrips(pattern);
+    return lowerBound(this.data.tripStart, seconds, first, end) as TripIndex;
   }
 
   callCount(pattern: PatternIndex): number {
@@ -240,15 +239,9 @@ export class Timetable {
   serviceRunsOn(service: number, day: number): boolean {
     const { data } = this;
     const { start, items } = data.serviceExceptions;
-    let low = start[service];
-    let high = start[service + 1];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      const listed = items[middle] >> 1;
-      if (listed === day) return (items[middle] & 1) === 1;
-      if (listed < day) low = middle + 1;
-      else high = middle;
-    }
+    const end = start[service + 1];
+    const at = lowerBound(items, day << 1, start[service], end);
+    if (at < end && items[at] >> 1 === day) return (items[at] & 1) === 1;
     return (
       day >= data.serviceFirstDay[service] &&
       day <= data.serviceLastDay[service] &&

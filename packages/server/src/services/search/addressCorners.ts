@@ -1,17 +1,14 @@
 // Finds where two streets meet anywhere in the state, from their addresses.
 import {
   boundsAround,
+  boundsOverlap,
   distanceMetres,
+  grownBounds,
+  pointBetween,
   type Bounds,
 } from '@sydney-transit/shared';
 import { PROMINENCE, type Entry } from './entry';
-import {
-  boundsOverlap,
-  closestPair,
-  grownBounds,
-  pointBetween,
-  pointBounds,
-} from './geometry';
+import { closestPair, pointBounds } from './geometry';
 import { crossing, lineThrough } from './streetLines';
 import type { Gazetteer } from './gazetteer';
 

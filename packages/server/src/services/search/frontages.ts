@@ -2,12 +2,14 @@
 import {
   boundsAround,
   boundsOf,
+  boundsOverlap,
   distanceMetres,
   nameKey,
+  pointBetween,
   type Bounds,
   type Point,
 } from '@sydney-transit/shared';
-import { boundsOverlap, nearestOnLine, pointBetween } from './geometry';
+import { nearestOnLine } from './geometry';
 
 export interface StreetLine {
   name: string;

@@ -3,6 +3,7 @@ import {
   boundsCentre,
   displayName,
   nameKey,
+  pointBetween,
   streetName,
   type Point,
 } from '@sydney-transit/shared';
@@ -14,7 +15,7 @@ import {
   type Entry,
   type NewEntry,
 } from './entry';
-import { metresToBounds, pointBetween, pointBounds } from './geometry';
+import { metresToBounds, pointBounds } from './geometry';
 import { createTables, hasTables } from './schema';
 import { rebuildWordIndex } from './wordIndex';
 

@@ -1,10 +1,10 @@
 // Small sums on points and boxes.
 import {
-  boundsAround,
   distanceMetres,
   METRES_PER_DEGREE,
   metresPerDegreeOfLongitude,
   nearestWithin,
+  pointBetween,
   type Bounds,
   type Point,
 } from '@sydney-transit/shared';
@@ -16,25 +16,6 @@ export function metresToBounds(point: Point, bounds: Bounds): number {
 
 export function pointBounds({ lat, lon }: Point): Bounds {
   return { south: lat, west: lon, north: lat, east: lon };
-}
-
-/** A share of 0 is at `from`, and 1 is at `to`. */
-export function pointBetween(from: Point, to: Point, share = 0.5): Point {
-  return {
-    lat: from.lat + (to.lat - from.lat) * share,
-    lon: from.lon + (to.lon - from.lon) * share,
-  };
-}
-
-export function grownBounds(bounds: Bounds, metres: number): Bounds {
-  const low = boundsAround({ lat: bounds.south, lon: bounds.west }, metres);
-  const high = boundsAround({ lat: bounds.north, lon: bounds.east }, metres);
-  return {
-    south: low.south,
-    west: low.west,
-    north: high.north,
-    east: high.east,
-  };
 }
 
 export function closestPair<A extends Point, B extends Point>(
@@ -53,15 +34,6 @@ export function closestPair<A extends Point, B extends Point>(
 export function meanOf(points: Point[]): Point {
   return points.reduce((mean, point, index) =>
     pointBetween(mean, point, 1 / (index + 1))
-  );
-}
-
-export function boundsOverlap(a: Bounds, b: Bounds): boolean {
-  return (
-    a.south <= b.north &&
-    a.north >= b.south &&
-    a.west <= b.east &&
-    a.east >= b.west
   );
 }
 

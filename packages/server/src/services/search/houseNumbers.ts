@@ -1,8 +1,12 @@
 // Finds a house number on a street, or the best honest stand-in for it.
-import { distanceMetres, type Place } from '@sydney-transit/shared';
+import {
+  distanceMetres,
+  grownBounds,
+  pointBetween,
+  type Place,
+} from '@sydney-transit/shared';
 import { readHouseNumber, type HouseNumber } from './address';
 import { addressPlace, placeOf, type Entry } from './entry';
-import { grownBounds, pointBetween } from './geometry';
 import type { Address, Gazetteer } from './gazetteer';
 
 interface Located extends Address {

@@ -1,5 +1,6 @@
 // Finds the timetable's lines by number, place, operator or mode.
 import {
+  groupBy,
   oncePer,
   SYDNEY_CENTRE,
   TRANSIT_MODES,
@@ -40,12 +41,7 @@ class LineFinder {
   private readonly gazetteer: Gazetteer;
 
   constructor(timetable: Timetable) {
-    const routesByLine = new Map<string, Route[]>();
-    for (const route of timetable.routes)
-      routesByLine.set(route.lineId, [
-        ...(routesByLine.get(route.lineId) ?? []),
-        route,
-      ]);
+    const routesByLine = groupBy(timetable.routes, route => route.lineId);
     const groups = [...routesByLine.values()].sort(
       ([a], [b]) =>
         TRANSIT_MODES.indexOf(a.mode) - TRANSIT_MODES.indexOf(b.mode) ||

@@ -5,6 +5,7 @@ import {
   type Envelope,
   type Journey,
   type Leg,
+  type Meta,
 } from '@sydney-transit/shared';
 import {
   readPublicTripId,
@@ -73,6 +74,19 @@ export function addAlerts(
   });
 }
 
+export function liveMeta(
+  { producedAt, liveUnavailable }: Partial<Freshness>,
+  notices: string[],
+  now: number
+): Meta {
+  return {
+    updatedAt: toIso(producedAt ?? now),
+    source: producedAt ? 'live' : 'scheduled',
+    ...(liveUnavailable && { liveUnavailable }),
+    ...(notices.length > 0 && { notices }),
+  };
+}
+
 export async function planTrip(
   pool: PlannerPool,
   sources: LiveSources,
@@ -83,18 +97,8 @@ export async function planTrip(
     request.time <= now + LIVE_HORIZON
       ? planLive(pool, sources, request)
       : pool.plan({ request, feeds: [] });
-  const [{ journeys, notices, producedAt, liveUnavailable }, alerts] =
-    await Promise.all([planning, sources.activeAlerts()]);
-  for (const leg of journeys.flatMap(journey => journey.legs)) {
+  const [plan, alerts] = await Promise.all([planning, sources.activeAlerts()]);
+  for (const leg of plan.journeys.flatMap(journey => journey.legs))
     addAlerts(pool.timetable, alerts, leg);
-  }
-  return {
-    data: journeys,
-    meta: {
-      updatedAt: toIso(producedAt ?? now),
-      source: producedAt ? 'live' : 'scheduled',
-      ...(liveUnavailable && { liveUnavailable }),
-      ...(notices.length > 0 && { notices }),
-    },
-  };
+  return { data: plan.journeys, meta: liveMeta(plan, plan.notices, now) };
 }

@@ -1,21 +1,25 @@
 // The rides of journeys already planned, as they stand now.
 import {
-  toIso,
   type Envelope,
   type RideRef,
   type RideUpdate,
 } from '@sydney-transit/shared';
 import {
-  currentRun,
   describeRide,
   findCall,
   readPublicTripId,
+  referencedRun,
   stopsAt,
   type LiveTimes,
   type Timetable,
 } from '@sydney-transit/transit';
 import type { AlertIndex } from '../alerts/alertIndex';
-import { LIVE_HORIZON, addAlerts, type LiveSources } from './liveTrips';
+import {
+  LIVE_HORIZON,
+  addAlerts,
+  liveMeta,
+  type LiveSources,
+} from './liveTrips';
 
 const GONE_NOTICE =
   'A ride is no longer in the timetable, so it has no live times. Plan the trip again to be sure of it.';
@@ -40,11 +44,7 @@ function updateOf(
   { key, tripId, boarding, alighting }: RideRef
 ): RideUpdate | null {
   const found = readPublicTripId(timetable, tripId);
-  if (!found) return null;
-  const run =
-    found.trip === undefined
-      ? live.findAdded(found.gtfsId, found.day)
-      : currentRun(timetable, live, found.trip, found.day);
+  const run = found && referencedRun(timetable, live, found);
   if (!run) return null;
   const from = findCall(timetable, run, boarding);
   const to = findCall(timetable, run, alighting, from);
@@ -74,7 +74,7 @@ export async function followRides(
   const networks = rides
     .filter(({ boarding }) => boarding.planned <= now + LIVE_HORIZON)
     .map(({ tripId }) => readPublicTripId(timetable, tripId)?.network);
-  const [{ live, producedAt, liveUnavailable }, alerts] = await Promise.all([
+  const [reading, alerts] = await Promise.all([
     sources.liveTimesFor(
       timetable,
       timetable.networks
@@ -83,17 +83,14 @@ export async function followRides(
     ),
     sources.activeAlerts(),
   ]);
-  const updates = rides.map(ride => updateOf(timetable, live, alerts, ride));
+  const updates = rides.map(ride =>
+    updateOf(timetable, reading.live, alerts, ride)
+  );
   const isAnyGone = rides.some(
     (ride, i) => !updates[i] && ride.alighting.planned > now
   );
   return {
     data: updates.filter(update => update !== null),
-    meta: {
-      updatedAt: toIso(producedAt ?? now),
-      source: producedAt ? 'live' : 'scheduled',
-      ...(liveUnavailable && { liveUnavailable }),
-      ...(isAnyGone && { notices: [GONE_NOTICE] }),
-    },
+    meta: liveMeta(reading, isAnyGone ? [GONE_NOTICE] : [], now),
   };
 }
