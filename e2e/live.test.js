@@ -1,6 +1,5 @@
 // Boards, the map and tracking, on the stand-in, with its clock under control.
-import writeFileAtomic from 'write-file-atomic';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import {
   expect,
   openBoard,
@@ -13,12 +12,18 @@ import {
   textsOf,
 } from './support/app.js';
 
+/** By a rename, so that the backend never reads half of it. */
+function setClockAhead(file, milliseconds) {
+  writeFileSync(`${file}.next`, String(milliseconds));
+  renameSync(`${file}.next`, file);
+}
+
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
   program: async ({}, use, { outputDir }) => {
     const CLOCK_FILE = `${outputDir}/clock`;
     mkdirSync(outputDir, { recursive: true });
-    writeFileAtomic.sync(CLOCK_FILE, '0');
+    setClockAhead(CLOCK_FILE, 0);
     const preload = new URL('./support/serverClock.js', import.meta.url);
     await use({
       args: ['stand-in'],
@@ -33,10 +38,7 @@ const test = base.extend({
   pass: async ({ app, program }, use) => {
     let passed = 0;
     await use(async seconds => {
-      writeFileAtomic.sync(
-        program.settings.CLOCK_FILE,
-        String((passed += seconds * 1000))
-      );
+      setClockAhead(program.settings.CLOCK_FILE, (passed += seconds * 1000));
       await app.clock.fastForward(seconds * 1000);
     });
   },

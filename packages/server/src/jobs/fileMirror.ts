@@ -6,10 +6,10 @@ import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import type { Redis } from 'ioredis';
-import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import type { ServerContext } from '../config/context';
 import { messageOf } from '../services/errors';
+import { replaceFile } from '../services/files/replaceFile';
 import { StoredJson, type JsonFormat } from '../services/files/storedJson';
 import { isSyncUnderWay, withSyncLock } from '../services/files/syncLock';
 import { withRedisLock } from '../services/redis';
@@ -47,6 +47,7 @@ export class FileMirror implements Service {
   private readonly timer: NodeJS.Timeout;
   private passing: Promise<void> | null = null;
   private problem: string | null = null;
+  private isChecked = false;
 
   constructor(
     private readonly redis: Redis,
@@ -84,6 +85,7 @@ export class FileMirror implements Service {
   }
 
   private async exchange(): Promise<void> {
+    if (!this.isChecked) await this.forgetDamaged();
     if ((await this.differences()).size === 0) return;
     const lock = { name: VERSIONS, waitMs: MINUTE };
     await withRedisLock(this.redis, lock, async () => {
@@ -99,6 +101,16 @@ export class FileMirror implements Service {
           : settleAll()
       ).finally(() => this.stored.save(this.agreed));
     });
+  }
+
+  /** Once a run, since damage need not change a file's stamp. */
+  private async forgetDamaged(): Promise<void> {
+    for (const name of Object.keys(this.agreed)) {
+      if (this.stampOf(name) === DELETED) continue;
+      if (!(await readIfSound(this.context.dataDir, name)))
+        delete this.agreed[name];
+    }
+    this.isChecked = true;
   }
 
   /** The files that have changed here or elsewhere, with Redis's version. */
@@ -191,7 +203,7 @@ export class FileMirror implements Service {
     if (theirs.digest === DELETED) await rm(file, { force: true });
     else {
       await mkdir(path.dirname(file), { recursive: true });
-      await writeFileAtomic(file, await this.bytesOf(name));
+      await replaceFile(file, await this.bytesOf(name));
     }
     this.agreed[name] = { ...theirs, stamp: this.stampOf(name) };
   }

@@ -13,20 +13,23 @@ import {
   type Corrections,
 } from '../services/zones/formats';
 
-const FORMATS: JsonFormat<unknown>[] = [
+const IMPORTED: JsonFormat<unknown>[] = [
   EDITION_FORMAT,
   CORRECTIONS_FORMAT,
   REST_AREAS,
   GARAGES,
-  SYNC_STATE,
 ];
+const FORMATS = [...IMPORTED, SYNC_STATE];
 
 const TIMETABLE = /^timetables\/[\w%-][\w%.-]*\.timetable$/;
 
 const formatOf = (name: string): JsonFormat<unknown> | undefined =>
   FORMATS.find(({ fileName }) => fileName === name);
 
-/** Those in the folder, and those of `others` that are shared. sync.json is last. */
+/**
+ * Those in the folder, and those of `others` that are shared. The zones come
+ * before a timetable that may not fit on the disk, and sync.json comes last.
+ */
 export function sharedNames(dataDir: string, others: string[]): string[] {
   const timetables = new Set([
     ...listNetworkFiles(dataDir).map(
@@ -34,7 +37,8 @@ export function sharedNames(dataDir: string, others: string[]): string[] {
     ),
     ...others.filter(name => TIMETABLE.test(name)),
   ]);
-  return [...timetables, ...FORMATS.map(({ fileName }) => fileName)];
+  const imported = IMPORTED.map(({ fileName }) => fileName);
+  return [...imported, ...timetables, SYNC_STATE.fileName];
 }
 
 /** These change together during a sync, and are passed on only at its end. */

@@ -1,5 +1,5 @@
 // `sync`, against a loopback TfNSW with the real importers.
-import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { syncDaily, syncOnce } from '../../src/jobs/sync';
@@ -75,7 +75,7 @@ test('every network, the zones and the complete bundle are sources', () => {
   ]);
 });
 
-test('a bundle is downloaded again only when it has changed or been deleted', async () => {
+test('a bundle is downloaded again only when it has changed, or been deleted or damaged', async () => {
   const { sync, dataDir, downloadDir } = await open({
     [METRO]: bundle('SMNW', 'Monday'),
   });
@@ -85,6 +85,8 @@ test('a bundle is downloaded again only when it has changed or been deleted', as
   fake.answer(METRO, bundle('SMNW', 'Tuesday'));
   expect(await sync()).toContain('metro: imported');
   rmSync(networkPath(dataDir, 'metro'));
+  expect(await sync()).toContain('metro: imported');
+  truncateSync(networkPath(dataDir, 'metro'), 100);
   expect(await sync()).toContain('metro: imported');
   expect(readdirSync(downloadDir)).toEqual([]);
 });

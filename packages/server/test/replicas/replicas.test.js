@@ -4,7 +4,9 @@ import {
   existsSync,
   readFileSync,
   rmSync,
+  statSync,
   truncateSync,
+  writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
 import { MINUTE } from '@sydney-transit/shared';
@@ -216,6 +218,25 @@ test('a timetable is passed on, and so is its deletion, but damage is mended', a
   rmSync(theirs);
   await share(b, a);
   expect(existsSync(own)).toBe(false);
+});
+
+test('a copy that was recorded as whole, but is not, is fetched again at start-up', async () => {
+  const { open } = await openCluster();
+  const a = await open({ dataDir: await importFeeds({ test: NETWORK }) });
+  const b = await open();
+  await b.close();
+  const copy = networkPath(b.dataDir, 'test');
+  truncateSync(copy, 100);
+  const { ino, mtimeMs } = statSync(copy);
+  const record = path.join(b.dataDir, 'replica.json');
+  const agreed = JSON.parse(readFileSync(record));
+  agreed.content['timetables/test.timetable'].stamp = `${ino} ${mtimeMs} 100`;
+  writeFileSync(record, JSON.stringify(agreed));
+
+  await open({ dataDir: b.dataDir });
+  expect(readFileSync(copy)).toEqual(
+    readFileSync(networkPath(a.dataDir, 'test'))
+  );
 });
 
 test('one replica syncs at a time, and another takes over when it goes', async () => {

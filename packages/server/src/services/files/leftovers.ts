@@ -4,12 +4,11 @@ import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MINUTE } from '@sydney-transit/shared';
+import { UNFINISHED } from './replaceFile';
 
 const SCRATCH_PREFIX = 'sydney-transit-scratch-';
 const SCRATCH_OWNER = new RegExp(`^${SCRATCH_PREFIX}(\\d+)-`);
 
-/** write-file-atomic adds a number to the name until the file is complete. */
-const UNFINISHED = /\.(json|timetable)\.\d{5,10}$/;
 const LONGEST_WRITE_MS = MINUTE;
 
 async function removeWhere(

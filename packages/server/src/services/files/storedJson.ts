@@ -2,10 +2,10 @@
 // and is read again whenever another process replaces it.
 import { copyFileSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { InputError, messageOf } from '../errors';
 import { takeLock } from './fileLock';
+import { replaceFile, replaceFileSync } from './replaceFile';
 
 export interface JsonFormat<Content> {
   fileName: string;
@@ -55,7 +55,7 @@ export class StoredJson<Content> {
   async write(content: Content): Promise<void> {
     if (this.load() instanceof InputError)
       copyFileSync(this.file, `${this.file}.damaged`);
-    await writeFileAtomic(this.file, this.textOf(content));
+    await replaceFile(this.file, this.textOf(content));
   }
 
   /** Like `write`, for what the server can do without: a failure is only a problem. */
@@ -76,7 +76,7 @@ export class StoredJson<Content> {
     try {
       this.last = null;
       const content = change();
-      if (content) writeFileAtomic.sync(this.file, this.textOf(content));
+      if (content) replaceFileSync(this.file, this.textOf(content));
     } finally {
       lock.close();
     }

@@ -1,21 +1,14 @@
 // Stores each compiled network as one file under `timetables/`. The layout is
 // in docs/deployment.md.
 /// <reference lib="es2024.arraybuffer" />
-import {
-  closeSync,
-  existsSync,
-  openSync,
-  readdirSync,
-  readSync,
-  statSync,
-} from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { crc32 } from 'node:zlib';
 import type { CompiledNetwork } from '@sydney-transit/transit';
-import writeFileAtomic from 'write-file-atomic';
 import { InputError, messageOf } from '../errors';
+import { replaceFile } from '../files/replaceFile';
 
 const SIGNATURE = 'TIMETABL';
 const FORMAT_VERSION = 3;
@@ -76,7 +69,7 @@ export async function writeNetwork(
   header.writeUInt32LE(FORMAT_VERSION, VERSION_AT);
   header.writeUInt32LE(crc32(body), CHECKSUM_AT);
   await mkdir(path.dirname(file), { recursive: true });
-  await writeFileAtomic(file, Buffer.concat([header, body]));
+  await replaceFile(file, Buffer.concat([header, body]));
 }
 
 /**
@@ -126,14 +119,14 @@ async function readNetwork(file: string): Promise<CompiledNetwork> {
   return network;
 }
 
-/** False when the file is missing, or was written by an earlier release. */
+/** False when the file is missing or damaged, or was written by an earlier release. */
 export function isInCurrentFormat(file: string): boolean {
-  if (!existsSync(file)) return false;
-  const header = Buffer.alloc(BODY_AT);
-  const descriptor = openSync(file, 'r');
-  readSync(descriptor, header);
-  closeSync(descriptor);
-  return header.readUInt32LE(VERSION_AT) === FORMAT_VERSION;
+  try {
+    const bytes = readFileSync(file);
+    return !faultOf(bytes) && bytes.readUInt32LE(VERSION_AT) === FORMAT_VERSION;
+  } catch {
+    return false;
+  }
 }
 
 /** A file that cannot be used is named in `problems`; the rest still load. */
