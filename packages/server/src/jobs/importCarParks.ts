@@ -8,7 +8,7 @@ export async function importCarParks(
   file: string,
   job: JobContext
 ): Promise<void> {
-  const garages = await readGarages(file);
+  const garages = await readGarages(file, line => job.report(line));
   await new StoredJson(job.dataDir, GARAGES).write(garages);
   job.report(`Imported ${formatCount(garages.length, 'car park')}.`);
 }

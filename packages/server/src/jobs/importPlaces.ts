@@ -30,7 +30,15 @@ export async function importPlaces(
 
   const progress = job.startProgress('Reading places');
   const totals = await updateGazetteer(job, async writer => {
-    const options = { ...PLACE_TABLE, maxMegabytes: MAX_MEGABYTES, progress };
+    const options = {
+      ...PLACE_TABLE,
+      maxMegabytes: MAX_MEGABYTES,
+      progress,
+      report(line: string) {
+        progress.finish();
+        job.report(line);
+      },
+    };
     await readTable(file, options, row => {
       const outcome = addPlaceRow(row, writer);
       counts.set(outcome, (counts.get(outcome) ?? 0) + 1);

@@ -9,7 +9,7 @@ export async function importRestAreas(
   file: string,
   job: JobContext
 ): Promise<void> {
-  const areas = await readRestAreas(file);
+  const areas = await readRestAreas(file, line => job.report(line));
   const importedAt = toIso(job.clock.now());
   await new StoredJson(job.dataDir, REST_AREAS).write({ importedAt, areas });
   job.report(`Imported ${formatCount(areas.length, 'rest area')}.`);

@@ -47,7 +47,7 @@ function* damagedCopies(text) {
 const fromFile = read => bytes => {
   const file = path.join(scratchDir(), 'input.csv');
   writeFileSync(file, bytes);
-  return read(file);
+  return read(file, () => {});
 };
 
 test.each([

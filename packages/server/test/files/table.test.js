@@ -17,6 +17,7 @@ const LAYOUT = {
   },
   required: ['name', 'lat', 'lon'],
   maxMegabytes: 4,
+  report() {},
 };
 const dir = scratchDir();
 

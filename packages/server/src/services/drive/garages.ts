@@ -48,6 +48,9 @@ const COLUMNS = {
   comments: ['Comments'],
   surveyed: ['Last updated'],
 };
+const UNNEEDED =
+  `State Postcode Kerbside_Ref Between Open Close Preferred URL Phone
+  Road_Direction_Access Kerb`.split(/\s+/);
 type Row = TableRow<keyof typeof COLUMNS>;
 
 const MAX_HEIGHT_METRES = 10;
@@ -106,13 +109,18 @@ function garageOf(row: Row): CarPark {
 }
 
 /** In order of name. */
-export async function readGarages(file: string): Promise<CarPark[]> {
+export async function readGarages(
+  file: string,
+  report: (line: string) => void
+): Promise<CarPark[]> {
   const garages = await readList(
     file,
     {
       columns: COLUMNS,
       required: ['id', 'building', 'bays', 'lat', 'lon', 'surveyed'],
+      unneeded: UNNEEDED,
       maxMegabytes: 5,
+      report,
     },
     garageOf
   );

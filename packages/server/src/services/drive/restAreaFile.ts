@@ -25,6 +25,18 @@ const COLUMNS = {
   status: ['site_status'],
   direction: ['access_direction_cardinal'],
 };
+const UNNEEDED =
+  `_ds_write_method access_direction accessible baby_change_facilities
+  boat_ramp caravan_disposal carriageway_code carriageway_configuration
+  cartodb_id category construction_date description distance_from
+  driver_reviver emergency_phones entry_taper exit_taper food_available
+  fuel_available guid heavy_vehicle_parking_capacity
+  heavy_vehicles_parking_type last_updated lga light_vehicle_parking_capacity
+  light_vehicles_parking_type lighting link_no litter_bins lookout ne_unique
+  pets_allowed picnic_table playground power_outlets power_supply region
+  responsible_authority road_number separated_parking_areas_light_heavy shade
+  side_of_road sign_non_potable sports_ground suburb the_geom
+  the_geom_webmercator tourist_information tree_shading`.split(/\s+/);
 type Column = keyof typeof COLUMNS;
 type Row = TableRow<Column>;
 
@@ -88,13 +100,18 @@ function restAreaOf(row: Row): RestAreaRecord {
   };
 }
 
-export function readRestAreas(file: string): Promise<RestAreaRecord[]> {
+export function readRestAreas(
+  file: string,
+  report: (line: string) => void
+): Promise<RestAreaRecord[]> {
   return readList(
     file,
     {
       columns: COLUMNS,
       required: ['id', 'name', 'road', 'lat', 'lon'],
+      unneeded: UNNEEDED,
       maxMegabytes: 20,
+      report,
     },
     restAreaOf
   );

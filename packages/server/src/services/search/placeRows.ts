@@ -5,6 +5,13 @@ import { readAddressLine, readHouseNumber, splitStreetLine } from './address';
 import { landmarkProminence, PROMINENCE, suburbProminence } from './entry';
 import type { GazetteerWriter, NewAddress } from './gazetteerWriter';
 
+/** G-NAF's other headings, and those of the NSW points of interest. */
+const UNNEEDED =
+  `address_detail_pid date_created address_label address_site_name flat_type
+  level_type level_number lot_number legal_parcel_id mb_code alias_principal
+  principal_pid primary_secondary primary_pid geocode_type gnaf_pid street_lat
+  street_lon objectid poigroup sa4_name`.split(/\s+/);
+
 export const PLACE_TABLE = {
   mayShareWords: true,
   columns: {
@@ -27,6 +34,7 @@ export const PLACE_TABLE = {
     count: ['count'],
   },
   required: ['lat', 'lon', ['address', 'street', 'name', 'suburb']],
+  unneeded: UNNEEDED,
 } as const;
 
 type Column = keyof typeof PLACE_TABLE.columns;

@@ -148,7 +148,10 @@ export async function readCorrectionsFile(
         ['zoneId', 'fromLat'],
         ['effect', 'fromLat'],
       ],
+      // An undated row always applies, even over a later removal.
+      vital: ['date'],
       maxMegabytes: MAX_MEGABYTES,
+      report,
     },
     row => {
       const isNew = row.text('zoneId') === '' && row.has('fromLat');
