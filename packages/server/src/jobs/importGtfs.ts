@@ -7,7 +7,11 @@ import {
   keepRunningTrips,
   type CompiledNetwork,
 } from '@sydney-transit/transit';
-import { HeldBack, holdBackIfShrunk } from '../services/providers/holdBack';
+import {
+  HeldBack,
+  holdBackIfMoved,
+  holdBackIfShrunk,
+} from '../services/providers/holdBack';
 import { FeedReader } from '../services/transit/feedReader';
 import { withFeed, type FeedSource } from '../services/transit/source';
 import {
@@ -19,7 +23,7 @@ import {
 import type { JobContext } from './job';
 
 export interface ImportOptions {
-  /** Hold back a feed that has ended, or that lacks much of the stored service. */
+  /** Hold back a feed that has ended, has its stops astray, or lacks much of the stored service. */
   mustKeepService?: boolean;
   /** Add only the operators that no other stored network has. */
   skipAgenciesOfOtherNetworks?: boolean;
@@ -42,6 +46,7 @@ function holdBackLesserService(
   const today = toWallTime(now).day;
   if (network.lastDay < today)
     throw new HeldBack(`it ended on ${formatDate(network.lastDay)}`);
+  holdBackIfMoved('stops', stored?.stops ?? [], network.stops, ({ id }) => id);
   if (!stored) return;
   const week = Array.from({ length: 7 }, (_, ahead) => today + ahead);
   const spans = { 'trips today': [today], 'trips this week': week };

@@ -13,6 +13,7 @@ import {
 } from '../services/transit/networkFiles';
 import { holdBackIfShrunk } from '../services/providers/holdBack';
 import type { Kerb } from '../services/zones/formats';
+import { occupants } from '../services/zones/matchKerbs';
 import { importGtfs } from './importGtfs';
 import { importZones } from './importZones';
 import type { JobContext } from './job';
@@ -65,6 +66,9 @@ function holdBackLesserEdition(stored: Kerb[], offered: Kerb[]): void {
       readable(offered)
     );
   }
+  // A zone that has left its kerb leaves its corrections behind.
+  const inPlace = new Set(occupants(stored, offered).values());
+  holdBackIfShrunk('zones on known kerbs', stored.length, inPlace.size);
 }
 
 export const SYNC_SOURCES: readonly SyncSource[] = [

@@ -12,7 +12,7 @@ import { TEST_KEY, openFakeProvider } from '../support/fakeProvider';
 import { feedFiles, loadTimetable } from '../support/gtfs';
 import { scratchDir } from '../support/scratch';
 import { openApi, testContext, testJob } from '../support/testApi';
-import { esriFeature, served } from '../zones/zoneFiles';
+import { bundledKerb, esriFeature, served } from '../zones/zoneFiles';
 
 const METRO = '/v2/gtfs/schedule/metro';
 const TRAINS = '/v1/gtfs/schedule/sydneytrains';
@@ -137,6 +137,16 @@ test.each([
     Infinity,
     { HRS_OPERATION_WEEKEND: 'see sign' },
   ],
+  [
+    'it has \\d\\d? zones on known kerbs',
+    Infinity,
+    { move: ([lat, lon]) => [lat + 0.0005, lon] },
+  ],
+  [
+    'it has 1 zones on known kerbs',
+    Infinity,
+    { move: (_, corner) => bundledKerb(1).polygon[corner % 4] },
+  ],
 ])('zones are held back when %s', async (cause, count, attributes) => {
   const features = BUNDLED_EDITION.kerbs
     .slice(0, count)
@@ -145,7 +155,7 @@ test.each([
     [SYNC_SOURCES[0].path]: JSON.stringify({ features }),
   });
   const before = served(context);
-  expect(await context.sync()).toContain(`held back: ${cause}`);
+  expect(await context.sync()).toMatch(new RegExp(`held back: ${cause}`));
   expect(served(context)).toEqual(before);
 });
 

@@ -44,6 +44,33 @@ describe('mustKeepService, on 13 January 2027', () => {
   });
 });
 
+test.each([
+  ['at 0,0, with nothing stored', [0, 0], false, true],
+  ['all moved to Newcastle', [-32.93, 151.78], true, true],
+  ['moved along the street', [-33.872, 151.2], true, false],
+])(
+  'mustKeepService judges stops %s',
+  async (_, at, hasPrevious, isHeldBack) => {
+    const feedAt = place => ({ trips, stops: { A: place, B: place } });
+    const dataDir = await importFeeds(
+      hasPrevious ? { metro: feedAt([-33.87, 151.2]) } : {}
+    );
+    const outcome = await importGtfs(
+      writeFeed(feedAt(at)),
+      'metro',
+      testJob({ dataDir }),
+      {
+        mustKeepService: true,
+      }
+    ).catch(error => error);
+    expect(outcome).toEqual(
+      isHeldBack
+        ? new HeldBack('2 of its 2 stops have moved, or are outside Australia')
+        : undefined
+    );
+  }
+);
+
 test('the complete bundle adds only the operators that others lack', async () => {
   const feedOf = routes => ({
     routes,

@@ -52,6 +52,13 @@ export function boundsContain(bounds: Bounds, { lat, lon }: Point): boolean {
   );
 }
 
+/** With its outlying islands. */
+const AUSTRALIA: Bounds = { south: -56, west: 96, north: -9, east: 169 };
+
+export function isInAustralia(point: Point): boolean {
+  return boundsContain(AUSTRALIA, point);
+}
+
 export function nearestWithin(bounds: Bounds, { lat, lon }: Point): Point {
   return {
     lat: Math.min(bounds.north, Math.max(bounds.south, lat)),

@@ -1,10 +1,7 @@
 // One row of a table, read by column, with errors that name file and row.
-import { boundsContain, type Bounds, type Point } from '@sydney-transit/shared';
+import { isInAustralia, type Point } from '@sydney-transit/shared';
 import { InputError } from '../errors';
 import type { TableHeader } from './tableHeader';
-
-/** With its outlying islands. */
-const AUSTRALIA: Bounds = { south: -56, west: 96, north: -9, east: 169 };
 
 const PLAIN_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
@@ -52,9 +49,9 @@ export class TableRow<Column extends string> {
   point(latColumn: Column, lonColumn: Column): Point {
     const lat = this.degrees(latColumn);
     const lon = this.degrees(lonColumn);
-    if (boundsContain(AUSTRALIA, { lat, lon })) return { lat, lon };
+    if (isInAustralia({ lat, lon })) return { lat, lon };
     throw this.error(
-      boundsContain(AUSTRALIA, { lat: lon, lon: lat })
+      isInAustralia({ lat: lon, lon: lat })
         ? `latitude ${lat} and longitude ${lon} are swapped`
         : `latitude ${lat}, longitude ${lon} is outside Australia`
     );
