@@ -1,10 +1,12 @@
 // `import gtfs`: compiles a feed and stores it as one network's timetable.
+import { rm } from 'node:fs/promises';
 import { formatCount, formatDate, toWallTime } from '@sydney-transit/shared';
 import {
   compileFeed,
   routesMissingFrom,
   countTrips,
   keepRunningTrips,
+  NoWantedRoutes,
   type CompiledNetwork,
 } from '@sydney-transit/transit';
 import {
@@ -78,10 +80,21 @@ export async function importFeed(
   );
   const progress = job.startProgress(`Reading ${name}`);
   const feed = new FeedReader(source, progress);
-  const network = await compileFeed(feed, name, isWanted).finally(() =>
-    progress.finish()
-  );
+  const network = await compileFeed(feed, name, isWanted)
+    .catch((error: unknown) => {
+      if (error instanceof NoWantedRoutes) return null;
+      throw error;
+    })
+    .finally(() => progress.finish());
   const [stored] = await storedNetworks(job.dataDir, file => file === target);
+  if (!network) {
+    const onlyHere = stored?.routes.filter(isWanted).length ?? 0;
+    holdBackIfShrunk('routes that no other network has', onlyHere, 0);
+    // An earlier copy would now list those operators' trips twice.
+    await rm(target, { force: true });
+    job.report(`${name}: the other networks have all of its operators.`);
+    return;
+  }
   if (options.mustKeepService)
     holdBackLesserService(network, stored, isWanted, job.clock.now());
   const summary = summaryOf(network);

@@ -1,7 +1,5 @@
 // What `sync` downloads, in order, and how each download is imported.
-import { rm } from 'node:fs/promises';
 import { tidyRecordedHours } from '@sydney-transit/shared';
-import { NoWantedRoutes } from '@sydney-transit/transit';
 import {
   COMPLETE_BUNDLE,
   NETWORKS,
@@ -42,16 +40,7 @@ function timetable(
     path: staticPath,
     fillsGaps,
     isLost: dataDir => !isInCurrentFormat(networkPath(dataDir, name)),
-    async import(file, job) {
-      try {
-        await importGtfs(file, name, job, options);
-      } catch (error) {
-        if (!(error instanceof NoWantedRoutes)) throw error;
-        // An earlier copy would now list those operators' trips twice.
-        await rm(networkPath(job.dataDir, name), { force: true });
-        job.report(`${name}: the other networks have all of its operators.`);
-      }
-    },
+    import: (file, job) => importGtfs(file, name, job, options),
   };
 }
 

@@ -194,6 +194,19 @@ test('a complete bundle that no longer adds an operator is dropped, and is no fa
   expect((await networks()).map(network => network.name)).toEqual(['metro']);
 });
 
+test('a complete bundle that has lost its own operators is held back', async () => {
+  const { sync, networks } = await open({
+    [METRO]: bundle('SMNW', 'Monday'),
+    [COMPLETE]: bundle('COACH', 'Monday'),
+  });
+  await sync();
+  fake.answer(COMPLETE, bundle('SMNW', 'Tuesday'));
+  expect(await sync()).toContain(
+    'complete: held back: it has 0 routes that no other network has, against 1 stored'
+  );
+  expect(await networks()).toHaveLength(2);
+});
+
 test('a 503 is tried again, and a 404 is no failure', async () => {
   const replies = [{ status: 503 }, bundle('SMNW', 'Monday')];
   const { sync } = await open({
