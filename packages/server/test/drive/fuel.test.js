@@ -9,6 +9,7 @@ import {
   TEST_SECRET,
   openFakeProvider,
 } from '../support/fakeProvider';
+import { startRedis } from '../support/redisServer';
 import { scratchDir } from '../support/scratch';
 import {
   hasReferenceData,
@@ -65,12 +66,28 @@ const BODY = JSON.stringify({
   ],
 });
 
+const changed = change => JSON.stringify(change(JSON.parse(BODY)));
+const ONE_DIESEL = changed(({ stations, prices }) => ({
+  stations,
+  prices: prices.filter(
+    each => each.fueltype === 'E10' || each.stationcode === 'far'
+  ),
+}));
+const allAt = (latitude, longitude) =>
+  changed(({ stations, prices }) => ({
+    stations: stations.map(each => ({
+      ...each,
+      location: { latitude, longitude },
+    })),
+    prices,
+  }));
+
 const closers = [];
 afterEach(async () => {
   for (const close of closers.splice(0).reverse()) await close();
 });
 
-async function open({ answers, clock = testClock() } = {}) {
+async function open({ answers, clock = testClock(), env } = {}) {
   let tokens = 0;
   const fake = await openFakeProvider({
     [TOKEN]: () =>
@@ -78,17 +95,19 @@ async function open({ answers, clock = testClock() } = {}) {
     [PRICES]: BODY,
     ...answers,
   });
-  let api = await openApi({ env: fake.fuelEnv, clock });
+  const options = { env: { ...fake.fuelEnv, ...env }, clock };
+  let api = await openApi(options);
   closers.push(fake.close, () => api.close());
   return {
     fake,
     clock,
     logged: api.logged,
+    health: async () => (await api.get('/health')).body.data,
     fuel: query =>
       api.get('/fuel', { near: CBD, fuelType: 'E10', radiusKm: 5, ...query }),
     async restart() {
       await api.close();
-      api = await openApi({ env: fake.fuelEnv, clock, dataDir: api.dataDir });
+      api = await openApi({ ...options, dataDir: api.dataDir });
     },
   };
 }
@@ -193,6 +212,62 @@ test.each([
   expect(fake.callsTo(PRICES)).toHaveLength(2);
   expect(logged.join()).not.toContain(TEST_KEY);
 });
+
+test.each([
+  ['it has 1 Diesel prices, against 3 stored', ONE_DIESEL],
+  ['4 of its 4 stations have moved', allAt(0, 0)],
+  ['4 of its 4 stations have moved', allAt(-32.93, 151.78)],
+])(
+  'a list stays held back through a restart when %s',
+  async (cause, answer) => {
+    const { fuel, fake, clock, restart, health } = await open();
+    await fuel();
+    fake.answer(PRICES, answer);
+    clock.advance(HOUR);
+    await fuel();
+    await restart();
+    expect(codes(await fuel({ fuelType: 'Diesel' }))).toHaveLength(3);
+    expect(await health()).toMatchObject({
+      fuel: { isLive: false },
+      problems: [expect.stringContaining(cause)],
+    });
+    fake.answer(PRICES, BODY);
+    clock.advance(HOUR);
+    await fuel();
+    await restart();
+    expect(await health()).toMatchObject({
+      fuel: { isLive: true },
+      problems: [],
+    });
+  }
+);
+
+test.each(['its neighbour', 'the new one'])(
+  'a new replica holds back what its neighbour does, when %s makes the call',
+  async caller => {
+    const { env, expire } = await startRedis();
+    const neighbour = await open({ env });
+    await neighbour.fuel();
+    const { clock } = neighbour;
+    neighbour.fake.answer(PRICES, ONE_DIESEL);
+    await expire('*feed:fuel');
+    if (caller === 'its neighbour') {
+      clock.advance(HOUR);
+      await neighbour.fuel();
+    }
+    const { fuel, health } = await open({
+      env,
+      clock,
+      answers: { [PRICES]: ONE_DIESEL },
+    });
+    const reply = await fuel({ fuelType: 'Diesel' });
+    expect(codes(reply)).toHaveLength(3);
+    expect(reply.body.meta.liveUnavailable).toBe(true);
+    expect((await health()).problems).toEqual([
+      expect.stringContaining('the Redis key sydney-transit:fuel-prices'),
+    ]);
+  }
+);
 
 test('after a failed first call, the next comes in a minute, and then ever less often', async () => {
   const { fuel, fake, clock, restart } = await open({

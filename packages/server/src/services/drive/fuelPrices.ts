@@ -12,7 +12,7 @@ import type { ServerContext } from '../../config/context';
 import { StoredJson } from '../files/storedJson';
 import { copiesOver } from '../providers/feedCopies';
 import type { FuelCheck } from '../providers/fuelCheckClient';
-import { holdBackIfShrunk, HeldBack } from '../providers/holdBack';
+import { HeldBack } from '../providers/holdBack';
 import { withinPatience, type FeedHealth } from '../providers/sharedFeed';
 import { readFuelCheckPrices } from './fuelCheckPrices';
 import {
@@ -21,15 +21,18 @@ import {
   type FuelCall,
   type FuelSnapshot,
 } from './fuelStore';
+import {
+  heldBackProblem,
+  holdBackLesserList,
+  readSharedList,
+  shareList,
+} from './lastGoodFuel';
 
 /** Allows for the hourly call being under way. */
 const LIVE_FOR_MS = FUEL_REFRESH_MS + 5 * MINUTE;
 
 const pauseAfter = (failures: number): number =>
   Math.min(MINUTE * 2 ** (failures - 1), FUEL_REFRESH_MS);
-
-const priceCount = (snapshot: FuelSnapshot | null): number =>
-  snapshot?.stations.flatMap(station => station.prices).length ?? 0;
 
 export class FuelPrices {
   private readonly stored: StoredJson<FuelSnapshot>;
@@ -40,8 +43,7 @@ export class FuelPrices {
   private lastCall: FuelCall;
   private signInFailures = 0;
   private retryAt = -Infinity;
-  private failure: string | null = null;
-  private heldBack: string | null = null;
+  private failure: string | null;
   private refreshing: Promise<void> | null = null;
   private worthWaitingFor: Promise<unknown> | null = null;
 
@@ -52,6 +54,7 @@ export class FuelPrices {
     this.stored = new StoredJson(context.dataDir, FUEL_PRICES);
     this.storedCall = new StoredJson(context.dataDir, FUEL_LAST_CALL);
     this.snapshot = this.stored.readIfSound();
+    this.failure = this.snapshot?.heldBack ?? null;
     this.lastCall = this.storedCall.readIfSound() ?? {
       calledAt: this.snapshot?.seenAt ?? -Infinity,
       inVain: 0,
@@ -81,14 +84,11 @@ export class FuelPrices {
   }
 
   problems(): string[] {
+    const heldBack = this.snapshot?.heldBack;
     return [
       ...this.stored.problems(),
       ...this.storedCall.problems(),
-      ...(this.heldBack
-        ? [
-            `The fuel list was held back: ${this.heldBack}. If that is right, delete ${FUEL_PRICES.fileName} and restart.`,
-          ]
-        : []),
+      ...(heldBack ? [heldBackProblem(heldBack, this.context.redis)] : []),
     ];
   }
 
@@ -128,6 +128,7 @@ export class FuelPrices {
 
   private async refresh(): Promise<void> {
     const { clock, redis } = this.context;
+    if (redis) this.snapshot ??= await readSharedList(redis);
     const { bytes, failure, earlier } = await copiesOver(redis)('fuel', {
       fetch: () => this.call(),
       standsForMs: failed => {
@@ -141,11 +142,23 @@ export class FuelPrices {
     const waitMs = earlier?.standsForMs ?? (failure && redis ? MINUTE : 0);
     if (waitMs > 0) this.retryAt = Math.max(this.retryAt, seenAt + waitMs);
     if (failure) throw failure;
-    const offered = { seenAt, stations: readFuelCheckPrices(bytes, seenAt) };
-    holdBackIfShrunk('prices', priceCount(this.snapshot), priceCount(offered));
-    this.snapshot = offered;
-    this.failure = this.heldBack = null;
-    await this.stored.save(offered);
+    const stations = readFuelCheckPrices(bytes, seenAt);
+    try {
+      holdBackLesserList(this.snapshot?.stations ?? [], stations);
+    } catch (error) {
+      if (error instanceof HeldBack && this.snapshot)
+        await this.keep({ ...this.snapshot, heldBack: error.message });
+      throw error;
+    }
+    await this.keep({ seenAt, stations });
+  }
+
+  private async keep(snapshot: FuelSnapshot): Promise<void> {
+    const { redis } = this.context;
+    this.snapshot = snapshot;
+    this.failure = snapshot.heldBack ?? null;
+    await this.stored.save(snapshot);
+    if (redis) await shareList(redis, snapshot);
   }
 
   /** A failed sign-in leaves the hour's call unspent, so a mended key works at once. */
@@ -163,7 +176,6 @@ export class FuelPrices {
   private noteFailure(error: unknown): void {
     if (this.closing.signal.aborted) return;
     this.failure = messageOf(error);
-    if (error instanceof HeldBack) this.heldBack = this.failure;
     this.context.log.warn(
       { feed: 'fuel', failure: this.failure },
       'Feed failed'

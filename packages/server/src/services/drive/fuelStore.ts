@@ -27,6 +27,8 @@ export const stationRecordSchema = z.object({
 export interface FuelSnapshot {
   seenAt: number;
   stations: StationRecord[];
+  /** Why the latest list did not replace these. */
+  heldBack?: string;
 }
 
 export const FUEL_PRICES: JsonFormat<FuelSnapshot> = {
@@ -35,6 +37,7 @@ export const FUEL_PRICES: JsonFormat<FuelSnapshot> = {
   schema: z.object({
     seenAt: z.number(),
     stations: z.array(stationRecordSchema),
+    heldBack: z.string().optional(),
   }),
 };
 
