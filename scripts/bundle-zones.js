@@ -34,7 +34,8 @@ const [zonesFile, ...correctionsFiles] = process.argv.slice(2);
 if (correctionsFiles.length === 0)
   throw new Error('Name a zones GeoJSON file and a corrections CSV');
 
-const kerbs = await readZonesFile(zonesFile, console.log);
+const today = sightingDate(Date.now());
+const kerbs = await readZonesFile(zonesFile, today, console.log);
 const ids = new Set(kerbs.map(({ id }) => id));
 if (ids.size < kerbs.length || kerbs.some(({ id, date }) => !id || !date))
   throw new Error(
@@ -43,7 +44,7 @@ if (ids.size < kerbs.length || kerbs.some(({ id, date }) => !id || !date))
 const corrections = [];
 const added = [];
 for (const file of correctionsFiles) {
-  const known = { ids, kerbs: added, today: sightingDate(Date.now()) };
+  const known = { ids, kerbs: added, today };
   const read = await readCorrectionsFile(file, known, console.log);
   corrections.push(...read.corrections);
   added.push(...read.added);

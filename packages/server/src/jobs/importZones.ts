@@ -1,7 +1,7 @@
 // `import zones`: replaces the zones with another edition, keeping each kerb's
 // id and corrections.
 import { isDeepStrictEqual } from 'node:util';
-import { toIso } from '@sydney-transit/shared';
+import { sightingDate, toIso } from '@sydney-transit/shared';
 import { removedIds } from '../services/zones/applyCorrections';
 import { describeChanges } from '../services/zones/changes';
 import type { Kerb } from '../services/zones/formats';
@@ -16,7 +16,8 @@ export async function importZones(
   job: JobContext,
   vet?: (stored: Kerb[], offered: Kerb[]) => void
 ): Promise<void> {
-  const incoming = await readZonesFile(file, line => job.report(line));
+  const today = sightingDate(job.clock.now());
+  const incoming = await readZonesFile(file, today, line => job.report(line));
   const store = new ZoneStore(job.dataDir);
   const { edition, corrections, added, zones } = store.readWhatIsSound();
   vet?.(edition.kerbs, incoming);

@@ -159,6 +159,8 @@ test.each([
     'the date "1/5/2027" is read as 1 May 2027, which is in the future',
   ],
   ['loading-1,removed,,2027-01-14', 'the date "2027-01-14" is read as 14 Jan'],
+  ['loading-1,maybe-removed,,1/5/2027', 'the date "1/5/2027" is read as 1 May'],
+  [`loading-1,maybe-replaced,${SIGN},2028`, 'the date "2028" is read as 2028'],
   ['loading-999,removed', 'there is no zone "loading-999"'],
   ['loading-1,gone', 'the effect "gone" is not one of'],
   ['loading-1,replaced', '"replaced" needs the sign'],

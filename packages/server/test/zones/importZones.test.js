@@ -147,6 +147,13 @@ describe('a bad file', () => {
     ['[]', 'a list of "features"'],
     ['{"features": []}', 'no zones in the CBD'],
     ['{"features": [], "exceededTransferLimit": true}', 'only the first page'],
+    [
+      JSON.stringify({
+        features: [esriFeature(1)],
+        attribution: 'dated 2027-01-14',
+      }),
+      'dated 14 Jan 2027, which is in the future',
+    ],
     ['PK nonsense', 'not a zip file'],
     [zipSync({ 'a.txt': strToU8('a') }), 'no LoadingzoneData.json'],
     [

@@ -3,7 +3,6 @@ import {
   EFFECTS,
   MAX_SIGN_LENGTH,
   formatSourceDate,
-  isDecisive,
   isLater,
   parseSign,
   type Correction,
@@ -92,11 +91,8 @@ function correctionOf(row: Row, isNew: boolean, today: string): Correction {
     throw row.error(
       `"${row.text('effect') || effect}" needs the sign's wording`
     );
-  // It would outrank every correction until that day.
-  if (
-    isDecisive(correction) &&
-    isLater(correction, { source: '', date: today })
-  )
+  // It would outlast every sighting until that day.
+  if (isLater(correction, { source: '', date: today }))
     throw row.error(
       `the date "${row.text('date')}" is read as ${formatSourceDate(correction.date)}, which is in the future`
     );

@@ -1,7 +1,7 @@
 // Reads a file of zones: TfNSW's zip, its Esri JSON, or GeoJSON.
 import { open } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
-import { isInCbd, toPoint } from '@sydney-transit/shared';
+import { formatSourceDate, isInCbd, toPoint } from '@sydney-transit/shared';
 import { z } from 'zod';
 import { InputError, messageOf } from '../errors';
 import { textChunks } from '../files/textChunks';
@@ -72,13 +72,19 @@ async function readCollection(
   return data;
 }
 
-/** Every fault in the file is an InputError. */
+/** Every fault in the file is an InputError. `today` is like `2027-01-13`. */
 export async function readZonesFile(
   file: string,
+  today: string,
   report: (line: string) => void
 ): Promise<Kerb[]> {
   const { features, attribution = '' } = await readCollection(file);
   const date = /\bdated (\d{4}-\d\d-\d\d)/.exec(attribution)?.[1] ?? null;
+  // Its hours would outlast every sighting until that day.
+  if (date !== null && date > today)
+    throw new InputError(
+      `${file}: it is dated ${formatSourceDate(date)}, which is in the future`
+    );
   const kerbs = new Map<string, Kerb>();
   features.forEach((feature, index) => {
     const place = `${file}, feature ${index + 1}`;
