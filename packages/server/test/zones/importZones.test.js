@@ -156,6 +156,7 @@ describe('a bad file', () => {
     ],
     ['PK nonsense', 'not a zip file'],
     [zipSync({ 'a.txt': strToU8('a') }), 'no LoadingzoneData.json'],
+    [zipSync({ 'xl/workbook.xml': strToU8('a') }), 'this is a workbook'],
     [
       withFeature(esriFeature(1, { move: ([lat, lon]) => [lon, lat] })),
       'feature 2: latitude and longitude are swapped',

@@ -23,6 +23,8 @@ const STORED = 0;
 const CHUNK_BYTES = 128 * 1024;
 const MAX_ENTRIES = 10_000;
 const NOT_CONTENT = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+/** Excel's and LibreOffice's workbooks are zips too. */
+const WORKBOOK_PART = /^(xl\/workbook\.\w+|content\.xml)$/;
 
 /** Inflated here, because yauzl's own pieces are too small to be quick. */
 async function streamOf(zip: ZipFile, entry: Entry): Promise<Readable> {
@@ -68,6 +70,10 @@ async function listFiles(file: string, zip: ZipFile): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
   for await (const entry of zip.eachEntry()) {
     const { fileName: name, uncompressedSize: size } = entry;
+    if (WORKBOOK_PART.test(name))
+      throw new InputError(
+        `${file}: this is a workbook, not a zip of data files`
+      );
     if (NOT_CONTENT.test(name)) continue;
     entries.push({ name, size, chunks: () => chunksOf(file, zip, entry) });
   }
@@ -82,6 +88,7 @@ export async function openZip(file: string): Promise<Zip> {
     return { entries: await listFiles(file, zip), close: () => zip?.close() };
   } catch (error) {
     zip?.close();
+    if (error instanceof InputError) throw error;
     const isMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
     throw new InputError(
       isMissing
