@@ -1,4 +1,4 @@
-// Notices data under an unknown heading, which may be meant for an absent column.
+// Notices an unknown heading, which may be meant for an absent column.
 import { isFilled } from './csvRows';
 import { headingKey, type TableColumns, type TableHeader } from './tableHeader';
 
@@ -26,6 +26,7 @@ export class UnreadColumns<Column extends string> {
     );
   }
 
+  /** A column with no heading matters only once it holds something. */
   note(cells: string[]): void {
     for (const position of this.unknown)
       if (isFilled(cells[position] ?? '')) this.filled.add(position);
@@ -35,7 +36,9 @@ export class UnreadColumns<Column extends string> {
   doubt(among: readonly Column[] = this.absent): string | null {
     const { cells } = this.header;
     const unread = this.unknown
-      .filter(position => this.filled.has(position))
+      .filter(
+        position => isFilled(cells[position]) || this.filled.has(position)
+      )
       .map(position =>
         isFilled(cells[position])
           ? quoted(cells[position])
