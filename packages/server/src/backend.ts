@@ -1,5 +1,4 @@
 // All the wiring: opens each service, and hands the routes the ones they use.
-import { mkdir } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { ServerContext } from './config/context';
 import { FileMirror } from './jobs/fileMirror';
@@ -25,6 +24,7 @@ import { tripsEndpoint } from './routes/trips';
 import { vehiclesEndpoint } from './routes/vehicles';
 import { openAlerts, type Alerts } from './services/alerts/alerts';
 import { openDrive } from './services/drive/drive';
+import { dataFolderProblems } from './services/files/dataFolder';
 import { removeUnfinishedWrites } from './services/files/leftovers';
 import type { Providers } from './services/providers/providers';
 import { openSyncStatus } from './services/providers/syncStatus';
@@ -60,8 +60,6 @@ export async function openBackend(
 ): Promise<Backend> {
   const { dataDir, clock, redis } = context;
   const { tfnsw } = providers;
-  // On a read-only disk, each service that must write says so.
-  await mkdir(dataDir, { recursive: true }).catch(() => {});
   await removeUnfinishedWrites(dataDir);
   const mirror = redis && new FileMirror(redis, context);
   const shareFiles = async (): Promise<void> => mirror?.catchUp();
@@ -92,6 +90,7 @@ export async function openBackend(
 
   // Listed so that each closes before the services that it uses.
   const services: Service[] = [
+    { problems: () => dataFolderProblems(dataDir) },
     drive,
     planners,
     feeds,

@@ -1,11 +1,12 @@
 // A JSON file in the data folder that states its format, is written atomically
 // and is read again whenever another process replaces it.
-import { copyFileSync, readFileSync, statSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { InputError, messageOf } from '../errors';
 import { takeLock } from './fileLock';
 import { replaceFile, replaceFileSync } from './replaceFile';
+import { stampOf } from './stamp';
 
 export interface JsonFormat<Content> {
   fileName: string;
@@ -87,9 +88,8 @@ export class StoredJson<Content> {
   }
 
   private load(): Content | InputError | null {
-    const stats = statSync(this.file, { throwIfNoEntry: false });
-    if (!stats) return null;
-    const stamp = `${stats.ino} ${stats.ctimeMs} ${stats.size}`;
+    const stamp = stampOf(this.file);
+    if (!stamp) return null;
     if (stamp !== this.last?.stamp)
       this.last = { stamp, content: this.parse() };
     return this.last.content;

@@ -1,6 +1,6 @@
 // The outside sources that services read, each absent when it has no key.
-import { mkdir } from 'node:fs/promises';
 import type { ServerContext } from '../../config/context';
+import { makeDataFolder } from '../files/dataFolder';
 import type { Service } from '../service';
 import { FeedSource } from './feedSource';
 import { openFuelCheck, type FuelCheck } from './fuelCheckClient';
@@ -39,7 +39,7 @@ export function providersOver(
 export async function openProviders(
   context: ServerContext
 ): Promise<Providers> {
-  await mkdir(context.dataDir, { recursive: true });
+  await makeDataFolder(context.dataDir);
   const client = context.settings.TFNSW_API_KEY
     ? new TfnswClient(context)
     : null;

@@ -1,8 +1,8 @@
 // The operator's gazetteer as a server reads it. A damaged file is set aside,
 // with the reason, until it changes.
-import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { InputError, messageOf } from '../errors';
+import { OUT_OF_REACH, stampOf } from '../files/stamp';
 import { Gazetteer } from './gazetteer';
 import { explained, gazetteerFile, hasTables } from './schema';
 
@@ -13,7 +13,7 @@ export class ImportedGazetteer {
   private db: Database.Database | null = null;
   private gazetteer: Gazetteer | null = null;
   /** What the file was like when it was opened, or when it failed. */
-  private stamp = '';
+  private stamp: string | null = null;
   private version: unknown;
 
   constructor(dataDir: string) {
@@ -39,12 +39,12 @@ export class ImportedGazetteer {
   }
 
   private current(): Gazetteer | null {
-    const stats = statSync(this.file, { throwIfNoEntry: false });
-    const stamp = stats ? `${stats.ino} ${stats.size} ${stats.ctimeMs}` : '';
-    if (stamp !== this.stamp) {
+    const stamp = stampOf(this.file);
+    // A file that is already open can still be read.
+    if (stamp !== this.stamp && stamp !== OUT_OF_REACH) {
       this.close();
       [this.stamp, this.problem] = [stamp, null];
-      if (stats) this.db = new Database(this.file, { readonly: true });
+      if (stamp) this.db = new Database(this.file, { readonly: true });
     }
     if (!this.db || !hasTables(this.db)) return null;
     // An import shows in the log before the file itself changes.

@@ -1,7 +1,7 @@
 // Stores each compiled network as one file under `timetables/`. The layout is
 // in docs/deployment.md.
 /// <reference lib="es2024.arraybuffer" />
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
@@ -38,9 +38,10 @@ export function networkPath(dataDir: string, name: string): string {
   return path.join(folderOf(dataDir), encodeURIComponent(name) + EXTENSION);
 }
 
+/** Throws if the folder is out of reach, lest its files be taken for deleted. */
 export function listNetworkFiles(dataDir: string): NetworkFile[] {
   const folder = folderOf(dataDir);
-  if (!existsSync(folder)) return [];
+  if (!statSync(folder, { throwIfNoEntry: false })) return [];
   return readdirSync(folder)
     .filter(name => name.endsWith(EXTENSION) && !name.startsWith('.'))
     .sort()

@@ -30,8 +30,13 @@ export interface Timetables extends Service {
 
 const isoDate = (day: number): string => toIso(day * DAY).slice(0, 10);
 
+/** A folder that cannot be read may have one. */
 export function hasTimetable(dataDir: string): boolean {
-  return listNetworkFiles(dataDir).length > 0;
+  try {
+    return listNetworkFiles(dataDir).length > 0;
+  } catch {
+    return true;
+  }
 }
 
 /** Holds none until the first `refresh`, so that listeners can be added before. */
