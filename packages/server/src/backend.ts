@@ -106,7 +106,7 @@ export async function openBackend(
   return {
     context,
     endpoints: [
-      loadingZonesEndpoint(zones.current, clock),
+      loadingZonesEndpoint(zones, clock),
       streetsEndpoint(),
       placesEndpoint(places, clock),
       docketsEndpoint(places, clock),

@@ -27,8 +27,9 @@ export async function importZones(
     [...new Set([...BUNDLED_EDITION.kerbs, ...known, ...added])],
     removedIds(corrections)
   );
+  const isDamaged = store.editionFile.problems().length > 0;
   // Writing an unchanged edition would make every phone download it again.
-  if (!isDeepStrictEqual(kerbs, edition.kerbs)) {
+  if (isDamaged || !isDeepStrictEqual(kerbs, edition.kerbs)) {
     const ids = new Set(kerbs.map(({ id }) => id));
     await store.editionFile.write({
       updatedAt: toIso(job.clock.now()),

@@ -1,4 +1,5 @@
 // GET /loading-zones: every zone, with its status if asked, or the nearest usable.
+import { isDeepStrictEqual } from 'node:util';
 import {
   HANDS,
   PANEL_KINDS,
@@ -29,7 +30,7 @@ import { PreparedReply } from '../middleware/preparedReply';
 import { isoTime } from '../services/schemas';
 import { bundledStreets } from '../services/streets/bundledStreets';
 import { polygonSchema } from '../services/zones/formats';
-import type { ZoneData } from '../services/zones/zoneStore';
+import type { Zones } from '../services/zones/zones';
 
 const MAX_MINUTES = 1440;
 const MAX_LIMIT = 5000;
@@ -135,7 +136,7 @@ function statusReply({ state, leaveBy, nextOpenAt }: ZoneStatus): StatusReply {
 }
 
 export function loadingZonesEndpoint(
-  current: () => ZoneData,
+  { current, notices }: Zones,
   clock: Clock
 ): Endpoint {
   let plainList: PreparedReply<ZoneReply[]> | undefined;
@@ -149,6 +150,8 @@ export function loadingZonesEndpoint(
     handle({ query }) {
       const { zones, updatedAt } = current();
       const meta: Meta = { updatedAt, source: 'published' };
+      const warnings = notices();
+      if (warnings.length > 0) meta.notices = warnings;
       const {
         at = clock.now(),
         vehicle = 'goodsVehicle',
@@ -157,8 +160,8 @@ export function loadingZonesEndpoint(
         limit,
       } = query;
       if (near && !isInCbd(near)) {
-        const notices = [ZONE_WORDING.outsideCbd];
-        return { data: [], meta: { ...meta, outsideCbd: true, notices } };
+        meta.notices = [ZONE_WORDING.outsideCbd];
+        return { data: [], meta: { ...meta, outsideCbd: true } };
       }
       if (near) {
         const { message, usable } = findZones(
@@ -166,7 +169,7 @@ export function loadingZonesEndpoint(
           { point: near, vehicle, at, minutes, limit },
           bundledStreets()
         );
-        if (message) meta.notices = [message];
+        if (message) meta.notices = [...warnings, message];
         const data = usable.map(({ zone, status, distanceMetres, travel }) => ({
           status: statusReply(status),
           distanceMetres: toTenths(distanceMetres),
@@ -186,7 +189,10 @@ export function loadingZonesEndpoint(
         }));
         return { data, meta };
       }
-      if (plainList?.envelope.data !== zones)
+      if (
+        plainList?.envelope.data !== zones ||
+        !isDeepStrictEqual(plainList.envelope.meta, meta)
+      )
         plainList = new PreparedReply({ data: zones, meta });
       return plainList;
     },

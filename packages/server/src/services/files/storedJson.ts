@@ -19,13 +19,13 @@ const LOCK_WAIT_MS = 30_000;
 const versioned = z.object({ version: z.number(), content: z.unknown() });
 
 export class StoredJson<Content> {
-  private readonly file: string;
+  readonly file: string;
   private last: { stamp: string; content: Content | InputError } | null = null;
   private saveFailure: string | null = null;
 
   constructor(
     dataDir: string,
-    private readonly format: JsonFormat<Content>
+    readonly format: JsonFormat<Content>
   ) {
     this.file = path.join(dataDir, format.fileName);
   }
@@ -59,6 +59,10 @@ export class StoredJson<Content> {
     await replaceFile(this.file, this.textOf(content));
   }
 
+  writeSync(content: Content): void {
+    replaceFileSync(this.file, this.textOf(content));
+  }
+
   /** Like `write`, for what the server can do without: a failure is only a problem. */
   async save(content: Content): Promise<void> {
     this.saveFailure = await this.write(content).then(
@@ -77,7 +81,7 @@ export class StoredJson<Content> {
     try {
       this.last = null;
       const content = change();
-      if (content) replaceFileSync(this.file, this.textOf(content));
+      if (content) this.writeSync(content);
     } finally {
       lock.close();
     }

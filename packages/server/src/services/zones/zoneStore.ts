@@ -2,6 +2,7 @@
 import type { Correction, IsoTime, LoadingZone } from '@sydney-transit/shared';
 import bundledEditionFile from '../../../assets/zones.json';
 import bundledCorrectionsFile from '../../../assets/zonesCorrections.json';
+import { LastGood } from '../files/lastGood';
 import { StoredJson } from '../files/storedJson';
 import { applyCorrections } from './applyCorrections';
 import {
@@ -48,39 +49,48 @@ function combine(edition: Edition, imported: Corrections | null): ZoneData {
   };
 }
 
+const CORRECTIONS_UNREAD =
+  "The operator's corrections could not be read, so a zone may be gone or have other hours. Check the sign.";
+const EDITION_UNREAD =
+  'The latest zones could not be read, so these may be out of date. Check the sign.';
+
 let bundled: ZoneData | undefined;
 
 export class ZoneStore {
   readonly editionFile: StoredJson<Edition>;
   readonly correctionsFile: StoredJson<Corrections>;
+  private readonly edition: LastGood<Edition>;
+  private readonly corrections: LastGood<Corrections>;
   private last: ZoneData | null = null;
 
   constructor(dataDir: string) {
     this.editionFile = new StoredJson(dataDir, EDITION_FORMAT);
     this.correctionsFile = new StoredJson(dataDir, CORRECTIONS_FORMAT);
+    this.edition = new LastGood(this.editionFile);
+    this.corrections = new LastGood(this.correctionsFile);
   }
 
   /** The same object until either file changes. Throws if one is damaged. */
   read(): ZoneData {
-    return this.combined(this.editionFile.read(), this.correctionsFile.read());
+    for (const file of [this.editionFile, this.correctionsFile]) file.read();
+    return this.readWhatIsSound();
   }
 
-  /** Like `read`, but a damaged file gives its last sound content, if any. */
+  /** Like `read`, but a damaged file gives its last good content, if any. */
   readWhatIsSound(): ZoneData {
-    const { editionFile, correctionsFile, last } = this;
-    const soundOr = <Content>(
-      file: StoredJson<Content>,
-      before: Content | null = null
-    ): Content | null =>
-      file.readIfSound() ?? (file.problems().length > 0 ? before : null);
-    return this.combined(
-      soundOr(editionFile, last?.edition),
-      soundOr(correctionsFile, last?.imported)
-    );
+    return this.combined(this.edition.read(), this.corrections.read());
+  }
+
+  /** What a driver must be told of the zones last read. */
+  notices(): string[] {
+    return [
+      ...(this.corrections.isLost ? [CORRECTIONS_UNREAD] : []),
+      ...(this.edition.isLost ? [EDITION_UNREAD] : []),
+    ];
   }
 
   problems(): string[] {
-    return [...this.editionFile.problems(), ...this.correctionsFile.problems()];
+    return [...this.edition.problems(), ...this.corrections.problems()];
   }
 
   private combined(

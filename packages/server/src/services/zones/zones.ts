@@ -6,9 +6,11 @@ import { ZoneStore, type ZoneData } from './zoneStore';
 export interface Zones extends Service {
   /** The same object until an import changes the zones. */
   current: () => ZoneData;
+  /** Sentences for the driver, if `current` had to do without a file. */
+  notices: () => string[];
 }
 
-/** A damaged file is left as it is, and the zones are served without it. */
+/** A damaged file is left as it is, and the zones are served from its last good copy. */
 export function openZones({ dataDir }: ServerContext): Zones {
   const store = new ZoneStore(dataDir);
   const current = (): ZoneData => store.readWhatIsSound();
@@ -16,6 +18,7 @@ export function openZones({ dataDir }: ServerContext): Zones {
   current();
   return {
     current,
+    notices: () => store.notices(),
     health: () => ({ zones: current().zones.length }),
     problems: () => store.problems(),
   };
