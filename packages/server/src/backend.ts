@@ -118,7 +118,7 @@ export async function openBackend(
       vehiclesEndpoint(transit, tfnsw !== null),
       alertsEndpoint(alerts.board, clock),
       linesEndpoint(timetables.required, clock),
-      pushRegisterEndpoint(alerts, clock),
+      pushRegisterEndpoint(alerts, timetables.required, clock),
       pushAlertsEndpoint(alerts.relay, clock),
       pushDeleteEndpoint(alerts.relay),
       fuelEndpoint(drive.fuel, clock),

@@ -1,10 +1,12 @@
 // POST /push/register: sets the lines whose alerts an install is sent.
 import { MAX_FOLLOWED_LINES, toIso } from '@sydney-transit/shared';
+import type { Timetable } from '@sydney-transit/transit';
 import { z } from 'zod';
 import type { Clock } from '../config/clock';
 import { defineEndpoint, type Endpoint } from '../middleware/endpoint';
 import { idParameter } from '../middleware/parameters';
 import type { Alerts } from '../services/alerts/alerts';
+import { linesOf } from '../services/alerts/lines';
 
 /** A line's id, or the line as `/lines` gives it. */
 const lineSchema = z.union(
@@ -17,6 +19,7 @@ const lineSchema = z.union(
 
 export function pushRegisterEndpoint(
   { relay, board }: Alerts,
+  timetable: () => Timetable,
   clock: Clock
 ): Endpoint {
   return defineEndpoint({
@@ -41,9 +44,11 @@ export function pushRegisterEndpoint(
       await board.read();
       // A caller that gave up may since have registered again, or deleted its data.
       if (watchHangUp().aborted) return null;
+      // With no timetable this throws a 503, so the phone tries again later.
+      const isKnown = (id: string): boolean => linesOf(timetable()).has(id);
       const data = await relay.register(
         { installId, token },
-        { lineIds: body.lines, isKnown: id => board.mayFollow(id), caller }
+        { lineIds: body.lines, isKnown, caller }
       );
       return {
         data,

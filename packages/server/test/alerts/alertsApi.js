@@ -42,6 +42,13 @@ Trains,Sydney Trains,Australia/Sydney
   },
 };
 
+/** A feed whose lines are `TEST:` and each of these names. */
+export const feedOfLines = names => ({
+  trips: Object.fromEntries(
+    names.map(route => [route, { route, calls: 'A 09:10, B 09:30' }])
+  ),
+});
+
 /** An alert on T1 that began an hour before nine. */
 export const notice = (title, more) => ({
   id: `entity ${title}`,

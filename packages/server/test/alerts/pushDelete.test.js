@@ -4,11 +4,15 @@ import { cpSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDir } from '../support/scratch';
+import { importFeeds } from '../support/gtfs';
 import { openApi } from '../support/testApi';
-import { T1, phoneOn } from './alertsApi';
+import { NETWORK, T1, feedOfLines, phoneOn } from './alertsApi';
 
 async function openRelay(options) {
-  const api = await openApi(options);
+  const api = await openApi({
+    dataDir: await importFeeds({ test: NETWORK }),
+    ...options,
+  });
   onTestFinished(api.close);
   return api;
 }
@@ -35,14 +39,14 @@ test("only the token's holder can delete, which ends its waiting poll", async ()
 });
 
 test('the file never holds an id or a token, and keeps no trace of the deleted', async () => {
-  const api = await openRelay();
+  const routes = Array.from({ length: 150 }, (_, i) => `only-${i}-follows`);
+  const dataDir = await importFeeds({ test: feedOfLines(routes) });
+  const api = await openRelay({ dataDir });
   const phones = [];
-  for (let i = 0; i < 150; i++) {
-    const phone = phoneOn(api);
-    phones.push(await phone.follow(T1, `only ${i} follows`));
-  }
+  for (const route of routes)
+    phones.push(await phoneOn(api).follow(`TEST:${route}`));
   const tracesOf = (bytes, { id, token }, i) =>
-    [id, token, hashOf(id), hashOf(token), `only ${i} follows`].map(trace =>
+    [id, token, hashOf(id), hashOf(token), `only-${i}-follows`].map(trace =>
       bytes.includes(trace)
     );
   const isDeleted = i => i % 3 !== 0;

@@ -1,15 +1,25 @@
 // POST /push/register.
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { DAY } from '@sydney-transit/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_RECORDS } from '../../src/services/alerts/registrations';
 import { RelayTables } from '../../src/services/alerts/relayTables';
+import { importFeeds } from '../support/gtfs';
 import { openApi } from '../support/testApi';
-import { T1, T4, notice, openAlertsApi, phoneOn } from './alertsApi';
+import {
+  NETWORK,
+  T1,
+  T4,
+  feedOfLines,
+  notice,
+  openAlertsApi,
+  phoneOn,
+} from './alertsApi';
 
-async function openRelay(env) {
-  const api = await openApi({ env });
+async function openRelay(env, feed = NETWORK) {
+  const dataDir = await importFeeds({ test: feed });
+  const api = await openApi({ env, dataDir });
   onTestFinished(api.close);
   return api;
 }
@@ -72,9 +82,28 @@ test('lines that the timetable lacks are named in the reply, and not stored', as
   expect([file.includes(T1), file.includes('invented')]).toEqual([true, false]);
 });
 
+test('with no timetable, a new line is refused for now, and those followed are kept', async () => {
+  const api = await openAlertsApi();
+  const phone = await phoneOn(api).follow(T1);
+  await api.restart(() =>
+    rmSync(path.join(api.dataDir, 'timetables'), { recursive: true })
+  );
+  expect(await phone.register([T1, T4])).toMatchObject({
+    status: 503,
+    error: { code: 'not_configured' },
+  });
+  expect((await phone.register([T1])).data.unknownLines).toEqual([]);
+  // The app registers no lines to win back a lost token, and so delete its data.
+  expect((await phoneOn(api).register([])).status).toBe(200);
+});
+
 test('an address may add only so many lines an hour, but may always keep its own', async () => {
-  const api = await openRelay({ RATE_LIMIT_PER_MINUTE: '3' });
-  const lines = Array.from({ length: 50 }, (_, i) => `a:${i}`);
+  const routes = Array.from({ length: 50 }, (_, i) => `R${i}`);
+  const api = await openRelay(
+    { RATE_LIMIT_PER_MINUTE: '3' },
+    feedOfLines(routes)
+  );
+  const lines = routes.map(route => `TEST:${route}`);
   const phone = await phoneOn(api).follow(...lines);
   await phoneOn(api).follow(...lines);
   expect((await phoneOn(api).register(lines)).error.code).toBe('rate_limited');

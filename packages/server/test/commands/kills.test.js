@@ -10,6 +10,7 @@ import { TWO_STOPS, newMachine } from './program';
 
 test('a registration outlives a kill straight after its reply', async () => {
   const machine = newMachine();
+  await importFeeds({ test: TWO_STOPS }, machine.dataDir);
   const installId = randomUUID();
   const register = ({ http }) =>
     http

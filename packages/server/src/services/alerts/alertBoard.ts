@@ -62,11 +62,6 @@ export class AlertBoard {
     return { notices, index, fetchedAt: copy.fetchedAt, isLive: copy.isLive };
   }
 
-  /** With no timetable to check against, only the relay's limits apply. */
-  mayFollow(lineId: string): boolean {
-    return this.lines()?.has(lineId) ?? true;
-  }
-
   /**
    * Adds an alert of the stand-in's own, or replaces the one with its id.
    * Lines are named from the timetable unless given.

@@ -9,7 +9,7 @@ import type { Registration, RelayStore } from './relayStore';
 const RETRY_ERASING_SECONDS = 60;
 const KEPT_UNUSED_FOR_DAYS = 90;
 
-/** Registrations and followed lines together: about 200 MB. */
+/** Registrations and followed lines together: under 300 MB in a file, or about 1 GB in Redis. */
 export const MAX_RECORDS = 2_000_000;
 /** What an address may add of them in an hour, for each call it may make a minute. */
 const HOURLY_RECORDS_SHARE = 40;
