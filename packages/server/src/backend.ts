@@ -2,6 +2,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ServerContext } from './config/context';
 import { FileMirror } from './jobs/fileMirror';
+import type { SyncHost } from './jobs/sync';
 import type { Endpoint } from './middleware/endpoint';
 import { alertsEndpoint } from './routes/alerts';
 import { departuresEndpoint } from './routes/departures';
@@ -39,14 +40,12 @@ import { openTimetables } from './services/transit/timetables';
 import { openZones } from './services/zones/zones';
 import { openSample } from './standIn/standIn';
 
-export interface Backend {
+export interface Backend extends SyncHost {
   context: ServerContext;
   endpoints: Endpoint[];
   /** Added to every reply. */
   headers?: Record<string, string>;
   alerts: Alerts;
-  /** On a replica, exchanges imported files with the others now. */
-  shareFiles: () => Promise<void>;
   /** What is lacking or wrong, and how to mend it. */
   missingSetup(): string[];
   warmUp(): void;
@@ -87,6 +86,7 @@ export async function openBackend(
     activeAlerts: alerts.activeAlerts,
   };
   const drive = openDrive(context, providers);
+  const syncStatus = openSyncStatus(dataDir);
 
   // Listed so that each closes before the services that it uses.
   const services: Service[] = [
@@ -99,7 +99,7 @@ export async function openBackend(
     timetables,
     zones,
     providers,
-    openSyncStatus(dataDir),
+    syncStatus,
     mirror ?? {},
     redisService(context),
   ];
@@ -128,6 +128,7 @@ export async function openBackend(
     ],
     alerts,
     shareFiles,
+    noteSyncFailure: syncStatus.noteFailure,
     warmUp: () => services.forEach(service => service.warmUp?.()),
     missingSetup: () => [
       ...new Set([

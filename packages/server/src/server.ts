@@ -77,7 +77,7 @@ export async function serve(
   backend.warmUp();
   const server = await listen(backend, host, port);
   if (!sync) return server;
-  const stopSyncing = syncDaily(context, backend.shareFiles);
+  const stopSyncing = syncDaily(context, backend);
   return { ...server, close: () => stopSyncing().then(() => server.close()) };
 }
 

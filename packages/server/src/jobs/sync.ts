@@ -58,10 +58,17 @@ export async function syncOnce(
   }
 }
 
+export interface SyncHost {
+  /** On a replica, exchanges imported files with the others now. */
+  shareFiles: () => Promise<void>;
+  /** Shows it in `/health`. */
+  noteSyncFailure: (cause: string) => void;
+}
+
 /** Returns the function that stops it, along with any run under way. */
 export function syncDaily(
   { dataDir, clock, settings, log, redis }: ServerContext,
-  shareFiles: () => Promise<void>
+  { shareFiles, noteSyncFailure }: SyncHost
 ): () => Promise<void> {
   if (!settings.TFNSW_API_KEY) return () => Promise.resolve();
   const state = new StoredJson(dataDir, SYNC_STATE);
@@ -103,7 +110,10 @@ export function syncDaily(
 
   function check(): void {
     running ??= runIfDue()
-      .catch((error: unknown) => log.warn({ job: 'sync' }, messageOf(error)))
+      .catch((error: unknown) => {
+        log.warn({ job: 'sync' }, messageOf(error));
+        noteSyncFailure(messageOf(error));
+      })
       .finally(() => (running = null));
   }
 

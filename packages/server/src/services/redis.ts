@@ -8,6 +8,7 @@ import type { Service } from './service';
 
 /** A lock outlives the replica that held it by this long at most. */
 const LOCK_MS = 5 * SECOND;
+const TRY_WRITING_EVERY_MS = 2 * SECOND;
 
 export const REDIS_DOWN =
   'Redis cannot be reached, so live data and alert polls are off until it is back. Check REDIS_URL and that server.';
@@ -39,10 +40,32 @@ export function redisService({ redis, log }: ServerContext): Service {
   }
   redis.on('ready', () => noteStatus(true));
   redis.on('reconnecting', () => noteStatus(false));
+
+  // A Redis that is full, or cannot save, stays connected and refuses writes.
+  let refusal: string | null = null;
+  const tryWriting = async (): Promise<void> => {
+    const before = refusal;
+    refusal = await redis.set('writable', '').then(
+      () => null,
+      (error: unknown) =>
+        error instanceof Error && error.name === 'ReplyError'
+          ? `Redis refuses writes (${error.message}), so live data and registering are off. Give it more memory or disk.`
+          : null
+    );
+    if (refusal && !before) log.error(refusal);
+  };
+  const timer = setInterval(
+    () => void tryWriting(),
+    TRY_WRITING_EVERY_MS
+  ).unref();
+
   return {
-    health: () => ({ redis: wasUp ? 'up' : 'down' }),
-    problems: () => (wasUp ? [] : [REDIS_DOWN]),
-    close: () => redis.disconnect(),
+    health: () => ({ redis: wasUp && !refusal ? 'up' : 'down' }),
+    problems: () => (wasUp ? [refusal ?? []].flat() : [REDIS_DOWN]),
+    close() {
+      clearInterval(timer);
+      redis.disconnect();
+    },
   };
 }
 

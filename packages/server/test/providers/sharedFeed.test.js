@@ -173,6 +173,7 @@ test('after the clock is set back, the copy is not called live until it is fetch
   await feed.read();
   clock.advance(-60 * MINUTE);
   expect(feed.peek().isLive).toBe(false);
+  expect(feed.health().ageSeconds).toBeNull();
   serve(2);
   expect(await feed.read()).toMatchObject({
     value: { edition: 2 },

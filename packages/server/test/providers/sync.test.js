@@ -1,5 +1,11 @@
 // `sync`, against a loopback TfNSW with the real importers.
-import { readdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { syncDaily, syncOnce } from '../../src/jobs/sync';
@@ -38,6 +44,8 @@ function bundle(agency, edition, daily = {}, tripCount = 1) {
     body: zipSync(Object.fromEntries(entries)),
   };
 }
+
+const problemsOf = async api => (await api.get('/health')).body.data.problems;
 
 let fake;
 afterEach(() => fake?.close());
@@ -159,6 +167,32 @@ test.each([
   expect(served(context)).toEqual(before);
 });
 
+test('a source that cannot be read is a problem in /health, until it can', async () => {
+  const { sync, dataDir } = await open({ [METRO]: 'not a zip' });
+  const api = await openApi({ dataDir });
+  onTestFinished(api.close);
+  await sync();
+  expect(await problemsOf(api)).toEqual([
+    expect.stringMatching(/^Sync failed for metro/),
+  ]);
+  fake.answer(METRO, bundle('SMNW', 'Monday'));
+  await sync();
+  expect(await problemsOf(api)).toEqual([]);
+});
+
+test('a daily sync that cannot start is a problem in /health, until a sync has run', async () => {
+  const { sync, dataDir } = await open({ [METRO]: bundle('SMNW', 'Monday') });
+  mkdirSync(`${dataDir}/sync.lock`);
+  const api = await openApi({ dataDir, env: fake.env });
+  onTestFinished(api.close);
+  await syncDaily(api, api.backend)();
+  expect(await problemsOf(api)).toEqual([
+    expect.stringMatching(/^The daily sync failed.*must be writable/),
+  ]);
+  await sync();
+  expect(await problemsOf(api)).toEqual([]);
+});
+
 test('a damaged sync.json is kept, and the sync runs', async () => {
   const { sync, dataDir } = await open({ [METRO]: bundle('SMNW', 'Monday') });
   writeFileSync(`${dataDir}/sync.json`, '{"vers');
@@ -248,7 +282,7 @@ test('without a key, sync names the setting', async () => {
 
 test('inside the server it runs on a thread, logs its lines and can be stopped', async () => {
   const context = await open({ [TRAINS]: bundle('SydneyTrains', 'Monday') });
-  const stop = syncDaily(context);
+  const stop = syncDaily(context, { noteSyncFailure: vi.fn() });
   await vi
     .waitFor(
       () => expect(context.logged.join()).toContain('sydneytrains: imported'),

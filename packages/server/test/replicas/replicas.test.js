@@ -245,12 +245,12 @@ test('one replica syncs at a time, and another takes over when it goes', async (
     [zones]: () => new Promise(() => {}),
   });
   const [a, b] = [await open(), await open()];
-  const startSyncing = api => syncDaily(api, api.backend.shareFiles);
+  const startSyncing = api => syncDaily(api, api.backend);
   const stopFirst = startSyncing(a);
   await expect.poll(() => provider.callsTo(zones)).toHaveLength(1);
   // A replica's first step, once it has the turn, is to catch up on files.
   const catchUp = vi.fn();
-  await syncDaily(b, catchUp)();
+  await syncDaily(b, { ...b.backend, shareFiles: catchUp })();
   expect(catchUp).not.toHaveBeenCalled();
 
   await stopFirst();

@@ -221,7 +221,9 @@ test('a lock that cannot be made is named for the operator', async () => {
   mkdirSync(lock);
   const error = await correct(job, 'loading-1,removed').catch(fault => fault);
   expect(error).toBeInstanceOf(InputError);
-  expect(error.message).toBe(`${lock}: unable to open database file`);
+  expect(error.message).toBe(
+    `${lock}: unable to open database file. Its folder must be writable and have room.`
+  );
 });
 
 test("the first release's corrections file opens whole", () => {

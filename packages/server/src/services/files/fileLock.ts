@@ -18,6 +18,8 @@ export function takeLock(
     lock?.close();
     throw error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY'
       ? new LockHeld(ifHeld)
-      : new InputError(`${file}: ${messageOf(error)}`);
+      : new InputError(
+          `${file}: ${messageOf(error)}. Its folder must be writable and have room.`
+        );
   }
 }

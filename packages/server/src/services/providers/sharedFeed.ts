@@ -56,7 +56,7 @@ export interface Feed<Value> {
 }
 
 export interface FeedHealth {
-  /** Since the provider made the copy; null before the first. */
+  /** Since the provider made the copy; null before the first, or if the clock is now behind it. */
   ageSeconds: number | null;
   isLive: boolean;
   /** Why the last fetch failed; null when it did not. */
@@ -136,9 +136,9 @@ export class SharedFeed<Value> implements Feed<Value> {
   }
 
   health(): FeedHealth {
-    const age = this.held && this.context.clock.now() - this.held.producedAt;
+    const age = this.held ? this.since(this.held.producedAt) : Infinity;
     return {
-      ageSeconds: age === null ? null : Math.round(age / SECOND),
+      ageSeconds: age === Infinity ? null : Math.round(age / SECOND),
       isLive: this.isLive(),
       failure: this.failure,
     };

@@ -2,17 +2,41 @@
 import { toIso } from '@sydney-transit/shared';
 import { StoredJson } from '../files/storedJson';
 import type { Service } from '../service';
-import { SYNC_STATE } from './syncState';
+import { SYNC_STATE, type SyncState } from './syncState';
 
-export function openSyncStatus(dataDir: string): Service {
+export interface SyncStatus extends Service {
+  /** For the daily sync, which may fail before it can record anything. */
+  noteFailure: (cause: string) => void;
+}
+
+export function openSyncStatus(dataDir: string): SyncStatus {
   const stored = new StoredJson(dataDir, SYNC_STATE);
+  const lastRun = (): SyncState['lastRun'] =>
+    stored.readIfSound()?.lastRun ?? null;
+  let noted: { cause: string; lastEndedAt?: number } | undefined;
+
+  function failures(): string[] {
+    const { endedAt, failed = [] } = lastRun() ?? {};
+    // A later run, by any process or replica, outdates the note.
+    if (noted && noted.lastEndedAt === endedAt)
+      return [`The daily sync failed, and will be tried again: ${noted.cause}`];
+    if (failed.length === 0) return [];
+    return [
+      `Sync failed for ${failed.join(', ')}, so the stored data is kept. Run \`sync\` to try again and see why.`,
+    ];
+  }
+
   return {
+    noteFailure(cause) {
+      noted = { cause, lastEndedAt: lastRun()?.endedAt };
+    },
     health() {
-      const run = stored.readIfSound()?.lastRun;
-      return { sync: run ? { ...run, endedAt: toIso(run.endedAt) } : null };
+      const run = lastRun();
+      return { sync: run && { ...run, endedAt: toIso(run.endedAt) } };
     },
     problems: () => [
-      ...Object.entries(stored.readIfSound()?.lastRun?.heldBack ?? {}).map(
+      ...failures(),
+      ...Object.entries(lastRun()?.heldBack ?? {}).map(
         ([source, cause]) =>
           `Sync held back ${source}: ${cause}. If that is right, download and \`import\` it.`
       ),
