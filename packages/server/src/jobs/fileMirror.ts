@@ -1,14 +1,16 @@
 // Keeps a replica's imported files in step with the others', through Redis.
 // The latest change to a file wins, but corrections made apart are joined.
 import { hash } from 'node:crypto';
-import { copyFileSync, statSync } from 'node:fs';
+import { copyFileSync, existsSync, statSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@sydney-transit/shared';
 import type { Redis } from 'ioredis';
 import { z } from 'zod';
 import type { ServerContext } from '../config/context';
 import { messageOf } from '../services/errors';
+import { makeDataFolder } from '../services/files/dataFolder';
 import { replaceFile } from '../services/files/replaceFile';
 import { StoredJson, type JsonFormat } from '../services/files/storedJson';
 import { isSyncUnderWay, withSyncLock } from '../services/files/syncLock';
@@ -25,6 +27,8 @@ import {
 const VERSIONS = 'files';
 const bytesKey = (name: string): string => `file:${name}`;
 const DELETED = '';
+/** Emptying a folder takes time, and at first looks like deleting a file. */
+const EMPTYING_MS = 2 * SECOND;
 
 const versionSchema = z.object({ digest: z.string(), changedAt: z.number() });
 type Version = z.infer<typeof versionSchema>;
@@ -87,20 +91,37 @@ export class FileMirror implements Service {
   private async exchange(): Promise<void> {
     if (!this.isChecked) await this.forgetDamaged();
     if ((await this.differences()).size === 0) return;
+    const missing = Object.keys(this.agreed).filter(name => this.isGone(name));
+    if (missing.length > 0) await sleep(EMPTYING_MS);
+    this.forgetIfEmptied();
+    await makeDataFolder(this.context.dataDir);
     const lock = { name: VERSIONS, waitMs: MINUTE };
     await withRedisLock(this.redis, lock, async () => {
       const differences = await this.differences();
       const settleAll = async (): Promise<void> => {
-        for (const [name, theirs] of differences)
-          await this.settle(name, theirs);
+        for (const [name, theirs] of differences) {
+          // One that has gone only since the wait is left for the next pass.
+          if (missing.includes(name) || !this.isGone(name))
+            await this.settle(name, theirs);
+        }
       };
       // Under the sync's lock, the server swaps once for all the timetables.
       await (
         [...differences.keys()].some(isWrittenBySync)
           ? withSyncLock(this.context.dataDir, settleAll)
           : settleAll()
-      ).finally(() => this.stored.save(this.agreed));
+      ).finally(() => {
+        this.forgetIfEmptied();
+        return this.stored.save(this.agreed);
+      });
     });
+  }
+
+  /** Files that went along with replica.json were lost, and come back as to a new replica. */
+  private forgetIfEmptied(): void {
+    if (existsSync(this.pathOf(AGREED_FORMAT.fileName))) return;
+    for (const [name, agreed] of Object.entries(this.agreed))
+      if (this.stampOf(name) !== agreed?.stamp) delete this.agreed[name];
   }
 
   /** Once a run, since damage need not change a file's stamp. */
@@ -179,7 +200,10 @@ export class FileMirror implements Service {
       const isBehind = theirs.changedAt < agreed.changedAt;
       if (isBehind || file.problems().length > 0) return null;
       isJoined = true;
-      return !isChangedHere || !own ? others : joined(others, own);
+      const all = own ? joined(others, own) : others;
+      if (isChangedHere) return all;
+      if (all !== others) this.keepDeleted(name);
+      return others;
     });
     return isJoined;
   }
@@ -200,12 +224,23 @@ export class FileMirror implements Service {
 
   private async pull(name: string, theirs: Version): Promise<void> {
     const file = this.pathOf(name);
-    if (theirs.digest === DELETED) await rm(file, { force: true });
-    else {
+    if (theirs.digest === DELETED) {
+      this.keepDeleted(name);
+      await rm(file, { force: true });
+    } else {
       await mkdir(path.dirname(file), { recursive: true });
       await replaceFile(file, await this.bytesOf(name));
     }
     this.agreed[name] = { ...theirs, stamp: this.stampOf(name) };
+  }
+
+  /** One deletion must not destroy every copy of what an operator imported. */
+  private keepDeleted(name: string): void {
+    if (this.stampOf(name) === DELETED) return;
+    copyFileSync(this.pathOf(name), `${this.pathOf(name)}.deleted`);
+    this.context.log.warn(
+      `${name} was deleted on another replica, and is kept here as ${name}.deleted`
+    );
   }
 
   private async push(
@@ -229,6 +264,11 @@ export class FileMirror implements Service {
 
   private pathOf(name: string): string {
     return path.join(this.context.dataDir, name);
+  }
+
+  private isGone(name: string): boolean {
+    const { stamp } = this.agreed[name] ?? NEVER_HAD;
+    return stamp !== DELETED && this.stampOf(name) === DELETED;
   }
 
   private stampOf(name: string): string {

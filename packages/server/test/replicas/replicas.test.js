@@ -3,12 +3,14 @@ import {
   cpSync,
   existsSync,
   readFileSync,
+  readdirSync,
   rmSync,
   statSync,
   truncateSync,
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@sydney-transit/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { syncDaily } from '../../src/jobs/sync';
@@ -62,6 +64,8 @@ async function openCluster(answers = {}) {
 }
 
 const dataOf = async (api, url) => (await api.get(url)).body.data;
+const textOf = (api, name) =>
+  readFileSync(path.join(api.dataDir, name), 'utf8');
 const share = async (...apis) => {
   for (const api of apis) await api.backend.shareFiles();
 };
@@ -197,6 +201,58 @@ test('corrections imported on two replicas at once reach all, and can be undone'
   await report(b, 'loading-1');
   await share(b, ...apis, ...apis);
   for (const api of apis) expect(await corrected(api)).toEqual(['loading-1']);
+  expect(textOf(a, 'zonesCorrections.json.deleted')).toContain('loading-22');
+});
+
+test('corrections deleted on one replica go out of use, but the others keep a copy', async () => {
+  const { open } = await openCluster();
+  const [a, b] = [await open(), await open()];
+  await correct(testJob(a), 'loading-1,removed');
+  await share(a, b);
+  const corrections = textOf(a, 'zonesCorrections.json');
+  rmSync(path.join(b.dataDir, 'zonesCorrections.json'));
+  await share(b, a);
+  expect(await dataOf(a, '/loading-zones')).toHaveLength(318);
+  expect(textOf(a, 'zonesCorrections.json.deleted')).toBe(corrections);
+});
+
+test.each([
+  ['removed', ({ dataDir }) => rmSync(dataDir, { recursive: true })],
+  [
+    'emptied slowly',
+    async ({ dataDir, backend }) => {
+      rmSync(path.join(dataDir, 'zonesCorrections.json'));
+      void backend.shareFiles();
+      await sleep(200);
+      for (const name of readdirSync(dataDir))
+        rmSync(path.join(dataDir, name), { recursive: true });
+    },
+  ],
+])('a running replica whose folder is %s is filled again', async (_, lose) => {
+  const { open } = await openCluster();
+  const a = await open({ dataDir: await importFeeds({ test: NETWORK }) });
+  await correct(testJob(a), 'loading-1,removed');
+  await share(a);
+  const b = await open();
+  await lose(b);
+  await share(b, a, b);
+  for (const api of [a, b]) {
+    expect(await dataOf(api, '/loading-zones')).toHaveLength(317);
+    expect(existsSync(networkPath(api.dataDir, 'test'))).toBe(true);
+  }
+});
+
+test('a Redis that is too full to write to is named in /health, until it has room', async () => {
+  const { redis, open } = await openCluster();
+  const api = await open();
+  const health = () => dataOf(api, '/health');
+  await redis.client.config('SET', 'maxmemory', 1);
+  await expect.poll(health).toMatchObject({
+    redis: 'down',
+    problems: [expect.stringMatching(/^Redis refuses writes .*maxmemory/)],
+  });
+  await redis.client.config('SET', 'maxmemory', 0);
+  await expect.poll(health).toMatchObject({ redis: 'up', problems: [] });
 });
 
 test('a timetable is passed on, and so is its deletion, but damage is mended', async () => {
