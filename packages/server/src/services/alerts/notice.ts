@@ -48,7 +48,7 @@ function alertPeriodOf({ from, to }: Period): AlertPeriod {
 }
 
 export function alertDuring({ summary }: Notice, period: Period): Alert {
-  return { ...summary, ...alertPeriodOf(period) };
+  return Object.assign({}, summary, alertPeriodOf(period));
 }
 
 /** In order, with those that touch or overlap joined. */

@@ -12,7 +12,6 @@ import {
   type VehiclePosition,
 } from '@sydney-transit/shared';
 import {
-  departureBoard,
   stopServices,
   networksIn,
   readPublicTripId,
@@ -31,6 +30,7 @@ import type {
   LiveReading,
   VehicleReading,
 } from './liveFeeds';
+import { SharedBoards } from './sharedBoards';
 
 const LOADING_NOTICE = 'Some live data is still loading.';
 
@@ -62,6 +62,8 @@ function timetableNotices(networks: Network[], now: number): string[] {
 }
 
 export class LiveTransit {
+  private readonly boards = new SharedBoards();
+
   constructor(
     private readonly feeds: LiveFeeds,
     private readonly currentTimetable: () => Timetable,
@@ -81,7 +83,7 @@ export class LiveTransit {
       networks.map(({ name }) => name)
     );
     const [vehicles, times] = readings;
-    const data = departureBoard(snapshot, stop, filter);
+    const data = this.boards.rowsOf(snapshot, stop, filter);
     // While trip updates fail, an estimate can only have come from a position.
     const usesLive = data.some(row =>
       times.producedAt === null ? row.estimatedTime : row.realtime
