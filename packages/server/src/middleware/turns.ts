@@ -14,7 +14,7 @@ export type TakeTurn = (
 /** A turn ends when the call first waits, so a long poll holds up nobody. */
 export function openTurns(): TakeTurn {
   const queue = new FairQueue({
-    slots: 1,
+    slots: () => 1,
     maxWaiting: MAX_WAITING,
     refusal: () => new ServiceError('busy', 'The server is busy', 1),
   });

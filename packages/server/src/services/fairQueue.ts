@@ -15,7 +15,7 @@ interface Line {
 }
 
 interface Options {
-  slots: number;
+  slots: () => number;
   /** Past this many, the caller with the longest line loses its newest task. */
   maxWaiting: number;
   refusal: () => Error;
@@ -25,7 +25,10 @@ export class FairQueue {
   private readonly lines = new Map<string, Line>();
   private running = 0;
   private waiting = 0;
-  /** The use of the line last served, which is where a newcomer starts. */
+  /**
+   * An equal share of the work so far, which is where a newcomer starts. It must
+   * rise as they are served, or a stream of them would pass a longer line for ever.
+   */
   private level = 0;
 
   constructor(private readonly options: Options) {}
@@ -45,7 +48,9 @@ export class FairQueue {
     try {
       return await task();
     } finally {
-      line.used += performance.now() - startedAt;
+      const took = performance.now() - startedAt;
+      line.used += took;
+      this.level += took / this.lines.size;
       line.running -= 1;
       this.running -= 1;
       this.dropIfIdle(line);
@@ -74,7 +79,7 @@ export class FairQueue {
   }
 
   private startNext(): void {
-    if (this.running >= this.options.slots) return;
+    if (this.running >= this.options.slots()) return;
     const line = this.waitingLineWithLeast(({ used }) => used);
     if (!line) return;
     this.level = Math.max(this.level, line.used);
@@ -82,6 +87,7 @@ export class FairQueue {
     this.running += 1;
     line.running += 1;
     line.waiting.shift()?.start();
+    this.startNext();
   }
 
   private refuseOne(): void {

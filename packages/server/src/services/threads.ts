@@ -2,12 +2,16 @@
 import { Piscina } from 'piscina';
 import { workerFile } from '../config/paths';
 
-export type Threads<Task, Result> = Piscina<Task, Result>;
+export type Threads<Task, Result> = Piscina<Task, Result> & {
+  /** How many have loaded their script. */
+  startedCount(): number;
+};
 
 export function openThreads<Task, Result>(
   name: string,
   options: ConstructorParameters<typeof Piscina>[0]
 ): Threads<Task, Result> {
+  const started = new Set<number>();
   const threads = new Piscina<Task, Result>({
     filename: workerFile(name),
     minThreads: 1,
@@ -16,10 +20,20 @@ export function openThreads<Task, Result>(
     recordTiming: false,
     // The thread that answers calls goes first when cores are short.
     niceIncrement: 2,
+    // Piscina would sooner give a waiting task to a thread that is still starting.
+    loadBalancer(_, workers) {
+      const idle = workers.filter(({ currentUsage }) => currentUsage === 0);
+      return idle.find(({ id }) => started.has(id)) ?? idle.at(0) ?? null;
+    },
     ...options,
   });
   // A crash rejects the task that was running, and the thread is replaced.
-  return threads.on('error', () => {});
+  threads.on('error', () => {});
+  threads.on('workerCreate', ({ id }: { id: number }) => started.add(id));
+  return Object.assign(threads, {
+    startedCount: () =>
+      threads.threads.filter(({ threadId }) => started.has(threadId)).length,
+  });
 }
 
 interface Errand {

@@ -1,14 +1,18 @@
 // The planner's threads, and how callers share them.
+import { writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 import { TRANSIT_MODES } from '@sydney-transit/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { FairQueue } from '../../src/services/fairQueue';
+import { openThreads } from '../../src/services/threads';
 import {
   MAX_WAITING_PLANS,
   openPlanners,
 } from '../../src/services/transit/pool';
 import { openTimetables } from '../../src/services/transit/timetables';
 import { importFeeds } from '../support/gtfs';
+import { scratchDir } from '../support/scratch';
 import { testContext } from '../support/testApi';
 
 test("a flood's excess is refused, and none of the plans that others ask for after it", async () => {
@@ -40,7 +44,7 @@ test("a flood's excess is refused, and none of the plans that others ask for aft
           )
       )
     );
-  const room = availableParallelism() + MAX_WAITING_PLANS;
+  const room = Math.min(availableParallelism(), 2) + MAX_WAITING_PLANS;
   const [flood, others] = await Promise.all([
     plans(room + 5, () => 'flood'),
     plans(20, i => `phone ${i}`),
@@ -52,7 +56,7 @@ test("a flood's excess is refused, and none of the plans that others ask for aft
 test('callers take turns by what their tasks cost, not by their number', async () => {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
-  const queue = new FairQueue({ slots: 1, maxWaiting: 100 });
+  const queue = new FairQueue({ slots: () => 1, maxWaiting: 100 });
   let order = '';
   const run = (caller, cost) =>
     queue.run(caller, async () => {
@@ -64,4 +68,42 @@ test('callers take turns by what their tasks cost, not by their number', async (
     ...Array.from({ length: 8 }, () => run('c', 10)),
   ]);
   expect(order).toBe('DccccDcccDc');
+});
+
+test('a stream of newcomers does not hold up a caller with several tasks', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const queue = new FairQueue({ slots: () => 1, maxWaiting: 100 });
+  const order = [];
+  const newcomers = [];
+  const run = caller =>
+    queue.run(caller, async () => {
+      order.push(caller);
+      vi.advanceTimersByTime(10);
+      if (order.length < 50) newcomers.push(run(`new ${order.length}`));
+    });
+  await Promise.all([run('carrier'), run('carrier')]);
+  for (const newcomer of newcomers) await newcomer;
+  // They join at 0, 5 and 8 ms, and the fourth after the carrier's 10.
+  expect(order.lastIndexOf('carrier')).toBe(4);
+});
+
+test('a waiting task takes a thread that comes free, not one that is starting', async () => {
+  const filename = path.join(scratchDir(), 'worker.mjs');
+  // Every thread but the first stays at its start.
+  writeFileSync(
+    filename,
+    `import { workerData } from 'node:worker_threads';
+    if (Atomics.add(workerData, 0, 1) > 0) Atomics.wait(workerData, 1, 0);
+    export default task => task;`
+  );
+  const workerData = new Int32Array(new SharedArrayBuffer(8));
+  const threads = openThreads('', { filename, workerData, maxThreads: 2 });
+  onTestFinished(() => threads.destroy());
+  await threads.run('first');
+  expect(await Promise.all([threads.run('a'), threads.run('b')])).toEqual([
+    'a',
+    'b',
+  ]);
+  expect([threads.threads.length, threads.startedCount()]).toEqual([2, 1]);
 });

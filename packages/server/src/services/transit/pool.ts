@@ -59,7 +59,11 @@ function plannerBusy(): ServiceError {
 export function openPlanners(timetables: Timetables, clock: Clock): Planners {
   const pools = new Map<Timetable, Threads<PlanOrder | null, Plan>>();
   const queue = new FairQueue({
-    slots: MAX_THREADS,
+    // One plan beyond the started threads starts another, and takes the first free.
+    slots() {
+      const started = [...pools.values()].map(pool => pool.startedCount());
+      return Math.min(MAX_THREADS, 1 + Math.max(0, ...started));
+    },
     maxWaiting: MAX_WAITING_PLANS,
     refusal: plannerBusy,
   });
