@@ -101,10 +101,12 @@ function matchesFor(
   const within = (metres: number): ZoneMatch[] =>
     zonesByDistance(zones, query, streets, metres).filter(isWithin(metres));
   if (!isInCbd(query.point)) return within(LONGEST_WALK_METRES);
-  if (!query.limit || query.by === 'drive') return within(Infinity);
-  const nearby = within(LONGEST_WALK_METRES);
-  const isEnough = usableAmong(nearby, query).length >= query.limit;
-  return isEnough ? nearby : within(Infinity);
+  if (query.limit && query.by !== 'drive')
+    for (const metres of [CLOSE_METRES, LONGEST_WALK_METRES]) {
+      const nearby = within(metres);
+      if (usableAmong(nearby, query).length >= query.limit) return nearby;
+    }
+  return within(Infinity);
 }
 
 /** A zone that will allow the stop within the hour is worth more than one in doubt. */

@@ -12,7 +12,8 @@ import type { Timetable } from '../timetable/timetable';
 /** A vehicle strays this far from the box around its stops. */
 const MARGIN_METRES = 2000;
 
-const routeBoundsOf = oncePer((timetable: Timetable): Bounds[] => {
+/** For each network, the box around each of its routes. */
+const routeBoundsOf = oncePer((timetable: Timetable): Bounds[][] => {
   const { stopLat, stopLon } = timetable.data;
   const all = timetable.routes.map(() => boundsOf([]));
   for (let i = 0; i < timetable.patternCount; i++) {
@@ -26,15 +27,15 @@ const routeBoundsOf = oncePer((timetable: Timetable): Bounds[] => {
       bounds.east = Math.max(bounds.east, stopLon[stop]);
     }
   }
-  return all;
+  return timetable.networks.map((_, network) =>
+    all.filter((_, route) => timetable.routes[route].network === network)
+  );
 });
 
 export function networksIn(timetable: Timetable, box: Bounds): string[] {
-  const all = routeBoundsOf(timetable);
-  const { networks, routes } = timetable;
+  const routeBounds = routeBoundsOf(timetable);
   const reach = grownBounds(box, MARGIN_METRES);
-  const isNear = networks.map(() => false);
-  for (let route = 0; route < all.length; route++)
-    isNear[routes[route].network] ||= boundsOverlap(all[route], reach);
-  return networks.filter((_, i) => isNear[i]).map(({ name }) => name);
+  return timetable.networks
+    .filter((_, i) => routeBounds[i].some(route => boundsOverlap(route, reach)))
+    .map(({ name }) => name);
 }

@@ -2,11 +2,11 @@
 import {
   MINUTE,
   boundsContain,
-  toIso,
   type Bounds,
   type VehiclePosition,
 } from '@sydney-transit/shared';
 import { textAt } from '../collections/packed';
+import { isoTime } from '../timetable/isoTime';
 import type { Run } from '../timetable/liveTimes';
 import { headsignOfRun, lineOfRun, publicTripId } from '../timetable/runs';
 import { VEHICLE, type VehicleFeedData } from './applyVehiclePositions';
@@ -46,7 +46,7 @@ function describe(
     lat: roundDegrees(fieldOf(vehicle, VEHICLE.lat)),
     lon: roundDegrees(fieldOf(vehicle, VEHICLE.lon)),
     bearing: Number.isFinite(bearing) ? ((bearing % 360) + 360) % 360 : null,
-    timestamp: toIso(fieldOf(vehicle, VEHICLE.timestamp)),
+    timestamp: isoTime(fieldOf(vehicle, VEHICLE.timestamp)),
     delaySeconds: delayAt(run, next),
   };
 }

@@ -3,13 +3,12 @@ import {
   oncePer,
   boundedCache,
   SECOND,
-  toIso,
-  type IsoTime,
   type LineLabel,
   type StopCall,
   type TransitMode,
 } from '@sydney-transit/shared';
 import { NONE } from '../collections/packed';
+import { isoTime } from './isoTime';
 import type { Route, StopIndex, TripIndex } from './layout';
 import {
   isPublic,
@@ -125,14 +124,6 @@ export function headsignOfRun(
     : plannedHeadsign(timetable, run, position);
 }
 
-/** Most calls that anyone asks about fall in the same few hours. */
-const isoTimes = boundedCache<number, IsoTime>(20_000);
-
-function isoTime(dayStart: number, seconds: number): IsoTime {
-  const second = dayStart / SECOND + seconds;
-  return isoTimes(second, () => toIso(second * SECOND));
-}
-
 /** A call as the API gives it, timed by its arrival or its departure. */
 export function describeCall(
   timetable: Timetable,
@@ -144,18 +135,18 @@ export function describeCall(
   const dayStart = runDayStart(timetable, run);
   const cancelled = run.cancelled || (call.flags & SKIPPED) !== 0;
   const isArrival = event === 'Arrival';
+  const planned = isArrival ? call.plannedArrival : call.plannedDeparture;
   const estimate = isArrival ? call.estimatedArrival : call.estimatedDeparture;
   return {
     stopId: timetable.stopId(call.stop),
     name: timetable.stopName(timetable.stationOf(call.stop)),
     lat: timetable.data.stopLat[call.stop],
     lon: timetable.data.stopLon[call.stop],
-    plannedTime: isoTime(
-      dayStart,
-      isArrival ? call.plannedArrival : call.plannedDeparture
-    ),
+    plannedTime: isoTime(dayStart + planned * SECOND),
     estimatedTime:
-      cancelled || estimate === null ? null : isoTime(dayStart, estimate),
+      cancelled || estimate === null
+        ? null
+        : isoTime(dayStart + estimate * SECOND),
     platform: timetable.stopPlatform(call.stop),
     cancelled,
   };

@@ -1,6 +1,6 @@
 // The tables of the relay's file, read and written as the relay's records.
-import type { Alert } from '@sydney-transit/shared';
-import type { Database } from 'better-sqlite3';
+import { boundedCache, type Alert } from '@sydney-transit/shared';
+import type { Database, Statement } from 'better-sqlite3';
 import type { DatabaseFormat } from '../files/database';
 import type {
   Follow,
@@ -71,6 +71,8 @@ type AlertRow = Pick<LoggedAlert, 'firstSeenAt' | 'withdrawnAt'> & {
 };
 
 export class RelayTables {
+  private readonly statements = boundedCache<string, Statement>(20);
+
   constructor(private readonly db: Database) {
     db.exec(`PRAGMA foreign_keys = ON; ${ERASING}`);
   }
@@ -181,7 +183,9 @@ export class RelayTables {
   }
 
   private rows<Row>(sql: string, ...given: unknown[]): Row[] {
-    return this.db.prepare<unknown[], Row>(sql).all(...given);
+    return this.statements(sql, () => this.db.prepare(sql)).all(
+      ...given
+    ) as Row[];
   }
 
   private column<Value = string>(sql: string, ...given: unknown[]): Value[] {
