@@ -292,6 +292,16 @@ test('a clock put back does not freeze the prices', async () => {
   expect(fake.callsTo(PRICES)).toHaveLength(2);
 });
 
+test('prices of unknown age, after the clock is put back, are not live', async () => {
+  const { fuel, clock, health } = await open();
+  await fuel();
+  clock.advance(-30 * MINUTE);
+  expect((await health()).fuel).toMatchObject({
+    ageSeconds: null,
+    isLive: false,
+  });
+});
+
 test('a withdrawn token is renewed', async () => {
   const refuseFirst = call =>
     call.headers.authorization === 'Bearer token1' ? { status: 401 } : BODY;

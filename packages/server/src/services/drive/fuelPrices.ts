@@ -74,11 +74,11 @@ export class FuelPrices {
   }
 
   health(): FeedHealth {
-    const now = this.context.clock.now();
-    const age = this.snapshot && now - this.snapshot.seenAt;
+    const seenAt = this.snapshot?.seenAt ?? -Infinity;
+    const age = elapsedSince(seenAt, this.context.clock);
     return {
-      ageSeconds: age === null ? null : Math.round(age / SECOND),
-      isLive: age !== null && age <= LIVE_FOR_MS && this.failure === null,
+      ageSeconds: age === Infinity ? null : Math.round(age / SECOND),
+      isLive: age <= LIVE_FOR_MS && this.failure === null,
       failure: this.failure,
     };
   }
