@@ -60,3 +60,23 @@ test('an alert notifies once after registering afresh, and opens from a cold sta
   render(<App />);
   expect(await screen.findByText(ALERT.body, {}, SLOW)).toBeTruthy();
 });
+
+test('a line that the relay does not know yet is sent again until it does', async () => {
+  jest.useFakeTimers();
+  const replies = [['Trains:T1'], ['Trains:T1'], []];
+  const sent = [];
+  let relayChannel;
+  jest.isolateModules(() => {
+    require('axios').default.defaults.adapter = async ({ url, data }) => {
+      if (url !== '/push/register') return new Promise(() => {});
+      const unknownLines = replies[sent.push(JSON.parse(data).lines) - 1];
+      const reply = { data: { pushToken: 'token', unknownLines }, meta: {} };
+      return { status: 200, headers: {}, data: reply };
+    };
+    ({ relayChannel } = require('../../src/services/push/relayChannel'));
+  });
+
+  await relayChannel.register(['Trains:T1']);
+  await jest.advanceTimersByTimeAsync(60 * 60_000);
+  expect(sent).toEqual(Array(3).fill(['Trains:T1']));
+});

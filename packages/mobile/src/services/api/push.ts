@@ -20,18 +20,24 @@ function headersOf({
   };
 }
 
-/** Returns the token to use from now on. */
+interface Registered {
+  /** To use from now on. */
+  pushToken: string;
+  /** Not in the backend's timetable, so not followed. */
+  unknownLines?: string[];
+}
+
 export async function putRegistration(
   identity: RelayIdentity,
   lines: readonly string[]
-): Promise<string> {
-  const { data } = await call<{ pushToken: string }>({
+): Promise<Registered> {
+  const { data } = await call<Registered>({
     method: 'post',
     url: '/push/register',
     headers: headersOf(identity),
     data: { lines },
   });
-  return data.pushToken;
+  return data;
 }
 
 export async function awaitAlerts(

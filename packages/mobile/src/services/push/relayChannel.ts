@@ -1,5 +1,5 @@
 // A `PushChannel` that long-polls the backend's relay while the app runs.
-import { SECOND, type Alert } from '@sydney-transit/shared';
+import { MINUTE, SECOND, type Alert } from '@sydney-transit/shared';
 import { newId } from '../../helpers/newId';
 import { takingTurns } from '../../helpers/takingTurns';
 import type { RelayIdentity } from '../../stores/storage/pushSlots';
@@ -8,6 +8,8 @@ import { awaitAlerts, deleteRegistration, putRegistration } from '../api/push';
 import { Failure } from '../failure';
 import type { PushChannel } from './pushChannel';
 import { keepTrying, pause } from './retry';
+
+const UNKNOWN_LINES_PAUSE = 10 * MINUTE;
 
 const handlers = new Set<(alerts: Alert[]) => void>();
 /** Aborted by the next `register` or `unregister`, after which it writes nothing. */
@@ -34,7 +36,7 @@ async function erase(identity: RelayIdentity): Promise<void> {
   } catch (error) {
     if (!isTokenRefused(error)) throw error;
     // The reply with its token was lost, and the relay replaces an unused one.
-    const pushToken = await putRegistration(identity, []);
+    const { pushToken } = await putRegistration(identity, []);
     await deleteRegistration({ ...identity, pushToken });
   }
 }
@@ -71,14 +73,25 @@ async function sendLines(
     known => known ?? { pushToken: null, cursor: null }
   );
   const identity = currentIdentity();
-  const pushToken = await putRegistration(identity, lineIds).catch(
-    (error: unknown) => {
-      if (isTokenRefused(error) && !signal.aborted) takeNewId();
-      throw error;
-    }
-  );
+  const { pushToken, unknownLines } = await putRegistration(
+    identity,
+    lineIds
+  ).catch((error: unknown) => {
+    if (isTokenRefused(error) && !signal.aborted) takeNewId();
+    throw error;
+  });
   if (!signal.aborted && pushToken !== identity.pushToken)
     setStored('pushRegistration', { pushToken, cursor: null });
+  if (unknownLines?.length) void sendAgainLater(lineIds, signal);
+}
+
+/** The backend may be waiting for the timetable that has a line. */
+async function sendAgainLater(
+  lineIds: readonly string[],
+  signal: AbortSignal
+): Promise<void> {
+  await pause(UNKNOWN_LINES_PAUSE, signal);
+  await keepTrying(() => inTurn(() => sendLines(lineIds, signal)), signal);
 }
 
 async function receiveBatch(
