@@ -1,11 +1,7 @@
 // Says when what is on screen is offline, old, not live, or a sample.
 import { formatAge, formatClockFrom } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
-import {
-  isOutdated,
-  type ResourceState,
-  type ResourceStatus,
-} from '../hooks/useResource';
+import { isOutdated, type ResourceStatus } from '../hooks/useResource';
 import { LIVE_UNAVAILABLE } from '../services/failure';
 import { now } from '../stores/clock';
 import { recheckConnection, useIsOffline } from '../stores/connection';
@@ -88,9 +84,9 @@ export function DataBanners({ resource, pinned }: Props): ReactElement | null {
 export function Notices({
   resource: { data, meta },
 }: {
-  resource: ResourceState<unknown[]>;
+  resource: ResourceStatus & { data?: unknown[] | null };
 }): ReactElement {
-  const notices = data?.length ? meta?.notices : undefined;
+  const notices = data?.length === 0 ? undefined : meta?.notices;
   return (
     <>
       {notices?.map(text => (

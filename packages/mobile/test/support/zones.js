@@ -21,11 +21,14 @@ export async function tapGuarded(name) {
 }
 
 /** A few zones draw much faster than all. */
-export function serveZones(choose) {
+export function serveZones(choose, moreMeta) {
   network.answer = async request => {
     const reply = await askStandIn(request);
     if (request.url !== '/loading-zones' || reply.status !== 200) return reply;
     const { data, meta } = JSON.parse(reply.data);
-    return { ...reply, data: { data: choose(data), meta } };
+    return {
+      ...reply,
+      data: { data: choose(data), meta: { ...meta, ...moreMeta } },
+    };
   };
 }

@@ -236,3 +236,14 @@ test('a zone that is gone can be brought back, is shared as a correction, and is
   await restart();
   expect(kept()).toEqual([]);
 });
+
+test("the backend's doubt about its zones is shown, in the list and on a zone", async () => {
+  const notice = "The operator's corrections could not be read.";
+  serveZones(zones => zones.slice(0, 1), { notices: [notice] });
+  await launch(DRIVER);
+  if (route() !== 'LoadingZones') await openZones();
+  expect(screen.getByText(notice)).toBeTruthy();
+  await tapFirst('zone');
+  expect(answer()).toBeTruthy();
+  expect(screen.getByText(notice)).toBeTruthy();
+});

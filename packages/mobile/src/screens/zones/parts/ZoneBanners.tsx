@@ -2,7 +2,7 @@
 import { holidayBanner, toWallTime } from '@sydney-transit/shared';
 import type { ReactElement } from 'react';
 import { Banner } from '../../../components/Banner';
-import { DataBanners } from '../../../components/DataBanners';
+import { DataBanners, Notices } from '../../../components/DataBanners';
 import type { ResourceStatus } from '../../../hooks/useResource';
 
 export function ZoneBanners({
@@ -17,6 +17,7 @@ export function ZoneBanners({
   const holiday = !isHolidaySaid && holidayBanner(toWallTime(at).day);
   return (
     <>
+      <Notices resource={resource} />
       {holiday ? (
         <Banner tone="caution" icon="calendar" text={holiday} />
       ) : null}
