@@ -85,6 +85,7 @@ export function syncDaily(
     return withDownloadDir(dataDir, downloadDir => {
       const order: SyncOrder = { dataDir, settings, downloadDir, now };
       return runOnce<void>('sync', order, {
+        priority: 'low',
         signal: stop,
         report: line => log.info({ job: 'sync' }, line),
       }).catch((error: unknown) => {

@@ -7,6 +7,9 @@ export type Threads<Task, Result> = Piscina<Task, Result> & {
   startedCount(): number;
 };
 
+/** When cores are short, the thread that answers calls goes first. */
+const NICENESS = { usual: 5, low: 13 };
+
 export function openThreads<Task, Result>(
   name: string,
   options: ConstructorParameters<typeof Piscina>[0]
@@ -18,8 +21,7 @@ export function openThreads<Task, Result>(
     maxThreads: 1,
     idleTimeout: Infinity,
     recordTiming: false,
-    // The thread that answers calls goes first when cores are short.
-    niceIncrement: 2,
+    niceIncrement: NICENESS.usual,
     // Piscina would sooner give a waiting task to a thread that is still starting.
     loadBalancer(_, workers) {
       const idle = workers.filter(({ currentUsage }) => currentUsage === 0);
@@ -37,22 +39,20 @@ export function openThreads<Task, Result>(
 }
 
 interface Errand {
+  priority?: keyof typeof NICENESS;
   signal?: AbortSignal;
   /** Is given what the script posts to its parent port. */
   report?: (line: string) => void;
 }
 
-/**
- * On a thread of its own, which takes the task's garbage away with it, and gets
- * only the time that calls and plans leave.
- */
+/** On a thread of its own, which takes the task's garbage away with it. */
 export function runOnce<Result>(
   name: string,
   task: unknown,
-  { signal, report }: Errand = {}
+  { priority = 'usual', signal, report }: Errand = {}
 ): Promise<Result> {
   const threads = openThreads<unknown, Result>(name, {
-    niceIncrement: 15,
+    niceIncrement: NICENESS[priority],
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
   if (report) threads.on('message', report);

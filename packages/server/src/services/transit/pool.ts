@@ -61,24 +61,20 @@ export function openPlanners(timetables: Timetables, clock: Clock): Planners {
   const queue = new FairQueue({
     // One plan beyond the started threads starts another, and takes the first free.
     slots() {
-      const started = [...pools.values()].map(pool => pool.startedCount());
-      return Math.min(MAX_THREADS, 1 + Math.max(0, ...started));
+      const timetable = timetables.current();
+      const started = timetable && pools.get(timetable)?.startedCount();
+      return Math.min(MAX_THREADS, 1 + (started ?? 0));
     },
     maxWaiting: MAX_WAITING_PLANS,
     refusal: plannerBusy,
   });
 
-  /** Starts a second thread only in a rush, since the old ones still hold memory. */
   function threadsFor(timetable: Timetable): Threads<PlanOrder | null, Plan> {
-    const isRush = [...pools.values()].some(
-      ({ threads }) => threads.length > 1
-    );
     const setup: PlannerSetup = { timetable: timetable.data, now: clock.now() };
     const threads =
       pools.get(timetable) ??
       openThreads('planner', {
         workerData: setup,
-        minThreads: isRush ? 2 : 1,
         maxThreads: MAX_THREADS,
         idleTimeout: SPARE_FOR_MS,
         resourceLimits: RESOURCE_LIMITS,
@@ -92,13 +88,7 @@ export function openPlanners(timetables: Timetables, clock: Clock): Planners {
     pools.delete(timetable);
   }
 
-  function warm(timetable: Timetable): Promise<unknown> {
-    const pool = threadsFor(timetable);
-    const ready = (): Promise<unknown> => pool.run(null, { name: 'ready' });
-    return Promise.allSettled(pool.threads.map(ready));
-  }
-
-  timetables.beforeSwap(warm);
+  timetables.beforeSwap(next => threadsFor(next).run(null, { name: 'ready' }));
   timetables.afterSwap(old => setTimeout(retire, RETIRE_AFTER_MS, old).unref());
 
   return {
