@@ -1,16 +1,17 @@
 // The numbered log of alerts: one entry for each line that an alert comes to
 // name, and fresh ones when it grows more severe.
 import { isDeepStrictEqual } from 'node:util';
-import { HOUR, MINUTE, gravityOf, type Alert } from '@sydney-transit/shared';
+import {
+  HOUR,
+  MINUTE,
+  gravityOf,
+  groupBy,
+  oncePer,
+  type Alert,
+} from '@sydney-transit/shared';
 import type { Draft } from './drafts';
 import { alertAt, periodsOf, type Notice } from './notice';
-import type {
-  Follow,
-  LogEntry,
-  LoggedAlert,
-  LogState,
-  RelayStore,
-} from './relayStore';
+import type { Follow, LoggedAlert, LogState, RelayStore } from './relayStore';
 
 /** A notice that is back in the feed within this time is the same alert. */
 const REMEMBERED_FOR = HOUR;
@@ -150,21 +151,17 @@ export async function recordReading(
   }
 }
 
-type EntriesByLine = Map<string, (LogEntry & { alert: Alert })[]>;
-const indexes = new WeakMap<LogState, EntriesByLine>();
-
-function standingEntries(log: LogState): EntriesByLine {
-  let byLine = indexes.get(log);
-  if (byLine) return byLine;
-  indexes.set(log, (byLine = new Map() as EntriesByLine));
-  for (const { alert, entries, withdrawnAt } of log.alerts) {
-    for (const entry of withdrawnAt === null ? entries : []) {
-      const others = byLine.get(entry.lineId) ?? [];
-      byLine.set(entry.lineId, [...others, { ...entry, alert }]);
-    }
-  }
-  return byLine;
-}
+/** By line. */
+const standingEntries = oncePer((log: LogState) =>
+  groupBy(
+    log.alerts
+      .filter(({ withdrawnAt }) => withdrawnAt === null)
+      .flatMap(({ alert, entries }) =>
+        entries.map(entry => ({ ...entry, alert }))
+      ),
+    ({ lineId }) => lineId
+  )
+);
 
 /** The standing alerts that first concerned these follows after that entry. */
 export function newsFor(

@@ -1,5 +1,5 @@
 // The timetable's lines: found by id, or by the provider's route ids.
-import { groupBy } from '@sydney-transit/shared';
+import { groupBy, oncePer } from '@sydney-transit/shared';
 import type { Route, Timetable } from '@sydney-transit/transit';
 import { inSignOrder } from '../search/lineFinder';
 import type { Selector } from './decodeAlerts';
@@ -38,10 +38,4 @@ export class Lines {
   }
 }
 
-const built = new WeakMap<Timetable, Lines>();
-
-export function linesOf(timetable: Timetable): Lines {
-  const lines = built.get(timetable) ?? new Lines(timetable);
-  built.set(timetable, lines);
-  return lines;
-}
+export const linesOf = oncePer((timetable: Timetable) => new Lines(timetable));

@@ -1,6 +1,7 @@
 // Finds stops by name or number, and by nearness to a point.
 import {
   distanceMetres,
+  joinFacts,
   type Place,
   type Point,
   type Stop,
@@ -68,7 +69,7 @@ export class StopFinder {
 
   placeOf({ place, entry }: Result): Place {
     const { id, services } = this.describe(entry.id - 1);
-    const detail = [place.detail, services].filter(Boolean).join(' · ');
+    const detail = joinFacts(place.detail, services);
     return { ...place, detail, stopId: id };
   }
 
