@@ -3,6 +3,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { InputError } from '../errors';
 import { StoredJson } from './storedJson';
 
 export class LastGood<Content> {
@@ -19,12 +20,13 @@ export class LastGood<Content> {
 
   /** Null if the file has been deleted, or `isLost`. */
   read(): Content | null {
-    const sound = this.stored.readIfSound();
-    const isUnreadable = !sound && this.stored.problems().length > 0;
-    if (sound && sound !== this.content) this.keep(sound);
-    this.content = isUnreadable
-      ? (this.content ?? this.copy.readIfSound())
-      : sound;
+    const found = this.stored.load();
+    const isUnreadable = found instanceof InputError;
+    if (isUnreadable) this.content ??= this.copy.readIfSound();
+    else {
+      if (found && found !== this.content) this.keep(found);
+      this.content = found;
+    }
     this.isLost = isUnreadable && !this.content;
     return this.content;
   }

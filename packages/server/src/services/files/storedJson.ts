@@ -91,7 +91,8 @@ export class StoredJson<Content> {
     return JSON.stringify({ version: this.format.version, content });
   }
 
-  private load(): Content | InputError | null {
+  /** Like `read`, but gives the fault in place of throwing it. */
+  load(): Content | InputError | null {
     const stamp = stampOf(this.file);
     if (!stamp) return null;
     if (stamp !== this.last?.stamp)
